@@ -1,0 +1,72 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+
+const serverCode = { regex: '^(\\.\\./)+server/', message: 'The app reaches the server by HTTP.' };
+const navigation = {
+  group: ['@react-navigation/*'],
+  message: 'React Navigation stays inside components/navigation.',
+};
+const network = {
+  group: ['axios', '**/services/api', '**/services/api/*'],
+  message: 'Screens and components reach the server through a hook.',
+};
+const userInterface = {
+  regex: '^(\\.\\./)+(app|components|hooks)(/|$)',
+  message: 'Services and stores know nothing of the interface.',
+};
+
+export default defineConfig([
+  globalIgnores(['dist', '**/.expo', 'mobile/ios', 'mobile/android']),
+  js.configs.recommended,
+  { files: ['mobile/**/*.{js,jsx}'], extends: [expo] },
+  {
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-use-before-define': ['error', { functions: false, variables: false }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['*.js', '{server,scripts,bench,e2e,examples}/**', 'rules/**/*.test.js'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['rules/**'],
+    ignores: ['**/*.test.js'],
+    rules: {
+      ...forbid({ regex: '^[^.]|/(server|mobile)/', message: 'rules/ stands alone.' }),
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name="Date"][property.name="now"]',
+          message: 'rules/ has no clock: take the date as an argument.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['server/platform/**'],
+    ignores: ['**/*.test.js'],
+    rules: forbid({
+      regex:
+        '^(\\.\\./)+(academy|accounts|assistant|backoffice|cli|documents|imports|next-step|notifications|photos|portfolio|reminders|reports|requests)/',
+      message: 'The platform knows no feature.',
+    }),
+  },
+  { files: ['mobile/**/*.{js,jsx}'], rules: forbid(serverCode, navigation) },
+  { files: ['mobile/{app,components}/**'], rules: forbid(serverCode, navigation, network) },
+  { files: ['mobile/components/navigation/**'], rules: forbid(serverCode, network) },
+  { files: ['mobile/{services,stores}/**'], rules: forbid(serverCode, navigation, userInterface) },
+  {
+    files: ['mobile/**/*.test.{js,jsx}', 'mobile/testing/**', 'mobile/**/__mocks__/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    rules: { 'no-restricted-imports': 'off' },
+  },
+]);
