@@ -1,0 +1,1 @@
+export const GRADES = ['A', 'B', 'C', 'NR'];

@@ -1,0 +1,81 @@
+import { partFindings, partRank, skuFinding, talliesOn } from './assess-sku.js';
+import { byRank } from './priority.js';
+import { DEADLINE_RULE, PART_RULE, SKU_RULES } from './ruleset.js';
+import { deadlineStep, partStep, SKUS_NAMED, skuStep } from './steps.js';
+
+const bySubject = (a, b) => (a.subject < b.subject ? -1 : 1);
+
+function skuSteps(rule, { skus, today }) {
+  return skus
+    .filter((sku) => rule.hits(sku, today))
+    .map((sku) => ({ ...skuFinding(rule, sku, today), sku }))
+    .sort(byRank)
+    .map((finding) => skuStep(finding, finding.sku));
+}
+
+function partSteps({ skus, partProgress = {}, today }) {
+  const findingsByPart = new Map();
+  for (const sku of skus) {
+    for (const { subject, rank, lifts } of partFindings(sku, today)) {
+      if (!findingsByPart.has(subject)) findingsByPart.set(subject, []);
+      findingsByPart.get(subject).push({ rank, lifts, sku });
+    }
+  }
+  return Array.from(findingsByPart, ([subject, findings]) => {
+    findings.sort(byRank);
+    const part = {
+      subject,
+      firstRank: findings[0].rank,
+      skuCount: findings.length,
+      lifts: findings.reduce((sum, finding) => sum + finding.lifts, 0),
+      progress: partProgress[subject] ?? null,
+      skus: findings.slice(0, SKUS_NAMED).map((finding) => finding.sku),
+    };
+    return { ...part, rank: partRank(part) };
+  })
+    .sort((a, b) => byRank(a, b) || bySubject(a, b))
+    .map((part) => partStep(part, part.skus[0]));
+}
+
+const deadlineSteps = ({ deadlines = [], today }) =>
+  DEADLINE_RULE.due(deadlines, today).map(deadlineStep);
+
+/** The same as the first of `skuSteps`, without ranking the others. */
+function firstSkuStep(rule, { skus, today }) {
+  let first = null;
+  let lowest = Infinity;
+  for (const sku of skus) {
+    if (!rule.hits(sku, today)) continue;
+    const priority = rule.priority(sku, today);
+    if (priority < lowest || (priority === lowest && sku.code < first.code)) {
+      first = sku;
+      lowest = priority;
+    }
+  }
+  return skuStep(skuFinding(rule, first, today), first);
+}
+
+/** Every step, in order. Takes `{ skus, partProgress, deadlines, today }`. */
+export const actionPlan = (portfolio) => [
+  ...SKU_RULES.flatMap((rule) => skuSteps(rule, portfolio)),
+  ...partSteps(portfolio),
+  ...deadlineSteps(portfolio),
+];
+
+/** The portfolio's counts and its first step (null when no rule hits), as `{ counts, step }`. */
+export function assessPortfolio(portfolio) {
+  const tallies = talliesOn(portfolio.today);
+  const totals = tallies.map(() => 0);
+  for (const sku of portfolio.skus) {
+    for (let index = 0; index < tallies.length; index += 1) {
+      if (tallies[index].test(sku)) totals[index] += 1;
+    }
+  }
+  const deadlines = deadlineSteps(portfolio);
+  const counts = Object.fromEntries(tallies.map(({ id }, index) => [id, totals[index]]));
+  counts[DEADLINE_RULE.id] = deadlines.length;
+
+  const skuRule = SKU_RULES.find((rule) => counts[rule.id] > 0);
+  if (skuRule) return { counts, step: firstSkuStep(skuRule, portfolio) };
+  return { counts, step: (counts[PART_RULE.id] > 0 ? partSteps(portfolio) : deadlines)[0] ?? null };
+}

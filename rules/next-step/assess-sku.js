@@ -1,0 +1,59 @@
+import { ADVISORIES, LAPSE_WARNING_DAYS } from '../advisories.js';
+import { addDays } from '../calendar.js';
+import { docStateOn } from '../doc-state.js';
+import { rankOf } from './priority.js';
+import { PART_RULE, SKU_RULES } from './ruleset.js';
+
+const isCompliant = (sku, today) =>
+  docStateOn(sku, today) === 'issued' && !sku.components.some(PART_RULE.isGap);
+
+/** Everything that is counted over a portfolio, as `{ id, test(sku) }`. */
+export const talliesOn = (today) => [
+  { id: 'skus', test: () => true },
+  { id: 'compliant', test: (sku) => isCompliant(sku, today) },
+  ...SKU_RULES.map((rule) => ({ id: rule.id, test: (sku) => rule.hits(sku, today) })),
+  { id: PART_RULE.id, test: (sku) => sku.components.some(PART_RULE.isGap) },
+  ...ADVISORIES.map((advisory) => ({ id: advisory.id, test: advisory.on(today) })),
+];
+
+export const skuFinding = (rule, sku, today) => ({
+  ruleId: rule.id,
+  subject: sku.id,
+  rank: rankOf(rule.priority(sku, today), sku.code),
+  lifts: rule.liftsLevel?.(sku) ? 1 : 0,
+});
+
+/** One finding for each distinct part with a gap, ranked among the SKUs that share the part. */
+export function partFindings(sku, today) {
+  const ranks = new Map();
+  for (const part of sku.components) {
+    if (!PART_RULE.isGap(part) || ranks.has(part.partKey)) continue;
+    ranks.set(
+      part.partKey,
+      rankOf(0, sku.code, part.name, part.partCode ?? '', part.material ?? ''),
+    );
+  }
+  const lifts = ranks.size === 1 && docStateOn(sku, today) === 'issued' ? 1 : 0;
+  return Array.from(ranks, ([subject, rank]) => ({ ruleId: PART_RULE.id, subject, rank, lifts }));
+}
+
+/**
+ * What the rules find on one SKU, in rule order. `lifts` is 1 where mending that finding alone
+ * would make the SKU count towards the compliance level.
+ */
+export const findingsOf = (sku, today) => [
+  ...SKU_RULES.filter((rule) => rule.hits(sku, today)).map((rule) => skuFinding(rule, sku, today)),
+  ...partFindings(sku, today),
+];
+
+/** A part's place among the parts; `firstRank` is the lowest rank of its findings. */
+export const partRank = (part) => rankOf(PART_RULE.priority(part), part.firstRank);
+
+/**
+ * A move from one day to another can change only SKUs whose `docValidUntil` lies in this range,
+ * so a store of findings need not reassess the rest.
+ */
+export function validUntilRangeAffected(oneDay, otherDay) {
+  const [earlier, later] = [oneDay, otherDay].sort();
+  return [earlier, addDays(later, LAPSE_WARNING_DAYS)];
+}

@@ -1,0 +1,63 @@
+const STAGES = ['review', 'ask', 'waiting'];
+const MOST_SKUS = 999_999_999;
+
+const stageOf = (progress) => progress?.stage ?? 'ask';
+
+/** One step a part, however many SKUs use it: one answer from its supplier serves them all. */
+export default {
+  id: 'component-gap',
+  article: '16(1)',
+  isGap: (component) => component.missingFields.length > 0,
+  priority({ skuCount, progress }) {
+    const stage = stageOf(progress);
+    return STAGES.indexOf(stage) * (MOST_SKUS + 1) + (stage === 'ask' ? MOST_SKUS - skuCount : 0);
+  },
+  explain({ component, progress, skuCount }, { format }) {
+    const stage = stageOf(progress);
+    const supplier = progress?.supplierName ?? component.supplierName;
+    const variant = stage === 'ask' && !supplier ? 'find' : stage;
+    return {
+      title: `${variant}.title`,
+      reason: `${variant}.reason`,
+      action: `${variant}.action`,
+      closing: skuCount > 1 ? 'shared' : null,
+      values: {
+        part: component.partCode ? `${component.name} (${component.partCode})` : component.name,
+        supplier,
+        fields: format.fields(component.missingFields),
+        date: progress?.dueAt && format.day(progress.dueAt),
+        count: skuCount,
+      },
+      dueAt: stage === 'waiting' ? progress.dueAt : null,
+      onWebsite: stage === 'review',
+      target: progress ? ['request', progress.requestId] : ['component', component.id],
+    };
+  },
+  messages: {
+    label: 'Open component gap',
+    ask: {
+      title: 'Ask {{supplier}} about {{part}}',
+      reason: 'This part of {{name}} ({{code}}) is missing: {{fields}}.',
+      action: 'Ask supplier',
+    },
+    find: {
+      title: 'Get the missing data for {{part}}',
+      reason:
+        'This part of {{name}} ({{code}}) has no supplier on file, and is missing: {{fields}}.',
+      action: 'Choose a supplier to ask',
+    },
+    waiting: {
+      title: 'Waiting for {{supplier}} until {{date}}',
+      reason: 'You asked about {{part}} in {{name}} ({{code}}). Still missing: {{fields}}.',
+      action: 'Open the request',
+    },
+    review: {
+      title: 'Review the answer from {{supplier}}',
+      reason:
+        'The answer about {{part}} in {{name}} ({{code}}) has arrived. The gap stays open until it is accepted.',
+      action: 'Read the answer',
+    },
+    shared_one: 'The part holds back {{count, number}} SKU.',
+    shared_other: 'The part holds back {{count, number}} SKUs, and one answer serves them all.',
+  },
+};

@@ -1,0 +1,39 @@
+import { docStateOn } from '../../doc-state.js';
+import { thenMostEuMarkets } from '../priority.js';
+
+const AFTER_EVERY_DATE = 99_999_999;
+
+// A DoC can be marked expired ahead of its date. That date then says nothing of how long ago.
+const lapsedOn = (sku, today) =>
+  sku.docValidUntil && sku.docValidUntil < today ? sku.docValidUntil : null;
+
+const asNumber = (date) =>
+  Number(date.slice(0, 4)) * 10_000 + Number(date.slice(5, 7)) * 100 + Number(date.slice(8));
+
+export default {
+  id: 'expired-doc',
+  article: '39(2)',
+  hits: (sku, today) => docStateOn(sku, today) === 'expired',
+  priority(sku, today) {
+    const date = lapsedOn(sku, today);
+    return thenMostEuMarkets(date ? asNumber(date) : AFTER_EVERY_DATE, sku);
+  },
+  liftsLevel: (sku) => sku.components.every((part) => part.missingFields.length === 0),
+  explain({ sku }, { today, format }) {
+    const date = lapsedOn(sku, today);
+    return {
+      reason: date ? 'reason' : 'reasonUndated',
+      values: { date: date && format.date(date) },
+      dueOn: date,
+    };
+  },
+  messages: {
+    label: 'Expired Declaration of Conformity',
+    title: 'Renew the Declaration of Conformity for {{code}}',
+    reason:
+      'Your own review date for {{name}} passed on {{date}}. The law sets no expiry, but the declaration must be kept current.',
+    reasonUndated:
+      'Your company has marked the declaration for {{name}} as expired. The law sets no expiry, but the declaration must be kept current.',
+    action: 'Open {{code}}',
+  },
+};

@@ -1,0 +1,18 @@
+import componentGap from './rules/component-gap.js';
+import expiredDoc from './rules/expired-doc.js';
+import missingSubstanceDeclaration from './rules/missing-substance-declaration.js';
+import notRecyclable from './rules/not-recyclable.js';
+import upcomingDeadline from './rules/upcoming-deadline.js';
+
+/** Raise this with any change to what hits or how it ranks: servers then rebuild their findings. */
+export const RULES_VERSION = 1;
+
+/** Rules that make one step for each SKU that they hit. */
+export const SKU_RULES = [expiredDoc, notRecyclable, missingSubstanceDeclaration];
+export const PART_RULE = componentGap;
+export const DEADLINE_RULE = upcomingDeadline;
+
+/** In priority order. The first that hits gives the next step. */
+export const RULES = [...SKU_RULES, PART_RULE, DEADLINE_RULE];
+
+export const ruleById = (id) => RULES.find((rule) => rule.id === id);

@@ -1,0 +1,28 @@
+import { brusselsDate } from '../calendar.js';
+import { KNOWN_FIELDS } from '../fields.js';
+
+// European spelling of dates, where the bare language would give the American one.
+const LOCALES = { en: 'en-GB', pt: 'pt-PT' };
+
+export const localeOf = (language) => LOCALES[language] ?? language;
+
+/** How values read in one language. `t` looks up `MESSAGES`, as i18next's does. */
+export function createWording(language, t) {
+  const locale = localeOf(language);
+  const dates = new Intl.DateTimeFormat(locale, { dateStyle: 'long', timeZone: 'UTC' });
+  const lists = new Intl.ListFormat(locale);
+  const regions = new Intl.DisplayNames(locale, { type: 'region' });
+  const date = (day) => dates.format(new Date(day));
+  const field = (name) => (KNOWN_FIELDS.includes(name) ? t(`fields.${name}`) : name);
+  return {
+    t,
+    format: {
+      date,
+      day: (instant) => date(brusselsDate(instant)),
+      list: (items) => lists.format(items),
+      countries: (codes) => lists.format(codes.map((code) => regions.of(code))),
+      field,
+      fields: (names) => lists.format(names.map(field)),
+    },
+  };
+}
