@@ -1,0 +1,52 @@
+import { fieldDefinition, MEASURES } from './fields.js';
+import { parseMeasurement } from './measurement.js';
+
+/** What a supplier may say in place of a value. Each needs a reason. */
+export const EXCUSES = ['not_applicable', 'not_available'];
+
+function readValues(field, { text = '', values = {} }) {
+  const { measures: ids } = fieldDefinition(field);
+  if (ids.length === 0) return { entry: text ? { field, status: 'provided', text } : null };
+
+  const parsed = ids
+    .filter((id) => values[id])
+    .map((id) => ({ id, ...parseMeasurement(values[id], id) }));
+  const errors = parsed
+    .filter(({ error }) => error)
+    .map(({ id, ...problem }) => ({ input: id, ...problem }));
+  if (errors.length > 0) return { errors };
+  if (parsed.length === 0) return { entry: null };
+
+  const complete = ids.every((id) => values[id] || MEASURES[id].optional);
+  const measures = parsed.map((measure) => ({ ...measure, unit: MEASURES[measure.id].unit }));
+  return { entry: { field, status: complete ? 'provided' : 'incomplete', measures } };
+}
+
+/**
+ * Reads what was typed for one field: `values` by measure or `text`, or else an `excuse` with its
+ * `reason`. Gives `{entry}`, null for a field left blank, or `{errors: [{input, error}]}`.
+ */
+export function readFieldAnswer(field, typed) {
+  const { excuse, reason } = typed;
+  const refuse = (input, error) => ({ errors: [{ input, error }] });
+  const { entry, errors } = readValues(field, typed);
+
+  if (EXCUSES.includes(excuse)) {
+    if (entry || errors) return refuse('excuse', 'valueAndExcuse');
+    if (!reason) return refuse('reason', 'reasonNeeded');
+    return { entry: { field, status: excuse, reason } };
+  }
+  if (errors) return { errors };
+  if (!reason) return { entry };
+  return entry ? { entry: { ...entry, reason } } : refuse('excuse', 'excuseNeeded');
+}
+
+/** Whether accepting this entry closes its gap. "Not available" and half a PFAS result do not. */
+export const closesGap = ({ status }) => status === 'provided' || status === 'not_applicable';
+
+export const unansweredFields = (fields, entries) =>
+  fields.filter((field) => !entries.some((entry) => entry.field === field));
+
+/** Whether the answer's files are evidence for Article 5, as opposed to other paperwork. */
+export const declaresSubstances = (entries) =>
+  entries.some(({ field, status }) => status === 'provided' && fieldDefinition(field).substance);
