@@ -1,0 +1,101 @@
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DetailPane } from '../../hooks/useLayout';
+import { makeStyles } from '../../styles';
+import { goBack } from '../navigation/goBack';
+import { Column, IconButton, Meter, Row, Text } from '../ui';
+import Gradient from './Gradient';
+
+const useStyles = makeStyles(({ colors, radius, shadow, size, space }) => ({
+  rounded: {
+    borderBottomLeftRadius: radius.xxl,
+    borderBottomRightRadius: radius.xxl,
+    zIndex: 1,
+    ...shadow.brand,
+  },
+  progress: { borderBottomLeftRadius: radius.xl, borderBottomRightRadius: radius.xl },
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.content,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.lg,
+  },
+  bar: { minHeight: size.touch },
+  slot: { minWidth: size.touch },
+  lip: {
+    height: radius.xl,
+    marginBottom: -1,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.page,
+  },
+}));
+
+/**
+ * Every screen's header. `form` is rounded, sheet (the page overlaps it) or progress (with
+ * `progress={{ value, label }}`). `back` is true, or a function to call in place of going back.
+ */
+const Hero = ({
+  form = 'rounded',
+  title,
+  subtitle,
+  back,
+  right,
+  progress,
+  alignStart,
+  children,
+}) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const pane = useContext(DetailPane);
+  const ownBack = typeof back === 'function' ? back : null;
+  const handleBack = ownBack ?? (back && !pane?.beside ? (pane?.onClose ?? goBack) : null);
+  return (
+    <Gradient style={[styles[form], { paddingTop: top }]}>
+      <Column style={styles.content}>
+        <Row style={styles.bar}>
+          {!alignStart && (
+            <View style={styles.slot}>
+              {handleBack && (
+                <IconButton
+                  variant="hero"
+                  icon="arrow-left"
+                  label={t('back')}
+                  onPress={() => handleBack()}
+                />
+              )}
+            </View>
+          )}
+          <Column gap={null} grow>
+            <Text
+              variant={back ? 'heading' : 'title'}
+              color="onHero"
+              center={!alignStart}
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text color="onHero" center={!alignStart} maxFontSizeMultiplier={1.4}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          <Row style={styles.slot}>{right}</Row>
+        </Row>
+        {progress && <Meter onHero {...progress} />}
+        {children}
+      </Column>
+      {form === 'sheet' && <View style={styles.lip} />}
+    </Gradient>
+  );
+};
+
+export default Hero;

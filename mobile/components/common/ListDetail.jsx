@@ -1,0 +1,58 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+
+import { DetailPane, useWide } from '../../hooks/useLayout';
+import { makeStyles } from '../../styles';
+
+const useStyles = makeStyles(({ colors }) => ({
+  panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  fill: { flex: 1 },
+  listBeside: {
+    width: '40%',
+    minWidth: 310,
+    maxWidth: 440,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+  },
+  hidden: { display: 'none' },
+  placeholder: { flex: 1, justifyContent: 'center' },
+}));
+
+/**
+ * The list beside its detail on a wide window, and one at a time on a narrow one. Both stay
+ * mounted across a fold or a rotation. `detail` is null while nothing is selected.
+ */
+const ListDetail = ({ list, detail, placeholder, onClose }) => {
+  const styles = useStyles();
+  const beside = useWide();
+  const covering = !beside && Boolean(detail);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!covering || Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [covering, onClose]),
+  );
+
+  return (
+    <View style={styles.panes}>
+      <View style={[beside ? styles.listBeside : styles.fill, covering && styles.hidden]}>
+        {list}
+      </View>
+      {detail ? (
+        <DetailPane value={{ beside, onClose }}>
+          <View style={styles.fill}>{detail}</View>
+        </DetailPane>
+      ) : (
+        beside && <View style={styles.placeholder}>{placeholder}</View>
+      )}
+    </View>
+  );
+};
+
+export default ListDetail;

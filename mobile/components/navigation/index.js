@@ -1,0 +1,4 @@
+export { useIsFocused } from '@react-navigation/native';
+
+export { goBack } from './goBack';
+export { useDiscardGuard } from './useDiscardGuard';

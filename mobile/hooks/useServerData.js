@@ -1,0 +1,72 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+
+import { ApiError } from '../services/api/errors';
+import { persister, queryClient } from '../services/queries';
+import { userKey, userScope, workspaceKey, workspaceScope } from '../services/scope';
+import { useSessionStore } from '../stores/session';
+
+export { messageOf } from '../services/api/errors';
+
+/** Query options whose answer can only ever be filed under the scope that it was asked in. */
+function scoped(currentScope, key, load, { persist = true, ...options } = {}) {
+  const scope = currentScope();
+  const assertScope = () => {
+    if (currentScope() !== scope) throw new ApiError();
+  };
+  return {
+    queryKey: [scope, ...key],
+    async queryFn(context) {
+      assertScope();
+      const answer = await load(context);
+      assertScope();
+      return answer;
+    },
+    persister: persist ? persister : undefined,
+    ...options,
+  };
+}
+
+/** The options of `useWorkspaceQuery`, for fetching ahead with `queryClient`. */
+export const workspaceQuery = (key, load, options) => scoped(workspaceScope, key, load, options);
+
+/** Data of the active workspace: the stored answer first, then the server's. */
+export function useWorkspaceQuery(key, load, options) {
+  const workspaceId = useSessionStore((state) => state.workspaceId);
+  const enabled = Boolean(workspaceId) && (options?.enabled ?? true);
+  return useQuery(workspaceQuery(key, load, { ...options, enabled }));
+}
+
+/** Data that belongs to the user, whichever workspace is active. */
+export function useUserQuery(key, load, options) {
+  const signedIn = useSessionStore((state) => Boolean(state.user));
+  const enabled = signedIn && (options?.enabled ?? true);
+  return useQuery(scoped(userScope, key, load, { ...options, enabled }));
+}
+
+const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
+
+/** A paged list of the active workspace. `loadPage(cursor)` gives a page; `data` is the items. */
+export function useWorkspacePages(key, loadPage, options) {
+  const query = useInfiniteQuery(
+    workspaceQuery(key, ({ pageParam }) => loadPage(pageParam ?? undefined), {
+      initialPageParam: null,
+      getNextPageParam: (page) => page.nextCursor,
+      select: joinPages,
+      ...options,
+    }),
+  );
+  const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
+  return { ...query, loadMore };
+}
+
+/** Reloads every query, of the user or the workspace, whose key starts with one of `keys`. */
+export const reload = (...keys) =>
+  Promise.all(
+    keys
+      .flatMap((key) => [userKey(...key), workspaceKey(...key)])
+      .map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+  );
+
+/** A write to the server. Whether it succeeds or not, the keys in `reloads` are loaded again. */
+export const useServerAction = (mutationFn, { reloads = [], ...options } = {}) =>
+  useMutation({ mutationFn, onSettled: () => void reload(...reloads), ...options });

@@ -1,0 +1,7 @@
+import { api } from './client';
+import { send } from './transport';
+
+export const accounts = {
+  signIn: (credentials) => send({ method: 'post', url: '/auth/login', data: credentials }),
+  workspaces: () => api.getAll('/workspaces', { workspaceId: null }),
+};

@@ -1,0 +1,61 @@
+import { create, isCancel } from 'axios';
+
+import { serverUrl, serverUrlIsSafe } from '../../config/server';
+import { i18n } from '../../localization';
+import { useConnectionStore } from '../../stores/connection';
+import { ApiError } from './errors';
+
+const TIMEOUT_MS = 20_000;
+const PROBE_MS = 5_000;
+
+export const http = create({ baseURL: serverUrl, timeout: TIMEOUT_MS });
+
+const isJson = ({ data }) => typeof data === 'object' && data !== null;
+
+let probing = false;
+
+/** One failed call may be a slow route, so /health decides whether the server is away. */
+export async function probeServer() {
+  if (probing) return;
+  probing = true;
+  const serverAnswers = await http.get('/health', { timeout: PROBE_MS }).then(isJson, () => false);
+  probing = false;
+  useConnectionStore.setState({ serverAnswers });
+}
+
+http.interceptors.request.use((config) => {
+  if (!serverUrlIsSafe) throw new ApiError({ message: i18n.t('errors.unsafeServer') });
+  config.headers.set('Accept-Language', i18n.language);
+  return config;
+});
+
+function unreachable() {
+  probeServer();
+  return new ApiError();
+}
+
+/**
+ * Sends one request and gives its body. A captive portal or a proxy can answer with any status,
+ * so a reply counts as the server's only when it is the JSON that the server sends.
+ */
+export async function send(config) {
+  let response;
+  try {
+    response = await http.request({ ...config, validateStatus: null });
+  } catch (error) {
+    throw error instanceof ApiError || isCancel(error) ? error : unreachable();
+  }
+  const { status, data } = response;
+  const succeeded = status >= 200 && status < 300;
+  const ours = succeeded ? status === 204 || isJson(response) : typeof data?.code === 'string';
+  if (!ours) throw unreachable();
+  useConnectionStore.setState({ serverAnswers: true });
+  if (!succeeded) throw new ApiError({ ...data, status });
+  return data;
+}
+
+export const keepProbing = () =>
+  setInterval(() => {
+    const { hasNetwork, serverAnswers } = useConnectionStore.getState();
+    if (hasNetwork && !serverAnswers) probeServer();
+  }, PROBE_MS);

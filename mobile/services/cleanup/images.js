@@ -1,0 +1,3 @@
+import { Image } from 'expo-image';
+
+export default { wipe: () => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]) };

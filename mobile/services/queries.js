@@ -1,0 +1,41 @@
+import { QueryClient } from '@tanstack/react-query';
+import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
+
+import { isOnline } from '../stores/connection';
+import { storage } from './device/storage';
+
+const FRESH_MS = 30_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      // Offline, a query still runs: it finds its stored answer, or fails at once.
+      networkMode: 'always',
+      refetchOnReconnect: 'always',
+      staleTime: FRESH_MS,
+      retry: (failures, error) => failures < 1 && !error.refused && isOnline(),
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Each query is stored on its own, so a screen reads only what it shows. */
+const stored = experimental_createQueryPersister({
+  maxAge: Infinity,
+  refetchOnRestore: 'always',
+  serialize: (query) => query,
+  deserialize: (query) => query,
+  storage: {
+    getItem: storage.get,
+    removeItem: storage.remove,
+    // A query that has left the cache was wiped. On a full disk the answer still shows.
+    setItem: (key, query) =>
+      queryClient.getQueryCache().get(query.queryHash) && storage.set(key, query).catch(() => {}),
+  },
+});
+
+export const persister = stored.persisterFn;
+
+queryClient.getQueryCache().subscribe(({ action, query }) => {
+  if (action?.manual && query.options.persister) stored.persistQuery(query);
+});

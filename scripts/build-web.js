@@ -1,0 +1,106 @@
+// Builds the browser version of the app into dist/app. Does nothing when that build is current.
+import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const root = fileURLToPath(new URL('..', import.meta.url));
+const mobile = path.join(root, 'mobile');
+const output = path.join(root, 'dist/app');
+const stamp = path.join(root, 'dist/app.sha256');
+const { resolve } = createRequire(path.join(mobile, 'package.json'));
+
+const BASE_URL = '/app';
+const SOURCES = ['mobile', 'rules', 'package-lock.json', 'scripts/build-web.js'];
+const NOT_SOURCE = /^(node_modules|testing|ios|android|\..*|.*\.test\.jsx?)$/;
+
+// The app calls no host but its own server, so what these libraries load at run time ships with it.
+const RUNTIME_FILES = {
+  'zxing_reader.wasm': 'zxing-wasm/reader/zxing_reader.wasm',
+  'pdfjs/pdf.worker.min.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
+};
+const PDF_FOLDERS = ['standard_fonts', 'wasm'];
+
+const filesIn = (entry) =>
+  fs.statSync(entry).isFile()
+    ? [entry]
+    : fs
+        .readdirSync(entry)
+        .filter((name) => !NOT_SOURCE.test(name))
+        .sort()
+        .flatMap((name) => filesIn(path.join(entry, name)));
+
+function hashSources() {
+  const hash = createHash('sha256');
+  for (const file of SOURCES.flatMap((source) => filesIn(path.join(root, source)))) {
+    hash.update(path.relative(root, file)).update(fs.readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+function exportApp(folder) {
+  const { status } = spawnSync(
+    process.execPath,
+    [resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', folder],
+    {
+      cwd: mobile,
+      // Progress goes to standard error, which keeps `npm pack --json` readable.
+      stdio: ['ignore', process.stderr, process.stderr],
+      env: {
+        ...process.env,
+        NODE_ENV: 'production',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        // The browser version talks to the server that it came from, whatever phones are built for.
+        EXPO_NO_DOTENV: '1',
+        EXPO_PUBLIC_SERVER_URL: '',
+        WEB_BASE_URL: BASE_URL,
+      },
+    },
+  );
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+function copyRuntimeFiles(folder) {
+  for (const [name, module] of Object.entries(RUNTIME_FILES)) {
+    fs.cpSync(resolve(module), path.join(folder, name));
+  }
+  const pdfjs = path.dirname(resolve('pdfjs-dist/package.json'));
+  for (const name of PDF_FOLDERS) {
+    fs.cpSync(path.join(pdfjs, name), path.join(folder, 'pdfjs', name), { recursive: true });
+  }
+}
+
+async function writeServiceWorker(folder) {
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    swDest: path.join(folder, 'sw.js'),
+    globDirectory: folder,
+    globPatterns: ['**/*'],
+    globIgnores: ['metadata.json', '**/LICENSE*'],
+    maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
+    navigateFallback: `${BASE_URL}/index.html`,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    skipWaiting: true,
+    clientsClaim: true,
+  });
+}
+
+const hash = hashSources();
+const current = fs.existsSync(output) && fs.existsSync(stamp) && fs.readFileSync(stamp, 'utf8');
+if (current !== hash) {
+  console.error('Building the browser version of the app. The first build takes a minute or two.');
+  // Built aside, so that a running server never serves half a build.
+  const staging = path.join(mobile, '.expo/web-build');
+  exportApp(staging);
+  console.error('Adding the files for offline use.');
+  copyRuntimeFiles(staging);
+  await writeServiceWorker(staging);
+  fs.rmSync(output, { recursive: true, force: true });
+  fs.mkdirSync(path.dirname(output), { recursive: true });
+  fs.renameSync(staging, output);
+  fs.writeFileSync(stamp, hash);
+}
