@@ -17,11 +17,16 @@ const SOURCES = ['mobile', 'rules', 'package-lock.json', 'scripts/build-web.js']
 const NOT_SOURCE = /^(node_modules|testing|ios|android|\..*|.*\.test\.jsx?)$/;
 
 // The app calls no host but its own server, so what these libraries load at run time ships with it.
-const RUNTIME_FILES = {
-  'zxing_reader.wasm': 'zxing-wasm/reader/zxing_reader.wasm',
-  'pdfjs/pdf.worker.min.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
-};
-const PDF_FOLDERS = ['standard_fonts', 'wasm'];
+const PDFJS_FILES = [
+  'legacy/build/pdf.min.mjs',
+  'legacy/build/pdf.worker.min.mjs',
+  'legacy/web/pdf_viewer.mjs',
+  'legacy/web/pdf_viewer.css',
+  'standard_fonts',
+  'cmaps',
+  'wasm',
+  'iccs',
+];
 
 const filesIn = (entry) =>
   fs.statSync(entry).isFile()
@@ -64,13 +69,13 @@ function exportApp(folder) {
 }
 
 function copyRuntimeFiles(folder) {
-  for (const [name, module] of Object.entries(RUNTIME_FILES)) {
-    fs.cpSync(resolve(module), path.join(folder, name));
-  }
+  const copy = (source, target) =>
+    fs.cpSync(source, path.join(folder, 'vendor', target, path.basename(source)), {
+      recursive: true,
+    });
   const pdfjs = path.dirname(resolve('pdfjs-dist/package.json'));
-  for (const name of PDF_FOLDERS) {
-    fs.cpSync(path.join(pdfjs, name), path.join(folder, 'pdfjs', name), { recursive: true });
-  }
+  copy(resolve('zxing-wasm/reader/zxing_reader.wasm'), '.');
+  for (const file of PDFJS_FILES) copy(path.join(pdfjs, file), 'pdfjs');
 }
 
 async function writeServiceWorker(folder) {
@@ -79,7 +84,7 @@ async function writeServiceWorker(folder) {
     swDest: path.join(folder, 'sw.js'),
     globDirectory: folder,
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json', '**/LICENSE*'],
+    globIgnores: ['metadata.json', '**/LICENSE*', 'vendor/pdfjs/cmaps/*'],
     maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
     navigateFallback: `${BASE_URL}/index.html`,
     inlineWorkboxRuntime: true,

@@ -1,4 +1,2 @@
-export { useIsFocused } from '@react-navigation/native';
-
 export { goBack } from './goBack';
 export { useDiscardGuard } from './useDiscardGuard';
