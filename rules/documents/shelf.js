@@ -1,0 +1,60 @@
+import substanceRule from '../next-step/rules/missing-substance-declaration.js';
+import { DOCUMENT_KINDS } from './kinds.js';
+
+const EVIDENCE_KINDS = ['doc', 'dossier', 'substance'];
+
+export const isKeptOffline = ({ status }) => status === 'current' || status === 'draft';
+
+function substanceAbsence(sku, current) {
+  if (!substanceRule.hits(sku)) return null;
+  const declared = new Set(current.map((document) => document.partKey));
+  const uncovered = sku.components.filter((part) => !declared.has(part.partKey));
+  if (uncovered.length === sku.components.length) return { reason: 'none', parts: [] };
+  return { reason: 'parts-uncovered', parts: [...new Set(uncovered.map((part) => part.name))] };
+}
+
+function absenceOf(kind, sku) {
+  const documents = sku.documents.filter((document) => document.kind === kind);
+  const current = documents.filter((document) => document.status === 'current');
+  if (kind === 'substance') return substanceAbsence(sku, current);
+  // A supplier's paper about one part does not stand in for the pack's own dossier.
+  if (current.some((document) => !document.partKey)) return null;
+  if (kind === 'doc' && ['issued', 'expired'].includes(sku.docState)) {
+    return { reason: 'issued-without-file', parts: [] };
+  }
+  const hasDraft = documents.some((document) => document.status === 'draft');
+  return { reason: hasDraft ? 'draft-only' : 'none', parts: [] };
+}
+
+const isOpenDraft = (draft, documents) =>
+  draft.status === 'draft' &&
+  !documents.some(
+    (other) =>
+      other.series === draft.series &&
+      other.version > draft.version &&
+      other.status !== 'withdrawn',
+  );
+
+const newestFirst = (a, b) =>
+  (b.issuedOn ?? '').localeCompare(a.issuedOn ?? '') || b.version - a.version;
+const wholePackFirst = (a, b) => Boolean(a.partKey) - Boolean(b.partKey) || newestFirst(a, b);
+
+/** A SKU's documents kind by kind: those to show, those that fold away, and what is absent. */
+export const shelveDocuments = (sku) =>
+  DOCUMENT_KINDS.map((kind) => {
+    const documents = sku.documents.filter((document) => document.kind === kind);
+    const isShown = (document) => document.status === 'current' || isOpenDraft(document, documents);
+    return {
+      kind,
+      shown: documents.filter(isShown).sort(wholePackFirst),
+      older: documents.filter((document) => !isShown(document)).sort(newestFirst),
+      absence: absenceOf(kind, sku),
+    };
+  });
+
+/** What an authority would ask for and not find, as `{ kind, reason, parts }`. */
+export const missingEvidence = (sku) =>
+  EVIDENCE_KINDS.flatMap((kind) => {
+    const absence = absenceOf(kind, sku);
+    return absence ? [{ kind, ...absence }] : [];
+  });

@@ -1,0 +1,98 @@
+import { isRecord, isText, summariseMeasure } from './outline.js';
+
+const isNumber = (value) => typeof value === 'number';
+
+function tidy(original, wording) {
+  const record = { ...original };
+  if (record.applicable === true && 'content' in record) delete record.applicable;
+  for (const key of ['recycled', 'renewable']) {
+    if (isNumber(record[key])) record[key] = wording.measure(record[key], '%');
+  }
+  // One unit serves a substance's concentration and its range.
+  const { unit, concentration, concentrationRange } = record;
+  if (isText(unit) && isNumber(concentration)) {
+    record.concentration = wording.measure(concentration, unit);
+    delete record.unit;
+  }
+  if (isText(unit) && Array.isArray(concentrationRange)) {
+    record.concentrationRange = concentrationRange.map((range) =>
+      isNumber(range?.min) && isNumber(range.max)
+        ? `${wording.text(range.min)}–${wording.measure(range.max, unit)}`
+        : range,
+    );
+  }
+  const keys = Object.keys(record);
+  return keys.length === 1 && isRecord(record.content) ? record.content : record;
+}
+
+function summarise(record, wording) {
+  const { key, ...unkeyed } = record;
+  const measure = summariseMeasure(unkeyed, wording);
+  if (isText(key) && measure) return { ...measure, label: wording.label(key) };
+  if (isText(key) && isText(record.value)) {
+    const { value, ...rest } = unkeyed;
+    return { label: wording.label(key), value: wording.text(value), rest };
+  }
+  if (isText(record.label) && isText(record.data)) {
+    const { label, data, type, ...rest } = record;
+    const value = isText(type?.typeUnit)
+      ? wording.measure(data, type.typeUnit)
+      : wording.text(data);
+    return { label: wording.text(label), value, rest };
+  }
+  if (isText(record.header) && isText(record.content)) {
+    const { header, content, contentType, ...rest } = record;
+    return { value: wording.text(header), rest: { linkURL: content, ...rest } };
+  }
+  const substance = Array.isArray(record.id) ? record.id[0] : null;
+  if (isText(substance?.name)) return { value: wording.text(substance.name), rest: record };
+  return summariseMeasure(record, wording);
+}
+
+/** Lists of substances come wrapped as `{ applicable, content }`. */
+const unwrap = (value) => (value?.applicable === true && value.content ? value.content : value);
+
+function divide(data) {
+  const {
+    identification,
+    characteristics,
+    materials,
+    sustainability,
+    operation,
+    commercial,
+    handling,
+    sources,
+    metadata,
+    additionalData,
+    ...other
+  } = data;
+  const { materialComposition, substancesOfConcern, ...otherMaterials } = isRecord(materials)
+    ? materials
+    : { materialComposition: materials };
+  return {
+    title: identification.type?.nameAtManufacturer,
+    sections: {
+      product: identification,
+      characteristics,
+      materials: unwrap(materialComposition),
+      substances: unwrap(substancesOfConcern),
+      sustainability,
+      operators: operation,
+      commercial,
+      handling,
+      sources,
+      passport: metadata,
+      additional: additionalData,
+      other: { ...otherMaterials, ...other },
+    },
+  };
+}
+
+/** The generic passport model of Catena-X. */
+export const catenaX = {
+  name: 'catena-x',
+  fits: (data) => isText(data.metadata?.passportIdentifier) && isRecord(data.identification),
+  divide,
+  tidy,
+  summarise,
+};

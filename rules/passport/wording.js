@@ -1,0 +1,46 @@
+import { LABELS } from './labels/index.js';
+import { unitSymbol } from './units.js';
+
+const MAX_TEXT_LENGTH = 2000;
+
+/** `netWeight`, `net_weight` and `@net-weight` all give "Net weight". */
+function spellOut(key) {
+  const words = key
+    .replace(/^@/, '')
+    .replace(/([a-z\d])([A-Z])/g, '$1 $2')
+    .replace(/[_-]+/g, ' ')
+    .replace(/ [A-Z](?=[a-z])/g, (start) => start.toLowerCase())
+    .trim();
+  return words ? words[0].toUpperCase() + words.slice(1) : key;
+}
+
+/** How a passport's keys and values read in one language. */
+export function passportWording(language) {
+  const own = LABELS[language] ?? LABELS.en;
+  const decimalMark = new Intl.NumberFormat(LABELS[language] ? language : 'en').format(0.5)[1];
+  const fields = new Map(Object.entries({ ...LABELS.en.fields, ...own.fields }));
+  const phrase = (key, values = {}) =>
+    (own.phrases[key] ?? LABELS.en.phrases[key]).replace(/{{(\w+)}}/g, (_, name) => values[name]);
+  const shorten = (text) =>
+    text.length > MAX_TEXT_LENGTH
+      ? phrase('shortened', { text: text.slice(0, MAX_TEXT_LENGTH) })
+      : text;
+
+  function text(value) {
+    if (typeof value === 'boolean') return phrase(value ? 'yes' : 'no');
+    // Never grouped or rounded: a number may be an identifier or a measured trace.
+    if (typeof value === 'number') return String(value).replace('.', decimalMark);
+    return value === null || value === '' ? '—' : shorten(value);
+  }
+
+  const measure = (value, unit) =>
+    unit === 'NIL' ? text(value) : `${text(value)}\u00a0${shorten(unitSymbol(unit))}`;
+
+  return {
+    phrase,
+    text,
+    measure,
+    label: (key) => fields.get(key) ?? shorten(spellOut(key)),
+    section: (key) => own.sections[key] ?? LABELS.en.sections[key],
+  };
+}
