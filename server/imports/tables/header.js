@@ -1,0 +1,77 @@
+import { ImportError, quoted } from './problems.js';
+
+/** What two headings share when they differ only in case, accents, spaces or punctuation. */
+export const headingKey = (heading) =>
+  heading
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '') || heading.trim();
+
+export const headingsOf = (cells) => Array.from(cells, (cell) => String(cell ?? '').trim());
+
+export function checkMap(map, columns) {
+  const isNames = (value) => Object.values(value).every((name) => typeof name === 'string' && name);
+  if (map?.constructor !== Object || !isNames(map)) {
+    throw new ImportError(
+      'The map must be a JSON object from our column names to the file\'s, such as {"sku_code": "Article no."}.',
+    );
+  }
+  const unknown = Object.keys(map).filter((name) => !Object.hasOwn(columns, name));
+  if (unknown.length > 0) {
+    throw new ImportError(
+      `The map names ${unknown.map(quoted).join(', ')}, which the import does not have. Its keys are our column names: ${Object.keys(columns).join(', ')}.`,
+    );
+  }
+}
+
+/** For each of our columns that the headings hold, the positions that could be it. */
+export function matchHeadings(headings, columns, map) {
+  const keys = headings.map(headingKey);
+  const matches = new Map();
+  for (const name of Object.keys(columns)) {
+    const key = headingKey(map[name] ?? name);
+    const alike = [...keys.keys()].filter((index) => keys[index] === key);
+    // A map may tell "Weight" from "Weight %" by spelling one out exactly.
+    const exact = alike.filter((index) => headings[index] === map[name]);
+    if (alike.length > 0) matches.set(name, exact.length > 0 ? exact : alike);
+  }
+  return matches;
+}
+
+const filledCount = (headings) => headings.filter(Boolean).length;
+
+/** The row, among the top rows of all sheets, that names most of our columns. */
+export function findHeader(sheets, columns, map) {
+  let best = null;
+  for (const sheet of sheets) {
+    sheet.top.forEach((cells, index) => {
+      const headings = headingsOf(cells);
+      const matches = matchHeadings(headings, columns, map);
+      const isBetter =
+        matches.size > 0 || best?.matches.size > 0
+          ? matches.size > (best?.matches.size ?? 0)
+          : filledCount(headings) > filledCount(best?.headings ?? []);
+      if (isBetter) best = { sheet, index, headings, matches };
+    });
+  }
+  if (!best) throw new ImportError('The file is empty. Expected a row of column names, then data.');
+  return best;
+}
+
+export function checkHeader({ headings, matches }, columns, map) {
+  const faults = [];
+  for (const [name, { required }] of Object.entries(columns)) {
+    const positions = matches.get(name) ?? [];
+    if (positions.length > 1) {
+      const twins = positions.map((index) => quoted(headings[index])).join(' and ');
+      faults.push(`The columns ${twins} both read as ${name}. Remove or rename one.`);
+    } else if (positions.length === 0 && map[name]) {
+      faults.push(`The map takes ${name} from ${quoted(map[name])}, but there is no such column.`);
+    } else if (positions.length === 0 && required) {
+      faults.push(`There is no ${name} column. Add it, or name yours in a --map file.`);
+    }
+  }
+  if (faults.length === 0) return;
+  const found = headings.filter(Boolean).slice(0, 40).map(quoted).join(', ');
+  throw new ImportError([...faults, `Columns found: ${found}.`].join('\n'));
+}
