@@ -1,10 +1,6 @@
 import { brusselsDate } from '../calendar.js';
 import { KNOWN_FIELDS } from '../fields.js';
-
-// European spelling of dates, where the bare language would give the American one.
-const LOCALES = { en: 'en-GB', pt: 'pt-PT' };
-
-export const localeOf = (language) => LOCALES[language] ?? language;
+import { localeOf } from '../languages.js';
 
 /** How values read in one language. `t` looks up `MESSAGES`, as i18next's does. */
 export function createWording(language, t) {

@@ -1,0 +1,85 @@
+import { Refusal } from '../platform/errors.js';
+import { hashSecret, newId, newSecret } from '../platform/ids.js';
+
+const ACCESS_TOKEN_MS = 15 * 60_000;
+const IDLE_SESSION_MS = 90 * 86_400_000;
+
+async function issueTokens(trx, clock, sessionId, parentHash) {
+  const tokens = { accessToken: newSecret(), refreshToken: newSecret() };
+  await trx
+    .insertInto('accessTokens')
+    .values({
+      hash: hashSecret(tokens.accessToken),
+      sessionId,
+      expiresAt: clock.instant(ACCESS_TOKEN_MS),
+    })
+    .execute();
+  await trx
+    .insertInto('refreshTokens')
+    .values({ hash: hashSecret(tokens.refreshToken), sessionId, parentHash })
+    .execute();
+  return tokens;
+}
+
+const sessionOfToken = (db, hash) =>
+  db.selectFrom('refreshTokens').select('sessionId').where('hash', '=', hash);
+
+/** A device has one session for a user: signing in again replaces it. */
+export const startSession = ({ db, clock }, userId, deviceId) =>
+  db.transaction().execute(async (trx) => {
+    const [id, now] = [newId(), clock.instant()];
+    await trx
+      .deleteFrom('sessions')
+      .where('userId', '=', userId)
+      .where('deviceId', '=', deviceId)
+      .execute();
+    await trx
+      .insertInto('sessions')
+      .values({ id, userId, deviceId, createdAt: now, lastUsedAt: now })
+      .execute();
+    return issueTokens(trx, clock, id, null);
+  });
+
+/**
+ * A refresh token works until one of its successors is used, so a lost reply signs nobody out.
+ * Using a token retires all others of the session but its own successors.
+ */
+export async function refreshSession({ db, clock }, refreshToken) {
+  const hash = hashSecret(refreshToken);
+  const refused = () => new Refusal(401, 'accounts:errors.session_ended');
+  if (!(await sessionOfToken(db, hash).executeTakeFirst())) throw refused();
+  return db.transaction().execute(async (trx) => {
+    const session = await trx
+      .updateTable('sessions')
+      .set({ lastUsedAt: clock.instant() })
+      .where('id', 'in', sessionOfToken(trx, hash))
+      .where('lastUsedAt', '>', clock.instant(-IDLE_SESSION_MS))
+      .returning('id')
+      .executeTakeFirst();
+    // Asked again, since the token may have been retired while this waited for the session's lock.
+    if (!session || !(await sessionOfToken(trx, hash).executeTakeFirst())) throw refused();
+    await trx
+      .deleteFrom('refreshTokens')
+      .where('sessionId', '=', session.id)
+      .where('hash', '!=', hash)
+      .where((is) => is('parentHash', 'is', null).or('parentHash', '!=', hash))
+      .execute();
+    return issueTokens(trx, clock, session.id, hash);
+  });
+}
+
+export const endSession = ({ db }, refreshToken) =>
+  db
+    .deleteFrom('sessions')
+    .where('id', 'in', sessionOfToken(db, hashSecret(refreshToken)))
+    .execute();
+
+export const expireAccessTokens = ({ db }) => db.deleteFrom('accessTokens').execute();
+
+export async function sweepSessions({ db, clock }) {
+  await db.deleteFrom('accessTokens').where('expiresAt', '<=', clock.instant()).execute();
+  await db
+    .deleteFrom('sessions')
+    .where('lastUsedAt', '<=', clock.instant(-IDLE_SESSION_MS))
+    .execute();
+}

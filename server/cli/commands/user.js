@@ -1,0 +1,63 @@
+import { InputError } from '../../platform/errors.js';
+import { askPassword } from '../password.js';
+import { defineCommand, printResult, withContext, WORKSPACE_OPTION } from '../run.js';
+
+const withUsers = async (work) => {
+  const users = await import('../../accounts/users.js');
+  return withContext((context) => work(users, context));
+};
+
+export default (program) => {
+  defineCommand(
+    program,
+    'user add <email>',
+    "Add or change a membership. A new user's password is asked for, or read from standard input",
+  )
+    .requiredOption(...WORKSPACE_OPTION)
+    .requiredOption('--role <role>', 'viewer, member or admin')
+    .option('--name <name>', 'the name that colleagues and suppliers see')
+    .action(async (email, options) => {
+      const { workspace: workspaceId, name } = options;
+      const member = {
+        workspaceId,
+        email,
+        role: options.role.toLowerCase(),
+        name,
+        password: askPassword,
+      };
+      const result = await withUsers((users, context) => users.addMember(context, member));
+      printResult(options, result, `${email} has the role ${member.role}.`);
+    });
+
+  defineCommand(program, 'user list', "List a workspace's members")
+    .requiredOption(...WORKSPACE_OPTION)
+    .action(async (options) => {
+      const items = await withUsers((users, context) =>
+        users.listMembers(context, options.workspace),
+      );
+      const lines = items.map(
+        ({ email, role, displayName }) => `${role.padEnd(6)}  ${email}  ${displayName}`,
+      );
+      printResult(options, { items }, lines.join('\n'));
+    });
+
+  defineCommand(program, 'user remove <email>', 'Remove a member from a workspace, at once')
+    .requiredOption(...WORKSPACE_OPTION)
+    .action(async (email, options) => {
+      const member = { workspaceId: options.workspace, email };
+      const removed = await withUsers((users, context) => users.removeMember(context, member));
+      if (!removed) throw new InputError(`${email} is not a member of that workspace.`);
+      printResult(options, { removed }, `${email} was removed.`);
+    });
+
+  defineCommand(
+    program,
+    'user password <email>',
+    'Set a new password, and sign the user out everywhere',
+  ).action(async (email, options) => {
+    const result = await withUsers((users, context) =>
+      users.resetPassword(context, email, askPassword),
+    );
+    printResult(options, result, `${email} has a new password.`);
+  });
+};

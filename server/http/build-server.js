@@ -1,0 +1,45 @@
+import compress from '@fastify/compress';
+import Fastify from 'fastify';
+import { loadFeatures } from '../features.js';
+import { installSandbox } from '../sandbox/routes.js';
+import { serveBrowserApp } from './browser-app.js';
+import { installErrorReplies } from './error-replies.js';
+import { serveFiles } from './file-route.js';
+import { installGuard } from './guard.js';
+import { serveHealth } from './health.js';
+import { serveOpenApi } from './openapi.js';
+import { installRequestLog } from './request-log.js';
+import { installSecurityHeaders } from './security-headers.js';
+
+/** The whole API on a context. It neither listens nor starts the timed work. */
+export async function buildServer(context) {
+  const features = await loadFeatures();
+  const app = Fastify({
+    trustProxy: context.config.trustProxy,
+    bodyLimit: 64 * 1024,
+    requestTimeout: 600_000,
+    routerOptions: { maxParamLength: 320 },
+    frameworkErrors: (error, request, reply) =>
+      reply.code(400).send({ code: 'bad_input', message: error.message }),
+  });
+  installSecurityHeaders(app);
+  installRequestLog(app, context);
+  installErrorReplies(app, context);
+  await serveOpenApi(app);
+  await app.register(compress, {
+    threshold: 4096,
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  if (context.config.sandbox) installSandbox(app, context);
+  installGuard(app, context);
+
+  serveHealth(app, context);
+  serveFiles(app, context, features);
+  await serveBrowserApp(app);
+  // Each in its own scope, so that a feature's body parsers and hooks reach no other.
+  for (const { routes } of features)
+    if (routes) await app.register(async (scope) => routes(scope, context));
+  context.jobs.register(features.flatMap((feature) => feature.jobs ?? []));
+  return app;
+}

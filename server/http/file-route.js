@@ -1,0 +1,22 @@
+import { notFound } from '../platform/errors.js';
+import { object, text } from '../platform/schemas.js';
+import { sendDownload } from './download.js';
+
+/** Knowing a key grants nothing: some feature must hold the file for this caller. */
+export function serveFiles(app, context, features) {
+  const finders = (name) => features.map((feature) => feature[name]).filter(Boolean);
+  const forUser = finders('findUserFile');
+  const forMember = [...finders('findFile'), ...forUser];
+  const options = {
+    schema: { summary: 'The bytes of a file', params: object({ fileKey: text }, ['fileKey']) },
+    config: { access: 'user-or-workspace' },
+    compress: false,
+  };
+  app.get('/files/:fileKey', options, async ({ params: { fileKey }, caller }, reply) => {
+    for (const find of caller.workspace ? forMember : forUser) {
+      const file = await find(context, fileKey, caller);
+      if (file) return sendDownload(reply, await context.files.read(fileKey), file);
+    }
+    throw notFound();
+  });
+}

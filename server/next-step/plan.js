@@ -1,0 +1,99 @@
+import { describeNextStep, describeStep } from '@packaging-tracker/rules';
+import { findingsOf, talliesOn } from '@packaging-tracker/rules/next-step/assess-sku';
+import { DEADLINE_RULE, PART_RULE } from '@packaging-tracker/rules/next-step/ruleset';
+import { partStep, skuStep } from '@packaging-tracker/rules/next-step/steps';
+import { requireWorkspace } from '../accounts/workspaces.js';
+import { inSnapshot } from '../platform/db/helpers.js';
+import { wordingIn } from '../platform/i18n.js';
+import { decodeCursor, pageOf } from '../platform/paging.js';
+import { deadlinesIn } from './deadlines.js';
+import { loadPartSteps, loadSkuFacts } from './facts.js';
+import { skusHeldBy, storedSteps, withPartFacts } from './stored-steps.js';
+
+/** Gives `read` the workspace's counts and findings as of one moment, and the wording for them. */
+const inView = ({ db, config }, { workspace: { id }, language }, read) =>
+  inSnapshot(db, async (snapshot) => {
+    const workspace = await requireWorkspace(snapshot, id);
+    const today = workspace.assessedOn;
+    const dueDeadlines = DEADLINE_RULE.due(deadlinesIn(language), today);
+    const counts = {
+      ...Object.fromEntries(talliesOn(today).map((tally) => [tally.id, 0])),
+      ...JSON.parse(workspace.counts),
+      [DEADLINE_RULE.id]: dueDeadlines.length,
+    };
+    const { websiteUrl } = config;
+    return read({
+      db: snapshot,
+      workspace,
+      today,
+      counts,
+      dueDeadlines,
+      websiteUrl,
+      wording: wordingIn(language),
+    });
+  });
+
+/** `caller` needs only `workspace`, which must be up to date, and `language`. */
+export const nextStep = (context, caller) =>
+  inView(context, caller, async (view) => {
+    const [step = null] = await storedSteps(view, null, 1);
+    return {
+      workspaceId: view.workspace.id,
+      ...describeNextStep({ counts: view.counts, step }, view),
+    };
+  });
+
+export const actionPlanPage = (context, caller, { cursor, limit }) =>
+  inView(context, caller, async (view) => {
+    const steps = await storedSteps(
+      view,
+      decodeCursor(cursor, ['string', 'string', 'string']),
+      limit + 1,
+    );
+    const { items, nextCursor } = pageOf(steps, limit, (step) => [
+      step.ruleId,
+      step.rank,
+      step.subject,
+    ]);
+    return { items: items.map((step) => describeStep(step, view)), nextCursor };
+  });
+
+/** All the SKUs that one step affects. */
+export async function stepSkus({ db }, workspaceId, { step, cursor, limit }) {
+  const [ruleId, subject = ''] = step.split(/:(.*)/s);
+  const [after] = decodeCursor(cursor, ['string']) ?? [''];
+  const skus =
+    ruleId === PART_RULE.id
+      ? skusHeldBy(db, subject).where('rank', '>', after)
+      : db.selectFrom('skus').select(['id', 'code', 'name']).where('id', '=', subject);
+  const rows = await skus
+    .where('workspaceId', '=', workspaceId)
+    .limit(limit + 1)
+    .execute();
+  return pageOf(rows, limit, (row) => [row.rank]);
+}
+
+/** Each SKU's own steps, by SKU id. */
+export const stepsBySku = (context, skus, caller) =>
+  inView(context, caller, async (view) => {
+    const facts = await loadSkuFacts(
+      view.db,
+      skus.map(({ id }) => id),
+    );
+    const partKeys = new Set(
+      facts.flatMap((sku) => sku.components.filter(PART_RULE.isGap).map((part) => part.partKey)),
+    );
+    const stored = await withPartFacts(view.db, [
+      ...(await loadPartSteps(view.db, partKeys)).values(),
+    ]);
+    const parts = new Map(stored.map((part) => [part.subject, part]));
+    const stepOf = (finding, sku) =>
+      finding.ruleId === PART_RULE.id
+        ? partStep(parts.get(finding.subject), sku)
+        : skuStep(finding, sku);
+    const stepsOf = (sku) =>
+      (sku.archivedAt ? [] : findingsOf(sku, view.today)).map((finding) =>
+        describeStep(stepOf(finding, sku), view),
+      );
+    return new Map(facts.map((sku) => [sku.id, stepsOf(sku)]));
+  });

@@ -1,0 +1,116 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Mutex, withTimeout } from 'async-mutex';
+import Database from 'better-sqlite3';
+import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+const LOCK_POLL_MS = 10;
+const SPARE_READERS = 4;
+
+function connect(file) {
+  const handle = new Database(file);
+  handle.pragma('journal_mode = WAL');
+  handle.pragma('synchronous = FULL');
+  handle.pragma('foreign_keys = ON');
+  handle.pragma('cache_size = -65536');
+  handle.pragma('journal_size_limit = 67108864');
+  handle.pragma('busy_timeout = 0');
+  const statements = new LRUCache({
+    maxSize: 2_000_000,
+    sizeCalculation: (statement, sql) => sql.length + 1000,
+    memoMethod: (sql) => handle.prepare(sql),
+  });
+  return { handle, prepare: (sql) => statements.memo(sql) };
+}
+
+function run(link, { sql, parameters }) {
+  const statement = link.prepare(sql);
+  if (statement.reader) return { rows: statement.all(parameters) };
+  return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+}
+
+/**
+ * better-sqlite3 waits for a lock on the event loop, and Kysely's own driver queues reads behind
+ * writes. Here reads have connections of their own, and writes wait their turn asynchronously, so
+ * a long import in another process stalls no read.
+ */
+class Driver {
+  #spareReaders = [];
+
+  constructor(file, lockWaitMs) {
+    Object.assign(this, { file, lockWaitMs });
+    const busy = Object.assign(new Error('database is locked'), { code: 'SQLITE_BUSY' });
+    this.turn = withTimeout(new Mutex(), lockWaitMs, busy);
+  }
+
+  async init() {
+    this.writer = await this.#whenUnlocked(() => connect(this.file));
+    this.reader = await this.#whenUnlocked(() => connect(this.file));
+  }
+
+  async #whenUnlocked(attempt) {
+    const giveUpAt = performance.now() + this.lockWaitMs;
+    for (;;) {
+      try {
+        return attempt();
+      } catch (error) {
+        if (!error.code?.startsWith('SQLITE_BUSY') || performance.now() > giveUpAt) throw error;
+        await sleep(LOCK_POLL_MS);
+      }
+    }
+  }
+
+  #runAlone(query) {
+    if (/^select/i.test(query.sql)) return this.#whenUnlocked(() => run(this.reader, query));
+    return this.turn.runExclusive(() => this.#whenUnlocked(() => run(this.writer, query)));
+  }
+
+  async acquireConnection() {
+    const connection = {
+      link: null,
+      executeQuery: async (query) =>
+        connection.link ? run(connection.link, query) : this.#runAlone(query),
+    };
+    return connection;
+  }
+
+  async beginTransaction(connection, { accessMode }) {
+    if (accessMode === 'read only') {
+      connection.link = this.#spareReaders.pop() ?? connect(this.file);
+      connection.link.prepare('begin').run();
+      return;
+    }
+    await this.turn.acquire();
+    connection.link = this.writer;
+    await this.#whenUnlocked(() => this.writer.prepare('begin immediate').run());
+  }
+
+  async commitTransaction({ link }) {
+    link.prepare('commit').run();
+  }
+
+  async rollbackTransaction({ link }) {
+    // A full disk has rolled back already.
+    if (link?.handle.inTransaction) link.prepare('rollback').run();
+  }
+
+  async releaseConnection(connection) {
+    const { link } = connection;
+    connection.link = null;
+    if (!link) return;
+    if (link === this.writer) this.turn.release();
+    else if (this.#spareReaders.length < SPARE_READERS) this.#spareReaders.push(link);
+    else link.handle.close();
+  }
+
+  async destroy() {
+    for (const { handle } of [...this.#spareReaders, this.reader, this.writer]) handle.close();
+  }
+}
+
+export const sqliteDialect = (file, lockWaitMs) => ({
+  createDriver: () => new Driver(file, lockWaitMs),
+  createAdapter: () => new SqliteAdapter(),
+  createQueryCompiler: () => new SqliteQueryCompiler(),
+  createIntrospector: (db) => new SqliteIntrospector(db),
+});

@@ -1,0 +1,33 @@
+import { existsSync } from 'node:fs';
+import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { spool } from './spool.js';
+
+async function syncFolder(folder) {
+  // Windows cannot open a folder, and makes a rename durable by itself.
+  if (process.platform === 'win32') return;
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
+}
+
+export function createFolderStore(root, spoolFolder) {
+  const pathOf = (fileKey) => path.join(root, fileKey.slice(0, 2), fileKey);
+  return {
+    put: (source) =>
+      spool(spoolFolder, source, async (temporary, { fileKey }) => {
+        const folder = path.dirname(pathOf(fileKey));
+        const created = await mkdir(folder, { recursive: true, mode: 0o700 });
+        await rename(temporary, pathOf(fileKey));
+        await syncFolder(folder);
+        if (created) await syncFolder(root);
+      }),
+    read: async (fileKey) =>
+      (await open(pathOf(fileKey))).createReadStream({ highWaterMark: 262_144 }),
+    remove: (fileKey) => rm(pathOf(fileKey), { force: true }),
+    async *keys() {
+      if (!existsSync(root)) return;
+      for (const folder of await readdir(root)) yield* await readdir(path.join(root, folder));
+    },
+    close() {},
+  };
+}

@@ -1,0 +1,42 @@
+import { createReadStream } from 'node:fs';
+import {
+  DeleteObjectCommand,
+  GetObjectCommand,
+  paginateListObjectsV2,
+  PutObjectCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
+import { spool } from './spool.js';
+
+/** `url` is `s3://bucket` or `s3://bucket/prefix`. The client reads the usual `AWS_*` settings. */
+export function createS3Store({ url, region, selfHosted }, spoolFolder) {
+  const { hostname: Bucket, pathname } = new URL(url);
+  const Prefix = `${pathname}/`.replace(/\/+/g, '/').slice(1);
+  const client = new S3Client({
+    region,
+    forcePathStyle: selfHosted,
+    // Not every compatible store reads the trailing checksums that the client adds by default.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+    requestHandler: { connectionTimeout: 5000, socketTimeout: 60_000 },
+  });
+  const at = (fileKey) => ({ Bucket, Key: Prefix + fileKey });
+  return {
+    put: (source) =>
+      spool(spoolFolder, source, async (temporary, { fileKey, bytes }) => {
+        const Body = createReadStream(temporary);
+        await client
+          .send(new PutObjectCommand({ ...at(fileKey), Body, ContentLength: bytes }))
+          .finally(() => Body.destroy());
+      }),
+    read: async (fileKey) => (await client.send(new GetObjectCommand(at(fileKey)))).Body,
+    remove: (fileKey) => client.send(new DeleteObjectCommand(at(fileKey))),
+    async *keys() {
+      for await (const page of paginateListObjectsV2({ client }, { Bucket, Prefix })) {
+        const names = (page.Contents ?? []).map(({ Key }) => Key.slice(Prefix.length));
+        yield* names.filter((name) => /^[0-9a-f]{64}$/.test(name));
+      }
+    },
+    close: () => client.destroy(),
+  };
+}

@@ -1,0 +1,48 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+const ABANDONED_AFTER_MS = 86_400_000;
+
+export const spoolFolder = (config) => path.join(config.dataDir, 'spool');
+
+/**
+ * Writes a Buffer or stream to a temporary file while hashing it, then hands the file to
+ * `keep(temporaryPath, stored)`. Gives `stored`: `{ fileKey, sha256, bytes }`.
+ */
+export async function spool(folder, source, keep) {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const temporary = path.join(folder, randomUUID());
+  const hash = createHash('sha256');
+  let bytes = 0;
+  async function* measure(chunks) {
+    for await (const chunk of chunks) {
+      hash.update(chunk);
+      bytes += chunk.length;
+      yield chunk;
+    }
+  }
+  try {
+    const chunks = source instanceof Uint8Array ? [source] : source;
+    await pipeline(measure(chunks), createWriteStream(temporary, { mode: 0o600, flush: true }));
+    const sha256 = hash.digest('hex');
+    const stored = { fileKey: sha256, sha256, bytes };
+    await keep(temporary, stored);
+    return stored;
+  } finally {
+    await rm(temporary, { force: true });
+  }
+}
+
+/** Removes what a killed process left half written. */
+export async function sweepSpool(folder) {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  for (const name of await readdir(folder)) {
+    const file = path.join(folder, name);
+    const written = await stat(file).catch(() => null);
+    if (written && Date.now() - written.mtimeMs > ABANDONED_AFTER_MS)
+      await rm(file, { force: true, recursive: true });
+  }
+}

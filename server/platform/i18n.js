@@ -1,0 +1,45 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { LANGUAGES } from '@packaging-tracker/rules/languages';
+import { MESSAGES } from '@packaging-tracker/rules/next-step/messages';
+import { createWording } from '@packaging-tracker/rules/next-step/wording';
+import acceptLanguage from 'accept-language-parser';
+import i18next from 'i18next';
+
+const LOCALES = new URL('../locales/', import.meta.url);
+
+function namespacesOf(language) {
+  const read = (file) => JSON.parse(readFileSync(new URL(`${language}/${file}`, LOCALES), 'utf8'));
+  const files = readdirSync(new URL(language, LOCALES));
+  return {
+    ...Object.fromEntries(files.map((file) => [file.replace('.json', ''), read(file)])),
+    rules: MESSAGES[language],
+  };
+}
+
+const i18n = i18next.createInstance();
+i18n.init({
+  resources: Object.fromEntries(readdirSync(LOCALES).map((code) => [code, namespacesOf(code)])),
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  showSupportNotice: false,
+  // Messages are plain text. Whoever puts one in a page escapes it there.
+  interpolation: { escapeValue: false },
+});
+
+const byLanguage = (create) => {
+  const made = new Map();
+  return (language) => made.get(language) ?? made.set(language, create(language)).get(language);
+};
+
+/** `t('namespace:key', values)` for one language. */
+export const translator = byLanguage((language) => i18n.getFixedT(language));
+
+/** The rule engine's wording; its `format` writes dates, lists, countries and missing fields. */
+export const wordingIn = byLanguage((language) =>
+  createWording(language, i18n.getFixedT(language, 'rules')),
+);
+
+/** The language of ours that best suits an `Accept-Language` header, or null. */
+export const pickLanguage = (header) =>
+  (header && acceptLanguage.pick(LANGUAGES, header.toLowerCase(), { loose: true })) || null;

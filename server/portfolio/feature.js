@@ -1,0 +1,20 @@
+import { allWorkspaces } from '../accounts/workspaces.js';
+import { spoolFolder, sweepSpool } from '../platform/files/spool.js';
+import { upToDate } from './change.js';
+import routes from './routes.js';
+
+async function catchUpWorkspaces(context) {
+  for (const workspace of await allWorkspaces(context.db)) await upToDate(context, workspace);
+}
+
+export default {
+  routes,
+  jobs: [
+    { name: 'catch-up', everyMs: 30_000, run: catchUpWorkspaces },
+    {
+      name: 'sweep-spool',
+      everyMs: 86_400_000,
+      run: ({ config }) => sweepSpool(spoolFolder(config)),
+    },
+  ],
+};

@@ -1,0 +1,55 @@
+import {
+  anyObject,
+  arrayOf,
+  idParams,
+  instant,
+  listOf,
+  object,
+  pageQuery,
+  text,
+  textUpTo,
+} from '../platform/schemas.js';
+import { skuHistory } from './history.js';
+import { skuDetailSchema, skuSchema, supplierSchema } from './schemas.js';
+import { skuDetail } from './sku-detail.js';
+import { listSuppliers } from './suppliers.js';
+import { syncSkus } from './sync.js';
+
+export default async function routes(app, context) {
+  const sync = {
+    summary: 'Every SKU, or with `since` those that changed',
+    querystring: pageQuery(1000, 5000, { since: textUpTo(200) }),
+    response: { 200: listOf(skuSchema, { removed: arrayOf(text), syncToken: text }) },
+  };
+  app.get('/skus', { schema: sync }, ({ caller, query }) =>
+    syncSkus(context, caller.workspace, query),
+  );
+
+  const detail = {
+    summary: 'One SKU in full',
+    params: idParams,
+    response: { 200: await skuDetailSchema() },
+  };
+  app.get('/skus/:id', { schema: detail }, ({ caller, params }) =>
+    skuDetail(context, params.id, caller),
+  );
+
+  const history = {
+    summary: "A SKU's timeline, newest first",
+    params: idParams,
+    querystring: pageQuery(100, 500),
+    response: { 200: listOf(object({ id: text, kind: text, detail: anyObject, at: instant })) },
+  };
+  app.get('/skus/:id/history', { schema: history }, ({ caller, params, query }) =>
+    skuHistory(context, caller.workspace.id, params.id, query),
+  );
+
+  const suppliers = {
+    summary: "The workspace's suppliers, by name",
+    querystring: pageQuery(1000, 5000),
+    response: { 200: listOf(supplierSchema) },
+  };
+  app.get('/suppliers', { schema: suppliers }, ({ caller, query }) =>
+    listSuppliers(context, caller.workspace.id, query),
+  );
+}

@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { describe } from 'node:test';
+import pg from 'pg';
+import { needsPostgres } from './needs.js';
+
+async function onPostgres(statement) {
+  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** Empty storage of its own, as `{ env, remove }`. `engine` is 'sqlite' or 'postgres'. */
+export async function createStorage(engine = 'sqlite') {
+  const env = { DATA_DIR: await mkdtemp(path.join(tmpdir(), 'tracker-')) };
+  const database = engine === 'postgres' && `test_${randomUUID().replaceAll('-', '')}`;
+  if (database) {
+    await onPostgres(`create database ${database}`);
+    env.DATABASE_URL = new URL(`/${database}`, process.env.TEST_DATABASE_URL).href;
+  }
+  async function remove() {
+    await rm(env.DATA_DIR, { recursive: true, force: true });
+    if (database) await onPostgres(`drop database ${database} with (force)`);
+  }
+  return { env, remove };
+}
+
+/** Declares `suite(engine)` once for SQLite and once for PostgreSQL. */
+export function describeOnBoth(name, suite) {
+  describe(`${name}, on SQLite`, () => suite('sqlite'));
+  describe(`${name}, on PostgreSQL`, needsPostgres(), () => suite('postgres'));
+}
