@@ -1,0 +1,94 @@
+import { fireAtProblem, REMINDER_LIMITS } from '@packaging-tracker/rules/reminders';
+import { DEADLINES } from '../content/deadlines.js';
+import { notFound, Refusal } from '../platform/errors.js';
+import { newId } from '../platform/ids.js';
+
+const refuse = (code, status = 400) =>
+  new Refusal(status, `reminders:errors.${code}`, { values: REMINDER_LIMITS });
+
+const workspaceIdsOf = (db, userId) =>
+  db.selectFrom('memberships').select('workspaceId').where('userId', '=', userId);
+
+/** A reminder outlives its owner's membership, but then no longer names the SKU. */
+const remindersOf = (db, userId) =>
+  db
+    .selectFrom('reminders')
+    .leftJoin('skus', (join) =>
+      join
+        .onRef('skus.id', '=', 'reminders.skuId')
+        .on('skus.workspaceId', 'in', workspaceIdsOf(db, userId)),
+    )
+    .select(['reminders.id', 'userId', 'title', 'fireAt', 'leadMinutes', 'deadlineId'])
+    .select(['skus.id as skuId', 'skus.code as skuCode', 'skus.workspaceId'])
+    .where('userId', '=', userId);
+
+const requireReminder = (db, userId, id) =>
+  remindersOf(db, userId).where('reminders.id', '=', id).executeTakeFirstOrThrow(notFound);
+
+/** The columns for `input`. A time that `before` already had may be in the past. */
+async function checked({ db, clock }, userId, input, before) {
+  const { leadMinutes = 0, skuId = null, deadlineId = null } = input;
+  const title = input.title.trim();
+  if (!title) throw refuse('title_needed');
+
+  const problem = fireAtProblem(input.fireAt, clock.now());
+  if (problem && Date.parse(input.fireAt) !== Date.parse(before?.fireAt)) throw refuse(problem);
+
+  if (skuId && deadlineId) throw refuse('one_link');
+  if (deadlineId && !DEADLINES.some(({ id }) => id === deadlineId)) throw notFound();
+  if (skuId) {
+    await db
+      .selectFrom('skus')
+      .select('id')
+      .where('id', '=', skuId)
+      .where('workspaceId', 'in', workspaceIdsOf(db, userId))
+      .executeTakeFirstOrThrow(notFound);
+  }
+  return { title, fireAt: new Date(input.fireAt).toISOString(), leadMinutes, skuId, deadlineId };
+}
+
+/** Runs `work(context)` in a transaction that holds the user's row, so their writes take turns. */
+const inTurn = (context, userId, work) =>
+  context.db.transaction().execute(async (db) => {
+    await db
+      .updateTable('users')
+      .set(({ ref }) => ({ locale: ref('locale') }))
+      .where('id', '=', userId)
+      .execute();
+    return work({ ...context, db });
+  });
+
+export const listReminders = ({ db }, userId) =>
+  remindersOf(db, userId).orderBy('fireAt').orderBy('reminders.id').execute();
+
+export const createReminder = (outer, userId, input) =>
+  inTurn(outer, userId, async (context) => {
+    const { db } = context;
+    const row = { id: newId(), userId, ...(await checked(context, userId, input)) };
+    const { held } = await db
+      .selectFrom('reminders')
+      .select(({ fn }) => fn.countAll().as('held'))
+      .where('userId', '=', userId)
+      .executeTakeFirst();
+    if (Number(held) >= REMINDER_LIMITS.perUser) throw refuse('too_many_reminders', 409);
+    await db.insertInto('reminders').values(row).execute();
+    return requireReminder(db, userId, row.id);
+  });
+
+export const changeReminder = (outer, userId, id, changes) =>
+  inTurn(outer, userId, async (context) => {
+    const { db } = context;
+    const before = await requireReminder(db, userId, id);
+    const row = await checked(context, userId, { ...before, ...changes }, before);
+    await db.updateTable('reminders').set(row).where('id', '=', id).execute();
+    return requireReminder(db, userId, id);
+  });
+
+export async function deleteReminder({ db }, userId, id) {
+  await db
+    .deleteFrom('reminders')
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .returning('id')
+    .executeTakeFirstOrThrow(notFound);
+}
