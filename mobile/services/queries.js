@@ -4,7 +4,7 @@ import { experimental_createQueryPersister } from '@tanstack/react-query-persist
 import { isOnline } from '../stores/connection';
 import { storage } from './device/storage';
 
-const FRESH_MS = 30_000;
+const FRESH_MS = 5_000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -73,15 +73,17 @@ const Hero = ({
             </View>
           )}
           <Column gap={null} grow>
-            <Text
-              variant={back ? 'heading' : 'title'}
-              color="onHero"
-              center={!alignStart}
-              numberOfLines={3}
-              maxFontSizeMultiplier={1.4}
-            >
-              {title}
-            </Text>
+            {title ? (
+              <Text
+                variant={back ? 'heading' : 'title'}
+                color="onHero"
+                center={!alignStart}
+                numberOfLines={3}
+                maxFontSizeMultiplier={1.4}
+              >
+                {title}
+              </Text>
+            ) : null}
             {subtitle ? (
               <Text color="onHero" center={!alignStart} maxFontSizeMultiplier={1.4}>
                 {subtitle}

@@ -4,5 +4,6 @@ export { default as LastSynced } from './LastSynced';
 export { default as List } from './List';
 export { default as ListDetail } from './ListDetail';
 export { default as Notice } from './Notice';
+export { default as PagedList } from './PagedList';
 export { default as QueryView } from './QueryView';
 export { default as Screen } from './Screen';

@@ -38,14 +38,22 @@ export const Menu = ({ style, children }) => {
 };
 
 /** `right` takes the place of the chevron. */
-export const MenuRow = ({ icon, tone, title, subtitle, right, ...props }) => {
+export const MenuRow = ({
+  icon,
+  tone,
+  title,
+  titleVariant = 'label',
+  subtitle,
+  right,
+  ...props
+}) => {
   const styles = useStyles();
   const Surface = props.onPress ? Tappable : View;
   return (
     <Surface style={styles.row} {...props}>
       {icon ? <IconTile icon={icon} tone={tone} /> : null}
       <Column gap={null} grow>
-        <Text variant="label">{title}</Text>
+        <Text variant={titleVariant}>{title}</Text>
         {subtitle ? <Text color="secondary">{subtitle}</Text> : null}
       </Column>
       {right ?? (props.onPress && <Icon name="chevron-right" />)}

@@ -1,0 +1,20 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { Stack } from 'expo-router';
+
+import { useTheme } from '../../styles';
+
+const OPTIONS = { headerShown: false, animation: 'slide_from_right' };
+
+const StackRoutes = () => {
+  const { scheme, colors } = useTheme();
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>
+      <Stack screenOptions={OPTIONS}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </ThemeProvider>
+  );
+};
+
+export default StackRoutes;

@@ -1,0 +1,121 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useReloadOnReturn } from '../../hooks/useFreshWorkspace';
+import { usePortfolioSearch } from '../../hooks/usePortfolioSearch';
+import { useSelection } from '../../hooks/useSelection';
+import { activeFilters } from '../../services/portfolio/search';
+import { Hero, LastSynced, List, Notice, QueryView, Screen } from '../common';
+import { Button, IconButton, Row, SearchField } from '../ui';
+import ActiveFilters from './ActiveFilters';
+import FilterSheet from './FilterSheet';
+import SelectionBar from './SelectionBar';
+import SkuRow from './SkuRow';
+
+const SkuList = ({ openId, onOpen }) => {
+  const { t } = useTranslation('portfolio');
+  const { query, today, found, text, setText, filter, setFilter, clear } = usePortfolioSearch();
+  const selection = useSelection();
+  const [filtering, setFiltering] = useState(false);
+  const list = useRef(null);
+  useReloadOnReturn(query.refetch);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [text, filter]);
+
+  const all = query.data?.skus;
+  const filterCount = activeFilters(filter).length;
+  const counted = found.length === all?.length ? 'count' : 'countFound';
+
+  const hero = (
+    <Hero
+      alignStart
+      title={t('common:tabs.portfolio')}
+      subtitle={all && t(counted, { count: all.length, found: found.length })}
+      right={
+        <>
+          {all?.length > 0 && (
+            <IconButton
+              variant="hero"
+              icon={selection.ids ? 'close' : 'checkbox-multiple-marked-outline'}
+              label={t(selection.ids ? 'select.stop' : 'select.start')}
+              onPress={selection.ids ? selection.stop : () => selection.set([])}
+            />
+          )}
+          <IconButton
+            variant="hero"
+            icon="barcode-scan"
+            label={t('scan')}
+            onPress={() => router.push('/scan')}
+          />
+        </>
+      }
+    >
+      <Row>
+        <SearchField label={t('search')} value={text} onChangeText={setText} style={{ flex: 1 }} />
+        <IconButton
+          variant="hero"
+          icon="tune-variant"
+          label={filterCount ? t('filter.active', { count: filterCount }) : t('filter.title')}
+          count={filterCount}
+          onPress={() => setFiltering(true)}
+        />
+      </Row>
+    </Hero>
+  );
+
+  const nothing = all?.length ? (
+    <Notice icon="magnify" tone="neutral" title={t('noMatch.title')} message={t('noMatch.message')}>
+      <Button variant="secondary" title={t('noMatch.clear')} onPress={clear} />
+    </Notice>
+  ) : (
+    <Notice icon="package-variant" title={t('empty')} />
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      header={hero}
+      footer={selection.ids && <SelectionBar selection={selection} all={all} found={found} />}
+    >
+      <List
+        ref={list}
+        data={found}
+        onRefresh={query.refetch}
+        header={
+          <>
+            <ActiveFilters filter={filter} onChange={setFilter} />
+            <LastSynced query={query} />
+          </>
+        }
+        empty={
+          <QueryView query={query} rows={5}>
+            {() => nothing}
+          </QueryView>
+        }
+        renderItem={({ item }) => (
+          <SkuRow
+            sku={item}
+            today={today}
+            open={item.id === openId}
+            ticked={selection.ids?.has(item.id)}
+            onPress={selection.ids ? selection.toggle : onOpen}
+            onLongPress={selection.toggle}
+          />
+        )}
+      />
+      <FilterSheet
+        visible={filtering}
+        filter={filter}
+        markets={query.data?.markets ?? []}
+        count={found.length}
+        onChange={setFilter}
+        onClose={() => setFiltering(false)}
+      />
+    </Screen>
+  );
+};
+
+export default SkuList;

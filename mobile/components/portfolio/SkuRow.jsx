@@ -1,0 +1,52 @@
+import { docStateOn } from '@packaging-tracker/rules/doc-state';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Chip, Column, GradeChip, Icon, Row, Text } from '../ui';
+import DocChip from './DocChip';
+
+const MARKETS_SHOWN = 4;
+
+/** `ticked` is undefined outside selection mode. */
+const SkuRow = ({ sku, today, open, ticked, onPress, onLongPress }) => {
+  const { t } = useTranslation('portfolio');
+  const selecting = ticked !== undefined;
+  const markets = sku.markets.slice(0, MARKETS_SHOWN).join(' ');
+  const hidden = sku.markets.length - MARKETS_SHOWN;
+  return (
+    <Card
+      testID="sku-row"
+      role={selecting ? 'checkbox' : 'button'}
+      aria-checked={ticked}
+      selected={ticked ?? open}
+      onPress={() => onPress(sku)}
+      onLongPress={() => onLongPress(sku)}
+    >
+      <Row gap="md">
+        <GradeChip grade={sku.grade} />
+        <Column gap={null} grow>
+          <Text variant="label" numberOfLines={2}>
+            {sku.name}
+          </Text>
+          <Text color="secondary" numberOfLines={1}>
+            {sku.code}
+          </Text>
+        </Column>
+        {selecting && (
+          <Icon
+            name={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            color={ticked ? 'brand' : 'outline'}
+          />
+        )}
+      </Row>
+      <Row gap="xs" wrap>
+        <DocChip state={docStateOn(sku, today)} />
+        {sku.hasGaps && <Chip tone="warning" icon="alert-outline" label={t('hasGaps')} />}
+        {!sku.grade && <Chip label={t('common:grade.none')} />}
+        {markets ? <Chip label={hidden > 0 ? `${markets} +${hidden}` : markets} /> : null}
+      </Row>
+    </Card>
+  );
+};
+
+export default memo(SkuRow);

@@ -1,0 +1,60 @@
+import { KNOWN_FIELDS } from '@packaging-tracker/rules/fields';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { makeStyles } from '../../styles';
+import { Chip, Column, Row, Text } from '../ui';
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  row: {
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  linked: { borderColor: colors.brand, backgroundColor: colors.selected },
+  top: { alignItems: 'flex-start' },
+}));
+
+const ComponentRow = ({ sku, component, linked, ...props }) => {
+  const { t } = useTranslation('portfolio');
+  const styles = useStyles();
+  const format = useFormat();
+  const { name, material, weightG, supplierName, partCode, missingFields } = component;
+  const hasGap = missingFields.length > 0;
+  const weight = weightG != null && t('sku.grams', { weight: format.number(weightG) });
+  const lines = [
+    [material, weight],
+    [supplierName, partCode],
+  ].map((facts) => facts.filter(Boolean).join(' · '));
+  const fieldName = (field) => (KNOWN_FIELDS.includes(field) ? t(`fields.${field}`) : field);
+
+  return (
+    <View
+      testID={linked ? 'linked-component' : 'component'}
+      style={[styles.row, linked && styles.linked]}
+      {...props}
+    >
+      <Row style={styles.top}>
+        <Column gap={null} grow>
+          <Text variant="label">{name}</Text>
+          {lines.filter(Boolean).map((line, index) => (
+            <Text key={index} color="secondary">
+              {line}
+            </Text>
+          ))}
+        </Column>
+        {hasGap && <Chip tone="warning" icon="alert-outline" label={t('sku.gap')} />}
+      </Row>
+      {hasGap && (
+        <Text variant="strong" color="warning">
+          {t('sku.missing', { fields: format.list(missingFields.map(fieldName)) })}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+export default ComponentRow;

@@ -1,0 +1,44 @@
+import { brusselsDate } from '@packaging-tracker/rules/calendar';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useNextStep';
+import { Chip, Row } from '../ui';
+
+const StepFacts = ({ step, affectedCount = 0 }) => {
+  const { t } = useTranslation('steps');
+  const format = useFormat();
+  const today = useToday();
+  const { article, dueAt, dueConditional, levelChange } = step;
+  const dueOn = dueAt && brusselsDate(dueAt);
+  const overdue = Boolean(dueOn) && dueOn < today;
+  const dueWording = dueConditional ? 'dueEarliest' : overdue ? 'overdue' : 'due';
+
+  return (
+    <Row gap="xs" wrap>
+      {dueOn ? (
+        <Chip
+          icon="calendar-outline"
+          tone={overdue ? 'danger' : 'info'}
+          label={t(dueWording, { date: format.day(dueOn) })}
+        />
+      ) : null}
+      {article ? <Chip icon="scale-balance" label={t('common:article', { article })} /> : null}
+      {affectedCount > 0 && (
+        <Chip icon="package-variant-closed" label={t('affected', { count: affectedCount })} />
+      )}
+      {levelChange && (
+        <Chip
+          icon="trending-up"
+          tone="success"
+          label={t('levelChange', {
+            from: format.percent(levelChange.from),
+            to: format.percent(levelChange.to),
+          })}
+        />
+      )}
+    </Row>
+  );
+};
+
+export default StepFacts;

@@ -1,0 +1,52 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { AppState } from 'react-native';
+
+import { isOnline } from '../stores/connection';
+import { useNextStep, useToday } from './useNextStep';
+import { usePortfolio } from './usePortfolio';
+import { reload } from './useServerData';
+
+const POLL_MS = 60_000;
+
+/** The level, the card and the list are reloaded together, so that they tell one story. */
+export const reloadAssessment = () => reload(['workspaces'], ['next-step'], ['portfolio']);
+
+/** Tabs stay mounted, so coming back to one would not otherwise load anything. */
+export function useReloadOnReturn(load) {
+  const visited = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (visited.current) load();
+      visited.current = true;
+    }, [load]),
+  );
+}
+
+function useOnChange(value, effect) {
+  const previous = useRef(value);
+  const run = useEffectEvent(effect);
+  useEffect(() => {
+    if (previous.current !== undefined && previous.current !== value) run();
+    previous.current = value;
+  }, [value]);
+}
+
+/** Keeps the portfolio on the device, and what is on screen in step with the server. */
+export function useFreshWorkspace() {
+  // Home comes first: the portfolio is read and synced only once the card has settled.
+  const { isFetched } = useNextStep();
+  const portfolio = usePortfolio({ enabled: isFetched });
+
+  useOnChange(useToday(), reloadAssessment);
+  useOnChange(portfolio.data?.syncToken, () =>
+    reload(['workspaces'], ['next-step'], ['action-plan'], ['sku']),
+  );
+
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (AppState.currentState === 'active' && isOnline()) reloadAssessment();
+    }, POLL_MS);
+    return () => clearInterval(timer);
+  }, []);
+}

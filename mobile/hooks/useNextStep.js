@@ -1,0 +1,24 @@
+import { addDays, brusselsDate, daysBetween } from '@packaging-tracker/rules/calendar';
+
+import { steps } from '../services/api/steps';
+import { useNow } from './useNow';
+import { useWorkspacePages, useWorkspaceQuery } from './useServerData';
+
+export const useNextStep = (options) => useWorkspaceQuery(['next-step'], steps.next, options);
+
+export const useActionPlan = () => useWorkspacePages(['action-plan'], steps.plan);
+
+export const useStepSkus = (stepId) =>
+  useWorkspacePages(['step-skus', stepId], (cursor) => steps.skus(stepId, cursor));
+
+/**
+ * Today in Brussels, as the server would say it: its last date plus the midnights since. A phone
+ * whose own date is wrong therefore still agrees with it about what has lapsed.
+ */
+export function useToday() {
+  const { data, dataUpdatedAt } = useNextStep({ refetchOnMount: false, retryOnMount: false });
+  const deviceDate = brusselsDate(useNow());
+  if (!data) return deviceDate;
+  const midnights = daysBetween(brusselsDate(dataUpdatedAt), deviceDate);
+  return addDays(data.assessedOn, Math.max(midnights, 0));
+}

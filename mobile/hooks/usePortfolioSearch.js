@@ -1,0 +1,35 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+
+import { filterFor, narrow, NO_FILTER, search } from '../services/portfolio/search';
+import { useToday } from './useNextStep';
+import { usePortfolio } from './usePortfolio';
+
+/** The portfolio under the user's search and filters. A link's `show` replaces both. */
+export function usePortfolioSearch() {
+  const query = usePortfolio();
+  const today = useToday();
+  const navigation = useNavigation();
+  const { show } = useLocalSearchParams();
+  const [text, setText] = useState('');
+  const [filter, setFilter] = useState(() => filterFor(show));
+
+  useEffect(() => {
+    if (!show) return;
+    setText('');
+    setFilter(filterFor(show));
+    // Used up, so that following the same link again applies it again.
+    navigation.setParams({ show: undefined, sku: undefined });
+  }, [show, navigation]);
+
+  const entries = query.data?.entries;
+  const settledText = useDeferredValue(text);
+  const filtered = useMemo(() => narrow(entries ?? [], filter, today), [entries, filter, today]);
+  const found = useMemo(() => search(filtered, settledText), [filtered, settledText]);
+
+  const clear = () => {
+    setText('');
+    setFilter(NO_FILTER);
+  };
+  return { query, today, found, text, setText, filter, setFilter, clear };
+}

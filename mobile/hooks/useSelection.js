@@ -1,0 +1,16 @@
+import { useCallback, useState } from 'react';
+
+/** Ticking rows of a list. `ids` is a Set, or null outside selection mode. */
+export function useSelection() {
+  const [ids, setIds] = useState(null);
+  const toggle = useCallback(
+    ({ id }) =>
+      setIds((before) => {
+        const after = new Set(before);
+        if (!after.delete(id)) after.add(id);
+        return after;
+      }),
+    [],
+  );
+  return { ids, toggle, set: (next) => setIds(new Set(next)), stop: () => setIds(null) };
+}

@@ -1,0 +1,6 @@
+import { api } from './client';
+
+export const skus = {
+  changes: (params, options) => api.get('/skus', { params, ...options }),
+  detail: (id) => api.get(`/skus/${encodeURIComponent(id)}`),
+};
