@@ -9,13 +9,15 @@ import { figure, ImportError } from './problems.js';
 const SEPARATORS = [',', ';', '\t'];
 const SAMPLE_BYTES = 256 * 1024;
 
-function decode(bytes, encoding) {
+export function decodeText(bytes, chosenEncoding) {
+  const encoding =
+    chosenEncoding ?? (isUtf8(bytes) ? 'UTF-8' : chardet.detect(bytes.subarray(0, SAMPLE_BYTES)));
   if (!iconv.encodingExists(encoding)) {
     throw new ImportError(
       `The encoding ${encoding} is not known. Save the file as "CSV UTF-8", or pass an --encoding such as windows-1252.`,
     );
   }
-  return iconv.decode(bytes, encoding);
+  return { text: iconv.decode(bytes, encoding), encoding };
 }
 
 const split = (text, delimiter, options) =>
@@ -49,9 +51,7 @@ function readRows(text, separator) {
 
 /** One reading of the text for each separator; the one that shows a header is the right one. */
 export function csvSheets(bytes, chosenEncoding) {
-  const encoding =
-    chosenEncoding ?? (isUtf8(bytes) ? 'UTF-8' : chardet.detect(bytes.subarray(0, SAMPLE_BYTES)));
-  const text = decode(bytes, encoding);
+  const { text, encoding } = decodeText(bytes, chosenEncoding);
   const top = text.slice(0, TABLE_LIMITS.rowCharacters);
   return SEPARATORS.map((separator) => ({
     separator,

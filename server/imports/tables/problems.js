@@ -1,7 +1,11 @@
+import { InputError } from '../../platform/errors.js';
+
 const LISTED_PROBLEMS = 1_000;
 const SHOWN_CHARACTERS = 80;
 
 export const figure = (number) => number.toLocaleString('en');
+
+export const counted = (count, noun) => `${figure(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 export function quoted(value) {
   const text = String(value);
@@ -10,11 +14,11 @@ export function quoted(value) {
   );
 }
 
-/** Input that cannot be imported. `problems` lists `{ row, column, value, message }`, if any. */
-export class ImportError extends Error {
+/** Input that cannot be imported. `details.problems` lists `{ row, column, value, message }`, if any. */
+export class ImportError extends InputError {
   constructor(message, problems = []) {
     super(message);
-    this.problems = problems;
+    this.details = { problems };
   }
 }
 
@@ -51,7 +55,7 @@ export class Problems {
     const problems = this.#listed.sort((one, other) => one.row - other.row);
     const unlisted = this.#count - problems.length;
     const lines = [
-      `Nothing was imported. Found ${figure(this.#count)} problem${this.#count > 1 ? 's' : ''}:`,
+      `Nothing was imported. Found ${counted(this.#count, 'problem')}:`,
       ...problems.map(problemLine),
       ...(unlisted > 0 ? [`… and ${figure(unlisted)} more.`] : []),
     ];

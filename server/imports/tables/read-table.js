@@ -33,8 +33,9 @@ export async function readInputFile(path) {
   });
 }
 
-async function openSheets({ path, sheet, encoding }) {
+async function openSheets({ path, sheet, encoding, onLongRead }) {
   const bytes = await readInputFile(path);
+  if (bytes.length > MEGABYTE) onLongRead?.();
   const signature = bytes.toString('hex', 0, 4);
   if (signature === OLD_OFFICE_SIGNATURE) {
     throw new ImportError(

@@ -1,0 +1,50 @@
+import { InputError } from '../platform/errors.js';
+import { defineCommand, WORKSPACE_OPTION } from './run.js';
+
+const PROGRESS_EVERY_MS = 1000;
+
+/** Declares a command that reads one table, with the options that all of them share. */
+export const defineTableImport = (program, usage, description) =>
+  defineCommand(program, usage, description)
+    .requiredOption(...WORKSPACE_OPTION)
+    .option('--map <file>', "a JSON file from our column names to the file's")
+    .option('--sheet <name>', 'the sheet to read, in a workbook with several')
+    .option('--encoding <name>', "a CSV file's encoding, such as windows-1250");
+
+async function readMap(path) {
+  const { readInputFile } = await import('../imports/tables/read-table.js');
+  const { decodeText } = await import('../imports/tables/csv.js');
+  const { text } = decodeText(await readInputFile(path));
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new InputError(`The map ${path} is not valid JSON: ${error.message}`);
+  }
+}
+
+/** The command's file and options, as `readTable` takes them. */
+export const tableSource = async (path, { map, sheet, encoding }) => ({
+  path,
+  sheet,
+  encoding,
+  map: map && (await readMap(map)),
+  onLongRead: () => console.error(`Reading ${path}…`),
+});
+
+export function printNotices({ ignoredColumns, notices }) {
+  if (ignoredColumns.length > 0) console.error(`Ignored columns: ${ignoredColumns.join(', ')}`);
+  for (const notice of notices) console.error(notice);
+}
+
+/** Gives `(done, total)`, which prints a line a second. A short import prints none. */
+export function progressPrinter(things) {
+  let printedAt = performance.now();
+  return (done, total) => {
+    if (performance.now() - printedAt < PROGRESS_EVERY_MS) return;
+    printedAt = performance.now();
+    const percent = Math.floor((100 * done) / total);
+    console.error(
+      `${done.toLocaleString('en')} of ${total.toLocaleString('en')} ${things} (${percent}%)`,
+    );
+  };
+}

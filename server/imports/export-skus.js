@@ -1,0 +1,65 @@
+import { pipeline } from 'node:stream/promises';
+import { stringify } from 'csv-stringify';
+import { requireWorkspace } from '../accounts/workspaces.js';
+import { inSnapshot } from '../platform/db/helpers.js';
+import { componentsBySku, liveSkus, readSku } from '../portfolio/sku-rows.js';
+import { COMPONENT_LEVEL, SKU_COLUMNS, SKU_LEVEL, SUPPLIER_LEVEL } from './sku-columns.js';
+import { guardFormula } from './tables/formula-guard.js';
+
+const PAGE = 1000;
+
+function cellOf(value) {
+  if (typeof value === 'boolean') return value ? 'yes' : 'no';
+  // A fourth decimal keeps 1.234 from ever being read as a thousand and more.
+  if (typeof value === 'number') return String(value).replace(/^[1-9]\d{0,2}\.\d{3}$/, '$&0');
+  return guardFormula([value ?? ''].flat().join('; '));
+}
+
+const cellsOf = (level, values = {}) =>
+  Object.fromEntries(
+    Object.entries(level).map(([column, { field }]) => [column, cellOf(values[field])]),
+  );
+
+function componentCells(component, supplier) {
+  const cells = cellsOf(COMPONENT_LEVEL, { ...component, supplier: supplier?.name });
+  // A bare share of 1 or less could be taken for a fraction.
+  if (cells.weight_share && component.weightShare <= 1) cells.weight_share += '%';
+  return { ...cells, ...cellsOf(SUPPLIER_LEVEL, supplier) };
+}
+
+async function* rowsOf(db, workspaceId) {
+  const suppliers = await db
+    .selectFrom('suppliers')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .execute();
+  const supplierById = new Map(suppliers.map((supplier) => [supplier.id, supplier]));
+  const pageAfter = (codeKey) =>
+    liveSkus(db, workspaceId).where('codeKey', '>', codeKey).orderBy('codeKey').limit(PAGE).execute();
+
+  for (let skus = await pageAfter(''); skus.length > 0; skus = await pageAfter(skus.at(-1).codeKey)) {
+    const components = await componentsBySku(
+      db,
+      skus.map(({ id }) => id),
+    );
+    for (const sku of skus) {
+      const cells = { sku_code: cellOf(sku.code), ...cellsOf(SKU_LEVEL, readSku(sku)) };
+      for (const component of components.get(sku.id) ?? [{}]) {
+        yield { ...cells, ...componentCells(component, supplierById.get(component.supplierId)) };
+      }
+    }
+  }
+}
+
+/** Writes the SKUs that are not archived to `output`, as CSV that imports again with no change. */
+export const exportSkus = ({ db }, workspaceId, output) =>
+  inSnapshot(db, async (snapshot) => {
+    await requireWorkspace(snapshot, workspaceId);
+    const csv = stringify({
+      bom: true,
+      header: true,
+      columns: Object.keys(SKU_COLUMNS),
+      quoted_match: /;/,
+    });
+    await pipeline(rowsOf(snapshot, workspaceId), csv, output);
+  });

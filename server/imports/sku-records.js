@@ -1,0 +1,110 @@
+import { matchKey } from '@packaging-tracker/rules/codes';
+import { sameValue } from '../portfolio/merge-values.js';
+import { COMPONENT_LEVEL, SKU_LEVEL, SUPPLIER_LEVEL } from './sku-columns.js';
+import { quoted } from './tables/problems.js';
+
+export const MOST_COMPONENTS = 500;
+
+const SKU_FIELDS = Object.entries(SKU_LEVEL);
+const COMPONENT_FIELDS = Object.entries(COMPONENT_LEVEL);
+const SUPPLIER_FIELDS = Object.entries(SUPPLIER_LEVEL);
+// Sheets often fill a quantity of 1 and a share of 100% all the way down, so those two don't count.
+const PART_DETAILS = Object.keys(COMPONENT_LEVEL).filter(
+  (column) => column !== 'quantity' && column !== 'weight_share',
+);
+
+const shown = (value) => (typeof value === 'boolean' ? (value ? 'yes' : 'no') : String(value));
+const isEmpty = (row, column) => row[column] == null && !row.faulty?.has(column);
+
+/** Takes a row's values into `target`. Empty cells defer to filled ones; filled ones must agree. */
+function absorb(target, fields, row, problems, describe) {
+  for (const [column, { field }] of fields) {
+    const value = row[column];
+    const known = target[field];
+    if (value === undefined || (value === null && known !== undefined)) continue;
+    if (known == null) {
+      target[field] = value;
+      if (row.row !== target.row) (target.laterRows ??= {})[field] = row.row;
+    } else if (!sameValue(known, value)) {
+      const other = target.laterRows?.[field] ?? target.row;
+      const message = `disagrees with ${quoted(shown(known))} in row ${other}. Expected the same value in every row of ${describe(target)}.`;
+      problems.add(row.row, column, shown(value), message);
+    }
+  }
+}
+
+const describeSku = ({ code }) => `SKU ${code}`;
+const describeSupplier = ({ name }) => `the supplier ${name}`;
+
+const continues = (row, record) =>
+  !isEmpty(row, 'component') &&
+  SKU_FIELDS.every(
+    ([column, { field }]) => row[column] == null || sameValue(row[column], record[field]),
+  );
+
+function refuseOrphans(row, owner, columns, problems) {
+  const filled = columns.filter((column) => row[column] != null);
+  if (filled.length === 0 || !isEmpty(row, owner)) return;
+  const message = `The cell is empty, but the row fills ${filled.join(', ')}. Expected the ${owner}'s name.`;
+  problems.add(row.row, owner, null, message);
+}
+
+/** The columns that a table has but that have no effect without the column that they describe. */
+export function idleColumns(table) {
+  const unused = table.has('component')
+    ? !table.has('supplier') && SUPPLIER_LEVEL
+    : { ...COMPONENT_LEVEL, ...SUPPLIER_LEVEL };
+  return Object.keys(unused).filter(table.has);
+}
+
+/** Folds the rows into one record a SKU, as `saveSkus` takes them. Faults go to `table.problems`. */
+export function skuRecords({ rows, problems, has }) {
+  const records = new Map();
+  const suppliers = new Map();
+
+  function recordOf(row, previous) {
+    if (row.sku_code != null) {
+      const key = matchKey(row.sku_code);
+      if (!records.has(key)) records.set(key, { code: row.sku_code, row: row.row });
+      return records.get(key);
+    }
+    if (previous && continues(row, previous) && isEmpty(row, 'sku_code')) return previous;
+    // What follows a refused code is still checked, but belongs to no SKU.
+    if (!isEmpty(row, 'sku_code')) return { code: '?', row: row.row };
+    problems.add(row.row, 'sku_code', null, "The cell is empty. Expected the SKU's code.");
+    return null;
+  }
+
+  function supplierOf(row) {
+    if (has('supplier')) refuseOrphans(row, 'supplier', ['supplier_email'], problems);
+    if (row.supplier == null) return row.supplier;
+    const key = matchKey(row.supplier);
+    if (!suppliers.has(key)) suppliers.set(key, { name: row.supplier, row: row.row });
+    absorb(suppliers.get(key), SUPPLIER_FIELDS, row, problems, describeSupplier);
+    return suppliers.get(key);
+  }
+
+  function addComponent(record, row) {
+    if (has('component')) refuseOrphans(row, 'component', PART_DETAILS, problems);
+    if (row.component === undefined) return;
+    record.components ??= [];
+    if (row.component === null) return;
+    const component = {};
+    for (const [column, { field }] of COMPONENT_FIELDS) component[field] = row[column];
+    component.supplier = supplierOf(row);
+    if (record.components.push(component) === MOST_COMPONENTS + 1) {
+      const message = `has too many components. Expected at most ${MOST_COMPONENTS} in one SKU.`;
+      problems.add(row.row, 'sku_code', record.code, message);
+    }
+  }
+
+  let record = null;
+  for (const row of rows) {
+    record = recordOf(row, record);
+    if (!record) continue;
+    if (row.faulty?.has('sku_name')) record.hasRefusedName = true;
+    absorb(record, SKU_FIELDS, row, problems, describeSku);
+    addComponent(record, row);
+  }
+  return [...records.values()];
+}
