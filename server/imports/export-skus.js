@@ -35,9 +35,17 @@ async function* rowsOf(db, workspaceId) {
     .execute();
   const supplierById = new Map(suppliers.map((supplier) => [supplier.id, supplier]));
   const pageAfter = (codeKey) =>
-    liveSkus(db, workspaceId).where('codeKey', '>', codeKey).orderBy('codeKey').limit(PAGE).execute();
+    liveSkus(db, workspaceId)
+      .where('codeKey', '>', codeKey)
+      .orderBy('codeKey')
+      .limit(PAGE)
+      .execute();
 
-  for (let skus = await pageAfter(''); skus.length > 0; skus = await pageAfter(skus.at(-1).codeKey)) {
+  for (
+    let skus = await pageAfter('');
+    skus.length > 0;
+    skus = await pageAfter(skus.at(-1).codeKey)
+  ) {
     const components = await componentsBySku(
       db,
       skus.map(({ id }) => id),

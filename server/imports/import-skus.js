@@ -32,7 +32,8 @@ async function readRecords({ db }, workspaceId, source) {
   table.problems.throwIfAny();
   const idle = idleColumns(table);
   const lacking = table.has('component') ? 'supplier' : 'component';
-  if (idle.length > 0) table.notices.push(`With no ${lacking} column, ${idle.join(', ')} had no effect.`);
+  if (idle.length > 0)
+    table.notices.push(`With no ${lacking} column, ${idle.join(', ')} had no effect.`);
   return { records, ignoredColumns: [...table.ignoredColumns, ...idle], notices: table.notices };
 }
 
@@ -62,5 +63,11 @@ export async function importSkus(context, workspaceId, source, { dryRun, ...obse
     throw error;
   });
   const { created, updated, unchanged } = saved;
-  return { created, updated, unchanged, ignoredColumns, notices: [...notices, ...noticesOf(saved)] };
+  return {
+    created,
+    updated,
+    unchanged,
+    ignoredColumns,
+    notices: [...notices, ...noticesOf(saved)],
+  };
 }

@@ -22,7 +22,8 @@ export function noticesOf({ keptSupplied, archivedCodes, changedSuppliers }) {
     ({ code, component, field }) => `${field} of ${component} in ${code}`,
   );
   const contacts = changedSuppliers.map(
-    ({ name, contactEmail, language }) => `${name} (${contactEmail ?? 'no email'}, ${language ?? 'no language'})`,
+    ({ name, contactEmail, language }) =>
+      `${name} (${contactEmail ?? 'no email'}, ${language ?? 'no language'})`,
   );
   return [
     supplied.length > 0 &&

@@ -18,7 +18,7 @@ export async function listSuppliers({ db }, workspaceId, { cursor, limit }) {
 
 /**
  * Adds or updates suppliers, each `{ name, contactEmail?, language? }`. Gives all of the
- * workspace's by `matchKey` of their name; those that this altered have `altered` set.
+ * workspace's `byName` (its `matchKey`), and the `changedSuppliers` among those it had before.
  */
 export async function saveSuppliers(change, suppliers) {
   const { trx, workspaceId } = change;
@@ -47,6 +47,6 @@ export async function saveSuppliers(change, suppliers) {
   }
   await upsertAll(trx, 'suppliers', [...altered.values()], ['id']);
   if (altered.size > 0) change.touchWorkspace();
-  for (const row of altered.values()) row.altered = true;
-  return byName;
+  const changedSuppliers = stored.map(({ nameKey }) => altered.get(nameKey)).filter(Boolean);
+  return { byName, changedSuppliers };
 }

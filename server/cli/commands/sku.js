@@ -13,6 +13,11 @@ function defineSwitch(program, verb, outcome, description) {
 }
 
 export default (program) => {
-  defineSwitch(program, 'archive', 'archived', 'Take SKUs out of the portfolio; their records stay');
+  defineSwitch(
+    program,
+    'archive',
+    'archived',
+    'Take SKUs out of the portfolio; their records stay',
+  );
   defineSwitch(program, 'restore', 'restored', 'Put archived SKUs back into the portfolio');
 };
