@@ -9,7 +9,7 @@ const MIGRATION_LOCK = 20_250_040;
 export const knownMigrations = async () =>
   (await readdir(FOLDER)).map((file) => file.replace('.js', '')).sort();
 
-async function appliedMigrations(db) {
+export async function appliedMigrations(db) {
   const exists = isPostgres(db)
     ? sql`select 1 where to_regclass('migrations') is not null`
     : sql`select 1 from sqlite_master where name = 'migrations'`;

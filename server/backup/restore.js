@@ -1,0 +1,69 @@
+import { createInterface } from 'node:readline';
+import { insertAll } from '../platform/db/helpers.js';
+import {
+  appliedMigrations,
+  applyMigrations,
+  knownMigrations,
+  refuseNewer,
+} from '../platform/db/migrate.js';
+import { InputError } from '../platform/errors.js';
+import { newId } from '../platform/ids.js';
+import { isFileEntry, tableEntry } from './format.js';
+import { tablesOf } from './tables.js';
+
+const ROWS_PER_WRITE = 2000;
+// What a server that was merely started leaves behind.
+const BOOKKEEPING = ['facts', 'rateCounts'];
+
+/** Our tables in this database, provided that none holds anything. */
+async function emptyTables(db) {
+  const applied = await appliedMigrations(db);
+  await refuseNewer(applied, 'The database');
+  const tables = await tablesOf(applied.sort());
+  for (const table of tables.filter((name) => !BOOKKEEPING.includes(name))) {
+    if (await db.selectFrom(table).selectAll().limit(1).executeTakeFirst()) {
+      throw new InputError(
+        'There is data here already, and a restore never overwrites. Point DATA_DIR or DATABASE_URL at an empty place.',
+      );
+    }
+  }
+  return tables;
+}
+
+async function loadTable(trx, table, input) {
+  const rows = [];
+  let count = 0;
+  for await (const line of createInterface({ input })) {
+    count += 1;
+    if (rows.push(JSON.parse(line)) === ROWS_PER_WRITE) await insertAll(trx, table, rows.splice(0));
+  }
+  await insertAll(trx, table, rows);
+  return count;
+}
+
+/** Builds the schema as it was at the backup, loads the rows, and migrates from there. */
+async function loadDatabase(trx, backup) {
+  await applyMigrations(trx, []);
+  for (const table of (await emptyTables(trx)).reverse())
+    await trx.schema.dropTable(table).execute();
+  await trx.deleteFrom('migrations').execute();
+  await applyMigrations(trx, backup.migrations);
+  let rows = 0;
+  for (const table of backup.tables)
+    rows += await loadTable(trx, table, await backup.read(tableEntry(table)));
+  await applyMigrations(trx, await knownMigrations());
+  // Phones may have synced changes that the backup lacks. A new epoch makes them start afresh.
+  for (const { id } of await trx.selectFrom('workspaces').select('id').execute()) {
+    await trx.updateTable('workspaces').set({ syncEpoch: newId() }).where('id', '=', id).execute();
+  }
+  return rows;
+}
+
+/** Restores a checked backup into empty storage, all or nothing. */
+export async function restore({ db, files }, backup) {
+  await emptyTables(db);
+  const fileEntries = backup.names.filter(isFileEntry);
+  for (const name of fileEntries) await files.put(await backup.read(name));
+  const rows = await db.transaction().execute((trx) => loadDatabase(trx, backup));
+  return { rows, files: fileEntries.length };
+}
