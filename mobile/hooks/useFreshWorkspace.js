@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { isOnline } from '../stores/connection';
@@ -25,11 +25,10 @@ export function useReloadOnReturn(load) {
 
 function useOnChange(value, effect) {
   const previous = useRef(value);
-  const run = useEffectEvent(effect);
   useEffect(() => {
-    if (previous.current !== undefined && previous.current !== value) run();
+    if (previous.current !== undefined && previous.current !== value) effect();
     previous.current = value;
-  }, [value]);
+  }, [value, effect]);
 }
 
 /** Keeps the portfolio on the device, and what is on screen in step with the server. */
