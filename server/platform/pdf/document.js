@@ -6,9 +6,9 @@ import PDFDocument from 'pdfkit';
 const FONT_FILES = { regular: 'DejaVuSans.ttf', bold: 'DejaVuSans-Bold.ttf' };
 
 export const COLOURS = {
-  ink: '#1b2420',
-  muted: '#55605b',
-  accent: '#14573f',
+  ink: '#171717',
+  muted: '#455a64',
+  accent: '#047857',
   line: '#cfd6d2',
   tint: '#eef3f0',
   warning: '#a3261c',
