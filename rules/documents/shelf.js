@@ -3,7 +3,9 @@ import { DOCUMENT_KINDS } from './kinds.js';
 
 const EVIDENCE_KINDS = ['doc', 'dossier', 'substance'];
 
-export const isKeptOffline = ({ status }) => status === 'current' || status === 'draft';
+export const OFFLINE_STATUSES = ['current', 'draft'];
+
+export const isKeptOffline = ({ status }) => OFFLINE_STATUSES.includes(status);
 
 function substanceAbsence(sku, current) {
   if (!substanceRule.hits(sku)) return null;

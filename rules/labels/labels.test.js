@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { needsSamples, samplesDir } from '../../server/testing/needs.js';
 import fc from 'fast-check';
 import { indexSkus, matchLabel } from './match.js';
 import { parseLabel } from './parse.js';
 
 const GTIN = '04012345000016';
-const { SAMPLES_DIR } = process.env;
 
 test('every way of writing a GTIN gives the same 14 digits', () => {
   for (const [payload, symbology] of [
@@ -48,8 +48,8 @@ test('the symbology decides between EAN-8 and UPC-E, and typed digits may be eit
   assert.deepEqual(parseLabel('01234565').gtins, ['00000001234565', '00012345000065']);
 });
 
-test('the published scanner payloads give their GTINs', { skip: !SAMPLES_DIR }, () => {
-  const cases = JSON.parse(readFileSync(`${SAMPLES_DIR}/labels.json`, 'utf8'));
+test('the published scanner payloads give their GTINs', needsSamples(), () => {
+  const cases = JSON.parse(readFileSync(`${samplesDir}/labels.json`, 'utf8'));
   for (const { payload, symbology, gtin14, note } of cases) {
     assert.equal(parseLabel(payload, symbology).gtin, gtin14, `${note}: ${payload}`);
   }

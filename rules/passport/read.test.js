@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { needsSamples, samplesDir } from '../../server/testing/needs.js';
 import fc from 'fast-check';
 import { MAX_PASSPORT_DEPTH, MAX_PASSPORT_VALUES } from './parse.js';
 import { readPassport } from './read.js';
 
-const { SAMPLES_DIR } = process.env;
 const read = (data) => readPassport(JSON.stringify(data), 'en');
 const lines = ({ sections }) =>
   sections.flatMap(({ title, rows }) => [
@@ -93,9 +93,9 @@ test('whatever stands in a known field, every row is plain text', () => {
   );
 });
 
-test('the standards’ own samples are recognised', { skip: !SAMPLES_DIR }, () => {
-  for (const name of readdirSync(`${SAMPLES_DIR}/dpp`)) {
-    const passport = readPassport(readFileSync(`${SAMPLES_DIR}/dpp/${name}`, 'utf8'), 'en');
+test('the standards’ own samples are recognised', needsSamples(), () => {
+  for (const name of readdirSync(`${samplesDir}/dpp`)) {
+    const passport = readPassport(readFileSync(`${samplesDir}/dpp/${name}`, 'utf8'), 'en');
     assert.equal(passport.layout, name.startsWith('untp') ? 'untp' : 'catena-x');
     assert.ok(passport.title && passport.sections.length >= 8, name);
   }

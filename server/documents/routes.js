@@ -1,0 +1,71 @@
+import {
+  MAX_DETAIL_SKUS,
+  MAX_PACK_SKUS,
+  MAX_SIZED_SKUS,
+} from '@packaging-tracker/rules/documents/limits';
+import { MAX_LABEL_LENGTH } from '@packaging-tracker/rules/labels/parse';
+import { sendDownload } from '../http/download.js';
+import { arrayOf, id, idParams, integer, listOf, object, textUpTo } from '../platform/schemas.js';
+import { skuDetailSchema, skuSchema } from '../portfolio/schemas.js';
+import { evidencePack } from './evidence/pack.js';
+import { PDF } from './inspect-file.js';
+import { lookUpLabel } from './lookup.js';
+import { offlineSize, skuDetails } from './offline.js';
+import { readablePassport } from './readable-passport.js';
+
+const ids = (maxItems) => ({ ...arrayOf(id), minItems: 1, maxItems });
+const onePage = (items) => ({ items, nextCursor: null });
+
+export default async function routes(app, context) {
+  const lookup = {
+    summary: 'The SKUs that a scanned or typed label stands for',
+    querystring: object({ payload: textUpTo(MAX_LABEL_LENGTH), symbology: textUpTo(50) }, [
+      'payload',
+    ]),
+    response: { 200: listOf(skuSchema) },
+  };
+  app.get('/skus/lookup', { schema: lookup }, async ({ caller, query }) =>
+    onePage(await lookUpLabel(context, caller.workspace, query)),
+  );
+
+  const details = {
+    summary: 'Many SKUs in full, to keep offline. Unknown ids are left out',
+    body: object({ ids: ids(MAX_DETAIL_SKUS) }, ['ids']),
+    response: { 200: listOf(await skuDetailSchema()) },
+  };
+  app.post('/skus/details', { schema: details }, async ({ caller, body }) =>
+    onePage(await skuDetails(context, body.ids, caller)),
+  );
+
+  const size = {
+    summary: 'The size of the current documents and drafts of some SKUs, or of all',
+    body: object({ skuIds: ids(MAX_SIZED_SKUS) }),
+    response: { 200: object({ skuCount: integer, fileCount: integer, bytes: integer }) },
+  };
+  app.post('/offline-size', { schema: size, bodyLimit: 256 * 1024 }, ({ caller, body }) =>
+    offlineSize(context, caller.workspace.id, body.skuIds),
+  );
+
+  const readable = { summary: 'A JSON passport as a readable PDF', params: idParams };
+  app.get(
+    '/documents/:id/readable',
+    { schema: readable, compress: false },
+    async (request, reply) => {
+      const { fileName, content } = await readablePassport(
+        context,
+        request.params.id,
+        request.caller,
+      );
+      return sendDownload(reply, content, { mime: PDF, fileName });
+    },
+  );
+
+  const pack = {
+    summary: "A ZIP of some SKUs' current documents, with an index, checksums and a manifest",
+    querystring: object({ sku: ids(MAX_PACK_SKUS) }, ['sku']),
+  };
+  app.get('/evidence-pack', { schema: pack, compress: false }, async ({ caller, query }, reply) => {
+    const { stream, ...file } = await evidencePack(context, query.sku, caller);
+    return sendDownload(reply, stream, { mime: 'application/zip', ...file });
+  });
+}
