@@ -26,6 +26,9 @@ export function coursesIn(language) {
   return coursesByLanguage.get(written);
 }
 
+export const findCourse = (courseId, language) =>
+  coursesIn(language).find(({ id }) => id === courseId);
+
 /** A course's right answers. They are kept off the course so that no reply can carry them. */
 export function answerKey(courseId) {
   return catalogue
