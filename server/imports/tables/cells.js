@@ -19,6 +19,8 @@ export class Ambiguous {
   }
 }
 
+export const isFilled = (cell) => cell != null && String(cell).trim() !== '';
+
 const UNTIDY = /[^ -~]|^ | $| {2}/;
 
 /** One line of text, with single spaces and composed accents. */

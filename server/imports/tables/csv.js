@@ -1,20 +1,22 @@
 import { isUtf8 } from 'node:buffer';
-import chardet from 'chardet';
 import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
+import { detect } from 'jschardet';
+import { isFilled } from './cells.js';
 import { unguardFormula } from './formula-guard.js';
 import { TABLE_LIMITS } from './limits.js';
-import { figure, ImportError } from './problems.js';
+import { counted, figure, ImportError, quoted } from './problems.js';
 
 const SEPARATORS = [',', ';', '\t'];
-const SAMPLE_BYTES = 256 * 1024;
+// What Excel saves: Unicode, or the Western, Central European, Cyrillic or Greek code page.
+const detectEncodings = ['utf-8', 'utf-16', 'utf-16-le', 'cp1252', 'cp1250', 'cp1251', 'cp1253'];
 
 export function decodeText(bytes, chosenEncoding) {
   const encoding =
-    chosenEncoding ?? (isUtf8(bytes) ? 'UTF-8' : chardet.detect(bytes.subarray(0, SAMPLE_BYTES)));
+    chosenEncoding ?? (isUtf8(bytes) ? 'UTF-8' : detect(bytes, { detectEncodings }).encoding);
   if (!iconv.encodingExists(encoding)) {
     throw new ImportError(
-      `The encoding ${encoding} is not known. Save the file as "CSV UTF-8", or pass an --encoding such as windows-1252.`,
+      'The file is not text in a known encoding. Save it as XLSX or "CSV UTF-8", or pass an --encoding such as windows-1252.',
     );
   }
   return { text: iconv.decode(bytes, encoding), encoding };
@@ -49,13 +51,21 @@ function readRows(text, separator) {
   return rows;
 }
 
+// The bytes do not say which code page they are in, so the guess is shown for a person to check.
+function encodingNotice(text, encoding) {
+  const at = text.search(/[^\p{ASCII}]/u);
+  const sample = text.slice(Math.max(0, at - 12), at + 12);
+  return `Read the text as ${encoding.toLowerCase()}, as in ${quoted(sample)}. If accents look wrong, import again with --encoding, or save the file as "CSV UTF-8".`;
+}
+
 /** One reading of the text for each separator; the one that shows a header is the right one. */
 export function csvSheets(bytes, chosenEncoding) {
   const { text, encoding } = decodeText(bytes, chosenEncoding);
   const top = text.slice(0, TABLE_LIMITS.rowCharacters);
   return SEPARATORS.map((separator) => ({
     separator,
-    guessedEncoding: chosenEncoding || encoding.startsWith('UTF') ? null : encoding,
+    notice: !chosenEncoding && !/^utf/i.test(encoding) && encodingNotice(text, encoding),
+    endsMidLine: !'\r\n'.includes(text.at(-1)),
     top: split(top, separator, {
       to: TABLE_LIMITS.rowsAboveHeader + 1,
       skip_records_with_error: true,
@@ -63,4 +73,25 @@ export function csvSheets(bytes, chosenEncoding) {
     }),
     readRows: () => readRows(text, separator),
   }));
+}
+
+/** Gives `(cells, index) => fault`, for a row whose cells cannot be trusted to their columns. */
+export function rowShapeCheck(rows, { sheet, index: headerIndex, headings }) {
+  const last = rows.length - 1;
+  const width = headings.length;
+  // Some programs end each data row with a separator, and some drop its last empty cells.
+  const narrowest = (from, to) =>
+    rows
+      .slice(from, to)
+      .reduce((least, { length }) => (length > 1 ? Math.min(least, length) : least), Infinity);
+  const usual = narrowest(headerIndex + 1);
+  const mayBeCut = sheet.endsMidLine && narrowest(headerIndex + 1, last) === width;
+  return (cells, index) => {
+    if (cells.length === width) return false;
+    const count = `It has ${counted(cells.length, 'cell')}, but the header has ${width}.`;
+    if (cells.length > Math.max(width, usual) || cells.slice(width).some(isFilled)) {
+      return `${count} Put quotation marks around a value that holds ${quoted(sheet.separator)}.`;
+    }
+    return mayBeCut && index === last && cells.length < width && `${count} The file seems cut short.`;
+  };
 }

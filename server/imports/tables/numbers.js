@@ -27,9 +27,7 @@ function readNumber(cell, habits, isValid, invalid) {
     );
   }
   if (!isValid(point) && !isValid(comma)) return invalid;
-  if (Number.isNaN(point) || Number.isNaN(comma)) {
-    habits.note(DECIMAL_MARK, isValid(point) ? 'point' : 'comma');
-  }
+  habits.note(DECIMAL_MARK, isValid(point) ? 'point' : 'comma');
   return isValid(point) ? point : comma;
 }
 

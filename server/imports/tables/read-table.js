@@ -1,5 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
-import { csvSheets } from './csv.js';
+import { isFilled } from './cells.js';
+import { csvSheets, rowShapeCheck } from './csv.js';
 import {
   checkHeader,
   checkMap,
@@ -17,8 +18,6 @@ import { workbookSheets } from './workbook.js';
 const ZIP_SIGNATURE = '504b0304';
 const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
 const JSON_HABITS = { [DECIMAL_MARK]: 'point', [PERCENT_SCALE]: 'hundred' };
-
-const isFilled = (cell) => cell != null && String(cell).trim() !== '';
 
 export async function readInputFile(path) {
   const stats = await stat(path).catch(() => null);
@@ -56,8 +55,7 @@ function sourceNotices(sheet, sheets) {
   return [
     others.length > 0 &&
       `Read the sheet ${quoted(sheet.name)}, and not ${others.map(({ name }) => quoted(name)).join(', ')}. Choose another with --sheet.`,
-    sheet.guessedEncoding &&
-      `Read the text as ${sheet.guessedEncoding}. If accents look wrong, import again with --encoding, or save the file as "CSV UTF-8".`,
+    sheet.notice,
   ].filter(Boolean);
 }
 
@@ -95,17 +93,6 @@ function startTable({ headings, matches }, columns, assumed, notices = []) {
   };
 }
 
-/** An unquoted separator in a value pushes the row's later cells into the wrong columns. */
-function overflowTest(rows, header) {
-  const lengths = rows.slice(header.index + 1).map((cells) => cells.length);
-  const shortest = lengths.reduce((least, n) => (n > 1 ? Math.min(least, n) : least), Infinity);
-  const named = header.headings.findLastIndex(Boolean) + 1;
-  const allowed = Math.max(header.headings.length, shortest);
-  return (cells) =>
-    cells.length > named &&
-    (cells.length > allowed || cells.slice(header.headings.length).some(isFilled));
-}
-
 async function readFileTable({ map = {}, ...file }, columns) {
   checkMap(map, columns);
   const sheets = await openSheets(file);
@@ -122,7 +109,7 @@ async function readFileTable({ map = {}, ...file }, columns) {
       : undefined;
   const notices = sourceNotices(header.sheet, sheets);
   const { table, used, reader } = startTable(header, columns, assumed, notices);
-  const overflows = separator ? overflowTest(rows, header) : () => false;
+  const shapeFault = separator ? rowShapeCheck(rows, header) : () => null;
   const repeatsHeader = (cells) =>
     used.every((position) => cells[position] === header.headings[position]);
 
@@ -130,10 +117,9 @@ async function readFileTable({ map = {}, ...file }, columns) {
     const cells = rows[index];
     rows[index] = null;
     if (!used.some((position) => isFilled(cells[position])) || repeatsHeader(cells)) continue;
-    if (overflows(cells)) {
-      const message = `It has ${cells.length} cells, but the header has ${header.headings.length}. Put quotation marks around a value that holds ${quoted(separator)}.`;
-      table.problems.add(index + 1, null, null, message);
-    } else table.rows.push(reader.read(cells, index + 1));
+    const fault = shapeFault(cells, index);
+    if (fault) table.problems.add(index + 1, null, null, fault);
+    else table.rows.push(reader.read(cells, index + 1));
   }
   reader.settle();
   return table;

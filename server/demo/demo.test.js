@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import { readdir } from 'node:fs/promises';
+import { it } from 'node:test';
+import { call, signedIn } from '../testing/client.js';
+import { runCommand, spawnServer } from '../testing/command.js';
+import { createStorage } from '../testing/storage.js';
+import { DEMO_PASSWORD, DEMO_USERS } from './company.js';
+
+const signIn = (url, email, workspaceId) =>
+  signedIn(url, { email, workspaceId, password: DEMO_PASSWORD });
+
+async function scratchSettings(t) {
+  const { env, remove } = await createStorage();
+  t.after(remove);
+  return env;
+}
+
+async function startDemo(t, env, ...options) {
+  const demo = await spawnServer({ args: ['demo', ...options], env });
+  t.after(() => demo.stop());
+  return demo;
+}
+
+it('the demo prints sign-ins that work, and has work for each rule', async (t) => {
+  const env = await scratchSettings(t);
+  const unusable = { DATABASE_URL: 'unusable', FILES_URL: 'unusable', SMTP_URL: 'unusable' };
+  const demo = await startDemo(t, { ...env, ...unusable, TMPDIR: env.DATA_DIR }, '--memory');
+  const sizes = [];
+  for (const { email } of DEMO_USERS) {
+    assert.ok(demo.output().includes(email));
+    const workspaces = await (await signIn(demo.url, email)).all('/workspaces');
+    sizes.push(workspaces.map(({ skuCount }) => skuCount));
+  }
+  assert.deepEqual(sizes, [[120], [120], [120], [0], [120, 0]]);
+
+  await call(demo.url, 'POST', '/sandbox/clock', { body: { now: '2029-12-15T10:00:00Z' } });
+  const [{ id }] = await (await signIn(demo.url, DEMO_USERS[0].email)).all('/workspaces');
+  const admin = await signIn(demo.url, DEMO_USERS[0].email, id);
+  assert.ok((await admin.all('/skus')).find(({ code }) => code === 'SKU-1042').hasGaps);
+  assert.equal(new Set((await admin.all('/action-plan')).map(({ ruleId }) => ruleId)).size, 5);
+
+  await demo.stop();
+  assert.deepEqual(await readdir(env.DATA_DIR), []);
+});
+
+it('the demo is filled once, apart from the data that serve uses', async (t) => {
+  const env = await scratchSettings(t);
+  const first = await startDemo(t, env);
+  assert.match(first.output(), /Importing its SKUs/);
+  await first.stop();
+  const second = await startDemo(t, env);
+  assert.doesNotMatch(second.output(), /Importing/);
+  assert.equal((await (await signIn(second.url, DEMO_USERS[0].email)).all('/workspaces')).length, 1);
+  assert.deepEqual((await runCommand(['workspace', 'list', '--json'], { env })).json.items, []);
+});
