@@ -50,6 +50,9 @@ it('the demo is filled once, apart from the data that serve uses', async (t) => 
   await first.stop();
   const second = await startDemo(t, env);
   assert.doesNotMatch(second.output(), /Importing/);
-  assert.equal((await (await signIn(second.url, DEMO_USERS[0].email)).all('/workspaces')).length, 1);
+  assert.equal(
+    (await (await signIn(second.url, DEMO_USERS[0].email)).all('/workspaces')).length,
+    1,
+  );
   assert.deepEqual((await runCommand(['workspace', 'list', '--json'], { env })).json.items, []);
 });

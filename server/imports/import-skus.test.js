@@ -42,7 +42,15 @@ describeOnBoth('importing SKUs', (engine) => {
     };
     const gtins = ['09521234010425', '00000096385074'];
     const gaps = [['heavy_metals', 'Ink supplier']];
-    assert.deepEqual(await shown('A'), ['NR', ['GR', 'GB', 'DE'], 'issued', gtins, 'A', true, gaps]);
+    assert.deepEqual(await shown('A'), [
+      'NR',
+      ['GR', 'GB', 'DE'],
+      'issued',
+      gtins,
+      'A',
+      true,
+      gaps,
+    ]);
     assert.deepEqual(await shown('B'), [null, [], 'missing', [], 'B', null, []]);
   });
 
@@ -180,16 +188,20 @@ describeOnBoth('importing SKUs', (engine) => {
     assert.equal((await get('/next-step')).body.targetId, id);
   });
 
-  it("reads a retailer's own file, and changes nothing the second time", needsSamples(), async () => {
-    const { run, get } = await company();
-    const sample = (name) => path.join(samplesDir, 'portfolio', name);
-    const args = [sample('packagings-mousquetaires.csv'), '--map', sample('map.json'), '--json'];
-    assert.deepEqual(counts((await run('import', 'skus', ...args)).json), [18, 0, 0]);
-    const { items, syncToken } = (await get('/skus')).body;
-    const details = await Promise.all(items.map(({ id }) => get(`/skus/${id}`)));
-    assert.equal(details.flatMap(({ body }) => body.components).length, 50);
-    assert.equal((await get('/next-step')).body.ruleId, 'missing-substance-declaration');
-    assert.deepEqual(counts((await run('import', 'skus', ...args)).json), [0, 0, 18]);
-    assert.equal((await get('/skus')).body.syncToken, syncToken);
-  });
+  it(
+    "reads a retailer's own file, and changes nothing the second time",
+    needsSamples(),
+    async () => {
+      const { run, get } = await company();
+      const sample = (name) => path.join(samplesDir, 'portfolio', name);
+      const args = [sample('packagings-mousquetaires.csv'), '--map', sample('map.json'), '--json'];
+      assert.deepEqual(counts((await run('import', 'skus', ...args)).json), [18, 0, 0]);
+      const { items, syncToken } = (await get('/skus')).body;
+      const details = await Promise.all(items.map(({ id }) => get(`/skus/${id}`)));
+      assert.equal(details.flatMap(({ body }) => body.components).length, 50);
+      assert.equal((await get('/next-step')).body.ruleId, 'missing-substance-declaration');
+      assert.deepEqual(counts((await run('import', 'skus', ...args)).json), [0, 0, 18]);
+      assert.equal((await get('/skus')).body.syncToken, syncToken);
+    },
+  );
 });

@@ -8,9 +8,10 @@ import { TABLE_LIMITS } from './limits.js';
 import { counted, figure, ImportError, quoted } from './problems.js';
 
 const SEPARATORS = [',', ';', '\t'];
-// What Excel saves: Unicode, or the Western, Central European, Cyrillic or Greek code page.
-const detectEncodings = ['utf-8', 'utf-16', 'utf-16-le', 'cp1252', 'cp1250', 'cp1251', 'cp1253'];
+// Each further code page makes the guess worse for short files, so the others need --encoding.
+const detectEncodings = ['utf-8', 'utf-16', 'utf-16-le', 'cp1252', 'cp1250'];
 
+/** Gives `{ text, encoding }` for the bytes of a text file. */
 export function decodeText(bytes, chosenEncoding) {
   const encoding =
     chosenEncoding ?? (isUtf8(bytes) ? 'UTF-8' : detect(bytes, { detectEncodings }).encoding);
@@ -92,6 +93,8 @@ export function rowShapeCheck(rows, { sheet, index: headerIndex, headings }) {
     if (cells.length > Math.max(width, usual) || cells.slice(width).some(isFilled)) {
       return `${count} Put quotation marks around a value that holds ${quoted(sheet.separator)}.`;
     }
-    return mayBeCut && index === last && cells.length < width && `${count} The file seems cut short.`;
+    return (
+      mayBeCut && index === last && cells.length < width && `${count} The file seems cut short.`
+    );
   };
 }

@@ -19,7 +19,10 @@ async function read(source) {
 const valuesIn = async (source) => (await read(source)).rows.map(({ row, ...values }) => values);
 
 async function column(name, cells, separator = ';') {
-  const path = csvFile(`sku_code${separator}${name}`, ...cells.map((cell) => `A${separator}${cell}`));
+  const path = csvFile(
+    `sku_code${separator}${name}`,
+    ...cells.map((cell) => `A${separator}${cell}`),
+  );
   return (await valuesIn(path)).map((row) => row[name]);
 }
 
@@ -56,9 +59,7 @@ describe('a CSV file', () => {
 
   const names = {
     'windows-1250': ['Śledź w śmietanie', 'Pączki z różą', 'Słoik'],
-    'windows-1252': ['Crème fraîche', 'Boîte à thé', 'Müsli 5 €'],
-    'windows-1251': ['Кисело мляко'],
-    'windows-1253': ['Ελαιόλαδο Καλαμάτας'],
+    'windows-1252': ['Crème fraîche', 'Boîte à thé', 'Müsli 5 €', 'Pâté de campagne', 'Étui carton'],
   };
   for (const [encoding, texts] of Object.entries(names)) {
     it(`reads a short file in ${encoding}, and says so`, async () => {
@@ -89,7 +90,13 @@ describe('a CSV file', () => {
     const map = { sku_code: 'ean', gtin: 'EAN', weight_g: 'Poids', weight_share: 'Poids %' };
     const { rows, ignoredColumns } = await read({ path, map });
     assert.deepEqual(rows, [
-      { row: 2, sku_code: '9521234010425', gtin: ['09521234010425'], weight_g: 4, weight_share: 50 },
+      {
+        row: 2,
+        sku_code: '9521234010425',
+        gtin: ['09521234010425'],
+        weight_g: 4,
+        weight_share: 50,
+      },
     ]);
     assert.deepEqual(ignoredColumns, ['Brand']);
     await assert.rejects(read({ path, map: { sku_code: 'Nr' } }), /"Nr", but there is no such/);
