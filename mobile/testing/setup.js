@@ -1,3 +1,5 @@
+process.env.EXPO_PUBLIC_SERVER_URL = 'https://tracker.example';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),

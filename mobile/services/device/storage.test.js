@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { storage } from './storage';
+
+const rows = async () => AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+
+beforeEach(() => AsyncStorage.clear());
+
+it('keeps a large value in rows that Android can read back, none ending in half a character', async () => {
+  const value = '€📦'.repeat(500_000);
+  await storage.set('big', value);
+  for (const [, row] of await rows()) {
+    expect(Buffer.byteLength(row)).toBeLessThan(2_000_000);
+    expect(Buffer.from(row).toString() === row).toBe(true);
+  }
+  expect((await storage.get('big')) === value).toBe(true);
+});
+
+it('leaves nothing behind of a value that shrinks or is removed', async () => {
+  await storage.set('list', 'x'.repeat(1_000_000));
+  await storage.set('list', ['short']);
+  expect(JSON.stringify(await rows())).not.toContain('xx');
+  await storage.remove('list');
+  expect(await rows()).toEqual([]);
+});
+
+it('treats a failed read as nothing stored', async () => {
+  await storage.set('list', [1]);
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('Row too big to fit into CursorWindow'));
+  expect(await storage.get('list')).toBeNull();
+  expect(await storage.get('list')).toEqual([1]);
+});
