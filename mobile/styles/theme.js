@@ -3,7 +3,7 @@ const light = {
   card: '#FFFFFF',
   raised: '#FFFFFF',
   inset: '#F1F5F9',
-  selected: '#DCFCE7',
+  selected: '#ECFDF5',
   border: '#E2E8F0',
   outline: '#78909C',
   text: '#171717',

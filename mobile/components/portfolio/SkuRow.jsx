@@ -7,12 +7,15 @@ import DocChip from './DocChip';
 
 const MARKETS_SHOWN = 4;
 
+function marketsIn({ markets }) {
+  const shown = markets.slice(0, MARKETS_SHOWN).join(', ');
+  return markets.length > MARKETS_SHOWN ? `${shown} +${markets.length - MARKETS_SHOWN}` : shown;
+}
+
 /** `ticked` is undefined outside selection mode. */
 const SkuRow = ({ sku, today, open, ticked, onPress, onLongPress }) => {
   const { t } = useTranslation('portfolio');
   const selecting = ticked !== undefined;
-  const markets = sku.markets.slice(0, MARKETS_SHOWN).join(' ');
-  const hidden = sku.markets.length - MARKETS_SHOWN;
   return (
     <Card
       testID="sku-row"
@@ -28,8 +31,8 @@ const SkuRow = ({ sku, today, open, ticked, onPress, onLongPress }) => {
           <Text variant="label" numberOfLines={2}>
             {sku.name}
           </Text>
-          <Text color="secondary" numberOfLines={1}>
-            {sku.code}
+          <Text color="secondary" numberOfLines={2}>
+            {[sku.code, marketsIn(sku)].filter(Boolean).join(' · ')}
           </Text>
         </Column>
         {selecting && (
@@ -43,7 +46,6 @@ const SkuRow = ({ sku, today, open, ticked, onPress, onLongPress }) => {
         <DocChip state={docStateOn(sku, today)} />
         {sku.hasGaps && <Chip tone="warning" icon="alert-outline" label={t('hasGaps')} />}
         {!sku.grade && <Chip label={t('common:grade.none')} />}
-        {markets ? <Chip label={hidden > 0 ? `${markets} +${hidden}` : markets} /> : null}
       </Row>
     </Card>
   );
