@@ -32,8 +32,6 @@ const FIELDS = new Map([
   ['food_contact_declaration', TEXT],
 ]);
 
-export const KNOWN_FIELDS = [...FIELDS.keys()];
-
 export const isKnownField = (field) => FIELDS.has(field);
 
 /** A gap written as free text is answered in words, like the fields with no measures. */

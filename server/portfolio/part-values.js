@@ -14,6 +14,12 @@ export async function suppliedByPart(db, partKeys) {
 export const stillMissing = (listedFields, supplied = []) =>
   listedFields.filter((listed) => !supplied.some(({ field }) => field === listed));
 
+/** A component's weight: its supplier's accepted figure, where the company's own was lacking. */
+export function weightInForce({ weightG, listedFields }, supplied = []) {
+  const stated = supplied.findLast(({ field }) => field === 'weight')?.value.measures?.[0].value;
+  return stated && (weightG === null || listedFields.includes('weight')) ? stated : weightG;
+}
+
 async function refreshGaps(change, partKey) {
   const { trx } = change;
   const supplied = (await suppliedByPart(trx, [partKey])).get(partKey);

@@ -1,4 +1,5 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
+import { loadFeatures } from '../features.js';
 import { chunksOf, insertAll, upsertAll } from '../platform/db/helpers.js';
 import { sharedPartKey } from './pair-components.js';
 import { suppliedByPart } from './part-values.js';
@@ -52,6 +53,8 @@ async function saveBatch(change, records, result, onChange) {
     result[difference ? (row ? 'updated' : 'created') : 'unchanged'] += 1;
   }
   await writeBatch(change, batch);
+  const uses = batch.components.filter(({ partKey }) => batch.supplied.has(partKey));
+  for (const feature of await loadFeatures()) await feature.suppliedPartsUsed?.(change, uses);
   await change.flush();
 }
 

@@ -1,6 +1,6 @@
 import { loadFeatures } from '../features.js';
 import { inSnapshot } from '../platform/db/helpers.js';
-import { suppliedByPart } from './part-values.js';
+import { suppliedByPart, weightInForce } from './part-values.js';
 import { componentsBySku, presentSku, requireSku } from './sku-rows.js';
 
 export const skuSections = async () =>
@@ -18,6 +18,7 @@ export async function detailSkus(context, rows, caller) {
     ...presentSku(row, caller.workspace.assessedOn),
     components: (components.get(row.id) ?? []).map((component) => ({
       ...component,
+      weightG: weightInForce(component, supplied.get(component.partKey)),
       supplied: supplied.get(component.partKey) ?? [],
     })),
   }));

@@ -1,15 +1,6 @@
 import { advisoryTest } from '@packaging-tracker/rules/advisories';
 import { docStateOn } from '@packaging-tracker/rules/doc-state';
-
-// Letters that Unicode doesn't take apart into a base and an accent.
-const PLAIN = { ß: 'ss', ł: 'l', ø: 'o', æ: 'ae', œ: 'oe', đ: 'd', ı: 'i', ς: 'σ', '’': "'" };
-const ACCENTS_AND_ODD_LETTERS = /[\u0300-\u036fßłøæœđıς’]/g;
-
-const fold = (text) =>
-  text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(ACCENTS_AND_ODD_LETTERS, (letter) => PLAIN[letter] ?? '');
+import { fold } from '@packaging-tracker/rules/search';
 
 /** A SKU with what searching and sorting need, worked out once rather than at each keystroke. */
 export function toEntry(sku) {

@@ -1,0 +1,56 @@
+import { REQUEST_STATES } from '@packaging-tracker/rules/requests/states';
+import { Option } from 'commander';
+import { InputError } from '../../platform/errors.js';
+import { defineCommand, printResult, withContext, WORKSPACE_OPTION } from '../run.js';
+
+const ADVICE = {
+  not_found: (id) => `There is no request ${id}. "request list" shows a workspace's requests.`,
+  override_needed: (id, { message }) => `${message}\nTo accept it all the same, add --override.`,
+};
+
+async function giveVerdict(operation, id, options) {
+  const operations = await import('../../requests/review.js');
+  try {
+    return await withContext((context) => operations[operation](context, id, options));
+  } catch (error) {
+    throw error.code in ADVICE ? new InputError(ADVICE[error.code](id, error)) : error;
+  }
+}
+
+export default (program) => {
+  defineCommand(program, 'request list', 'List the supplier requests, newest first')
+    .requiredOption(...WORKSPACE_OPTION)
+    .addOption(
+      new Option('--state <state>', '"review" lists the answers that await one').choices([
+        ...REQUEST_STATES,
+        'open',
+        'review',
+      ]),
+    )
+    .action(async (options) => {
+      const { allRequests, describeRequest } = await import('../../requests/listing.js');
+      const items = await withContext((context) =>
+        allRequests(context, options.workspace, options.state),
+      );
+      printResult(options, { items }, items.map(describeRequest).join('\n') || 'No requests.');
+    });
+
+  defineCommand(program, 'request accept <id>', "Accept a supplier's answer, and close its gaps")
+    .option('--override', 'accept values that do not show conformity with Article 5')
+    .action(async (id, options) => {
+      const { describeAcceptance } = await import('../../requests/listing.js');
+      const request = await giveVerdict('acceptAnswer', id, { override: options.override });
+      printResult(options, request, describeAcceptance(request));
+    });
+
+  defineCommand(program, 'request reject <id>', "Reject a supplier's answer, and tell them why")
+    .requiredOption('--reason <text>', 'the reason, which the supplier will read')
+    .action(async (id, options) => {
+      const request = await giveVerdict('rejectAnswer', id, { reason: options.reason });
+      printResult(
+        options,
+        request,
+        `Rejected. The server mails the reason to ${request.contactEmail}.`,
+      );
+    });
+};

@@ -1,0 +1,50 @@
+import { mkdir, rename, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import nodemailer from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
+
+const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 15_000, socketTimeout: 60_000 };
+const TEXT_ONLY = { disableFileAccess: true, disableUrlAccess: true };
+
+export const mailFolder = (config) => path.join(config.dataDir, 'mail');
+
+function compose({ mailFrom, publicUrl }, mail) {
+  const from = mailFrom ?? `Packaging Compliance Tracker <no-reply@${new URL(publicUrl).hostname}>`;
+  return {
+    ...JSON.parse(mail.message),
+    ...TEXT_ONLY,
+    from,
+    // The same on every attempt, so that an inbox can drop a copy sent after a crash.
+    messageId: `<${mail.id}@${addressparser(from)[0].address.split('@').at(-1)}>`,
+    headers: { 'Auto-Submitted': 'auto-generated' },
+  };
+}
+
+async function saveAsFile(config, mail) {
+  const writer = nodemailer.createTransport({
+    streamTransport: true,
+    buffer: true,
+    newline: 'windows',
+  });
+  const { message } = await writer.sendMail(compose(config, mail));
+  const file = path.join(mailFolder(config), mail.id);
+  await mkdir(mailFolder(config), { recursive: true, mode: 0o700 });
+  await writeFile(`${file}.part`, message, { mode: 0o600, flush: true });
+  await rename(`${file}.part`, `${file}.eml`);
+}
+
+/** Hands a stored mail to the mail server, or saves it if there is none. Gives its new status. */
+export async function handOver(config, mail) {
+  if (!config.smtpUrl) {
+    await saveAsFile(config, mail);
+    return 'not_configured';
+  }
+  await nodemailer
+    .createTransport({ url: config.smtpUrl, ...TIMEOUTS })
+    .sendMail(compose(config, mail));
+  return 'sent';
+}
+
+/** Whether the server refused this very mail. A refused sign-in is ours to mend, so it is retried. */
+export const isPermanent = ({ code, responseCode }) =>
+  ['EENVELOPE', 'EMESSAGE'].includes(code) && !(responseCode < 500) && responseCode !== 530;

@@ -1,0 +1,55 @@
+import { queueMail } from '../mail/outbox.js';
+import { notifyUsers } from '../notifications/notify.js';
+
+/** The link with this value in a column, and the names that its mail and its page print. */
+export async function findLink(db, column, value) {
+  const row = await db
+    .selectFrom('answerLinks')
+    .innerJoin('workspaces', 'workspaces.id', 'answerLinks.workspaceId')
+    .innerJoin('suppliers', 'suppliers.id', 'supplierId')
+    .innerJoin('users', 'users.id', 'authorId')
+    .selectAll('answerLinks')
+    .select([
+      'workspaces.name as buyerName',
+      'suppliers.name as supplierName',
+      'users.displayName as authorName',
+      'users.email as authorEmail',
+    ])
+    .where(`answerLinks.${column}`, '=', value)
+    .executeTakeFirst();
+  return row && { ...row, referrals: JSON.parse(row.referrals) };
+}
+
+export const updateLink = (db, link, values) =>
+  db.updateTable('answerLinks').set(values).where('id', '=', link.id).execute();
+
+export const answerUrl = ({ publicUrl }, token) => `${publicUrl}/answer/${token}`;
+
+export const reminderTopic = (link) => `reminder/${link.id}`;
+
+/** Queues a letter to the link's contact, or to `to`. Replies go to the author. */
+export const mailSupplier = (context, link, letter, { to = link.contactEmail, topic } = {}) =>
+  queueMail(
+    context,
+    {
+      ...letter,
+      to: { name: '', address: to },
+      replyTo: { name: link.authorName.replace(/\s+/g, ' '), address: link.authorEmail },
+    },
+    { topic },
+  );
+
+/** One notification to the author, however many of the link's requests it concerns. */
+export const tellAuthor = (context, link, kind, requests, values) =>
+  notifyUsers(context, [link.authorId], {
+    workspaceId: link.workspaceId,
+    message: `requests:notifications.${kind}`,
+    values: {
+      supplier: link.supplierName,
+      part: requests[0].partName,
+      count: requests.length,
+      ...values,
+    },
+    targetType: 'request',
+    targetId: requests[0].id,
+  });

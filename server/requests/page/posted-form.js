@@ -1,0 +1,51 @@
+import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
+import { keepEvidenceFile } from '../evidence-files.js';
+
+const { fileBytes, filesPerSubmission } = REQUEST_LIMITS;
+const TEXT_BYTES = 1024 * 1024;
+
+export const MOST_BYTES = fileBytes * filesPerSubmission + TEXT_BYTES;
+
+export const MULTIPART_OPTIONS = {
+  limits: { fileSize: fileBytes, fieldSize: 8 * 1024, parts: 1000 },
+  throwFileSizeLimit: false,
+};
+
+async function readParts(request) {
+  const posted = { form: new URLSearchParams(), uploads: [], tooMany: false };
+  for await (const part of request.parts()) {
+    if (part.type === 'field') {
+      posted.form.append(part.fieldname, part.value);
+    } else if (!part.filename || posted.uploads.length === filesPerSubmission) {
+      // A browser sends a file box that was left empty as a nameless file.
+      posted.tooMany ||= Boolean(part.filename);
+      part.file.resume();
+    } else {
+      const content = await part.toBuffer();
+      posted.uploads.push({ name: part.filename, content: part.file.truncated ? null : content });
+    }
+  }
+  return posted;
+}
+
+/**
+ * Reads a posted form to its end, so that a refused file costs nothing that was typed. Gives
+ * `{ form, uploads, tooMany }`, or null for a body that cannot be read.
+ */
+export async function readPostedForm(request) {
+  if (request.isMultipart()) return readParts(request).catch(() => null);
+  return typeof request.body === 'string'
+    ? { form: new URLSearchParams(request.body), uploads: [] }
+    : null;
+}
+
+/** Stores each fit file and adds it to the draft's evidence. Gives the problems with the others. */
+export async function keepUploads(context, link, { uploads, tooMany }, draft) {
+  const problems = tooMany ? [{ name: 'files', error: 'tooManyFiles' }] : [];
+  for (const upload of uploads) {
+    const { id, ...problem } = await keepEvidenceFile(context, link, upload);
+    if (id) draft.fileIds.push(id);
+    else problems.push({ name: 'files', ...problem });
+  }
+  return problems;
+}

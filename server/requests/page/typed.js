@@ -1,0 +1,119 @@
+import { readFieldAnswer } from '@packaging-tracker/rules/requests/answer';
+import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
+import { string } from 'yup';
+import { oneLine } from '../../mail/letter.js';
+import { cleanText } from '../text.js';
+
+const { answerLength, nameLength, emailLength } = REQUEST_LIMITS;
+
+const MAX_LENGTHS = {
+  name: nameLength,
+  jobTitle: nameLength,
+  email: emailLength,
+  contactName: nameLength,
+  contactEmail: emailLength,
+};
+export const maxLengthOf = (name) => MAX_LENGTHS[name] ?? answerLength;
+
+export const excuseName = (question) => `${question.key}-excuse`;
+export const reasonName = (question) => `${question.key}-reason`;
+
+const emailAddress = string().required().email().matches(/@.+\./);
+
+const textsOf = (form, names) =>
+  Object.fromEntries(
+    names
+      .filter((name) => form.has(name))
+      .map((name) => [name, (name in MAX_LENGTHS ? oneLine : cleanText)(form.get(name))]),
+  );
+
+/** Keeps, of a posted form, what this sheet asks for. This is also the stored form of a draft. */
+export function draftFrom(form, sheet) {
+  const names = sheet.questions.flatMap((question) => [
+    ...question.inputs.map(({ name }) => name),
+    excuseName(question),
+    reasonName(question),
+  ]);
+  return {
+    texts: textsOf(form, [...names, 'name', 'email', 'jobTitle', 'comment']),
+    parts: form.getAll('part').map(Number),
+    rest: form.has('rest'),
+    fileIds: form.getAll('evidence'),
+  };
+}
+
+function personProblems(texts, nameInput, emailInput) {
+  return [
+    ...Object.keys(texts)
+      .filter((name) => texts[name].length > maxLengthOf(name))
+      .map((name) => ({ name, error: 'tooLong', max: maxLengthOf(name) })),
+    !texts[nameInput] && { name: nameInput, error: 'nameNeeded' },
+    !emailAddress.isValidSync(texts[emailInput]) && { name: emailInput, error: 'emailNeeded' },
+  ].filter(Boolean);
+}
+
+export function readReferral(form) {
+  const texts = textsOf(form, ['contactName', 'contactEmail']);
+  return {
+    texts,
+    contact: { name: texts.contactName, email: texts.contactEmail },
+    problems: personProblems(texts, 'contactName', 'contactEmail'),
+  };
+}
+
+function readQuestion(question, request, texts) {
+  const inputs = question.inputs.filter(({ part }) => !part || part === request);
+  // Where each part has a box of its own, an excuse speaks for the boxes left empty.
+  const hasOwnValue =
+    inputs.length < question.inputs.length && inputs.some(({ name }) => texts[name]);
+  const { entry, errors = [] } = readFieldAnswer(question.field, {
+    text: texts[question.key],
+    values: Object.fromEntries(inputs.map(({ measure, name }) => [measure, texts[name]])),
+    ...(!hasOwnValue && {
+      excuse: texts[excuseName(question)],
+      reason: texts[reasonName(question)],
+    }),
+  });
+  const names = { excuse: excuseName(question), reason: reasonName(question) };
+  const problems = errors.map(({ input, ...problem }) => ({
+    name: names[input] ?? inputs.find(({ measure }) => measure === input).name,
+    ...problem,
+  }));
+  return { entry, problems };
+}
+
+/**
+ * Turns a draft into an answer for each part that it covers, or into problems by input name.
+ * A ticked part about which nothing was said is left waiting.
+ */
+export function readDraft({ texts, parts, rest }, sheet) {
+  const covered = [
+    ...sheet.parts.filter(({ position }) => parts.includes(position)),
+    ...(rest ? sheet.rest : []),
+  ];
+  const problems = new Map();
+  const answers = covered.flatMap((request) => {
+    const results = sheet.questions
+      .filter(({ field }) => request.fields.includes(field))
+      .map((question) => readQuestion(question, request, texts));
+    for (const problem of results.flatMap((result) => result.problems)) {
+      problems.set(problem.name, problem);
+    }
+    const entries = results.map(({ entry }) => entry).filter(Boolean);
+    return entries.length > 0 ? [{ request, entries }] : [];
+  });
+
+  if (covered.length === 0) {
+    problems.set('part', { name: 'part', error: parts.length > 0 ? 'partsClosed' : 'noParts' });
+  } else if (answers.length === 0 && problems.size === 0) {
+    problems.set('questions', { name: 'questions', error: 'nothingAnswered' });
+  }
+  for (const problem of personProblems(texts, 'name', 'email')) problems.set(problem.name, problem);
+
+  return {
+    answers,
+    respondent: { name: texts.name, email: texts.email, jobTitle: texts.jobTitle || null },
+    comment: texts.comment || null,
+    problems: [...problems.values()],
+  };
+}

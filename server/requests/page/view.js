@@ -1,0 +1,154 @@
+import { EXCUSES } from '@packaging-tracker/rules/requests/answer';
+import { isKnownField, MEASURES } from '@packaging-tracker/rules/requests/fields';
+import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
+import { lastAnswerAt, stateAt } from '@packaging-tracker/rules/requests/states';
+import { excuseName, maxLengthOf, reasonName } from './typed.js';
+
+const FILE_LIMITS = {
+  megabytes: REQUEST_LIMITS.fileBytes / 2 ** 20,
+  files: REQUEST_LIMITS.filesPerSubmission,
+};
+
+/** Makes the form's inputs, each with what was typed and its error, and lists those errors. */
+function inputMaker(t, texts, problems) {
+  const labels = new Map();
+  const messageOf = ({ error, ...details }) =>
+    t(`page.errors.${error}`, { ...FILE_LIMITS, ...details });
+  return {
+    input(name, label, { attributes, listedAs = label, ...options } = {}) {
+      labels.set(name, listedAs);
+      const error = problems
+        .filter((problem) => problem.name === name)
+        .map(messageOf)
+        .join(' ');
+      attributes ??= { maxlength: maxLengthOf(name) };
+      return { name, label, value: texts[name] ?? '', error, attributes, ...options };
+    },
+    listProblems: () =>
+      problems.map((problem) => {
+        const [label, message] = [labels.get(problem.name), messageOf(problem)];
+        return {
+          name: problem.name,
+          text: label ? t('page.errorLine', { label, message }) : message,
+        };
+      }),
+  };
+}
+
+function boxLabel({ t, measureLabel }, measure, part) {
+  const { unit, optional } = MEASURES[measure];
+  const label = t('page.withUnit', { label: measureLabel(measure, part), unit });
+  return optional ? t('page.optional', { label }) : label;
+}
+
+function questionView(wording, question, sheet, input) {
+  const { t, fieldLabel } = wording;
+  const title = fieldLabel(question.field);
+  const hintId = `${question.key}-hint`;
+  const excuse = input(excuseName(question), title);
+  const count = question.parts.length;
+  const box = ({ name, measure, part }) => {
+    if (!measure) return input(name, title, { hintId, multiline: true });
+    // A phone's number pad has no "<", which a detection limit needs.
+    const attributes = { inputmode: !MEASURES[measure].detectable && 'decimal' };
+    const label = boxLabel(wording, measure, sheet.parts.length > 1 && part);
+    return input(name, label, { hintId, attributes });
+  };
+  return {
+    title,
+    hintId,
+    hint: [
+      count < sheet.parts.length && t('page.neededFor', { count }),
+      isKnownField(question.field) && t(`page.hints.${question.field}`),
+    ]
+      .filter(Boolean)
+      .join(' '),
+    inputs: question.inputs.map(box),
+    excuse: {
+      ...excuse,
+      options: ['', ...EXCUSES].map((value) => ({
+        type: 'radio',
+        name: excuse.name,
+        value,
+        label: t(value ? `excuses.${value}` : 'page.noExcuse'),
+        checked: value === excuse.value,
+      })),
+    },
+    reason: input(reasonName(question), t('page.reason'), { minor: true, listedAs: title }),
+  };
+}
+
+function partsView({ t, fieldList }, sheet, draft) {
+  const needsOf = ({ fields }) => fields.length < sheet.questions.length && fieldList(fields);
+  return {
+    parts: sheet.parts.map((request) => ({
+      name: 'part',
+      value: request.position,
+      label: request.partName,
+      detail: [
+        request.partCode && t('page.articleNumber', { code: request.partCode }),
+        needsOf(request),
+      ]
+        .filter(Boolean)
+        .join(' · '),
+      checked: draft.parts?.includes(request.position) ?? true,
+    })),
+    rest: sheet.rest.length > 0 && {
+      name: 'rest',
+      value: 'yes',
+      label: t('page.rest', { count: sheet.rest.length }),
+      checked: draft.rest,
+    },
+    links: [
+      sheet.nextFrom && { href: `?from=${sheet.nextFrom}`, label: t('page.nextParts') },
+      sheet.query && sheet.waiting.length > 1 && { href: '?', label: t('page.allParts') },
+    ].filter(Boolean),
+  };
+}
+
+/** Everything that the form's template prints. Addresses are relative, to work behind any proxy. */
+export function formView(wording, { link, sheet, draft, files, problems, notices, now }) {
+  const { t, day } = wording;
+  const { input, listProblems } = inputMaker(t, draft.texts, problems);
+  const { dueAt } = sheet.parts[0];
+  const heading = t('page.title');
+  const personal = (name, attributes) =>
+    input(name, t(`page.${name}`), { attributes: { maxlength: maxLengthOf(name), ...attributes } });
+  const late = stateAt(sheet.parts[0], now) === 'expired';
+
+  return {
+    t,
+    heading,
+    title: problems.length > 0 ? t('page.titleWithErrors', { title: heading }) : heading,
+    from: t('page.from', { date: day(dueAt) }),
+    message: link.message,
+    notices: [
+      ...notices,
+      ...(late ? [t('page.late', { date: day(dueAt), lastDate: day(lastAnswerAt(dueAt)) })] : []),
+    ],
+    action: link.token + sheet.query,
+    startAction: `${link.token}/start`,
+    ...partsView(wording, sheet, draft),
+    questions: sheet.questions.map((question) => questionView(wording, question, sheet, input)),
+    filesHint: t('page.filesHint', FILE_LIMITS),
+    upload: input('files', t('page.addFiles'), {
+      hintId: 'files-hint',
+      listedAs: null,
+      attributes: { type: 'file', multiple: 'multiple', accept: '.pdf,.jpg,.jpeg,.png' },
+    }),
+    files: files.map(({ id, fileName }) => ({
+      name: 'evidence',
+      value: id,
+      label: fileName,
+      checked: draft.fileIds?.includes(id),
+    })),
+    respondent: [
+      personal('name', { autocomplete: 'name', required: 'required' }),
+      personal('email', { type: 'email', autocomplete: 'email', required: 'required' }),
+      personal('jobTitle', { autocomplete: 'organization-title' }),
+      input('comment', t('page.comment'), { multiline: true }),
+    ],
+    referral: [personal('contactName'), personal('contactEmail', { type: 'email' })],
+    problems: listProblems(),
+  };
+}

@@ -1,0 +1,169 @@
+import { unansweredFields } from '@packaging-tracker/rules/requests/answer';
+import { article5Flags } from '@packaging-tracker/rules/requests/article5';
+import { searchWordsOf } from '@packaging-tracker/rules/search';
+import { may } from '@packaging-tracker/rules/roles';
+import { sql } from 'kysely';
+import { deliveryOf } from '../mail/outbox.js';
+import { groupBy, selectAll } from '../platform/db/helpers.js';
+import { notFound } from '../platform/errors.js';
+import { decodeCursor, pageOf } from '../platform/paging.js';
+import { loadSkuCounts, mayTouchFood } from './gaps.js';
+import { answerUrl } from './links.js';
+import { readRequest, requestRows, stateIsOpen } from './rows.js';
+
+/** Worked out on each read, since a pack's food contact can change after the answer. */
+export async function flagsOf(db, { partKey, answer: { entries } }) {
+  const flags = article5Flags(entries, { mayTouchFood: true });
+  const anyPack = article5Flags(entries, { mayTouchFood: false });
+  return flags.length === anyPack.length || (await mayTouchFood(db, partKey)) ? flags : anyPack;
+}
+
+async function presentAnswer(db, request) {
+  const { answer, answeredAt, state, fields, review, timeline } = request;
+  const verdict = timeline.findLast(({ kind }) => kind === review);
+  return {
+    ...answer,
+    answeredAt,
+    late: state === 'expired',
+    unanswered: unansweredFields(fields, answer.entries),
+    flags: await flagsOf(db, request),
+    files: answer.files.map((file) => ({ ...file, sha256: file.fileKey })),
+    review: {
+      status: review,
+      at: verdict?.at ?? null,
+      reason: verdict?.reason ?? null,
+      overridden: verdict?.overridden ?? false,
+    },
+  };
+}
+
+async function loadLinks(db, ids) {
+  const rows = await selectAll(ids, (chunk) =>
+    db
+      .selectFrom('answerLinks')
+      .innerJoin('suppliers', 'suppliers.id', 'supplierId')
+      .innerJoin('users', 'users.id', 'authorId')
+      .innerJoin('mails', 'mails.id', 'mailId')
+      .select([
+        'answerLinks.id',
+        'token',
+        'authorId',
+        'answerLinks.contactEmail',
+        'answerLinks.message',
+        'referrals',
+      ])
+      .select(['suppliers.name as supplierName', 'displayName as authorName', 'status', 'error'])
+      .where('answerLinks.id', 'in', chunk),
+  );
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+const seesLink = (caller, authorId) =>
+  may(caller?.role, caller?.user?.id === authorId ? 'askSupplier' : 'seeAnyAnswerLink');
+
+/** Stored requests as the API shows them. With no `caller`, the answer link is left out. */
+async function present({ db, config }, rows, caller) {
+  const links = await loadLinks(db, new Set(rows.map(({ linkId }) => linkId)));
+  const skuCountOf = await loadSkuCounts(db, new Set(rows.map(({ partKey }) => partKey)));
+  const presented = [];
+  for (const request of rows.map(readRequest)) {
+    const { linkId, position, searchText, review, helpedCount, ...shown } = request;
+    const { id, token, status, error, referrals, ...link } = links.get(linkId);
+    const referred = JSON.parse(referrals).map(({ at, ...contact }) => ({
+      kind: 'referred',
+      at,
+      contact,
+    }));
+    presented.push({
+      ...shown,
+      ...link,
+      delivery: deliveryOf(config, status),
+      deliveryError: error,
+      affectedCount: review === 'accepted' ? helpedCount : skuCountOf(request.partKey),
+      answerUrl: seesLink(caller, link.authorId) ? answerUrl(config, token) : null,
+      answer: request.answer && (await presentAnswer(db, request)),
+      timeline: [...request.timeline, ...referred].sort((a, b) => a.at.localeCompare(b.at)),
+    });
+  }
+  return presented;
+}
+
+export async function showRequest(context, workspaceId, id, caller) {
+  const rows = await requestRows(context.db)
+    .where('id', '=', id)
+    .where('workspaceId', '=', workspaceId)
+    .execute();
+  if (rows.length === 0) throw notFound();
+  return (await present(context, rows, caller))[0];
+}
+
+export async function showRequestsOfLink(context, linkId, caller) {
+  return present(
+    context,
+    await requestRows(context.db).where('linkId', '=', linkId).orderBy('position').execute(),
+    caller,
+  );
+}
+
+const containing = (word) =>
+  sql`"searchText" like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+
+/** Newest first. `state` is a state, `open` for either open one, or `review` for answers to review. */
+export async function listRequests(
+  context,
+  workspaceId,
+  { state, search = '', cursor, limit },
+  caller,
+) {
+  let query = requestRows(context.db).where('workspaceId', '=', workspaceId);
+  if (state === 'open') query = query.where(stateIsOpen);
+  else if (state === 'review') query = query.where('review', '=', 'pending');
+  else if (state) query = query.where('state', '=', state);
+  for (const word of searchWordsOf(search)) query = query.where(containing(word));
+  const place = decodeCursor(cursor, ['string', 'string']);
+  if (place)
+    query = query.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('dueAt', 'id'), '<', tuple(place[0], place[1])),
+    );
+
+  const rows = await query
+    .orderBy('dueAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const page = pageOf(rows, limit, ({ dueAt, id }) => [dueAt, id]);
+  return { ...page, items: await present(context, page.items, caller) };
+}
+
+/** For each SKU, the requests about its parts and those made from components that it once had. */
+export async function requestsBySku(context, skus, caller) {
+  const where = (column, values) =>
+    selectAll(new Set(values), (chunk) => requestRows(context.db).where(column, 'in', chunk));
+  const rows = [
+    ...(await where(
+      'partKey',
+      skus.flatMap(({ components }) => components.map(({ partKey }) => partKey)),
+    )),
+    ...(await where(
+      'skuId',
+      skus.map(({ id }) => id),
+    )),
+  ];
+  const requests = await present(
+    context,
+    [...new Map(rows.map((row) => [row.id, row])).values()],
+    caller,
+  );
+  const [byPart, bySku] = ['partKey', 'skuId'].map((key) =>
+    groupBy(requests, (request) => request[key]),
+  );
+  return new Map(
+    skus.map(({ id, components }) => {
+      const own = new Set([
+        ...components.flatMap(({ partKey }) => byPart.get(partKey) ?? []),
+        ...(bySku.get(id) ?? []),
+      ]);
+      return [id, [...own].sort((a, b) => b.sentAt.localeCompare(a.sentAt))];
+    }),
+  );
+}

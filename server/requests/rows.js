@@ -1,0 +1,99 @@
+import { isOpen, nextState, OPEN_STATES } from '@packaging-tracker/rules/requests/states';
+import { sql } from 'kysely';
+import { discardMail } from '../mail/outbox.js';
+import { groupBy, selectAll, upsertAll } from '../platform/db/helpers.js';
+import { reminderTopic, updateLink } from './links.js';
+
+// Written out, so that both databases see that the partial indexes apply.
+export const stateIsOpen = sql`"state" in (${sql.join(OPEN_STATES.map((state) => sql.lit(state)))})`;
+
+export const readRequest = (row) => ({
+  ...row,
+  fields: JSON.parse(row.fields),
+  answer: JSON.parse(row.answer),
+  timeline: JSON.parse(row.timeline),
+});
+
+const writeRequest = (request) => ({
+  ...request,
+  fields: JSON.stringify(request.fields),
+  answer: request.answer && JSON.stringify(request.answer),
+  timeline: JSON.stringify(request.timeline),
+});
+
+export const requestRows = (db) => db.selectFrom('requests').selectAll('requests');
+
+export async function findRequest(db, id) {
+  const row = await requestRows(db).where('id', '=', id).executeTakeFirst();
+  return row && readRequest(row);
+}
+
+export async function requestsOfLink(db, linkId) {
+  return (await requestRows(db).where('linkId', '=', linkId).orderBy('position').execute()).map(
+    readRequest,
+  );
+}
+
+export const withEvent = (request, kind, at, detail) => ({
+  ...request,
+  timeline: [...request.timeline, { kind, at, ...detail }],
+});
+
+const EVENT_KINDS = { open: 'opened', answer: 'answered', cancel: 'cancelled', expire: 'expired' };
+
+/** The request after an event of the state table, or null where the table refuses it. */
+export function advance(request, event, now, detail) {
+  const state = nextState(request, event, now);
+  const at = event === 'expire' ? request.dueAt : now;
+  return state && withEvent({ ...request, state }, EVENT_KINDS[event], at, detail);
+}
+
+/** Adds to the history of every SKU that uses these requests' parts. */
+export function recordOnParts(change, link, kind, requests) {
+  for (const { id: requestId, partKey, partName: part, fields, timeline } of requests) {
+    const detail = { requestId, part, supplier: link.supplierName, fields };
+    change.record(partKey, kind, detail, timeline.at(-1).at);
+  }
+}
+
+/** An answer to review comes before a wait, and the wait that ends first before any other. */
+async function updateProgress(change, partKeys) {
+  const live = await selectAll(partKeys, (keys) =>
+    change.trx
+      .selectFrom('requests')
+      .select(['id as requestId', 'partKey', 'supplierId', 'dueAt', 'review'])
+      .where('partKey', 'in', keys)
+      .where((is) => is.or([stateIsOpen, is('review', '=', 'pending')]))
+      .orderBy('dueAt'),
+  );
+  const byPart = groupBy(live, ({ partKey }) => partKey);
+  for (const partKey of partKeys) {
+    const requests = byPart.get(partKey) ?? [];
+    const first = requests.find(({ review }) => review) ?? requests[0];
+    change.setPartProgress(
+      partKey,
+      first ? { ...first, stage: first.review ? 'review' : 'waiting' } : null,
+    );
+  }
+}
+
+async function stopRemindingIfDone(change, link) {
+  const { trx } = change;
+  const open = await trx
+    .selectFrom('requests')
+    .select('id')
+    .where('linkId', '=', link.id)
+    .where(stateIsOpen)
+    .limit(1)
+    .executeTakeFirst();
+  if (open) return;
+  await updateLink(trx, link, { remindAt: null });
+  await discardMail(change.context, reminderTopic(link));
+}
+
+/** Stores some of one link's requests, and keeps the next step and the reminders in line. */
+export async function saveRequests(change, link, requests) {
+  await upsertAll(change.trx, 'requests', requests.map(writeRequest), ['id']);
+  await updateProgress(change, new Set(requests.map(({ partKey }) => partKey)));
+  if (requests.some(({ state }) => !isOpen(state))) await stopRemindingIfDone(change, link);
+}

@@ -1,0 +1,103 @@
+import { EXCUSES } from '@packaging-tracker/rules/requests/answer';
+import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
+import { REQUEST_STATES } from '@packaging-tracker/rules/requests/states';
+import { DELIVERIES } from '../mail/outbox.js';
+import {
+  arrayOf,
+  flag,
+  id,
+  instant,
+  integer,
+  nullable,
+  number,
+  object,
+  oneOf,
+  text,
+  textUpTo,
+} from '../platform/schemas.js';
+
+const answer = object({
+  answeredAt: instant,
+  late: flag,
+  respondent: object({ name: text, email: text, jobTitle: nullable(text) }),
+  comment: nullable(text),
+  entries: arrayOf(
+    object({
+      field: text,
+      status: oneOf(['provided', 'incomplete', ...EXCUSES]),
+      measures: arrayOf(object({ id: text, value: number, unit: text, belowLimit: flag })),
+      text,
+      reason: text,
+    }),
+  ),
+  unanswered: arrayOf(text),
+  flags: arrayOf(
+    object({
+      field: text,
+      measure: text,
+      kind: oneOf(['beyond_limit', 'detection_limit_too_high']),
+      value: number,
+      unit: text,
+      limit: number,
+      article: text,
+    }),
+  ),
+  files: arrayOf(
+    object({ id: text, fileKey: text, sha256: text, fileName: text, mime: text, bytes: integer }),
+  ),
+  review: object({
+    status: oneOf(['pending', 'accepted', 'rejected']),
+    at: nullable(instant),
+    reason: nullable(text),
+    overridden: flag,
+  }),
+});
+
+const part = {
+  componentId: text,
+  skuId: text,
+  partKey: text,
+  partName: text,
+  partCode: nullable(text),
+  fields: arrayOf(text),
+  affectedCount: integer,
+};
+
+export const requestSchema = object({
+  id: text,
+  workspaceId: text,
+  ...part,
+  supplierId: text,
+  supplierName: text,
+  contactEmail: text,
+  authorId: text,
+  authorName: text,
+  message: text,
+  state: oneOf(REQUEST_STATES),
+  sentAt: instant,
+  dueAt: instant,
+  answeredAt: nullable(instant),
+  delivery: oneOf(DELIVERIES),
+  deliveryError: nullable(text),
+  answerUrl: nullable(text),
+  answer: nullable(answer),
+  timeline: arrayOf(
+    object({ kind: text, at: instant, by: text, contact: object({ name: text, email: text }) }),
+  ),
+});
+
+export const previewSchema = object({
+  ...part,
+  material: nullable(text),
+  supplierId: nullable(text),
+  openRequests: arrayOf(object({ id: text, supplierId: text, dueAt: instant })),
+});
+
+const sending = { id, supplierId: id, message: textUpTo(REQUEST_LIMITS.messageLength) };
+
+export const askSchema = object(
+  { ...sending, componentId: id, fields: { ...arrayOf(text), maxItems: 100 } },
+  ['componentId', 'supplierId'],
+);
+
+export const batchSchema = object(sending, ['supplierId']);
