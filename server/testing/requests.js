@@ -10,9 +10,13 @@ export function useMailingServer(options) {
   const server = {};
   before(async () => {
     const inbox = await startMailServer();
-    Object.assign(server, await startServer({ ...options, env: { SMTP_URL: inbox.url } }), {
-      inbox,
-    });
+    Object.assign(
+      server,
+      await startServer({ ...options, env: { ...options.env, SMTP_URL: inbox.url } }),
+      {
+        inbox,
+      },
+    );
     /** Every mail to an address, once all that is due has been sent. */
     server.mailsTo = (address) => server.context.jobs.runDue().then(() => inbox.to(address));
   });
