@@ -4,6 +4,7 @@ import { MESSAGES } from '@packaging-tracker/rules/next-step/messages';
 import { createWording } from '@packaging-tracker/rules/next-step/wording';
 import acceptLanguage from 'accept-language-parser';
 import i18next from 'i18next';
+import { onceEach } from './once-each.js';
 
 const LOCALES = new URL('../locales/', import.meta.url);
 
@@ -27,16 +28,11 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-const byLanguage = (create) => {
-  const made = new Map();
-  return (language) => made.get(language) ?? made.set(language, create(language)).get(language);
-};
-
 /** `t('namespace:key', values)` for one language. */
-export const translator = byLanguage((language) => i18n.getFixedT(language));
+export const translator = onceEach((language) => i18n.getFixedT(language));
 
 /** The rule engine's wording; its `format` writes dates, lists, countries and missing fields. */
-export const wordingIn = byLanguage((language) =>
+export const wordingIn = onceEach((language) =>
   createWording(language, i18n.getFixedT(language, 'rules')),
 );
 
