@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { makeStyles } from '../../styles';
+import ArticleChip from '../articles/ArticleChip';
 import { Card, Chip, Column, Icon, Row, Text } from '../ui';
 
 const useStyles = makeStyles(({ radius, space, colors }) => ({
@@ -55,7 +56,12 @@ const DeadlineCard = ({ deadline, today, children, ...props }) => {
           <Text variant="label">{title}</Text>
           <Text color="secondary">{t('binds', { binds })}</Text>
           <Row gap="xs" wrap>
-            <Chip icon="scale-balance" label={t('common:article', { article })} />
+            {/* A card that is itself a button can hold no link. */}
+            {props.onPress ? (
+              <Chip icon="scale-balance" label={t('common:article', { article })} />
+            ) : (
+              <ArticleChip article={article} />
+            )}
             {children}
           </Row>
         </Column>

@@ -4,6 +4,11 @@ import { Stack } from 'expo-router';
 import { useTheme } from '../../styles';
 
 const OPTIONS = { headerShown: false, animation: 'slide_from_right' };
+const SHEET = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade_from_bottom',
+  contentStyle: { backgroundColor: 'transparent' },
+};
 
 const StackRoutes = () => {
   const { scheme, colors } = useTheme();
@@ -12,6 +17,7 @@ const StackRoutes = () => {
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>
       <Stack screenOptions={OPTIONS}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="assistant" options={SHEET} />
       </Stack>
     </ThemeProvider>
   );

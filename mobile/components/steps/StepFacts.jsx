@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNextStep';
+import ArticleChip from '../articles/ArticleChip';
 import { Chip, Row } from '../ui';
 
 const StepFacts = ({ step, affectedCount = 0 }) => {
@@ -23,7 +24,7 @@ const StepFacts = ({ step, affectedCount = 0 }) => {
           label={t(dueWording, { date: format.day(dueOn) })}
         />
       ) : null}
-      {article ? <Chip icon="scale-balance" label={t('common:article', { article })} /> : null}
+      {article ? <ArticleChip article={article} /> : null}
       {affectedCount > 0 && (
         <Chip icon="package-variant-closed" label={t('affected', { count: affectedCount })} />
       )}
