@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import SelectionActions from '../documents/SelectionActions';
 import { Button, Row, Text } from '../ui';
 
 /** What can be done with the ticked SKUs. A tick outlives the search that it was made in. */
@@ -21,6 +22,7 @@ const SelectionBar = ({ selection: { ids, set }, all, found }) => {
           onPress={() => set(allTicked ? [] : [...ids, ...found.map(({ id }) => id)])}
         />
       </Row>
+      <SelectionActions skus={selected} />
     </>
   );
 };

@@ -7,6 +7,8 @@ import { usePortfolioSearch } from '../../hooks/usePortfolioSearch';
 import { useSelection } from '../../hooks/useSelection';
 import { activeFilters } from '../../services/portfolio/search';
 import { Hero, LastSynced, List, Notice, QueryView, Screen } from '../common';
+import KeepFilter from '../offline/KeepFilter';
+import KeepProgress from '../offline/KeepProgress';
 import { Button, IconButton, Row, SearchField } from '../ui';
 import ActiveFilters from './ActiveFilters';
 import FilterSheet from './FilterSheet';
@@ -87,6 +89,8 @@ const SkuList = ({ openId, onOpen }) => {
         header={
           <>
             <ActiveFilters filter={filter} onChange={setFilter} />
+            <KeepFilter filter={filter} entries={query.data?.entries} today={today} />
+            <KeepProgress quiet />
             <LastSynced query={query} />
           </>
         }

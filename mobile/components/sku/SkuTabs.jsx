@@ -1,17 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import DocumentsTab from '../documents/DocumentsTab';
+import HistoryTab from '../history/HistoryTab';
 import { Column, Segments } from '../ui';
 
 /** In the order shown. Each is a component that takes `{ sku }`. */
-const TABS = {};
+const TABS = { documents: DocumentsTab, history: HistoryTab };
 
 const SkuTabs = ({ sku, initialTab }) => {
   const { t } = useTranslation('portfolio');
   const names = Object.keys(TABS);
   const [name, setName] = useState(names.includes(initialTab) ? initialTab : names[0]);
   const Tab = TABS[name];
-  if (!Tab) return null;
 
   return (
     <Column gap="lg">

@@ -1,4 +1,5 @@
 import { i18n } from '../../localization';
+import { FileError } from '../device/fileError';
 
 /** `status` and `code` are set only when our own server answered; `message` is fit to show. */
 export class ApiError extends Error {
@@ -22,4 +23,6 @@ export class ApiError extends Error {
 }
 
 export const messageOf = (error) =>
-  error instanceof ApiError ? error.message : i18n.t('errors.unexpected');
+  error instanceof ApiError || error instanceof FileError
+    ? error.message
+    : i18n.t('errors.unexpected');

@@ -12,7 +12,7 @@ const NEARLY_FULL_BYTES = 5 * 1024 * 1024;
 // Callers hold relative paths only, because iOS moves the app's folder at every update.
 const root = () => new Directory(Paths.document, 'files');
 const fileAt = (path) => new File(root(), path);
-const plainPath = (entry) => decodeURIComponent(entry.uri.replace('file://', ''));
+export const plainPath = (entry) => decodeURIComponent(entry.uri.replace('file://', ''));
 
 async function prepare(path) {
   if (!root().exists) {
@@ -56,6 +56,16 @@ export const files = {
   async readText(path) {
     const file = fileAt(path);
     return file.exists ? file.text() : null;
+  },
+
+  async readTail(path, length) {
+    const handle = fileAt(path).open();
+    try {
+      handle.offset = Math.max(0, handle.size - length);
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
   },
 
   /** A write that fails leaves the earlier text in place. */

@@ -34,6 +34,9 @@ export const files = {
 
   readText: async (path) => (await readBlob(path))?.text() ?? null,
 
+  readTail: async (path, length) =>
+    new Uint8Array(await (await readBlob(path)).slice(-length).arrayBuffer()),
+
   writeText: (path, text) => save(path, new Blob([text])),
 
   copyFrom: async (uri, path) => save(path, await (await fetch(uri)).blob()),

@@ -1,0 +1,74 @@
+import { isExpiredDoc } from '@packaging-tracker/rules/documents/sharing';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useOnDevice } from '../../hooks/useFiles';
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useNextStep';
+import { makeStyles } from '../../styles';
+import { Chip, IconButton, Row, Tappable, Text } from '../ui';
+
+const STANDINGS = {
+  current: { tone: 'success', icon: 'check' },
+  expired: { tone: 'danger', icon: 'calendar-remove-outline' },
+  draft: { tone: 'warning', icon: 'pencil-outline' },
+  superseded: { tone: 'neutral', icon: 'history' },
+  withdrawn: { tone: 'neutral', icon: 'cancel' },
+};
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  row: {
+    paddingRight: space.xs,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  body: { flex: 1, gap: space.xs, padding: space.md, paddingRight: 0 },
+}));
+
+const DocumentRow = ({ sku, document, open, share }) => {
+  const { t } = useTranslation('documents');
+  const styles = useStyles();
+  const format = useFormat();
+  const today = useToday();
+  const onDevice = useOnDevice(document.fileKey);
+  const { title, version, issuedOn, language, bytes, component, status } = document;
+  const standing = isExpiredDoc(document, sku, today) ? 'expired' : status;
+  const usable = status !== 'withdrawn';
+  const Body = usable ? Tappable : View;
+  const facts = [
+    t('version', { version }),
+    issuedOn && format.day(issuedOn),
+    language?.toUpperCase(),
+    format.bytes(bytes),
+  ];
+
+  return (
+    <Row gap="xs" testID="document" style={styles.row}>
+      <Body style={styles.body} {...(usable && { onPress: () => open(document) })}>
+        <Text variant="strong">{title}</Text>
+        {component ? <Text color="secondary">{t('covers', { component })}</Text> : null}
+        <Text color="secondary">{facts.filter(Boolean).join(' · ')}</Text>
+        <Row gap="xs" wrap>
+          <Chip {...STANDINGS[standing]} label={t(`standing.${standing}`)} />
+          {usable && (
+            <Chip
+              tone={onDevice ? 'info' : 'neutral'}
+              icon={onDevice ? 'cellphone-check' : 'cloud-outline'}
+              label={t(onDevice ? 'onDevice' : 'notOnDevice')}
+            />
+          )}
+        </Row>
+      </Body>
+      {usable && (
+        <IconButton
+          icon="share-variant-outline"
+          label={t('share', { title, version })}
+          onPress={() => share(document)}
+        />
+      )}
+    </Row>
+  );
+};
+
+export default DocumentRow;

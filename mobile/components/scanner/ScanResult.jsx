@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useNextStep';
+import { openScannedSku } from '../../hooks/useScanner';
+import { Notice } from '../common';
+import SkuRow from '../portfolio/SkuRow';
+import { Button, Callout, Card, Column, DetailRow, Text } from '../ui';
+
+const Choice = ({ skus, onRetry }) => {
+  const { t } = useTranslation('scanner');
+  const today = useToday();
+  return (
+    <Column>
+      <Text variant="heading">{t('several.title', { count: skus.length })}</Text>
+      <Text color="secondary">{t('several.message')}</Text>
+      {skus.map((sku) => (
+        <SkuRow
+          key={sku.id}
+          sku={sku}
+          today={today}
+          onPress={openScannedSku}
+          onLongPress={openScannedSku}
+        />
+      ))}
+      <Button variant="quiet" title={t('common:retry')} onPress={onRetry} />
+    </Column>
+  );
+};
+
+/** What was read stays text: an address on a label is never opened. */
+const ScanResult = ({ result: { skus, read, checked }, syncedAt, typed, onRetry }) => {
+  const { t } = useTranslation('scanner');
+  const format = useFormat();
+  if (skus) return <Choice skus={skus} onRetry={onRetry} />;
+
+  const title = t(checked ? 'missed.title' : 'unchecked.title');
+  const message = t(checked ? `missed.${checked}` : 'unchecked.message', {
+    when: format.moment(syncedAt),
+  });
+  const details = (
+    <>
+      <Card>
+        <Column gap="xs">
+          <Text color="secondary">{t(typed ? 'missed.typed' : 'missed.read')}</Text>
+          <Text variant="label" selectable numberOfLines={6}>
+            {read.text}
+          </Text>
+        </Column>
+        {read.gtin && <DetailRow label={t('missed.gtin')} value={read.gtin} />}
+      </Card>
+      <Button variant={typed ? 'quiet' : 'primary'} title={t('common:retry')} onPress={onRetry} />
+    </>
+  );
+  return (
+    <Column role="alert">
+      {typed ? (
+        <>
+          <Callout tone="warning" title={title} message={message} />
+          {details}
+        </>
+      ) : (
+        <Notice icon="barcode-off" tone="warning" title={title} message={message}>
+          {details}
+        </Notice>
+      )}
+    </Column>
+  );
+};
+
+export default ScanResult;

@@ -1,0 +1,70 @@
+import { newerVersion, shareWarnings } from '@packaging-tracker/rules/documents/sharing';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useDocumentActions } from '../../hooks/useDocuments';
+import { useToday } from '../../hooks/useNextStep';
+import { useSku } from '../../hooks/useSku';
+import { Notice, QueryView } from '../common';
+import { Button, Callout } from '../ui';
+import Viewer from './Viewer';
+
+/** One of a SKU's documents. Its file shows at once, while its standing is checked behind it. */
+const DocumentViewer = ({ skuId, documentId }) => {
+  const { t } = useTranslation('viewer');
+  const query = useSku(skuId);
+  const { share } = useDocumentActions(query);
+  const today = useToday();
+  const sku = query.error?.status === 404 ? undefined : query.data;
+  const document = sku?.documents.find(({ id }) => id === documentId);
+  const newer = document && newerVersion(document, sku.documents);
+  const openNewer = newer && (
+    <Button
+      variant="secondary"
+      size="small"
+      title={t('openCurrent')}
+      onPress={() => router.setParams({ document: newer.id })}
+    />
+  );
+
+  if (!document || document.status === 'withdrawn') {
+    return (
+      <Viewer title={document?.title}>
+        <QueryView query={query}>
+          {() => (
+            <Notice
+              icon="file-cancel-outline"
+              tone="neutral"
+              title={t('gone.title')}
+              message={t('gone.message')}
+            >
+              {openNewer}
+            </Notice>
+          )}
+        </QueryView>
+      </Viewer>
+    );
+  }
+
+  const warning = shareWarnings(document, sku, today).find((name) => name !== 'confidential');
+  return (
+    <Viewer
+      file={document}
+      title={document.title}
+      subtitle={t('subtitle', { code: sku.code, version: document.version })}
+      banner={
+        warning && (
+          <Callout
+            tone={warning === 'expired' ? 'danger' : 'warning'}
+            title={t(`standing.${warning}`)}
+          >
+            {openNewer}
+          </Callout>
+        )
+      }
+      onShare={() => share(document)}
+    />
+  );
+};
+
+export default DocumentViewer;

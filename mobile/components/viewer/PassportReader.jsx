@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePassport } from '../../hooks/usePassport';
+import { List } from '../common';
+import { Card, Chip, Column, Skeleton, Text } from '../ui';
+import CannotShow from './CannotShow';
+import PassportRow from './PassportRow';
+
+// The list draws only the cards in sight, so a very long section goes on over several.
+const ROWS_PER_CARD = 60;
+
+const toCards = (sections) =>
+  sections.flatMap(({ title, rows }, section) =>
+    Array.from({ length: Math.ceil(rows.length / ROWS_PER_CARD) }, (_, part) => ({
+      id: `${section}-${part}`,
+      title: part === 0 ? title : null,
+      rows: rows.slice(part * ROWS_PER_CARD, (part + 1) * ROWS_PER_CARD),
+    })),
+  );
+
+const renderCard = ({ item: { title, rows } }) => (
+  <Card title={title}>
+    <Column gap={null}>
+      {rows.map((row, index) => (
+        <PassportRow key={index} {...row} />
+      ))}
+    </Column>
+  </Card>
+);
+
+const PassportReader = ({ file, path }) => {
+  const { t } = useTranslation('viewer');
+  const { data: passport, error } = usePassport(path);
+  const cards = useMemo(() => toCards(passport?.sections ?? []), [passport]);
+  if (error || passport?.sections.length === 0) return <CannotShow file={file} />;
+
+  const header = passport && (
+    <Column gap="sm">
+      {passport.title ? <Text variant="title">{passport.title}</Text> : null}
+      <Chip tone="info" icon="passport" label={t(`passport.${passport.layout}`)} />
+    </Column>
+  );
+  return <List data={cards} renderItem={renderCard} header={header} empty={<Skeleton />} />;
+};
+
+export default PassportReader;

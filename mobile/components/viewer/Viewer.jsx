@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { space } from '../../styles';
+import { Hero, Screen } from '../common';
+import { pageColumn } from '../common/usePageScroll';
+import { IconButton } from '../ui';
+import FileContent from './FileContent';
+
+/** A file under a header with Share. `banner` stays in sight above it; children replace it. */
+const Viewer = ({ file, title, subtitle, banner, onShare, children }) => {
+  const { t } = useTranslation('viewer');
+  const share = onShare && (
+    <IconButton variant="hero" icon="share-variant" label={t('share')} onPress={onShare} />
+  );
+  return (
+    <Screen
+      scroll={Boolean(children)}
+      header={<Hero back title={title ?? t('title')} subtitle={subtitle} right={share} />}
+    >
+      {children ?? (
+        <>
+          {banner ? (
+            <View style={[pageColumn, { paddingVertical: space.sm }]}>{banner}</View>
+          ) : null}
+          <FileContent key={file.fileKey} file={file} title={title} />
+        </>
+      )}
+    </Screen>
+  );
+};
+
+export default Viewer;

@@ -1,0 +1,18 @@
+import { readPassport } from '@packaging-tracker/rules/passport/read';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { files } from '../services/device/files';
+import { workspaceKey } from '../services/scope';
+
+/** A JSON file on the device, as sections in the user's language. */
+export function usePassport(path) {
+  const { language } = useTranslation().i18n;
+  return useQuery({
+    queryKey: workspaceKey('passport', path, language),
+    queryFn: async () => readPassport(await files.readText(path), language),
+    staleTime: Infinity,
+    gcTime: 0,
+    retry: false,
+  });
+}

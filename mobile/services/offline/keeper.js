@@ -1,0 +1,96 @@
+import { isKeptOffline } from '@packaging-tracker/rules/documents/shelf';
+
+import { documents } from '../api/documents';
+import { fetchFile } from './content';
+import { removeDetailsExcept, saveDetail } from './details';
+import { sweep } from './space';
+
+const SKUS_PER_BATCH = 50;
+const PARALLEL_SKUS = 4;
+
+/** One file's fault mustn't hold up the rest, as a lost connection or a full disk does. */
+const isOwnFault = (error) => error.code === 'damaged' || error.status === 404;
+
+async function holdBatch(cache, rows, signal, onHeld) {
+  const revisions = new Map(rows.map(({ id, revision }) => [id, revision]));
+  const fetchedAt = Date.now();
+  const { workspaceId } = cache;
+  const queue = await documents.skuDetails([...revisions.keys()], { workspaceId, signal });
+  const arrived = {};
+
+  async function hold(sku) {
+    // The detail comes first, so that an old file is known as superseded even if the new one fails.
+    await saveDetail(cache, sku, fetchedAt);
+    const files = sku.documents.filter(isKeptOffline);
+    for (const file of files) await fetchFile(cache, file, { signal });
+    arrived[sku.id] = {
+      revision: revisions.get(sku.id),
+      files: Object.fromEntries(files.map(({ fileKey, bytes }) => [fileKey, bytes])),
+    };
+    onHeld();
+  }
+
+  async function work() {
+    while (queue.length > 0 && !signal.aborted && !cache.signal.aborted) {
+      const sku = queue.shift();
+      await hold(sku).catch((error) => {
+        if (!isOwnFault(error)) throw error;
+        cache.faulty.set(sku.id, revisions.get(sku.id));
+      });
+    }
+  }
+
+  const results = await Promise.allSettled(Array.from({ length: PARALLEL_SKUS }, work));
+  await cache.save({ held: { ...cache.store.getState().held, ...arrived } });
+  const failed = results.find(({ status }) => status === 'rejected');
+  if (failed) throw failed.reason;
+}
+
+async function release(cache, wanted) {
+  const held = Object.entries(cache.store.getState().held);
+  const staying = held.filter(([id]) => wanted.has(id));
+  if (staying.length === held.length && wanted.size > 0) return;
+  await cache.save({ held: Object.fromEntries(staying) });
+  await removeDetailsExcept(cache, wanted);
+  await sweep(cache);
+}
+
+async function catchUp(cache, { wanted, syncedAt, online, signal, isOutdated }) {
+  await release(cache, wanted);
+  const { held } = cache.store.getState();
+  const behind = [...wanted.values()].filter(({ id, revision }) => held[id]?.revision !== revision);
+  const due = behind.filter(({ id, revision }) => cache.faulty.get(id) !== revision);
+  let done = wanted.size - behind.length;
+  const report = (running) =>
+    cache.store.setState({ progress: { done, total: wanted.size, running } });
+
+  cache.store.setState({ failure: null });
+  report(online && due.length > 0);
+  try {
+    for (let start = 0; online && start < due.length; start += SKUS_PER_BATCH) {
+      if (signal.aborted || isOutdated()) return;
+      await holdBatch(cache, due.slice(start, start + SKUS_PER_BATCH), signal, () => {
+        done += 1;
+        report(true);
+      });
+    }
+  } finally {
+    report(false);
+  }
+  if (online && due.length > 0) await sweep(cache);
+  if (done === wanted.size) await cache.save({ checkedAt: syncedAt });
+}
+
+/**
+ * Makes the device hold the `wanted` SKUs (rows by id) at their latest revision, and no others.
+ * Runs take turns, and each fetches only what is lacking, so an interrupted one loses nothing.
+ */
+export function keepInStep(cache, run) {
+  cache.keeping = cache.keeping.then(async () => {
+    if (run.isOutdated() || cache.signal.aborted) return;
+    await cache.track(catchUp(cache, run)).catch((failure) => {
+      if (!run.signal.aborted) cache.store.setState({ failure });
+    });
+  });
+  return cache.keeping;
+}

@@ -1,0 +1,120 @@
+import { readableFileName } from '@packaging-tracker/rules/documents/file-names';
+import { newerVersion, shareWarnings } from '@packaging-tracker/rules/documents/sharing';
+
+import { i18n } from '../../localization';
+import { formatsFor } from '../../localization/formats';
+import { isOnline } from '../../stores/connection';
+import { shareDialog } from '../../stores/share';
+import { documents, downloadRoutes } from '../api/documents';
+import { ApiError } from '../api/errors';
+import { queryClient } from '../queries';
+import { workspaceKey } from '../scope';
+import { deliverFile, deliverFresh, patiently, runShare } from './deliver';
+
+// On a weak signal, a share that says how old its knowledge is beats one that never starts.
+const CHECK_MS = 6000;
+const READABLE = 'readable';
+
+const t = (key, values) => i18n.t(`share:${key}`, values);
+
+/** The SKU as the server has it now, or null if the server can't say. */
+async function confirmSku(run, { skuId, fileName }) {
+  if (!isOnline()) return null;
+  const key = workspaceKey('sku', skuId);
+  const details = await patiently(run, { title: t('checking'), fileName }, () =>
+    documents.skuDetails([skuId], { timeout: CHECK_MS, signal: run.signal }),
+  ).catch((error) => {
+    if (run.signal.aborted || error.refused) throw error;
+    return null;
+  });
+  if (!details) return null;
+  if (details.length === 0) throw new ApiError({ message: t('skuGone') });
+  queryClient.setQueryData(key, details[0]);
+  return details[0];
+}
+
+const warningsAbout = (document, { sku, today }) =>
+  shareWarnings(document, sku, today).map((name) => ({
+    name,
+    tone: name === 'confidential' ? 'info' : 'warning',
+    message: t(`warnings.${name}`),
+  }));
+
+/** Which document goes: this one, its successor, or none. */
+async function chooseVersion(document, facts, doubts) {
+  const newer = newerVersion(document, facts.sku.documents);
+  const withdrawn = document.status === 'withdrawn';
+  const notes = [...warningsAbout(document, facts), ...doubts];
+  if (notes.length === 0 && !newer) return document;
+
+  const sameSeries = newer?.series === document.series;
+  const options = [
+    newer && {
+      value: newer,
+      title: t(sameSeries ? 'shareVersion' : 'shareCurrent', { version: newer.version }),
+      hint: newer.fileName,
+    },
+    !withdrawn && {
+      value: document,
+      title: newer ? t('shareVersionAnyway', { version: document.version }) : t('shareAnyway'),
+    },
+  ].filter(Boolean);
+  const offer =
+    newer && t(sameSeries ? 'titles.newer' : 'titles.replaced', { version: newer.version });
+  const chosen = await shareDialog.ask({
+    icon: newer ? 'file-refresh-outline' : 'alert-outline',
+    tone: 'warning',
+    title: offer ?? t(`titles.${notes[0].name}`),
+    fileName: newer ? null : document.fileName,
+    notes,
+    options,
+  });
+  if (!chosen || chosen === document) return chosen;
+  // The successor may need a warning of its own that hasn't been shown.
+  const unheard = warningsAbout(chosen, facts).some(
+    ({ name }) => !notes.some((n) => n.name === name),
+  );
+  return unheard ? chooseVersion(chosen, facts, []) : chosen;
+}
+
+const chooseForm = (document, confirmed) =>
+  shareDialog.ask({
+    icon: 'passport',
+    title: t('passport.title'),
+    notes: confirmed ? [] : [{ name: 'offline', tone: 'info', message: t('passport.offline') }],
+    options: [
+      confirmed && { value: READABLE, title: t('passport.readable') },
+      { value: 'original', title: t('passport.original') },
+    ].filter(Boolean),
+  });
+
+/**
+ * Shares one of a SKU's documents, after checking its version with the server and asking about
+ * anything that the sender should know. `sku` is the device's copy, last confirmed at `confirmedAt`.
+ */
+export const shareDocument = (asked, { sku: known, confirmedAt, today }) =>
+  runShare(async (run) => {
+    const confirmed = await confirmSku(run, asked);
+    const sku = confirmed ?? known;
+    const latest = sku.documents.find(({ id }) => id === asked.id) ?? {
+      ...asked,
+      status: 'withdrawn',
+    };
+    const unconfirmed = {
+      name: 'unconfirmed',
+      tone: 'info',
+      message: t('warnings.unconfirmed', { when: formatsFor().moment(confirmedAt) }),
+    };
+    const doubts = confirmed ? [] : [unconfirmed];
+    const document = await chooseVersion(latest, { sku, today }, doubts);
+    if (!document) return;
+
+    const isJson = document.mime === 'application/json';
+    const form = isJson ? await chooseForm(document, Boolean(confirmed)) : 'original';
+    if (form === READABLE) {
+      const copy = { fileName: readableFileName(document), mime: 'application/pdf' };
+      await deliverFresh(run, downloadRoutes.readablePassport(document.id), copy);
+    } else if (form) {
+      await deliverFile(run, document);
+    }
+  });
