@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import path from 'node:path';
 import { it } from 'node:test';
+import { needsSamples, samplesDir } from '../server/testing/needs.js';
 import { button, describeInBrowser, openTab, screenshots, see, SIZES } from './support/index.js';
 import { SMALL_PORTFOLIO } from './support/records.js';
 
@@ -97,6 +99,23 @@ describeInBrowser('the portfolio', ({ server, open }) => {
     await page.setViewportSize(SIZES.phone);
     await button(page, 'Back').click();
     await row(page, 'Coffee pouch').waitFor();
+  });
+
+  it('shows a real retailer’s spreadsheet, with its next step', needsSamples(), async () => {
+    const user = await server.workspace();
+    const [table, map] = ['packagings-mousquetaires.csv', 'map.json'].map((name) =>
+      path.join(samplesDir, 'portfolio', name),
+    );
+    await server.command(['import', 'skus', table, '--map', map, '--workspace', user.workspaceId]);
+    const page = await open(user);
+    await see(page, '18 SKUs have this issue');
+    await screenshots(page, 'sample-home', ['phone']);
+    await button(page, (await user.get('/next-step')).body.actionLabel).click();
+    await page.getByTestId('component').first().waitFor();
+    await screenshots(page, 'sample-sku', ['phone']);
+    await button(page, 'Back').click();
+    await openTab(page, 'Portfolio');
+    await see(page, /^18 SKUs$/);
   });
 
   it('keeps ticks across searches', async () => {

@@ -108,6 +108,13 @@ function sessionTests({ server, open }) {
     await see(page, FIRST_STEP);
   });
 
+  it('starts the next user on Home', async () => {
+    const page = await open(await server.workspace());
+    await signOut(page);
+    await signIn(page, await server.workspace(SMALL_PORTFOLIO));
+    await see(page, FIRST_STEP);
+  });
+
   it('revokes a sign-out made offline when the network returns', async () => {
     const page = await open(await server.workspace(SMALL_PORTFOLIO));
     await see(page, FIRST_STEP);

@@ -59,7 +59,7 @@ const Hero = ({
   return (
     <Gradient style={[styles[form], { paddingTop: top }]}>
       <Column style={styles.content}>
-        <Row style={styles.bar}>
+        <Row style={title || back || right ? styles.bar : null}>
           {!alignStart && (
             <View style={styles.slot}>
               {handleBack && (

@@ -4,13 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeadlines } from '../../hooks/useDeadlines';
 import { useToday } from '../../hooks/useNextStep';
+import { QueryView } from '../common';
 import { Chip, Icon } from '../ui';
 import DeadlineCard from './DeadlineCard';
 
 const NextDeadline = () => {
   const { t } = useTranslation('deadlines');
   const today = useToday();
-  const [next, ...later] = deadlinesFrom(useDeadlines().data ?? [], today);
+  const query = useDeadlines();
+  if (!query.data) return <QueryView query={query} rows={1} />;
+
+  const [next, ...later] = deadlinesFrom(query.data, today);
   if (!next) return null;
 
   const sameDay = later.filter(({ date }) => date === next.date).length;
