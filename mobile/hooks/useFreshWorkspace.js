@@ -39,7 +39,7 @@ export function useFreshWorkspace() {
 
   useOnChange(useToday(), reloadAssessment);
   useOnChange(portfolio.data?.syncToken, () =>
-    reload(['workspaces'], ['next-step'], ['action-plan'], ['sku']),
+    reload(['workspaces'], ['next-step'], ['action-plan'], ['sku'], ['requests']),
   );
 
   useEffect(() => {

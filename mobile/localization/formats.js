@@ -34,6 +34,8 @@ function buildFormats(language) {
         ? t('justNow')
         : formatDistanceStrict(instant, now, { addSuffix: true, locale: DATE_LOCALES[language] }),
     number: (value) => numbers.format(value),
+    /** For a measured value, which rounding could carry across a legal limit. */
+    exact: (value) => value.toLocaleString(tag, { maximumFractionDigits: 10 }),
     percent: (outOfHundred) => percents.format(outOfHundred / 100),
     bytes: (count) =>
       count < 1e6

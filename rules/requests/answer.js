@@ -47,6 +47,10 @@ export const closesGap = ({ status }) => status === 'provided' || status === 'no
 export const unansweredFields = (fields, entries) =>
   fields.filter((field) => !entries.some((entry) => entry.field === field));
 
+/** The fields whose gaps stay open even if the answer is accepted. */
+export const unsuppliedFields = (fields, entries) =>
+  unansweredFields(fields, entries.filter(closesGap));
+
 /** Whether the answer's files are evidence for Article 5, as opposed to other paperwork. */
 export const declaresSubstances = (entries) =>
   entries.some(({ field, status }) => status === 'provided' && fieldDefinition(field).substance);

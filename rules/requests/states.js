@@ -1,3 +1,5 @@
+import { brusselsDate, daysBetween } from '../calendar.js';
+
 const DAY_MS = 86_400_000;
 
 export const DAYS_TO_ANSWER = 14;
@@ -49,8 +51,8 @@ export const takesAnswer = (request, now) => nextState(request, 'answer', now) !
 
 export const nextReview = (review, verdict) => REVIEWS[review]?.[verdict] ?? null;
 
-/** Whole days until the due date, rounded up, so that the last day counts as one. */
-export const daysLeft = (dueAt, now) => Math.max(0, Math.ceil((toMs(dueAt) - toMs(now)) / DAY_MS));
+/** Calendar days in Brussels until the due date: 0 on the day itself. */
+export const daysLeft = (dueAt, now) => daysBetween(brusselsDate(now), brusselsDate(dueAt));
 
 /** When the first reminder after `now` is due, or null when none is left. */
 export function nextReminderAt(sentAt, now) {

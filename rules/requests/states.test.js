@@ -21,7 +21,7 @@ test('a request expires at 14 days exactly', () => {
   assert.equal(stateAt(sent, day(14)), 'expired');
   assert.equal(nextState(sent, 'cancel', day(14)), null);
   assert.deepEqual(
-    [day(0), day(14, -1), day(15)].map((now) => daysLeft(sent.dueAt, now)),
+    [day(0), day(13), day(14, -1)].map((now) => daysLeft(sent.dueAt, now)),
     [14, 1, 0],
   );
 });

@@ -48,7 +48,7 @@ export async function recordAnswers(
   context,
   link,
   sheet,
-  { answers, respondent, comment, fileIds },
+  { answers, respondent, comment, fileIds, unused },
 ) {
   const count = await changePortfolio(context, link.workspaceId, async (change) => {
     const { trx, now: answeredAt } = change;
@@ -67,11 +67,7 @@ export async function recordAnswers(
     }));
     await saveRequests(change, link, answered);
     await markFilesSent(change, files);
-    await trx
-      .deleteFrom('answerDrafts')
-      .where('linkId', '=', link.id)
-      .where('sheet', '=', sheet)
-      .execute();
+    await saveDraft(trx, link, sheet, { texts: { ...unused, ...respondent } });
     recordOnParts(change, link, 'request_answered', answered);
     await tellAuthor(change.context, link, 'answered', answered);
     const receipt = receiptLetter(wordingFor(link), {

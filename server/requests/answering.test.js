@@ -248,6 +248,7 @@ describeOnBoth("the supplier's page", (engine) => {
       heavy_metals: '12',
       'weight-1': '2',
       'weight-2': '3',
+      'weight-40': '4,5',
       'weight-excuse': 'not_available',
       'weight-reason': 'Not weighed',
     };
@@ -264,6 +265,9 @@ describeOnBoth("the supplier's page", (engine) => {
 
     const { body } = await openPage(url);
     assert.ok(body.includes('CAP-40') && body.includes('range.pdf') && !body.includes('CAP-39'));
+    assert.ok(body.includes('value="4,5"') && !body.includes('value="12"'));
+    assert.equal((await postAnswer(url, inputs)).status, 409);
+    assert.equal((await openPage(url)).body, body);
     assert.deepEqual([after.get('CAP-40').state, ticked(body, 'evidence')], ['opened', []]);
   });
 

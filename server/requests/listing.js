@@ -1,4 +1,4 @@
-import { closesGap } from '@packaging-tracker/rules/requests/answer';
+import { unsuppliedFields } from '@packaging-tracker/rules/requests/answer';
 import { oneLine } from '../mail/letter.js';
 import { changePortfolio } from '../portfolio/change.js';
 import { listRequests } from './present.js';
@@ -25,8 +25,8 @@ export function describeRequest({ id, state, partName, partCode, supplierName, a
 }
 
 export function describeAcceptance({ fields, answer, affectedCount }) {
-  const closed = answer.entries.filter(closesGap).map(({ field }) => field);
-  const left = fields.filter((field) => !closed.includes(field));
+  const left = unsuppliedFields(fields, answer.entries);
+  const closed = fields.filter((field) => !left.includes(field));
   return [
     'Accepted.',
     closed.length > 0 &&

@@ -80,6 +80,7 @@ async function present({ db, config }, rows, caller) {
       delivery: deliveryOf(config, status),
       deliveryError: error,
       affectedCount: review === 'accepted' ? helpedCount : skuCountOf(request.partKey),
+      gapOpen: skuCountOf(request.partKey) > 0,
       answerUrl: seesLink(caller, link.authorId) ? answerUrl(config, token) : null,
       answer: request.answer && (await presentAnswer(db, request)),
       timeline: [...request.timeline, ...referred].sort((a, b) => a.at.localeCompare(b.at)),

@@ -79,6 +79,7 @@ export const requestSchema = object({
   answeredAt: nullable(instant),
   delivery: oneOf(DELIVERIES),
   deliveryError: nullable(text),
+  gapOpen: flag,
   answerUrl: nullable(text),
   answer: nullable(answer),
   timeline: arrayOf(

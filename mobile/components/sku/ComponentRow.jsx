@@ -1,9 +1,10 @@
-import { KNOWN_FIELDS } from '@packaging-tracker/rules/fields';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useFieldNames } from '../../hooks/useFieldNames';
 import { useFormat } from '../../hooks/useFormat';
 import { makeStyles } from '../../styles';
+import ComponentAsking from '../requests/ComponentAsking';
 import { Chip, Column, Row, Text } from '../ui';
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
@@ -22,6 +23,7 @@ const ComponentRow = ({ sku, component, linked, ...props }) => {
   const { t } = useTranslation('portfolio');
   const styles = useStyles();
   const format = useFormat();
+  const fieldNames = useFieldNames();
   const { name, material, weightG, supplierName, partCode, missingFields } = component;
   const hasGap = missingFields.length > 0;
   const weight = weightG != null && t('sku.grams', { weight: format.number(weightG) });
@@ -29,7 +31,6 @@ const ComponentRow = ({ sku, component, linked, ...props }) => {
     [material, weight],
     [supplierName, partCode],
   ].map((facts) => facts.filter(Boolean).join(' · '));
-  const fieldName = (field) => (KNOWN_FIELDS.includes(field) ? t(`fields.${field}`) : field);
 
   return (
     <View
@@ -50,9 +51,10 @@ const ComponentRow = ({ sku, component, linked, ...props }) => {
       </Row>
       {hasGap && (
         <Text variant="strong" color="warning">
-          {t('sku.missing', { fields: format.list(missingFields.map(fieldName)) })}
+          {t('sku.missing', { fields: fieldNames.list(missingFields) })}
         </Text>
       )}
+      {hasGap && <ComponentAsking sku={sku} component={component} />}
     </View>
   );
 };

@@ -5,6 +5,7 @@ import { usePortfolio } from '../../hooks/usePortfolio';
 import { useScrollTarget } from '../../hooks/useScrollTarget';
 import { useSku } from '../../hooks/useSku';
 import { Hero, LastSynced, Notice, QueryView, Screen } from '../common';
+import SkuRequests from '../requests/SkuRequests';
 import { IconButton } from '../ui';
 import Components from './Components';
 import Findings from './Findings';
@@ -58,6 +59,7 @@ const SkuDetail = ({ id, componentId, initialTab }) => {
           <>
             <Findings sku={detail} />
             <Components sku={detail} linkedId={componentId} link={linked} />
+            <SkuRequests requests={detail.requests} />
             <View ref={tabs.targetRef} onLayout={initialTab ? tabs.scrollOnce : undefined}>
               <SkuTabs sku={detail} initialTab={initialTab} />
             </View>

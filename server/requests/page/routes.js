@@ -138,6 +138,10 @@ export default async function pageRoutes(app, context) {
     if (posted.form.get('intent') === 'refer') return refer(reply, visit, posted.form);
 
     const draft = draftFrom(posted.form, visit.sheet);
+    const stillAsked = ({ position }) => draft.parts.includes(position);
+    // A form sent twice must not leave its values as the draft for other parts.
+    if (draft.parts.length > 0 && !visit.sheet.parts.some(stillAsked))
+      return refuseAsClosed(visit, request, reply);
     try {
       return await answer(reply, visit, posted, draft);
     } catch (error) {

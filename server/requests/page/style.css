@@ -190,21 +190,33 @@ header :focus-visible {
   align-items: center;
   border-top: 1px solid var(--border);
 }
+.needs {
+  margin: -4px 0 8px 34px;
+}
+.hint + .row {
+  margin-top: 12px;
+}
 .row .link {
   font-size: 0.875rem;
 }
 .excuses {
-  display: flex;
-  flex-wrap: wrap;
-  column-gap: 20px;
-  margin-top: 16px;
-  padding-top: 4px;
-  border-top: 1px solid var(--border);
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(4.5rem, 1fr));
+  gap: 6px;
+  margin: 16px 0 10px;
 }
 .excuses .tick {
-  flex: none;
-  gap: 8px;
-  max-width: 100%;
+  flex-direction: column;
+  gap: 4px;
+  padding: 8px 2px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  line-height: 1.2;
+  text-align: center;
+}
+.excuses .tick:has(:checked) {
+  border-color: var(--green);
+  background: var(--tint);
 }
 .excuses .tick,
 .minor {

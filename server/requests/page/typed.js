@@ -82,6 +82,17 @@ function readQuestion(question, request, texts) {
   return { entry, problems };
 }
 
+/** What was typed only for parts that are not being answered yet, such as their weights. */
+function unusedTexts(texts, sheet, answers) {
+  const answered = new Set(answers.map(({ request }) => request));
+  const names = sheet.questions.flatMap(({ inputs, parts }) =>
+    inputs
+      .filter(({ part }) => (part ? [part] : parts).every((request) => !answered.has(request)))
+      .map(({ name }) => name),
+  );
+  return Object.fromEntries(names.filter((name) => texts[name]).map((name) => [name, texts[name]]));
+}
+
 /**
  * Turns a draft into an answer for each part that it covers, or into problems by input name.
  * A ticked part about which nothing was said is left waiting.
@@ -104,7 +115,7 @@ export function readDraft({ texts, parts, rest }, sheet) {
   });
 
   if (covered.length === 0) {
-    problems.set('part', { name: 'part', error: parts.length > 0 ? 'partsClosed' : 'noParts' });
+    problems.set('part', { name: 'part', error: 'noParts' });
   } else if (answers.length === 0 && problems.size === 0) {
     problems.set('questions', { name: 'questions', error: 'nothingAnswered' });
   }
@@ -115,5 +126,6 @@ export function readDraft({ texts, parts, rest }, sheet) {
     respondent: { name: texts.name, email: texts.email, jobTitle: texts.jobTitle || null },
     comment: texts.comment || null,
     problems: [...problems.values()],
+    unused: unusedTexts(texts, sheet, answers),
   };
 }

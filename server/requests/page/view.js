@@ -79,18 +79,15 @@ function questionView(wording, question, sheet, input) {
 }
 
 function partsView({ t, fieldList }, sheet, draft) {
-  const needsOf = ({ fields }) => fields.length < sheet.questions.length && fieldList(fields);
+  const needsOf = ({ fields }) =>
+    fields.length < sheet.questions.length && t('page.needs', { fields: fieldList(fields) });
   return {
     parts: sheet.parts.map((request) => ({
       name: 'part',
       value: request.position,
       label: request.partName,
-      detail: [
-        request.partCode && t('page.articleNumber', { code: request.partCode }),
-        needsOf(request),
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      detail: request.partCode && t('page.articleNumber', { code: request.partCode }),
+      needs: needsOf(request),
       checked: draft.parts?.includes(request.position) ?? true,
     })),
     rest: sheet.rest.length > 0 && {

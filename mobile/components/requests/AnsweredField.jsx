@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFieldNames } from '../../hooks/useFieldNames';
+import { useFormat } from '../../hooks/useFormat';
+import { makeStyles } from '../../styles';
+import { Callout, Chip, Column, DetailRow, Row, Text } from '../ui';
+
+const STATUS_TONES = {
+  incomplete: 'warning',
+  not_applicable: 'neutral',
+  not_available: 'warning',
+  unanswered: 'warning',
+};
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  field: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
+  title: { flexShrink: 1 },
+  note: { textAlign: 'right' },
+}));
+
+const Measure = ({ measure: { id, value, unit, belowLimit }, flag }) => {
+  const { t } = useTranslation('requests');
+  const styles = useStyles();
+  const format = useFormat();
+  const note = id === 'total_fluorine' ? 'fluorineNote' : belowLimit && 'belowLimitNote';
+  return (
+    <Column gap="xs">
+      <DetailRow
+        label={t(`measures.${id}`)}
+        value={t(belowLimit ? 'answer.belowLimit' : 'answer.amount', {
+          value: format.exact(value),
+          unit,
+        })}
+      />
+      {note && (
+        <Text variant="caption" color="secondary" style={styles.note}>
+          {t(`answer.${note}`)}
+        </Text>
+      )}
+      {flag && <Callout tone="danger" message={t(`answer.${flag.kind}`, flag)} />}
+    </Column>
+  );
+};
+
+/** What the supplier said about one field. With no `entry`, they left it unanswered. */
+const AnsweredField = ({ field, entry = { status: 'unanswered' }, flags }) => {
+  const { t } = useTranslation('requests');
+  const styles = useStyles();
+  const fieldNames = useFieldNames();
+  const { status, measures = [], text, reason } = entry;
+  return (
+    <Column gap="sm" style={styles.field}>
+      <Row spread wrap>
+        <Text variant="label" style={styles.title}>
+          {fieldNames.title(field)}
+        </Text>
+        {status in STATUS_TONES && (
+          <Chip tone={STATUS_TONES[status]} label={t(`answer.${status}`)} />
+        )}
+      </Row>
+      {measures.map((measure) => (
+        <Measure
+          key={measure.id}
+          measure={measure}
+          flag={flags.find((flag) => flag.measure === measure.id)}
+        />
+      ))}
+      {text && <Text selectable>{text}</Text>}
+      {reason && <Text selectable>{reason}</Text>}
+      {status === 'incomplete' && <Text color="warning">{t('answer.incompleteNote')}</Text>}
+    </Column>
+  );
+};
+
+export default AnsweredField;

@@ -1,0 +1,139 @@
+import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
+import { router } from 'expo-router';
+import { FormikProvider, useFormik } from 'formik';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { array, object, string } from 'yup';
+
+import { useOwedCount, useSendRequest, useSuppliers } from '../../hooks/useAsking';
+import { useFormat } from '../../hooks/useFormat';
+import { useOnline } from '../../hooks/useOnline';
+import { messageOf } from '../../hooks/useServerData';
+import { toast } from '../../stores/toast';
+import { Screen } from '../common';
+import { useDiscardGuard } from '../navigation';
+import { Button, Callout, Card, Text, TextField } from '../ui';
+import PartToAsk from './PartToAsk';
+import { requestRoute } from './RequestCard';
+import SupplierField from './SupplierField';
+
+const max = REQUEST_LIMITS.messageLength;
+
+const schemaFor = (t, part) =>
+  object({
+    supplierId: string().required(t('form.supplierNeeded')),
+    leftOut: array().max(part.fields.length - 1, t('form.fieldsNeeded')),
+    message: string().max(max, t('form.messageTooLong', { max })),
+  });
+
+const OpenExisting = ({ id }) => {
+  const { t } = useTranslation('requests');
+  return (
+    <Button
+      variant="secondary"
+      size="small"
+      title={t('form.openExisting')}
+      onPress={() => router.push(requestRoute(id))}
+    />
+  );
+};
+
+/** Everything is filled in from `part`, so that one tap sends. */
+const AskForm = ({ header, part, supplierId: initialSupplierId }) => {
+  const { t } = useTranslation('requests');
+  const format = useFormat();
+  const online = useOnline();
+  const sending = useSendRequest();
+  const suppliers = useSuppliers();
+  const everything = useRef(false);
+
+  const formik = useFormik({
+    initialValues: { supplierId: initialSupplierId ?? '', leftOut: [], message: '' },
+    validationSchema: schemaFor(t, part),
+    async onSubmit({ leftOut, ...values }) {
+      const fields =
+        leftOut.length > 0 ? part.fields.filter((field) => !leftOut.includes(field)) : undefined;
+      const subject = everything.current
+        ? { everything: true }
+        : { componentId: part.componentId, fields };
+      // A failure shows in the footer, and the form stays as it is.
+      await sending.mutateAsync({ ...values, ...subject }).then(leave, () => {});
+    },
+  });
+  const allowLeaving = useDiscardGuard(formik.values.message.trim() !== '');
+
+  function leave(requests) {
+    const [{ id, supplierName: supplier }] = requests;
+    const count = requests.length;
+    toast.success(t(count > 1 ? 'form.sentSeveral' : 'form.sent', { supplier, count }));
+    allowLeaving();
+    router.replace(count > 1 ? '/requests' : requestRoute(id));
+  }
+
+  const { supplierId } = formik.values;
+  const supplier =
+    suppliers.data?.find(({ id }) => id === supplierId) ??
+    (supplierId === part.supplierId ? { name: part.supplierName } : null);
+  const existing = part.openRequests.find((request) => request.supplierId === supplierId);
+  const owed = useOwedCount(supplierId);
+  const error = sending.variables?.supplierId === supplierId ? sending.error : null;
+  const submitting = (all) => ({
+    busy: formik.isSubmitting && everything.current === all,
+    disabled: !online || formik.isSubmitting || supplier?.contactEmail === null,
+    onPress() {
+      everything.current = all;
+      formik.submitForm();
+    },
+  });
+
+  const footer = (
+    <>
+      {!online && <Callout tone="warning" icon="cloud-off-outline" message={t('form.offline')} />}
+      {online && error && (
+        <Callout tone="danger" title={messageOf(error)}>
+          {error.body?.requestId && <OpenExisting id={error.body.requestId} />}
+        </Callout>
+      )}
+      <Button icon="send" title={t('form.send')} {...submitting(false)} />
+    </>
+  );
+
+  return (
+    <FormikProvider value={formik}>
+      <Screen header={header} footer={footer}>
+        <PartToAsk part={part} />
+        <SupplierField supplier={supplier} suppliers={suppliers} />
+        {existing && !error && (
+          <Callout
+            message={t('form.alreadyAsked', {
+              supplier: supplier?.name,
+              date: format.day(existing.dueAt),
+            })}
+          >
+            <OpenExisting id={existing.id} />
+          </Callout>
+        )}
+        <TextField
+          name="message"
+          label={t('form.message')}
+          hint={t('form.messageHint')}
+          limit={max}
+          multiline
+        />
+        {owed > (existing ? 0 : 1) && (
+          <Card>
+            <Text>{t('form.owes', { supplier: supplier?.name, count: owed })}</Text>
+            <Button
+              variant="secondary"
+              icon="email-multiple-outline"
+              title={t('form.everything')}
+              {...submitting(true)}
+            />
+          </Card>
+        )}
+      </Screen>
+    </FormikProvider>
+  );
+};
+
+export default AskForm;

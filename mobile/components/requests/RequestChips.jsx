@@ -1,0 +1,60 @@
+import { daysLeft, isOpen, stateAt } from '@packaging-tracker/rules/requests/states';
+import { useTranslation } from 'react-i18next';
+
+import { useServerNow } from '../../hooks/useRequests';
+import { Chip, Row } from '../ui';
+
+const URGENT_DAYS = 2;
+
+const LOOKS = {
+  sent: { tone: 'info', icon: 'send-outline' },
+  opened: { tone: 'violet', icon: 'email-open-outline' },
+  answered: { tone: 'success', icon: 'email-check-outline' },
+  cancelled: { tone: 'neutral', icon: 'cancel' },
+  expired: { tone: 'danger', icon: 'timer-off-outline' },
+  late: { tone: 'neutral', icon: 'email-check-outline' },
+  pending: { tone: 'warning', icon: 'eye-outline' },
+  accepted: { tone: 'success', icon: 'check' },
+  rejected: { tone: 'danger', icon: 'close' },
+  flagged: { tone: 'danger', icon: 'alert-outline' },
+  failed: { tone: 'danger', icon: 'email-alert-outline' },
+  not_configured: { tone: 'warning', icon: 'email-off-outline' },
+  referred: { tone: 'warning', icon: 'account-arrow-right-outline' },
+};
+
+function marksOf({ answer, delivery, timeline }, open) {
+  if (answer)
+    return [answer.late && 'late', answer.review.status, answer.flags.length > 0 && 'flagged'];
+  if (!open) return [];
+  return [
+    ['failed', 'not_configured'].includes(delivery) && delivery,
+    timeline.some(({ kind }) => kind === 'referred') && 'referred',
+  ];
+}
+
+/** A request's state, its days left, and whatever else about it calls for attention. */
+const RequestChips = ({ request }) => {
+  const { t } = useTranslation('requests');
+  const now = useServerNow();
+  const state = stateAt(request, now);
+  const count = daysLeft(request.dueAt, now);
+  return (
+    <Row wrap>
+      <Chip {...LOOKS[state]} label={t(`states.${state}`)} />
+      {isOpen(state) && (
+        <Chip
+          tone={count <= URGENT_DAYS ? 'warning' : 'neutral'}
+          icon="clock-outline"
+          label={count > 0 ? t('marks.daysLeft', { count }) : t('marks.dueToday')}
+        />
+      )}
+      {marksOf(request, isOpen(state))
+        .filter(Boolean)
+        .map((mark) => (
+          <Chip key={mark} {...LOOKS[mark]} label={t(`marks.${mark}`)} />
+        ))}
+    </Row>
+  );
+};
+
+export default RequestChips;

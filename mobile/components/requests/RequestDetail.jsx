@@ -1,0 +1,106 @@
+import {
+  isOpen,
+  lastAnswerAt,
+  stateAt,
+  takesAnswer,
+} from '@packaging-tracker/rules/requests/states';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useFieldNames } from '../../hooks/useFieldNames';
+import { useFormat } from '../../hooks/useFormat';
+import { useRequest, useServerNow } from '../../hooks/useRequests';
+import { routeFor } from '../../utils/targets';
+import { Hero, LastSynced, QueryView, Screen } from '../common';
+import { Button, Card, Column, DetailRow, Text } from '../ui';
+import Answer from './Answer';
+import AnswerLink from './AnswerLink';
+import AskButton from './AskButton';
+import CancelButton from './CancelButton';
+import DeliveryProblems from './DeliveryProblems';
+import RequestChips from './RequestChips';
+import Timeline from './Timeline';
+
+const Facts = ({ request, children }) => {
+  const { t } = useTranslation('requests');
+  const format = useFormat();
+  const fieldNames = useFieldNames();
+  const { supplierName, contactEmail, fields, dueAt, delivery, message, componentId, skuId } =
+    request;
+  const sku = routeFor({ targetType: 'component', targetId: componentId, skuId });
+  return (
+    <Card icon="email-fast-outline" title={t('request')}>
+      <DetailRow label={t('detail.supplier')} value={supplierName} />
+      <DetailRow label={t('detail.contact')} value={contactEmail} />
+      <DetailRow label={t('detail.askedFor')} value={fields.map(fieldNames.title).join(', ')} />
+      <DetailRow label={t('detail.due')} value={format.day(dueAt)} />
+      <DetailRow label={t('delivery.label')} value={t(`delivery.${delivery}`)} />
+      {message ? (
+        <Column gap={null}>
+          <Text color="secondary">{t('detail.message')}</Text>
+          <Text selectable>{message}</Text>
+        </Column>
+      ) : null}
+      {children}
+      <Button
+        variant="quiet"
+        size="small"
+        icon="package-variant-closed"
+        title={t('detail.openSku')}
+        onPress={() => router.push(sku)}
+      />
+    </Card>
+  );
+};
+
+const Request = ({ request }) => {
+  const { t } = useTranslation('requests');
+  const format = useFormat();
+  const now = useServerNow();
+  const { answer, answerUrl, affectedCount, gapOpen, dueAt, componentId, skuId, supplierId } =
+    request;
+  const open = isOpen(stateAt(request, now));
+  const waiting = takesAnswer(request, now);
+  return (
+    <>
+      <RequestChips request={request} />
+      {waiting && <DeliveryProblems request={request} />}
+      {answer && <Answer request={request} />}
+      <Facts request={request}>
+        {open && affectedCount > 0 && <Text>{t('helps', { count: affectedCount })}</Text>}
+        {waiting && !open && (
+          <Text>{t('detail.lateUntil', { date: format.day(lastAnswerAt(dueAt)) })}</Text>
+        )}
+      </Facts>
+      {!open && gapOpen && (
+        <AskButton
+          title={t('askAgain')}
+          componentId={componentId}
+          skuId={skuId}
+          supplierId={supplierId}
+        />
+      )}
+      {waiting && answerUrl && <AnswerLink url={answerUrl} />}
+      <Timeline events={request.timeline} />
+      {open && <CancelButton request={request} />}
+    </>
+  );
+};
+
+const RequestDetail = ({ id }) => {
+  const { t } = useTranslation('requests');
+  const query = useRequest(id);
+  return (
+    <Screen
+      header={
+        <Hero back title={query.data?.partName ?? t('request')} subtitle={query.data?.partCode} />
+      }
+      onRefresh={query.refetch}
+    >
+      <LastSynced query={query} />
+      <QueryView query={query}>{(request) => <Request request={request} />}</QueryView>
+    </Screen>
+  );
+};
+
+export default RequestDetail;

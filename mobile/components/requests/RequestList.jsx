@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useReloadOnReturn } from '../../hooks/useFreshWorkspace';
+import { useRequestList } from '../../hooks/useRequests';
+import { reload } from '../../hooks/useServerData';
+import { routeFor } from '../../utils/targets';
+import { Hero, LastSynced, Notice, PagedList, Screen } from '../common';
+import { Button, Callout, SearchField, Segments } from '../ui';
+import RequestCard from './RequestCard';
+
+const CLOSED_STATES = ['answered', 'expired', 'cancelled'];
+
+const reloadList = () => reload(['requests', 'list']);
+const renderRequest = ({ item }) => <RequestCard request={item} />;
+
+const RequestList = () => {
+  const { t } = useTranslation('requests');
+  const [search, setSearch] = useState('');
+  const [segment, setSegment] = useState('all');
+  const query = useRequestList({ state: segment === 'all' ? null : segment, search });
+  useReloadOnReturn(reloadList);
+
+  const segments = [
+    ...['all', 'open'].map((value) => ({ value, label: t(`list.${value}`) })),
+    ...CLOSED_STATES.map((value) => ({ value, label: t(`states.${value}`) })),
+  ];
+  const empty =
+    search || segment !== 'all' ? (
+      <Notice
+        icon="email-search-outline"
+        tone="neutral"
+        title={t('list.noMatch.title')}
+        message={t('list.noMatch.message')}
+      />
+    ) : (
+      <Notice
+        icon="email-fast-outline"
+        title={t('list.empty.title')}
+        message={t('list.empty.message')}
+      >
+        <Button
+          variant="secondary"
+          title={t('list.empty.action')}
+          onPress={() =>
+            router.navigate(routeFor({ targetType: 'portfolio', targetId: 'has-gaps' }))
+          }
+        />
+      </Notice>
+    );
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <Hero back title={t('title')}>
+          <SearchField
+            label={t('list.search')}
+            value={search}
+            onChangeText={setSearch}
+            maxLength={200}
+          />
+        </Hero>
+      }
+    >
+      <PagedList
+        query={query}
+        renderItem={renderRequest}
+        empty={empty}
+        header={
+          <>
+            <Segments options={segments} value={segment} onChange={setSegment} />
+            <LastSynced query={query} />
+            {query.partial && <Callout tone="warning" message={t('list.partial')} />}
+          </>
+        }
+      />
+    </Screen>
+  );
+};
+
+export default RequestList;

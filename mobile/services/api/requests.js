@@ -1,0 +1,15 @@
+import { api } from './client';
+
+const PAGE_SIZE = 100;
+
+const one = (id) => `/supplier-requests/${encodeURIComponent(id)}`;
+
+export const requests = {
+  page: (params) => api.get('/supplier-requests', { params: { limit: PAGE_SIZE, ...params } }),
+  detail: (id) => api.get(one(id)),
+  preview: (componentId) =>
+    api.get(`/components/${encodeURIComponent(componentId)}/request-preview`),
+  send: (body) => api.post('/supplier-requests', body),
+  sendBatch: (body) => api.post('/supplier-requests/batch', body),
+  cancel: (id) => api.post(`${one(id)}/cancel`),
+};
