@@ -1,9 +1,10 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
 import { sameValue } from '../portfolio/merge-values.js';
 import { COMPONENT_LEVEL, SKU_LEVEL, SUPPLIER_LEVEL } from './sku-columns.js';
+import { shown } from './sku-report.js';
 import { quoted } from './tables/problems.js';
 
-export const MOST_COMPONENTS = 500;
+const MOST_COMPONENTS = 500;
 
 const SKU_FIELDS = Object.entries(SKU_LEVEL);
 const COMPONENT_FIELDS = Object.entries(COMPONENT_LEVEL);
@@ -13,7 +14,6 @@ const PART_DETAILS = Object.keys(COMPONENT_LEVEL).filter(
   (column) => column !== 'quantity' && column !== 'weight_share',
 );
 
-const shown = (value) => (typeof value === 'boolean' ? (value ? 'yes' : 'no') : String(value));
 const isEmpty = (row, column) => row[column] == null && !row.faulty?.has(column);
 
 /** Takes a row's values into `target`. Empty cells defer to filled ones; filled ones must agree. */

@@ -11,7 +11,7 @@ function some(names) {
   return names.slice(0, NAMED).join('; ') + (more > 0 ? `; and ${figure(more)} more` : '');
 }
 
-function shown(value) {
+export function shown(value) {
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
   return String(value ?? '') || '(empty)';
 }

@@ -35,21 +35,22 @@ const split = (text, delimiter, options) =>
   });
 
 function readRows(text, separator) {
-  const rows = [];
-  const keep = (cells) => void rows.push(cells.map(unguardFormula));
   try {
     // Room for the header and its titles; the exact limit is applied below the header.
-    const to = TABLE_LIMITS.rows + TABLE_LIMITS.rowsAboveHeader + 2;
-    split(text, separator, { to, on_record: keep });
+    const rows = split(text, separator, {
+      to: TABLE_LIMITS.rows + TABLE_LIMITS.rowsAboveHeader + 2,
+    });
+    // A copy also sheds the spare capacity that the parser's growing arrays have.
+    rows.forEach((cells, index) => (rows[index] = cells.map(unguardFormula)));
+    return rows;
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const cause =
       error.code === 'CSV_MAX_RECORD_SIZE'
         ? `is longer than ${figure(TABLE_LIMITS.rowCharacters)} characters, or has a quotation mark (") that is never closed`
         : 'has a quotation mark (") that is never closed, or the file is cut short';
-    throw new ImportError(`Row ${rows.length + 1} ${cause}.`);
+    throw new ImportError(`Row ${error.records + 1} ${cause}.`);
   }
-  return rows;
 }
 
 // The bytes do not say which code page they are in, so the guess is shown for a person to check.

@@ -59,7 +59,13 @@ describe('a CSV file', () => {
 
   const names = {
     'windows-1250': ['Śledź w śmietanie', 'Pączki z różą', 'Słoik'],
-    'windows-1252': ['Crème fraîche', 'Boîte à thé', 'Müsli 5 €', 'Pâté de campagne', 'Étui carton'],
+    'windows-1252': [
+      'Crème fraîche',
+      'Boîte à thé',
+      'Müsli 5 €',
+      'Pâté de campagne',
+      'Étui carton',
+    ],
   };
   for (const [encoding, texts] of Object.entries(names)) {
     it(`reads a short file in ${encoding}, and says so`, async () => {

@@ -1,6 +1,7 @@
 // Workbook libraries hand over bare values. An import also needs to know that 0.95 is shown as 95%,
 // that 7 is shown as 007, and that a cell holds #REF! rather than nothing, so it reads the XML.
 import { posix } from 'node:path';
+import { LRUCache } from 'lru-cache';
 import { TABLE_LIMITS } from './limits.js';
 import { figure, ImportError } from './problems.js';
 import { openArchive } from './workbook-archive.js';
@@ -79,12 +80,12 @@ async function readStrings(archive, { stringsPath }) {
 
 const plainNumber = numberReader();
 
-function cellValue({ type = 'n', style, stored, hasFormula }, { strings, styles }) {
+function cellValue({ type = 'n', style, stored, hasFormula }, { strings, styles, inlineTexts }) {
   if (!stored) return hasFormula && type !== 'str' ? UNCALCULATED : '';
   if (type === 'n') return (styles[style] ?? plainNumber)(Number(stored));
   if (type === 'b') return stored === '1';
   if (type === 'd') return new DateCell(stored.slice(0, 10));
-  if (type !== 's') return unescapeText(stored);
+  if (type !== 's') return inlineTexts.memo(stored);
   if (!(stored in strings)) throw new Error('a cell points to a text that is not there');
   return strings[stored];
 }
@@ -123,6 +124,8 @@ async function readSheet(archive, path, lookups, wantedRows = Infinity) {
       else if (tag === 'mergeCell') fillDown(attributes.ref);
     },
     close(tag, text, parent) {
+      // A copy sheds the spare capacity that a growing array has.
+      if (tag === 'row' && rows[row]) rows[row] = rows[row].slice();
       if (!cell) return;
       if (tag === 'v' || isCellText(tag, parent)) cell.stored += text;
       else if (tag === 'f') cell.hasFormula = true;
@@ -149,6 +152,11 @@ async function listSheets(bytes) {
   const lookups = {
     styles: await readStyles(archive, contents),
     strings: await readStrings(archive, contents),
+    // Text cut from the XML would keep all of the XML in memory. Repeated texts share one copy.
+    inlineTexts: new LRUCache({
+      max: 10_000,
+      memoMethod: (text) => structuredClone(unescapeText(text)),
+    }),
   };
   const sheets = [];
   for (const { name, path } of contents.sheets) {

@@ -13,6 +13,8 @@ function connect(file) {
   handle.pragma('synchronous = FULL');
   handle.pragma('foreign_keys = ON');
   handle.pragma('cache_size = -65536');
+  // Bulk writes otherwise spill their statement journals into the shared temporary folder.
+  handle.pragma('temp_store = MEMORY');
   handle.pragma('journal_size_limit = 67108864');
   handle.pragma('busy_timeout = 0');
   const statements = new LRUCache({
