@@ -16,9 +16,19 @@ async function read(key) {
   return JSON.parse(pieces.map(([, piece]) => piece).join(''));
 }
 
+function split(text) {
+  const pieces = [];
+  for (let start = 0, end; start < text.length; start = end) {
+    end = start + PIECE_LENGTH;
+    // Half of a surrogate pair would not survive being stored.
+    if (text.codePointAt(end - 1) > 0xffff) end += 1;
+    pieces.push(text.slice(start, end));
+  }
+  return pieces;
+}
+
 async function write(key, value) {
-  // Code points, so that no piece ends in half a character.
-  const pieces = JSON.stringify(value).match(new RegExp(`[^]{1,${PIECE_LENGTH}}`, 'gu'));
+  const pieces = split(JSON.stringify(value));
   const keys = pieceKeys(key, Math.max(pieces.length, await pieceCount(key)));
   await AsyncStorage.multiSet([
     [key, String(pieces.length)],
