@@ -34,7 +34,20 @@ const split = (text, delimiter, options) =>
     ...options,
   });
 
+// Counted before parsing, since a file of bare separators takes far more memory than disk.
+function holdToCellLimit(text, separator) {
+  let count = 0;
+  for (let at = text.indexOf(separator); at >= 0; at = text.indexOf(separator, at + 1)) {
+    if ((count += 1) > TABLE_LIMITS.cells) {
+      throw new ImportError(
+        `The table has more than the limit of ${figure(TABLE_LIMITS.cells)} cells. Split it.`,
+      );
+    }
+  }
+}
+
 function readRows(text, separator) {
+  holdToCellLimit(text, separator);
   try {
     // Room for the header and its titles; the exact limit is applied below the header.
     const rows = split(text, separator, {

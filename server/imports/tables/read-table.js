@@ -100,7 +100,8 @@ async function readFileTable({ map = {}, ...file }, columns) {
   checkHeader(header, columns, map);
   const { separator } = header.sheet;
   const rows = await header.sheet.readRows();
-  holdToLimits(rows.length - header.index - 1, header.headings.length);
+  const width = rows.reduce((widest, cells) => Math.max(widest, cells.length), 0);
+  holdToLimits(rows.length - header.index - 1, width);
 
   // Programs that write decimal commas separate with semicolons, so here 1.234 has a decimal point.
   const assumed = ({ topic, readings }, cell) =>

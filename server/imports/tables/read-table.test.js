@@ -136,6 +136,7 @@ describe('a CSV file', () => {
     ['has an endless row', `sku_code\n${'x'.repeat(200_000)}`, /longer than 100,000/],
     ['has too many rows', `sku_code\n${'a\n'.repeat(500_001)}`, /limit of 500,000 rows/],
     ['has too many columns', `sku_code${',x'.repeat(500)}\n`, /limit of 500 columns/],
+    ['is mostly separators', `sku_code,grade\n${','.repeat(2e7)}`, /limit of 20,000,000 cells/],
     ['is an old workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), /old .xls workbook/],
   ];
   for (const [fault, content, cause] of refusals) {
