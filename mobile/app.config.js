@@ -1,6 +1,7 @@
 const { withGradleProperties } = require('expo/config-plugins');
 
 const { version } = require('./package.json');
+const widgetPlugins = require('./widgets/plugins');
 
 const appId = process.env.APP_ID ?? 'eu.packagingtracker.app';
 const languages = ['en', 'de', 'fr', 'es', 'it', 'nl', 'pl', 'pt'];
@@ -41,6 +42,8 @@ module.exports = withLargerStorage({
       backgroundColor: green,
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // expo-screen-capture asks for this to watch for screenshots, which the app never does.
+    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES'],
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: green },
   experiments: { baseUrl: process.env.WEB_BASE_URL },
@@ -63,5 +66,6 @@ module.exports = withLargerStorage({
     '@react-native-community/datetimepicker',
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
+    ...widgetPlugins(appId),
   ],
 });

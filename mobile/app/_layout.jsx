@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import ConfirmHost from '../components/common/ConfirmHost';
 import DataProvider from '../components/common/DataProvider';
 import ToastHost from '../components/common/ToastHost';
+import LockGate from '../components/lock/LockGate';
 import SessionGate from '../components/session/SessionGate';
 import { startApp } from '../services/startup';
 
@@ -17,9 +18,11 @@ const RootLayout = () => (
   <GestureHandlerRootView style={{ flex: 1 }}>
     <DataProvider>
       <StatusBar style="light" />
-      <SessionGate />
-      <ConfirmHost />
-      <ToastHost />
+      <LockGate>
+        <SessionGate />
+        <ConfirmHost />
+        <ToastHost />
+      </LockGate>
     </DataProvider>
   </GestureHandlerRootView>
 );

@@ -8,10 +8,10 @@ import { useSessionStore } from '../stores/session';
 export const useUser = () => useSessionStore((state) => state.user);
 
 /** Gives a function that asks first, naming any work that would be lost, and then signs out. */
-export function useSignOut() {
+export function useSignOut(ask = confirm) {
   const { t } = useTranslation('account');
   return async () => {
-    const agreed = await confirm({
+    const agreed = await ask({
       icon: 'logout',
       title: t('signOut.title'),
       message: [...(await signOutWarnings()), t('signOut.message')].join('\n\n'),

@@ -45,10 +45,9 @@ export function useUserQuery(key, load, options) {
 
 const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
 
-/** A paged list of the active workspace. `loadPage(cursor)` gives a page; `data` is the items. */
-export function useWorkspacePages(key, loadPage, options) {
+function usePages(currentScope, key, loadPage, options) {
   const query = useInfiniteQuery(
-    workspaceQuery(key, ({ pageParam }) => loadPage(pageParam ?? undefined), {
+    scoped(currentScope, key, ({ pageParam }) => loadPage(pageParam ?? undefined), {
       initialPageParam: null,
       getNextPageParam: (page) => page.nextCursor,
       select: joinPages,
@@ -58,6 +57,13 @@ export function useWorkspacePages(key, loadPage, options) {
   const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
   return { ...query, loadMore };
 }
+
+/** A paged list of the active workspace. `loadPage(cursor)` gives a page; `data` is the items. */
+export const useWorkspacePages = (key, loadPage, options) =>
+  usePages(workspaceScope, key, loadPage, options);
+
+/** The same for a list that belongs to the user. */
+export const useUserPages = (key, loadPage, options) => usePages(userScope, key, loadPage, options);
 
 /** Reloads every query, of the user or the workspace, whose key starts with one of `keys`. */
 export const reload = (...keys) =>

@@ -7,7 +7,9 @@ import { keepProbing } from './api/transport';
 import { watchNetwork } from './device/network';
 import { keepAppOnDevice } from './device/shell';
 import { restoreLanguage } from './language';
+import { startLock } from './lock';
 import { restoreSession } from './session';
+import { restoreSettings } from './settings';
 
 function watchConnection() {
   // The app decides what online means, in place of React Query's own listener.
@@ -25,6 +27,7 @@ export async function startApp() {
   watchConnection();
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   keepAppOnDevice();
-  await restoreLanguage();
+  await Promise.all([restoreLanguage(), restoreSettings()]);
+  startLock();
   await restoreSession();
 }

@@ -18,6 +18,8 @@ jest.mock(
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
+jest.mock('expo-notifications', () => require('./fakeNotifications'));
+jest.mock('expo-widgets', () => require('./fakeWidgets'));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),

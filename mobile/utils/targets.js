@@ -9,6 +9,8 @@ const ROUTES = {
   request: (id) => (id ? withId('/requests/[id]')(id) : '/requests'),
   deadline: withId('/deadlines'),
   portfolio: (id) => ({ pathname: '/portfolio', params: id ? { show: id } : {} }),
+  notifications: () => '/notifications',
+  reminders: () => '/reminders',
   reports: () => '/reports',
   course: (id) => ({ pathname: '/academy', params: { course: id } }),
 };

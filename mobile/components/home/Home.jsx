@@ -5,6 +5,7 @@ import { useNextStep } from '../../hooks/useNextStep';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { Hero, LastSynced, QueryView, Screen } from '../common';
 import NextDeadline from '../deadlines/NextDeadline';
+import Bell from '../notifications/Bell';
 import Advisories from './Advisories';
 import Level from './Level';
 import NextStepCard from './NextStepCard';
@@ -16,7 +17,7 @@ const Home = () => {
   useReloadOnReturn(reloadAssessment);
 
   const hero = (
-    <Hero form="sheet" alignStart title={workspace.name} subtitle={t('appName')}>
+    <Hero form="sheet" alignStart title={workspace.name} subtitle={t('appName')} right={<Bell />}>
       <Level workspace={workspace} />
     </Hero>
   );

@@ -1,8 +1,16 @@
 import { useFreshWorkspace } from '../../hooks/useFreshWorkspace';
+import { usePush } from '../../hooks/usePush';
+import { useReminderSchedule } from '../../hooks/useReminders';
+import { useWidgetFeed } from '../../hooks/useWidgets';
 import StackRoutes from '../navigation/StackRoutes';
+import OfflineKeeper from '../offline/OfflineKeeper';
+import ShareHost from '../share/ShareHost';
 
 const KeepFresh = () => {
   useFreshWorkspace();
+  usePush();
+  useReminderSchedule();
+  useWidgetFeed();
   return null;
 };
 
@@ -11,6 +19,8 @@ const Workspace = () => (
   <>
     <StackRoutes />
     <KeepFresh />
+    <OfflineKeeper />
+    <ShareHost />
   </>
 );
 

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useSignOut, useUser } from '../../hooks/useAccount';
+import { usePermission } from '../../hooks/usePush';
+import { useSettings } from '../../hooks/useSettings';
+import { useLiveActivity } from '../../hooks/useWidgets';
+import { useWorkspace, useWorkspaces } from '../../hooks/useWorkspace';
+import { Hero, Screen } from '../common';
+import PermissionBanner from '../notifications/PermissionBanner';
+import { Menu, MenuRow, SwitchRow } from '../ui';
+import { LANGUAGE_NAMES } from './languageNames';
+
+const Settings = () => {
+  const { t, i18n } = useTranslation('settings');
+  const { lockEnabled, pushEnabled, setLock, setPush, testPush } = useSettings();
+  const allowed = usePermission() === 'granted';
+  const startLiveActivity = useLiveActivity();
+  const workspace = useWorkspace();
+  const canSwitch = useWorkspaces().data.length > 1;
+  const user = useUser();
+  const signOut = useSignOut();
+
+  return (
+    <Screen header={<Hero back title={t('title')} subtitle={user.email} />}>
+      <Menu>
+        <SwitchRow
+          icon="fingerprint"
+          title={t('lock.title')}
+          subtitle={t('lock.subtitle')}
+          value={lockEnabled}
+          onChange={setLock}
+        />
+        <MenuRow
+          icon="translate"
+          tone="info"
+          title={t('language')}
+          subtitle={LANGUAGE_NAMES[i18n.language]}
+          onPress={() => router.push('/language')}
+        />
+      </Menu>
+      <Menu>
+        <SwitchRow
+          icon="bell-outline"
+          tone="warning"
+          title={t('push.title')}
+          subtitle={t('push.subtitle')}
+          value={pushEnabled}
+          onChange={setPush}
+        />
+        {pushEnabled && allowed && (
+          <MenuRow
+            icon="bell-ring-outline"
+            tone="warning"
+            title={t('push.test')}
+            onPress={testPush}
+          />
+        )}
+        {startLiveActivity && (
+          <MenuRow
+            icon="calendar-clock-outline"
+            tone="violet"
+            title={t('liveActivity.title')}
+            subtitle={t('liveActivity.subtitle')}
+            onPress={startLiveActivity}
+          />
+        )}
+      </Menu>
+      {pushEnabled && <PermissionBanner message={t('push.blocked')} />}
+      <Menu>
+        <MenuRow
+          icon="domain"
+          title={t(canSwitch ? 'account:more.workspaces.title' : 'workspace')}
+          subtitle={workspace.name}
+          onPress={canSwitch ? () => router.push('/workspaces') : undefined}
+        />
+        <MenuRow icon="logout" tone="danger" title={t('signOut')} onPress={signOut} />
+      </Menu>
+    </Screen>
+  );
+};
+
+export default Settings;

@@ -1,0 +1,21 @@
+import { notifications } from '../services/api/notifications';
+import { useServerAction, useUserPages } from './useServerData';
+
+const KEY = ['notifications'];
+
+const firstCount = ({ pages }) => pages[0].unreadCount;
+
+export const useNotifications = (options) => useUserPages(KEY, notifications.page, options);
+
+export const useUnreadCount = () => useNotifications({ select: firstCount }).data ?? 0;
+
+export const useMarkRead = () => useServerAction(notifications.markRead, { reloads: [KEY] });
+
+export const useMarkAllRead = () => useServerAction(notifications.markAllRead, { reloads: [KEY] });
+
+export const targetOf = ({ id, readAt, targetType, targetId, workspaceId }) => ({
+  targetType,
+  targetId,
+  workspaceId,
+  notificationId: readAt ? null : id,
+});

@@ -1,0 +1,63 @@
+import { ringTimes } from '@packaging-tracker/rules/reminders';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { reminders } from '../services/api/reminders';
+import { push } from '../services/device/push';
+import { queryClient } from '../services/queries';
+import { userKey } from '../services/scope';
+import { toast } from '../stores/toast';
+import { useFormat } from './useFormat';
+import { usePermission } from './usePush';
+import { useServerAction, useUserQuery } from './useServerData';
+
+const KEY = ['reminders'];
+
+export const useReminders = () => useUserQuery(KEY, reminders.list);
+
+/** The device's schedule follows the stored list, which must change even if its reload fails. */
+const replaceStored = (id, ...replacement) =>
+  queryClient.setQueryData(userKey(...KEY), (list) =>
+    list
+      ?.filter((reminder) => reminder.id !== id)
+      .concat(replacement)
+      .sort((a, b) => Date.parse(a.fireAt) - Date.parse(b.fireAt)),
+  );
+
+export const useSaveReminder = () =>
+  useServerAction(reminders.save, {
+    reloads: [KEY],
+    onSuccess: (saved) => replaceStored(saved.id, saved),
+  });
+
+export const useDeleteReminder = () =>
+  useServerAction(reminders.remove, {
+    reloads: [KEY],
+    onSuccess: (reply, id) => replaceStored(id),
+  });
+
+function targetOf({ skuId, workspaceId, deadlineId }) {
+  if (skuId) return { targetType: 'sku', targetId: skuId, workspaceId };
+  return deadlineId
+    ? { targetType: 'deadline', targetId: deadlineId }
+    : { targetType: 'reminders' };
+}
+
+/** Keeps the device's schedule equal to the list, and tops it up each time the app comes back. */
+export function useReminderSchedule() {
+  const { t } = useTranslation('reminders');
+  const format = useFormat();
+  const permission = usePermission();
+  const { data, dataUpdatedAt, errorUpdatedAt } = useReminders();
+
+  useEffect(() => {
+    if (!data) return;
+    const rings = data.flatMap((reminder) => {
+      const body = t('ring', { when: format.moment(reminder.fireAt) });
+      const message = { title: reminder.title, body, target: targetOf(reminder) };
+      return ringTimes(reminder).map((at) => ({ ...message, id: `${reminder.id}@${at}`, at }));
+    });
+    push.schedule(rings).catch(() => toast.error(t('notScheduled')));
+    // Coming back reloads the list, so one of its two times changes, online or not.
+  }, [data, dataUpdatedAt, errorUpdatedAt, permission, format, t]);
+}

@@ -1,0 +1,2 @@
+// A page has no say in its tab's preview, beyond the cover that the lock draws when it is hidden.
+export async function hideFromAppSwitcher() {}
