@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { reloadAssessment, useReloadOnReturn } from '../../hooks/useFreshWorkspace';
 import { useNextStep } from '../../hooks/useNextStep';
-import { useWorkspace } from '../../hooks/useWorkspace';
+import { useWorkspace, useWorkspaces } from '../../hooks/useWorkspace';
 import { Hero, LastSynced, QueryView, Screen } from '../common';
 import NextDeadline from '../deadlines/NextDeadline';
 import Bell from '../notifications/Bell';
@@ -14,7 +14,14 @@ const Home = () => {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const nextStep = useNextStep();
+  const levels = useWorkspaces();
   useReloadOnReturn(reloadAssessment);
+
+  // The level and the card load apart, and Home is only as fresh as the older of the two.
+  const synced = {
+    dataUpdatedAt: Math.min(levels.dataUpdatedAt, nextStep.dataUpdatedAt || Infinity),
+    error: levels.error ?? nextStep.error,
+  };
 
   const hero = (
     <Hero form="sheet" alignStart title={workspace.name} subtitle={t('appName')} right={<Bell />}>
@@ -24,16 +31,16 @@ const Home = () => {
 
   return (
     <Screen header={hero} scrollHeader onRefresh={reloadAssessment}>
-      <LastSynced query={nextStep} />
+      <LastSynced query={synced} />
       <QueryView query={nextStep} rows={2}>
         {(step) => (
           <>
             <NextStepCard step={step} />
             <Advisories advisories={step.advisories} />
+            <NextDeadline />
           </>
         )}
       </QueryView>
-      <NextDeadline />
     </Screen>
   );
 };
