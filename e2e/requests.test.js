@@ -159,6 +159,29 @@ describeInBrowser(
       assert.ok(await button(page, 'Send request').isDisabled());
     });
 
+    it('finds a request beyond the first page on the server, and offline says that it cannot', async () => {
+      const { admin, supplier, supplierId, ask } = await workspaceWithCap(server, {
+        part: { name: 'Pump' },
+      });
+      await ask();
+      const lids = Array.from({ length: 120 }, (_, index) =>
+        cap(supplier, { name: 'Lid', partCode: `L-${index}` }),
+      );
+      await server.save(
+        admin.workspaceId,
+        lids.map((lid) => skuWith(lid.partCode, [lid])),
+      );
+      await admin.post('/supplier-requests/batch', { supplierId });
+      const page = await open(admin, { path: 'requests' });
+      await page.getByRole('searchbox').fill('pump');
+      await see(page, 'Pump · C-28');
+
+      await page.context().setOffline(true);
+      await page.getByRole('searchbox').fill('L-119');
+      await see(page, 'Only the requests stored on this device were searched.');
+      await see(page, 'Lid · L-119');
+    });
+
     it('lets a viewer read, but neither send, cancel nor see the link', async () => {
       const { admin, ask } = await workspaceWithCap(server);
       const { body } = await ask();

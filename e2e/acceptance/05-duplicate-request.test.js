@@ -16,6 +16,8 @@ describeInBrowser('acceptance 5: send and duplicate a supplier request', ({ serv
 
     await ask();
     await see(page, /^Sent$/);
+    await see(page, 'This server sends no mail');
+    await screenshots(page, 'requests-no-mail');
     await button(page, 'Back').click();
     await page.getByTestId('request').getByText('Sent', { exact: true }).waitFor();
     await screenshots(page, 'requests-sku');

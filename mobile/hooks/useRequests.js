@@ -66,7 +66,7 @@ export function useRequestList({ state, search }) {
   if (needsServer && (online || found.data)) return found;
   return {
     ...all,
-    data: matching(all.data, { state, search }, now),
+    data: matching(all.data, { state, search: all.hasNextPage ? settled : search }, now),
     hasNextPage: all.hasNextPage && !needsServer,
     partial: needsServer,
   };

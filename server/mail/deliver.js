@@ -58,21 +58,28 @@ async function tryToSend({ config, clock, log }, mail) {
       .slice(0, 300);
     return isPermanent(failure) || mail.attempts >= MOST_ATTEMPTS
       ? { status: 'failed', message: null, error }
-      : { retryAt: clock.instant(waitAfter(mail.attempts)), error };
+      : {
+          retryAt: clock.instant(waitAfter(mail.attempts)),
+          error,
+          unreachable: !failure.responseCode,
+        };
   }
 }
 
+/** Gives true if the mail server could not be reached at all. */
 async function deliver(context, due) {
   const { db, log } = context;
   const mail = await claim(db, due);
-  if (!mail) return;
+  if (!mail) return false;
   const renewal = setInterval(() => {
     updateAttempt(db, mail, { leasedUntil: leaseEnd() })
       .where('leasedUntil', 'is not', null)
       .execute()
       .catch((err) => log.warn({ err }, "a mail's lease was not renewed"));
   }, LEASE_MS / 3);
-  const outcome = await tryToSend(context, mail).finally(() => clearInterval(renewal));
+  const { unreachable = false, ...outcome } = await tryToSend(context, mail).finally(() =>
+    clearInterval(renewal),
+  );
 
   await db.transaction().execute(async (trx) => {
     const saved = await updateAttempt(trx, mail, { ...outcome, leasedUntil: null })
@@ -82,6 +89,7 @@ async function deliver(context, due) {
     for (const feature of await loadFeatures())
       await feature.mailFailed?.({ ...context, db: trx }, mail.id);
   });
+  return unreachable;
 }
 
 /** Tries each mail that is due once. Safe on any number of servers at a time. */
@@ -91,6 +99,8 @@ export async function deliverDueMail(context) {
     const results = await Promise.allSettled(due.map((mail) => deliver(context, mail)));
     const failure = results.find(({ status }) => status === 'rejected');
     if (failure) throw failure.reason;
+    // The rest would each wait out the same timeout, and hold up a shutdown meanwhile.
+    if (results.every(({ value: unreachable }) => unreachable)) return;
     due = await dueMails(context, due.at(-1).id);
   }
 }

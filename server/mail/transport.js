@@ -2,6 +2,7 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import nodemailer from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
+import { isLoopback } from '../platform/config.js';
 
 const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 15_000, socketTimeout: 60_000 };
 const TEXT_ONLY = { disableFileAccess: true, disableUrlAccess: true };
@@ -33,6 +34,14 @@ async function saveAsFile(config, mail) {
   await rename(`${file}.part`, `${file}.eml`);
 }
 
+/** A password never crosses a network in the clear. A relay on this machine may sign its own certificate. */
+function securityFor(smtpUrl) {
+  const { hostname, password } = new URL(smtpUrl);
+  return isLoopback(hostname)
+    ? { tls: { rejectUnauthorized: false } }
+    : { requireTLS: Boolean(password) };
+}
+
 /** Hands a stored mail to the mail server, or saves it if there is none. Gives its new status. */
 export async function handOver(config, mail) {
   if (!config.smtpUrl) {
@@ -40,7 +49,7 @@ export async function handOver(config, mail) {
     return 'not_configured';
   }
   await nodemailer
-    .createTransport({ url: config.smtpUrl, ...TIMEOUTS })
+    .createTransport({ url: config.smtpUrl, ...TIMEOUTS, ...securityFor(config.smtpUrl) })
     .sendMail(compose(config, mail));
   return 'sent';
 }

@@ -6,13 +6,14 @@ import { SMTPServer } from 'smtp-server';
  * A real SMTP server on loopback. `mails` are the parsed messages, each with its envelope's
  * `recipients`. Set `refusal` to a function from an address to a reply code, to refuse mail.
  */
-export async function startMailServer(port = 0) {
+export async function startMailServer({ port = 0, ...options } = {}) {
   const arrivals = new EventEmitter();
   const inbox = { mails: [], refusal: () => null };
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    ...options,
     onRcptTo({ address }, session, done) {
       const responseCode = inbox.refusal(address);
       done(responseCode ? Object.assign(new Error('Mailbox unavailable'), { responseCode }) : null);

@@ -65,7 +65,7 @@ const AskForm = ({ header, part, supplierId: initialSupplierId }) => {
   function leave(requests) {
     const [{ id, supplierName: supplier }] = requests;
     const count = requests.length;
-    toast.success(t(count > 1 ? 'form.sentSeveral' : 'form.sent', { supplier, count }));
+    if (count > 1) toast.success(t('form.sentSeveral', { supplier, count }));
     allowLeaving();
     router.replace(count > 1 ? '/requests' : requestRoute(id));
   }

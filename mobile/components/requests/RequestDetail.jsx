@@ -21,7 +21,7 @@ import DeliveryProblems from './DeliveryProblems';
 import RequestChips from './RequestChips';
 import Timeline from './Timeline';
 
-const Facts = ({ request, children }) => {
+const Facts = ({ request, outlook }) => {
   const { t } = useTranslation('requests');
   const format = useFormat();
   const fieldNames = useFieldNames();
@@ -29,7 +29,7 @@ const Facts = ({ request, children }) => {
     request;
   const sku = routeFor({ targetType: 'component', targetId: componentId, skuId });
   return (
-    <Card icon="email-fast-outline" title={t('request')}>
+    <Card icon="email-fast-outline" title={t('request')} subtitle={outlook}>
       <DetailRow label={t('detail.supplier')} value={supplierName} />
       <DetailRow label={t('detail.contact')} value={contactEmail} />
       <DetailRow label={t('detail.askedFor')} value={fields.map(fieldNames.title).join(', ')} />
@@ -41,7 +41,6 @@ const Facts = ({ request, children }) => {
           <Text selectable>{message}</Text>
         </Column>
       ) : null}
-      {children}
       <Button
         variant="quiet"
         size="small"
@@ -61,17 +60,15 @@ const Request = ({ request }) => {
     request;
   const open = isOpen(stateAt(request, now));
   const waiting = takesAnswer(request, now);
+  const outlook = open
+    ? affectedCount > 0 && t('helps', { count: affectedCount })
+    : waiting && t('detail.lateUntil', { date: format.day(lastAnswerAt(dueAt)) });
   return (
     <>
       <RequestChips request={request} />
       {waiting && <DeliveryProblems request={request} />}
       {answer && <Answer request={request} />}
-      <Facts request={request}>
-        {open && affectedCount > 0 && <Text>{t('helps', { count: affectedCount })}</Text>}
-        {waiting && !open && (
-          <Text>{t('detail.lateUntil', { date: format.day(lastAnswerAt(dueAt)) })}</Text>
-        )}
-      </Facts>
+      <Facts request={request} outlook={outlook} />
       {!open && gapOpen && (
         <AskButton
           title={t('askAgain')}
