@@ -10,8 +10,8 @@ let loading;
  * - `jobs`: timed work, as `platform/jobs.js` describes.
  * - `catchUp(change)`: a workspace's work that fell due, done before anyone reads the workspace.
  *   It must call `change.wakeAt` again for whatever it still has ahead.
- * - `suppliedPartsUsed(change, [{ skuId, partKey }])`: these components were added or changed, and
- *   an accepted answer exists for their part.
+ * - `suppliedPartsUsed(change, [{ skuId, partKey }])`: called after each batch of saved SKUs, with
+ *   the added or changed components whose part has an accepted answer.
  * - `mailFailed(context, mailId)`: a mail was given up on, in that same transaction.
  * - `skuSection`: `{ name, schema, load(context, skus, caller) }`, a list in the SKU's detail.
  *   `load` gives a Map from SKU id to that list.

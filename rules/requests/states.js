@@ -18,7 +18,7 @@ const TRANSITIONS = {
 /** The review of an answer, in the same form. Rejecting is final; accepting is not. */
 const REVIEWS = {
   pending: { accept: 'accepted', reject: 'rejected' },
-  accepted: { reject: 'rejected' },
+  accepted: { reject: 'rejected', reopen: 'pending' },
   rejected: {},
 };
 

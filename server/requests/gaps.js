@@ -105,9 +105,11 @@ export async function loadSkuCounts(db, partKeys) {
   return (partKey) => steps.get(partKey)?.skuCount ?? 0;
 }
 
-/** False only when the part is in use, and every pack that uses it is known not to touch food. */
+/** False only when the part is in use, and every pack with it, archived or not, is known not to touch food. */
 export async function mayTouchFood(db, partKey) {
-  const packs = await liveComponents(db)
+  const packs = await db
+    .selectFrom('components')
+    .innerJoin('skus', 'skus.id', 'skuId')
     .select('foodContact')
     .distinct()
     .where('partKey', '=', partKey)

@@ -67,7 +67,7 @@ async function present({ db, config }, rows, caller) {
   const skuCountOf = await loadSkuCounts(db, new Set(rows.map(({ partKey }) => partKey)));
   const presented = [];
   for (const request of rows.map(readRequest)) {
-    const { linkId, position, searchText, review, helpedCount, ...shown } = request;
+    const { linkId, position, searchText, review, helpedCount, nonFoodOnly, ...shown } = request;
     const { id, token, status, error, referrals, ...link } = links.get(linkId);
     const referred = JSON.parse(referrals).map(({ at, ...contact }) => ({
       kind: 'referred',

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { brusselsDate } from '@packaging-tracker/rules/calendar';
 import { closesGap, declaresSubstances } from '@packaging-tracker/rules/requests/answer';
+import { article5Flags } from '@packaging-tracker/rules/requests/article5';
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { nextReview } from '@packaging-tracker/rules/requests/states';
 import { fileDocuments } from '../documents/file-documents.js';
@@ -10,9 +11,9 @@ import { groupBy, selectAll } from '../platform/db/helpers.js';
 import { notFound, Refusal } from '../platform/errors.js';
 import { changePortfolio } from '../portfolio/change.js';
 import { supplyPartFields, withdrawPartFields } from '../portfolio/part-values.js';
-import { loadSkuCounts } from './gaps.js';
+import { loadSkuCounts, mayTouchFood } from './gaps.js';
 import { rejectionLetter } from './letters.js';
-import { findLink, mailSupplier } from './links.js';
+import { findLink, mailSupplier, tellAuthor } from './links.js';
 import { flagsOf, showRequest } from './present.js';
 import {
   findRequest,
@@ -48,7 +49,7 @@ function filingsOf({ id, partKey, partName, answer, timeline }, skuId) {
 }
 
 /** Gives each `{ skuId, partKey }` the evidence of its part's accepted answers, if it lacks it. */
-export async function fileAcceptedEvidence(change, uses) {
+async function fileAcceptedEvidence(change, uses) {
   const rows = await selectAll(new Set(uses.map(({ partKey }) => partKey)), (keys) =>
     requestRows(change.trx)
       .where('partKey', 'in', keys)
@@ -62,6 +63,46 @@ export async function fileAcceptedEvidence(change, uses) {
       (accepted.get(partKey) ?? []).flatMap((request) => filingsOf(request, skuId)),
     ),
   );
+}
+
+/** Makes these entries all that the request supplies. Gives the ids of the SKUs with the part. */
+async function supply(change, { id: requestId, partKey }, entries) {
+  const skuIds = await withdrawPartFields(change, { partKey, requestId });
+  if (entries.length === 0) return skuIds;
+  const values = Object.fromEntries(
+    entries.filter(closesGap).map(({ field, ...value }) => [field, value]),
+  );
+  return supplyPartFields(change, { partKey, requestId, values });
+}
+
+/** PFAS that passed because no pack touched food go back to review once one may. */
+async function reopenForFoodContact(change) {
+  const rows = await requestRows(change.trx)
+    .where('workspaceId', '=', change.workspaceId)
+    .where('nonFoodOnly', '=', 1)
+    .execute();
+  for (const request of rows.map(readRequest)) {
+    if (!(await mayTouchFood(change.trx, request.partKey))) continue;
+    await supply(
+      change,
+      request,
+      request.answer.entries.filter(({ field }) => field !== 'pfas'),
+    );
+    const link = await findLink(change.trx, 'id', request.linkId);
+    const reopened = {
+      ...request,
+      review: nextReview(request.review, 'reopen'),
+      nonFoodOnly: null,
+    };
+    await saveRequests(change, link, [withEvent(reopened, 'reopened', change.now)]);
+    await tellAuthor(change.context, link, 'reopened', [request]);
+  }
+}
+
+/** Carries accepted answers over to SKUs that have just been saved. */
+export async function followSavedSkus(change, uses) {
+  await fileAcceptedEvidence(change, uses);
+  await reopenForFoodContact(change);
 }
 
 /** Runs `apply` for a verdict that the answer can take. Repeating a verdict changes nothing. */
@@ -112,11 +153,15 @@ export const acceptAnswer = (context, id, { workspaceId, override = false } = {}
       throw new Refusal(409, 'requests:errors.override_needed', { values, details: { flags } });
     }
     const helpedCount = (await loadSkuCounts(change.trx, [partKey]))(partKey);
-    const values = Object.fromEntries(
-      answer.entries.filter(closesGap).map(({ field, ...value }) => [field, value]),
-    );
-    const skuIds = await supplyPartFields(change, { partKey, requestId: id, values });
-    return { skuIds, helpedCount, detail: { overridden: flags.length > 0 } };
+    const skuIds = await supply(change, request, answer.entries);
+    const failsForFood =
+      article5Flags(answer.entries, { mayTouchFood: true }).length > flags.length;
+    return {
+      skuIds,
+      helpedCount,
+      nonFoodOnly: failsForFood ? 1 : null,
+      detail: { overridden: flags.length > 0 },
+    };
   });
 
 /** Tells the supplier why. An accepted answer's gaps reopen, and its evidence is withdrawn. */
@@ -126,9 +171,9 @@ export async function rejectAnswer(context, id, { workspaceId, reason: typed = '
     throw new Refusal(400, 'requests:errors.reason_needed', { values: { max } });
   return review(context, id, workspaceId, ['reject', 'rejected'], async (change, request, link) => {
     await mailSupplier(change.context, link, rejectionLetter(wordingFor(link), request, reason));
-    if (request.review !== 'accepted') return { skuIds: [], detail: { reason } };
+    const wasAccepted = request.timeline.some(({ kind }) => kind === 'accepted');
+    if (!wasAccepted) return { skuIds: [], detail: { reason } };
     await withdrawDocumentsFrom(change, id);
-    const skuIds = await withdrawPartFields(change, { partKey: request.partKey, requestId: id });
-    return { skuIds, detail: { reason } };
+    return { skuIds: await supply(change, request, []), nonFoodOnly: null, detail: { reason } };
   });
 }

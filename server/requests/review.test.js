@@ -131,6 +131,33 @@ describeOnBoth('reviewing an answer', (engine) => {
     );
   });
 
+  test('high PFAS accepted for non-food packs go back to review when a pack turns to food', async () => {
+    const options = {
+      part: { missingFields: ['heavy_metals', 'pfas'] },
+      sku: { foodContact: false },
+    };
+    const inputs = { heavy_metals: '1', pfas_single: '90', pfas_sum: '90', pfas_total: '1' };
+    const { admin, id } = await answered(options, inputs, {
+      'report.pdf': await pdfSaying('PFAS'),
+    });
+    await acceptAnswer(server.context, id);
+    await server.save(admin.workspaceId, [{ code: 'S1', grade: 'B' }]);
+    assert.deepEqual(await gapsOf(admin, 'S1'), []);
+
+    await server.save(admin.workspaceId, [{ code: 'S1', foodContact: true }]);
+    assert.deepEqual(await gapsOf(admin, 'S1'), ['pfas']);
+    assert.match((await admin.get('/next-step')).body.title, /^Review the answer/);
+    assert.match((await admin.all('/notifications'))[0].body, /may touch food/);
+    await assert.rejects(acceptAnswer(server.context, id), { code: 'override_needed' });
+
+    await acceptAnswer(server.context, id, { override: true });
+    await server.save(admin.workspaceId, [{ code: 'S1', grade: 'A' }]);
+    assert.deepEqual(
+      [await gapsOf(admin, 'S1'), await documentsOf(admin, 'S1')],
+      [[], ['substance current']],
+    );
+  });
+
   test("only an answer of one's own workspace can be reviewed", async () => {
     const { ask } = await workspaceWithCap(server);
     const { id } = (await ask()).body;

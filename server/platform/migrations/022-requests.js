@@ -48,6 +48,8 @@ export async function up(db) {
     .addColumn('answer', 'text')
     .addColumn('review', 'text')
     .addColumn('helpedCount', 'integer')
+    // Set while an acceptance holds only because no pack with the part touches food.
+    .addColumn('nonFoodOnly', 'integer')
     .addColumn('timeline', 'text', required)
     .execute();
   await addIndex(db, 'requests', 'one_open', ['partKey', 'supplierId'], (index) =>
@@ -57,6 +59,7 @@ export async function up(db) {
   await addIndex(db, 'requests', 'open_due', ['workspaceId', 'dueAt', 'id'], open);
   await addIndex(db, 'requests', 'state_due', ['workspaceId', 'state', 'dueAt', 'id']);
   await addIndex(db, 'requests', 'review_due', ['workspaceId', 'review', 'dueAt', 'id']);
+  await addIndex(db, 'requests', 'non_food', ['workspaceId', 'nonFoodOnly']);
   await addIndex(db, 'requests', 'link', ['linkId', 'position']);
   await addIndex(db, 'requests', 'part', ['partKey']);
   await addIndex(db, 'requests', 'sku', ['skuId']);
