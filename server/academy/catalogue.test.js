@@ -21,7 +21,7 @@ function factsOf(text, months) {
     marker: /^(### |- |$)/.exec(line)?.[0],
     numbers: line.match(/\d+/g)?.sort(),
     dates: [...line.matchAll(date)].map(([, day, month]) => [day, months.indexOf(month)]),
-    annexes: line.match(/\b(II|IV|V|VII|VIII|IX)\b/g),
+    annexes: line.match(/\b(II|IV|V|VII|VIII|IX)(?!\p{L})/gu),
   }));
 }
 
