@@ -73,8 +73,10 @@ function sessionTests({ server, open }) {
   it('leaves nothing of a workspace on the device of a member who is removed', async () => {
     const admin = await server.workspace(SMALL_PORTFOLIO, 'Orchard Foods');
     const user = await server.member(admin.workspaceId, 'member');
-    const page = await open(user, { path: 'portfolio' });
-    await see(page, 'Coffee pouch');
+    const page = await open(user);
+    await see(page, FIRST_STEP);
+    await openTab(page, 'Portfolio');
+    await see(page, /^5 SKUs$/);
     await removeMember(server.context, user);
     await openTab(page, 'Home');
     await see(page, /A workspace must be created on the website/);

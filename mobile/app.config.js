@@ -48,7 +48,7 @@ module.exports = withLargerStorage({
   web: { output: 'single', favicon: './assets/icon.png', themeColor: green },
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-secure-store',
     ['expo-localization', { supportedLocales: languages }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: green }],

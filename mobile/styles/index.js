@@ -1,10 +1,15 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { themes } from './theme';
 
 export { radius, size, space } from './theme';
 
-export const useTheme = () => (useColorScheme() === 'dark' ? themes.dark : themes.light);
+const systemTheme = () => (Appearance.getColorScheme() === 'dark' ? themes.dark : themes.light);
+
+// One listener for the whole app: in a browser, useColorScheme subscribes again at every render.
+export const useTheme = create(systemTheme);
+Appearance.addChangeListener(() => useTheme.setState(systemTheme(), true));
 
 /** Turns `theme => rules` into a hook. Each sheet is built once for light and once for dark. */
 export const makeStyles = (rules) => {

@@ -1,10 +1,14 @@
 import { brusselsDate } from '@packaging-tracker/rules/calendar';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNextStep';
 import ArticleChip from '../articles/ArticleChip';
 import { Chip, Row } from '../ui';
+
+// The link's 44-point target reaches over the plain chips, so that the rows stay evenly spaced.
+const OVERHANG = { marginVertical: -10, zIndex: 1 };
 
 const StepFacts = ({ step, affectedCount = 0 }) => {
   const { t } = useTranslation('steps');
@@ -24,7 +28,11 @@ const StepFacts = ({ step, affectedCount = 0 }) => {
           label={t(dueWording, { date: format.day(dueOn) })}
         />
       ) : null}
-      {article ? <ArticleChip article={article} /> : null}
+      {article ? (
+        <View style={OVERHANG}>
+          <ArticleChip article={article} />
+        </View>
+      ) : null}
       {affectedCount > 0 && (
         <Chip icon="package-variant-closed" label={t('affected', { count: affectedCount })} />
       )}

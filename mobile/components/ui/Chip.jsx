@@ -5,12 +5,12 @@ import Icon from './Icon';
 import Text from './Text';
 
 const styles = StyleSheet.create({
+  // Keeps the chip as wide as its words in a column, and lets a row centre it.
+  holder: { flexDirection: 'row', flexShrink: 1, maxWidth: '100%' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-start',
     flexShrink: 1,
-    maxWidth: '100%',
     gap: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
@@ -22,11 +22,13 @@ const styles = StyleSheet.create({
 const Chip = ({ label, icon, tone = 'neutral', style }) => {
   const { text, fill } = useTheme().tones[tone];
   return (
-    <View style={[styles.chip, { backgroundColor: fill }, style]}>
-      {icon ? <Icon name={icon} size={14} color={text} /> : null}
-      <Text variant="tag" style={[styles.label, { color: text }]}>
-        {label}
-      </Text>
+    <View style={[styles.holder, style]}>
+      <View style={[styles.chip, { backgroundColor: fill }]}>
+        {icon ? <Icon name={icon} size={14} color={text} /> : null}
+        <Text variant="tag" style={[styles.label, { color: text }]}>
+          {label}
+        </Text>
+      </View>
     </View>
   );
 };

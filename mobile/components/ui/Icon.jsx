@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { View } from 'react-native';
 
 import { useTheme } from '../../styles';
 
@@ -6,13 +7,10 @@ import { useTheme } from '../../styles';
 const Icon = ({ name, size = 24, color = 'secondary', style }) => {
   const { colors } = useTheme();
   return (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={colors[color] ?? color}
-      style={style}
-    />
+    // The box holds the icon's place until its font has loaded, so nothing moves under a tap.
+    <View aria-hidden style={[{ width: size, height: size, justifyContent: 'center' }, style]}>
+      <MaterialCommunityIcons name={name} size={size} color={colors[color] ?? color} />
+    </View>
   );
 };
 
