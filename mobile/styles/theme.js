@@ -106,7 +106,7 @@ const theme = (scheme, colors, tones, hero) => ({
   colors: { ...colors, ...constant },
   tones,
   grades,
-  gradients: { hero, disc: ['#047857', '#65A30D'] },
+  gradients: { hero },
   type,
   space,
   radius,

@@ -6,7 +6,7 @@ import { useScrollTarget } from '../../hooks/useScrollTarget';
 import { useSku } from '../../hooks/useSku';
 import { Hero, LastSynced, Notice, QueryView, Screen } from '../common';
 import SkuRequests from '../requests/SkuRequests';
-import { IconButton } from '../ui';
+import { Callout, IconButton } from '../ui';
 import Components from './Components';
 import Findings from './Findings';
 import SkuSummary from './SkuSummary';
@@ -54,6 +54,7 @@ const SkuDetail = ({ id, componentId, initialTab }) => {
     >
       <LastSynced query={query} />
       {sku && <SkuSummary sku={behind ? listed : sku} />}
+      {behind && query.error && <Callout tone="warning" message={t('sku.behind')} />}
       <QueryView query={query} rows={2}>
         {(detail) => (
           <>

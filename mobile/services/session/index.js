@@ -89,12 +89,6 @@ export const signOut = () => end({ endedByServer: false });
 
 export const chooseWorkspace = (workspaceId) => remember({ workspaceId });
 
-/** Keeps a change to the signed-in user's record across restarts. */
-export async function rememberUser(changes) {
-  const { user } = getState();
-  if (user) await remember({ user: { ...user, ...changes } });
-}
-
 async function forgetWorkspace(workspaceId) {
   const { user, workspaceId: active } = getState();
   if (workspaceId === active) await remember({ workspaceId: null });
