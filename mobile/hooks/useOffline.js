@@ -100,8 +100,10 @@ export function useKeepOffline() {
       setSizing(false);
       toast.error(messageOf(error));
     });
-    if (agreed) await change((choices) => withChoice(choices, choice));
-    return Boolean(agreed);
+    if (!agreed) return false;
+    files.protect().catch(() => {});
+    await change((choices) => withChoice(choices, choice));
+    return true;
   }
 
   return {

@@ -17,7 +17,9 @@ jest.mock(
 );
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
 jest.mock('react-native-pdf', () => 'Pdf');
-jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
+jest.mock('expo-file-system', () => require('./fakeFileSystem'));
+jest.mock('expo-file-system/legacy', () => require('./fakeFileSystem'));
+jest.mock('react-native-blob-util', () => require('./fakeFileSystem').blobUtil);
 jest.mock('expo-notifications', () => require('./fakeNotifications'));
 jest.mock('expo-widgets', () => require('./fakeWidgets'));
 jest.mock('expo-crypto', () => ({

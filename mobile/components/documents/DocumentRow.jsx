@@ -36,8 +36,10 @@ const DocumentRow = ({ sku, document, open, share }) => {
   const standing = isExpiredDoc(document, sku, today) ? 'expired' : status;
   const usable = status !== 'withdrawn';
   const Body = usable ? Tappable : View;
+  // The card already names the kind, so a document with no title of its own leads with its version.
+  const titled = title !== t(`kinds.${document.kind}`);
   const facts = [
-    t('version', { version }),
+    titled && t('version', { version }),
     issuedOn && format.day(issuedOn),
     language?.toUpperCase(),
     format.bytes(bytes),
@@ -46,7 +48,7 @@ const DocumentRow = ({ sku, document, open, share }) => {
   return (
     <Row gap="xs" testID="document" style={styles.row}>
       <Body style={styles.body} {...(usable && { onPress: () => open(document) })}>
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong">{titled ? title : t('version', { version })}</Text>
         {component ? <Text color="secondary">{t('covers', { component })}</Text> : null}
         <Text color="secondary">{facts.filter(Boolean).join(' · ')}</Text>
         <Row gap="xs" wrap>

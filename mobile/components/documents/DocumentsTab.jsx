@@ -1,4 +1,5 @@
 import { shelveDocuments } from '@packaging-tracker/rules/documents/shelf';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDocumentActions } from '../../hooks/useDocuments';
@@ -13,7 +14,8 @@ const DocumentsTab = ({ sku }) => {
   const { t } = useTranslation('documents');
   const query = useSku(sku.id, { refetchOnMount: false });
   const actions = useDocumentActions(query);
-  const entry = usePortfolio().data?.entries.find((other) => other.sku.id === sku.id);
+  const entries = usePortfolio({ enabled: false }).data?.entries;
+  const entry = useMemo(() => entries?.find((other) => other.sku.id === sku.id), [entries, sku.id]);
   const outdated = entry?.sku.revision > sku.revision && !query.isFetching;
   return (
     <Column>

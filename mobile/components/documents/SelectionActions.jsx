@@ -20,17 +20,11 @@ const SelectionActions = ({ skus }) => {
       <Button
         {...shared}
         variant="secondary"
-        icon="cloud-download-outline"
         title={t('keep')}
         busy={sizing}
         onPress={handleKeep}
       />
-      <Button
-        {...shared}
-        icon="folder-zip-outline"
-        title={t('pack:title')}
-        onPress={() => openEvidencePack(skus)}
-      />
+      <Button {...shared} title={t('pack:title')} onPress={() => openEvidencePack(skus)} />
     </Row>
   );
 };

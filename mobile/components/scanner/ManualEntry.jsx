@@ -5,7 +5,7 @@ import { Button, Card, Column, Input, Text } from '../ui';
 
 /**
  * A keyboard scanner types faster than React renders and ends with Enter. So the field is left
- * uncontrolled, and once sent it is emptied and keeps the focus, ready for the next label.
+ * uncontrolled, and what was sent stays selected: it can be corrected, or the next label replaces it.
  */
 const ManualEntry = ({ autoFocus, busy, onSubmit }) => {
   const { t } = useTranslation('scanner');
@@ -16,8 +16,9 @@ const ManualEntry = ({ autoFocus, busy, onSubmit }) => {
   const submit = (text) => {
     setEmpty(!text.trim());
     if (!text.trim()) return;
-    field.current.clear();
-    typed.current = '';
+    // A browser's field and a phone's have different ways to select.
+    if (field.current.select) field.current.select();
+    else field.current.setSelection(0, text.length);
     onSubmit(text);
   };
 

@@ -49,7 +49,11 @@ const ScanResult = ({ result: { skus, read, checked }, syncedAt, typed, onRetry 
         </Column>
         {read.gtin && <DetailRow label={t('missed.gtin')} value={read.gtin} />}
       </Card>
-      <Button variant={typed ? 'quiet' : 'primary'} title={t('common:retry')} onPress={onRetry} />
+      <Button
+        variant={typed ? 'secondary' : 'primary'}
+        title={t('common:retry')}
+        onPress={onRetry}
+      />
     </>
   );
   return (

@@ -60,10 +60,15 @@ const Scanner = () => {
           onFailure={camera.fail}
         />
       )}
-      {blocked && <CameraProblem status={camera.status} onRetry={camera.retry} />}
+      {blocked && !result && <CameraProblem status={camera.status} onRetry={camera.retry} />}
       {manual && <ManualEntry autoFocus={typing} busy={asking} onSubmit={onTyped} />}
       {result && !asking && (
-        <ScanResult result={result} syncedAt={syncedAt} typed={manual} onRetry={reset} />
+        <ScanResult
+          result={result}
+          syncedAt={syncedAt}
+          typed={manual}
+          onRetry={manual && result.read ? () => onTyped(result.read.text) : reset}
+        />
       )}
     </Screen>
   );

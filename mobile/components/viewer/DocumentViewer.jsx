@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useDocumentActions } from '../../hooks/useDocuments';
 import { useToday } from '../../hooks/useNextStep';
 import { useSku } from '../../hooks/useSku';
-import { Notice, QueryView } from '../common';
+import { LastSynced, Notice, QueryView } from '../common';
 import { Button, Callout } from '../ui';
 import Viewer from './Viewer';
 
 /** One of a SKU's documents. Its file shows at once, while its standing is checked behind it. */
 const DocumentViewer = ({ skuId, documentId }) => {
   const { t } = useTranslation('viewer');
-  const query = useSku(skuId);
+  const query = useSku(skuId, { refetchOnMount: 'always' });
   const { share } = useDocumentActions(query);
   const today = useToday();
   const sku = query.error?.status === 404 ? undefined : query.data;
@@ -47,21 +47,25 @@ const DocumentViewer = ({ skuId, documentId }) => {
   }
 
   const warning = shareWarnings(document, sku, today).find((name) => name !== 'confidential');
+  const banner = (warning || query.error) && (
+    <>
+      {warning && (
+        <Callout
+          tone={warning === 'expired' ? 'danger' : 'warning'}
+          title={t(`standing.${warning}`)}
+        >
+          {openNewer}
+        </Callout>
+      )}
+      {query.error && <LastSynced query={query} />}
+    </>
+  );
   return (
     <Viewer
       file={document}
       title={document.title}
       subtitle={t('subtitle', { code: sku.code, version: document.version })}
-      banner={
-        warning && (
-          <Callout
-            tone={warning === 'expired' ? 'danger' : 'warning'}
-            title={t(`standing.${warning}`)}
-          >
-            {openNewer}
-          </Callout>
-        )
-      }
+      banner={banner}
       onShare={() => share(document)}
     />
   );

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 
 import { makeStyles } from '../../styles';
-import { DetailRow, Text } from '../ui';
+import { Text } from '../ui';
 
 const MAX_INDENTS = 4;
-const LONG_VALUE = 28;
 
 const useStyles = makeStyles(({ colors, space }) => ({
   line: { flexDirection: 'row' },
@@ -20,11 +19,16 @@ const Content = ({ label, value }) => {
       </Text>
     );
   }
-  if (label && value.length <= LONG_VALUE) return <DetailRow label={label} value={value} />;
   return (
     <>
-      {label ? <Text color="secondary">{label}</Text> : null}
-      <Text selectable>{value}</Text>
+      {label ? (
+        <Text variant="caption" color="secondary">
+          {label}
+        </Text>
+      ) : null}
+      <Text variant="lead" selectable>
+        {value}
+      </Text>
     </>
   );
 };

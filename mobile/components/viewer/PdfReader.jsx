@@ -48,7 +48,7 @@ const PdfReader = ({ file, uri }) => {
         uri={uri}
         password={password}
         firstPage={page}
-        background={colors.page}
+        background={colors.border}
         onLoad={setPageCount}
         onPage={setPage}
         onError={setProblem}

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { space } from '../../styles';
 import { Hero, Screen } from '../common';
 import { pageColumn } from '../common/usePageScroll';
-import { IconButton } from '../ui';
+import { Column, IconButton } from '../ui';
 import FileContent from './FileContent';
 
 /** A file under a header with Share. `banner` stays in sight above it; children replace it. */
@@ -21,7 +20,9 @@ const Viewer = ({ file, title, subtitle, banner, onShare, children }) => {
       {children ?? (
         <>
           {banner ? (
-            <View style={[pageColumn, { paddingVertical: space.sm }]}>{banner}</View>
+            <Column gap="sm" style={[pageColumn, { paddingVertical: space.sm }]}>
+              {banner}
+            </Column>
           ) : null}
           <FileContent key={file.fileKey} file={file} title={title} />
         </>

@@ -98,6 +98,9 @@ export const files = {
 
   sha256: (path) => BlobUtil.fs.hash(plainPath(fileAt(path)), 'sha256'),
 
+  /** A phone never clears the app's documents by itself. */
+  async protect() {},
+
   freeBytes: async () => Paths.availableDiskSpace,
 
   /** Saves the reply's body whatever its status, and gives the status. */

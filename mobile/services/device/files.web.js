@@ -65,6 +65,9 @@ export const files = {
     return bytesToHex(new Uint8Array(digest));
   },
 
+  /** Asks the browser not to clear these files when it is short of space. It may decline. */
+  protect: async () => navigator.storage?.persist?.(),
+
   async freeBytes() {
     const { quota = Infinity, usage = 0 } = (await navigator.storage?.estimate()) ?? {};
     return quota - usage;

@@ -27,6 +27,8 @@ function createCache(folder, userId, workspaceId) {
   const store = createStore(() => ({
     ...STORED,
     loaded: false,
+    /** The hashes of the batch that is being kept, which isn't yet recorded as held. */
+    pinned: [],
     arrivals: 0,
     progress: null,
     failure: null,
@@ -69,8 +71,13 @@ function createCache(folder, userId, workspaceId) {
       return (saving = saving.then(flush));
     },
 
-    /** Notes work that writes files, so that a wipe comes after it. */
-    track(job) {
+    /**
+     * Runs a write to the disk, either before a wipe or not at all. It must make no request: a
+     * refused one starts a wipe, and waits for it.
+     */
+    async write(work) {
+      if (closing.signal.aborted) throw new Error('The cache was wiped');
+      const job = work();
       jobs.add(job);
       return job.finally(() => jobs.delete(job));
     },

@@ -22,7 +22,7 @@ export async function withTemporaryFile(cache, work) {
 
 export function downloadTo(cache, path, route, { signal, onProgress }) {
   const options = { workspaceId: cache.workspaceId, signals: [cache.signal, signal], onProgress };
-  return cache.track(download(route, path, options));
+  return download(route, path, options);
 }
 
 async function store(cache, { fileKey, bytes }, options) {
@@ -31,8 +31,7 @@ async function store(cache, { fileKey, bytes }, options) {
     await downloadTo(cache, path, downloadRoutes.file(fileKey), options);
     // A file's key is its SHA-256.
     if ((await files.sha256(path)) !== fileKey) throw new FileError('damaged');
-    if (cache.signal.aborted) throw new ApiError();
-    await cache.track(files.move(path, contentPath(cache, fileKey)));
+    await cache.write(() => files.move(path, contentPath(cache, fileKey)));
   });
   cache.store.setState(({ arrivals }) => ({ arrivals: arrivals + 1 }));
 }
@@ -51,13 +50,18 @@ function startDownload(cache, file) {
 function joinDownload(cache, file, caller) {
   const running = cache.downloads.get(file.fileKey);
   const job = running && !running.controller.signal.aborted ? running : startDownload(cache, file);
-  const leave = () => {
-    job.callers.delete(caller);
-    if (job.callers.size === 0) job.controller.abort();
-  };
   job.callers.add(caller);
-  caller.signal?.addEventListener('abort', leave);
-  return job.done.finally(() => caller.signal?.removeEventListener('abort', leave));
+  return new Promise((resolve, reject) => {
+    const leave = () => {
+      job.callers.delete(caller);
+      if (job.callers.size === 0) job.controller.abort();
+      reject(new ApiError());
+    };
+    caller.signal?.addEventListener('abort', leave);
+    job.done
+      .then(resolve, reject)
+      .finally(() => caller.signal?.removeEventListener('abort', leave));
+  });
 }
 
 /** The path of a file whose SHA-256 has been checked. One on the device needs no request. */
@@ -74,6 +78,6 @@ export async function obtainFile(cache, file, options) {
   await cache.ready;
   const path = await fetchFile(cache, file, options);
   const bytes = file.bytes || (await files.size(path));
-  cache.track(noteOpened(cache, file.fileKey, bytes)).catch(() => {});
+  noteOpened(cache, file.fileKey, bytes).catch(() => {});
   return path;
 }

@@ -5,7 +5,7 @@ const folderOf = (cache) => `${cache.folder}/details`;
 const pathOf = (cache, id) => `${folderOf(cache)}/${encodeURIComponent(id)}.json`;
 
 export const saveDetail = (cache, sku, fetchedAt) =>
-  files.writeText(pathOf(cache, sku.id), JSON.stringify({ sku, fetchedAt }));
+  cache.write(() => files.writeText(pathOf(cache, sku.id), JSON.stringify({ sku, fetchedAt })));
 
 /** `{ sku, fetchedAt }`, or null. One that can't be read counts as absent. */
 export const readDetail = (cache, id) =>

@@ -17,6 +17,10 @@ async function holdBatch(cache, rows, signal, onHeld) {
   const { workspaceId } = cache;
   const queue = await documents.skuDetails([...revisions.keys()], { workspaceId, signal });
   const arrived = {};
+  const pinned = queue.flatMap((sku) =>
+    sku.documents.filter(isKeptOffline).map(({ fileKey }) => fileKey),
+  );
+  cache.store.setState({ pinned });
 
   async function hold(sku) {
     // The detail comes first, so that an old file is known as superseded even if the new one fails.
@@ -42,6 +46,7 @@ async function holdBatch(cache, rows, signal, onHeld) {
 
   const results = await Promise.allSettled(Array.from({ length: PARALLEL_SKUS }, work));
   await cache.save({ held: { ...cache.store.getState().held, ...arrived } });
+  cache.store.setState({ pinned: [] });
   const failed = results.find(({ status }) => status === 'rejected');
   if (failed) throw failed.reason;
 }
@@ -88,7 +93,7 @@ async function catchUp(cache, { wanted, syncedAt, online, signal, isOutdated }) 
 export function keepInStep(cache, run) {
   cache.keeping = cache.keeping.then(async () => {
     if (run.isOutdated() || cache.signal.aborted) return;
-    await cache.track(catchUp(cache, run)).catch((failure) => {
+    await catchUp(cache, run).catch((failure) => {
       if (!run.signal.aborted) cache.store.setState({ failure });
     });
   });

@@ -19,7 +19,7 @@ const keptFiles = ({ held }) =>
 
 /** Opened files that aren't kept, the least recently used first. */
 function evictable(state) {
-  const kept = keptFiles(state);
+  const kept = new Set([...keptFiles(state).keys(), ...(state.pinned ?? [])]);
   return Object.entries(state.opened)
     .filter(([sha256]) => !kept.has(sha256))
     .sort(([, a], [, b]) => a.usedAt - b.usedAt);
@@ -35,7 +35,7 @@ export function spaceUsed(state) {
 }
 
 async function removeFiles(cache, hashes) {
-  for (const sha256 of hashes) await files.remove(contentPath(cache, sha256));
+  for (const sha256 of hashes) await cache.write(() => files.remove(contentPath(cache, sha256)));
   cache.store.setState(({ arrivals }) => ({ arrivals: arrivals + 1 }));
 }
 

@@ -1,0 +1,50 @@
+import { i18n } from '../../localization';
+import { formatsFor } from '../../localization/formats';
+import { describeEvent } from './describeEvent';
+
+const REQUEST = { part: 'Cap', supplier: 'Caps Ltd', fields: ['pfas', 'ink type'] };
+
+function words(kind, detail = {}) {
+  const { title, lines } = describeEvent(
+    { kind, detail },
+    i18n.getFixedT('en', 'history'),
+    formatsFor('en'),
+  );
+  return [title, ...lines];
+}
+
+it('words each changed field, also one that was empty', () => {
+  const changes = {
+    grade: { from: null, to: 'NR' },
+    markets: { from: [], to: ['DE', 'FR'] },
+    docValidUntil: { from: '2027-01-31', to: null },
+    foodContact: { from: null, to: false },
+  };
+  expect(words('sku_changed', { changes }).slice(1)).toEqual([
+    'Recyclability: Not graded → Not recyclable',
+    'Markets: none → Germany, France',
+    'Valid until: 31 Jan 2027 → none',
+    'Food contact: Not stated → No',
+  ]);
+});
+
+it.each([
+  [
+    'request_sent',
+    REQUEST,
+    ['Request sent to the supplier', 'Cap · Caps Ltd', 'Asked for: PFAS and ink type'],
+  ],
+  ['answer_rejected', { ...REQUEST, fields: [] }, ['Supplier’s answer rejected', 'Cap · Caps Ltd']],
+  ['photo_added', { caption: null, author: 'Ana' }, ['Photo added', 'Photo by Ana']],
+  [
+    'components_changed',
+    { added: ['Lid'], changed: [], removed: [] },
+    ['Components changed', 'Added: Lid'],
+  ],
+  [
+    'doc_lapsed',
+    { validUntil: '2027-05-31' },
+    ['Declaration of Conformity expired', 'It was valid until 31 May 2027.'],
+  ],
+  ['something_new', {}, ['Another change was recorded']],
+])('words %s', (kind, detail, expected) => expect(words(kind, detail)).toEqual(expected));
