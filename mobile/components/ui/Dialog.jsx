@@ -1,10 +1,8 @@
 import { ScrollView } from 'react-native';
 
 import { makeStyles } from '../../styles';
-import IconTile from './IconTile';
-import { Column } from './Layout';
 import Overlay from './Overlay';
-import Text from './Text';
+import Statement from './Statement';
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   card: {
@@ -16,7 +14,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.card,
   },
   content: { gap: space.xl, padding: space.xxl },
-  heading: { alignItems: 'center' },
 }));
 
 const Dialog = ({ icon, tone, title, message, children, ...props }) => {
@@ -24,17 +21,7 @@ const Dialog = ({ icon, tone, title, message, children, ...props }) => {
   return (
     <Overlay label={title} animationIn="fadeIn" animationOut="fadeOut" {...props}>
       <ScrollView style={styles.card} contentContainerStyle={styles.content}>
-        <Column style={styles.heading}>
-          {icon ? <IconTile icon={icon} tone={tone} size={64} round /> : null}
-          <Text variant="heading" center>
-            {title}
-          </Text>
-          {message ? (
-            <Text color="secondary" center>
-              {message}
-            </Text>
-          ) : null}
-        </Column>
+        <Statement icon={icon} iconSize={64} tone={tone} title={title} message={message} />
         {children}
       </ScrollView>
     </Overlay>

@@ -17,6 +17,7 @@ export { default as SearchField } from './SearchField';
 export { default as Segments } from './Segments';
 export { default as Sheet } from './Sheet';
 export { default as Skeleton } from './Skeleton';
+export { default as Statement } from './Statement';
 export { default as Tappable } from './Tappable';
 export { default as Text } from './Text';
 export { default as TextField } from './TextField';
