@@ -88,7 +88,7 @@ class Directory extends Entry {
     if (!this.exists) throw new Error('Unable to list: path does not exist');
     return [...system.entries]
       .filter(([path]) => parentOf(path) === this.path)
-      .map(([path, bytes]) => new (bytes ? File : Directory)(`file://${encodeURI(path)}`));
+      .map(([path, bytes]) => entryAt(path, bytes));
   }
 }
 
@@ -128,6 +128,7 @@ class File extends Entry {
   }
 }
 
+const entryAt = (path, bytes) => new (bytes ? File : Directory)(`file://${encodeURI(path)}`);
 const folder = (name) => new Directory(`file://${encodeURI(system.home)}/${name}/`);
 const Paths = {
   get document() {
