@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useLesson } from '../../hooks/useAcademy';
+import { space } from '../../styles';
+import ArticleChip from '../articles/ArticleChip';
+import { articleName } from '../articles/articleName';
+import { Hero, QueryView, Screen } from '../common';
+import { Button, Card, Row, Text } from '../ui';
+import LessonText from './LessonText';
+import Missing from './Missing';
+
+const Lesson = ({ id }) => {
+  const { t } = useTranslation('academy');
+  const query = useLesson(id);
+  const { course, lesson } = query.data ?? {};
+  const next = course?.lessons[lesson.order];
+  const header = (
+    <Hero
+      back
+      title={lesson?.title ?? t('common:tabs.academy')}
+      subtitle={lesson && t('lesson.position', { order: lesson.order, total: course.lessonCount })}
+    />
+  );
+  return (
+    <Screen header={header}>
+      <QueryView query={query} isEmpty={(found) => !found} empty={<Missing />}>
+        {() => (
+          <>
+            <Card>
+              <LessonText markdown={lesson.bodyMarkdown} />
+            </Card>
+            <Card icon="scale-balance" title={t('lesson.sources')}>
+              <Row wrap gap={null} style={{ columnGap: space.sm }}>
+                {lesson.articles.map((ref) => (
+                  <ArticleChip key={ref} article={ref} label={articleName(t, ref)} />
+                ))}
+              </Row>
+            </Card>
+            <Button
+              title={t(next ? 'lesson.next' : 'quiz.start')}
+              onPress={() => router.replace(next ? `/lessons/${next.id}` : `/quiz/${course.id}`)}
+            />
+            <Text variant="caption" color="secondary">
+              {t('disclaimer')}
+            </Text>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default Lesson;

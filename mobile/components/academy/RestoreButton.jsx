@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOnline } from '../../hooks/useOnline';
+import { useOffer, useRestore } from '../../hooks/usePurchases';
+import { Button } from '../ui';
+
+const RestoreButton = () => {
+  const { t } = useTranslation('academy');
+  const online = useOnline();
+  const offer = useOffer().data;
+  const restore = useRestore(offer);
+  if (!offer?.available) return null;
+  return (
+    <Button
+      variant="quiet"
+      icon="restore"
+      title={t('restore.action')}
+      disabled={!online}
+      busy={restore.isPending}
+      onPress={() => restore.mutate()}
+    />
+  );
+};
+
+export default RestoreButton;
