@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import axe from 'axe-core';
+import { declaration, JAR, openDocument, stock } from './support/documents.js';
 import { button, describeInBrowser, openTab, see, signIn } from './support/index.js';
 import { SMALL_PORTFOLIO } from './support/records.js';
 
@@ -37,6 +38,32 @@ describeInBrowser('accessibility', ({ server, open }) => {
         ['why', 'Comes first'],
         ['action-plan', 'Step 2'],
         ['deadlines', 'days left'],
+      ]) {
+        await page.goto(path);
+        await check(text);
+      }
+    });
+
+    it(`finds none in scanning, reading and sharing, in ${colorScheme}`, async () => {
+      const { user, sku } = await stock(server, [
+        declaration('Draft'),
+        { sku_code: JAR.code, kind: 'dossier' },
+      ]);
+      const page = await open(user, { path: `sku/${sku.id}`, colorScheme });
+      const check = async (text) => {
+        await see(page, text);
+        await assertAccessible(page);
+      };
+      await check('Keep offline');
+      await openDocument(page, 'Draft');
+      await check('Page 1 of 1');
+      await button(page, 'Share').click();
+      await check('Share a draft?');
+      for (const [path, text] of [
+        [`sku/${sku.id}?tab=history`, 'Added to the portfolio'],
+        [`evidence-pack?skus=${sku.id}`, 'Share the pack'],
+        ['storage', 'Opened earlier'],
+        ['scan', 'SKU code or barcode'],
       ]) {
         await page.goto(path);
         await check(text);

@@ -34,6 +34,13 @@ const contents = async (page) =>
     .filter((path) => !path.includes('/details/'))
     .map((path) => path.split('/').at(-1));
 
+/** Makes the server drop the connection in the middle of a file. */
+function cutHalfway({ url, socket }, reply) {
+  if (!url.startsWith('/files/')) return;
+  const write = reply.write.bind(reply);
+  reply.write = (bytes) => write(bytes.subarray(0, bytes.length / 2), () => socket.destroy());
+}
+
 async function keepWorkspace(page) {
   await page.getByRole('switch', { name: 'Keep the whole workspace offline' }).click();
   await see(page, /That is 2 documents, \d+ kB in all/);
@@ -116,19 +123,13 @@ describeInBrowser(
 
     it('leaves nothing that opens when a download is cut halfway', async () => {
       const { user, sku } = await stock(server, [FIRST]);
-      const whole = await pdfSaying(FIRST.says);
-      const page = await open(user, {
-        path: viewerPath(sku, sku.documents[0]),
-        prepare: (tab) =>
-          tab.route('**/files/*', (route) =>
-            route.fulfill({ body: whole.subarray(0, whole.length / 2) }),
-          ),
-      });
-      await see(page, 'The file didn’t arrive intact');
+      const http = server.app.server.prependListener('request', cutHalfway);
+      const page = await open(user, { path: viewerPath(sku, sku.documents[0]) });
+      await see(page, 'The file didn’t download');
+      http.off('request', cutHalfway);
       await screenshots(page, 'viewer-failed', ['phone']);
       assert.deepEqual(await filesOnDevice(page), []);
 
-      await page.unrouteAll();
       await page.context().setOffline(true);
       await button(page, 'Try again').click();
       await see(page, 'Not on this device');

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BARCODE_TYPES, toReading } from '../../services/device/barcodes';
-import { makeStyles } from '../../styles';
+import { makeStyles, radius } from '../../styles';
 import { Text } from '../ui';
 
 const SETTINGS = { barcodeTypes: BARCODE_TYPES };
 const EDGE = 4;
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
+const useStyles = makeStyles(({ colors, space }) => ({
   // It reaches under the hero's round corners.
-  stage: { flex: 1, marginTop: -radius.xxl, backgroundColor: colors.scrim },
+  stage: { flex: 1, marginTop: -radius.xxl, overflow: 'hidden', backgroundColor: colors.scrim },
   overlay: {
     flex: 1,
     alignItems: 'center',
@@ -20,7 +20,15 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     padding: space.xxl,
     paddingTop: space.xxl + radius.xxl,
   },
-  frame: { flexShrink: 1, width: '100%', maxWidth: 320, height: 240 },
+  frame: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 320,
+    height: 240,
+    borderRadius: radius.xl,
+    // The shadow dims all but the frame, so that it shows on a white pack too.
+    boxShadow: `0 0 0 2000px ${colors.scrim}80`,
+  },
   corner: { position: 'absolute', width: 44, height: 44, borderColor: colors.lime },
   hint: {
     paddingHorizontal: space.lg,
@@ -36,7 +44,7 @@ const corners = ['Top', 'Bottom'].flatMap((row) =>
     [side.toLowerCase()]: 0,
     [`border${row}Width`]: EDGE,
     [`border${side}Width`]: EDGE,
-    [`border${row}${side}Radius`]: 24,
+    [`border${row}${side}Radius`]: radius.xl,
   })),
 );
 
