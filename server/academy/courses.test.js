@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
-import { findCourse } from './catalogue.js';
+import { coursesIn, findCourse } from './catalogue.js';
 
 const PRODUCT = 'course.substances';
 const redeem = (user, receipt, productId = PRODUCT) =>
@@ -36,6 +36,14 @@ describeOnBoth('courses', (engine) => {
     const { body } = await user.get('/courses/fundamentals', { 'accept-language': 'de-AT' });
     assert.equal(body.language, 'de');
     assert.match(body.lessons[1].bodyMarkdown, /Erzeuger/);
+  });
+
+  it('link only to articles that open before the official text is imported', async () => {
+    const user = await server.workspace();
+    const lessons = coursesIn('en').flatMap((course) => course.lessons);
+    for (const ref of new Set(lessons.flatMap(({ articles }) => articles))) {
+      assert.equal((await user.get(`/articles/${encodeURIComponent(ref)}`)).status, 200, ref);
+    }
   });
 
   it('remember which lessons each user has read', async () => {
