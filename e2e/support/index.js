@@ -29,8 +29,9 @@ export function describeInBrowser(name, suite, { args, ...options } = {}) {
       assert.deepEqual(problems.splice(0), []);
     });
 
-    async function open(user, { path = '', prepare, ...device } = {}) {
-      const page = await openDevice(browser, server.url, { ...device, problems });
+    async function open(user, { path = '', host = '127.0.0.1', prepare, ...device } = {}) {
+      const url = server.url.replace('127.0.0.1', host);
+      const page = await openDevice(browser, url, { ...device, problems });
       await prepare?.(page);
       await page.goto(`./${path.replace(/^\//, '')}`);
       if (user) await signIn(page, user);

@@ -12,6 +12,7 @@ import { useSettingsStore } from '../stores/settings';
 import { toast } from '../stores/toast';
 import { routeFor } from '../utils/targets';
 import { targetOf, useMarkRead, useNotifications } from './useNotifications';
+import { reload } from './useServerData';
 import { useWorkspace, useWorkspaces } from './useWorkspace';
 
 const POLL_MS = 60_000;
@@ -75,6 +76,8 @@ function useTargetOpening() {
       chooseWorkspace(workspaceId);
     } else {
       openTarget(null);
+      // The news is that something changed, so what is cached about it is out of date.
+      reload([]);
       if (target.notificationId) markRead(target.notificationId);
       const route = routeFor(target);
       if (route) router.push(route);

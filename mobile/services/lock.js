@@ -15,8 +15,9 @@ const { getState, setState } = useLockStore;
 let backgroundSince = null;
 let prompting = false;
 
-const isGuarded = () =>
-  useSettingsStore.getState().lockEnabled && useSessionStore.getState().status === 'signedIn';
+const isEnabled = () => useSettingsStore.getState().lockEnabled;
+const shieldIfEnabled = () => isEnabled() && hideFromAppSwitcher(true).catch(() => {});
+const isGuarded = () => isEnabled() && useSessionStore.getState().status === 'signedIn';
 
 const promptTexts = () => ({ prompt: i18n.t('lock:prompt'), cancelLabel: i18n.t('cancel') });
 
@@ -31,6 +32,7 @@ function followAppState(state) {
   if (state === 'background') backgroundSince ??= Date.now();
   if (state !== 'active') return setState({ concealed: isGuarded() });
 
+  shieldIfEnabled();
   const away = backgroundSince === null ? 0 : Date.now() - backgroundSince;
   backgroundSince = null;
   // A clock that was set back must not keep the app open.
@@ -40,9 +42,8 @@ function followAppState(state) {
 
 /** Call it once the settings are restored, and before the session is. Gives a stop. */
 export function startLock() {
-  const { lockEnabled } = useSettingsStore.getState();
-  setState({ locked: lockEnabled });
-  if (lockEnabled) hideFromAppSwitcher(true).catch(() => {});
+  setState({ locked: isEnabled() });
+  shieldIfEnabled();
 
   const appState = AppState.addEventListener('change', followAppState);
   // From the sign-in screen, the password is the way in.

@@ -22,6 +22,8 @@ jest.mock('expo-file-system/legacy', () => require('./fakeFileSystem'));
 jest.mock('react-native-blob-util', () => require('./fakeFileSystem').blobUtil);
 jest.mock('expo-notifications', () => require('./fakeNotifications'));
 jest.mock('expo-widgets', () => require('./fakeWidgets'));
+jest.mock('@expo/ui/swift-ui', () => ({}));
+jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),

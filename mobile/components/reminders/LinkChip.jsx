@@ -2,12 +2,13 @@ import { useDeadlines } from '../../hooks/useDeadlines';
 import { Chip } from '../ui';
 
 /** The SKU or the deadline that a reminder is linked to, if any. */
-const LinkChip = ({ skuCode, deadlineId }) => {
+const LinkChip = ({ skuCode, deadlineId, style }) => {
   const deadline = useDeadlines().data?.find(({ id }) => id === deadlineId);
-  if (skuCode) return <Chip tone="info" icon="package-variant-closed" label={skuCode} />;
-  return deadline ? (
-    <Chip tone="violet" icon="calendar-month-outline" label={deadline.title} />
-  ) : null;
+  if (!skuCode && !deadline) return null;
+  const look = skuCode
+    ? { tone: 'info', icon: 'package-variant-closed', label: skuCode }
+    : { tone: 'violet', icon: 'calendar-month-outline', label: deadline.title };
+  return <Chip {...look} style={style} />;
 };
 
 export default LinkChip;

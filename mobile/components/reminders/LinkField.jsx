@@ -101,7 +101,7 @@ const LinkField = () => {
       </Text>
       {value.skuId || value.deadlineId ? (
         <Row>
-          <LinkChip {...value} />
+          <LinkChip {...value} style={{ alignSelf: 'center' }} />
           <IconButton icon="close" label={t('form.unlink')} onPress={() => setValue(NO_LINK)} />
         </Row>
       ) : (
