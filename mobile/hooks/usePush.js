@@ -11,7 +11,7 @@ import { openTarget, usePendingTargetStore } from '../stores/pendingTarget';
 import { useSettingsStore } from '../stores/settings';
 import { toast } from '../stores/toast';
 import { routeFor } from '../utils/targets';
-import { targetOf, useMarkRead, useNotifications } from './useNotifications';
+import { targetOf, useMarkRead, useInbox } from './useInbox';
 import { reload } from './useServerData';
 import { useWorkspace, useWorkspaces } from './useWorkspace';
 
@@ -39,7 +39,7 @@ function usePermissionWatch() {
 
 /** Local push: polls the server's list, and emits what is new in it. */
 function useLocalPush() {
-  const { data } = useNotifications({ refetchInterval: POLL_MS });
+  const { data } = useInbox({ refetchInterval: POLL_MS });
   const enabled = useSettingsStore((state) => state.pushEnabled);
   const newestSeen = useRef(null);
 

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useUnreadCount } from '../../hooks/useNotifications';
+import { useReloadOnReturn } from '../../hooks/useFreshWorkspace';
+import { reloadNotifications, useUnreadCount } from '../../hooks/useInbox';
 import { IconButton } from '../ui';
 
 const Bell = () => {
   const { t } = useTranslation('notifications');
   const count = useUnreadCount();
+  useReloadOnReturn(reloadNotifications);
   return (
     <IconButton
       variant="hero"

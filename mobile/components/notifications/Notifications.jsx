@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  targetOf,
-  useMarkAllRead,
-  useNotifications,
-  useUnreadCount,
-} from '../../hooks/useNotifications';
+import { targetOf, useMarkAllRead, useInbox, useUnreadCount } from '../../hooks/useInbox';
 import { useOnline } from '../../hooks/useOnline';
 import { messageOf } from '../../hooks/useServerData';
 import { useWorkspace, useWorkspaces } from '../../hooks/useWorkspace';
@@ -17,7 +12,7 @@ import NotificationRow from './NotificationRow';
 
 const Notifications = () => {
   const { t } = useTranslation('notifications');
-  const query = useNotifications({ refetchOnMount: 'always' });
+  const query = useInbox({ refetchOnMount: 'always' });
   const count = useUnreadCount();
   const markAllRead = useMarkAllRead();
   const online = useOnline();

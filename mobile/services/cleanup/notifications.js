@@ -1,10 +1,17 @@
 import { openTarget } from '../../stores/pendingTarget';
 import { push } from '../device/push';
+import { queryClient } from '../queries';
+import { userKey } from '../scope';
 
 export default {
   async wipe({ workspaceId }) {
-    // Reminders belong to the user, so leaving one workspace leaves them scheduled.
-    if (workspaceId) return;
+    if (workspaceId) {
+      // Both lists span the user's workspaces, and the server now leaves this one out of them.
+      for (const list of ['notifications', 'reminders']) {
+        queryClient.invalidateQueries({ queryKey: userKey(list), refetchType: 'all' });
+      }
+      return;
+    }
     openTarget(null);
     await push.clear();
   },

@@ -1,13 +1,15 @@
 import { notifications } from '../services/api/notifications';
-import { useServerAction, useUserPages } from './useServerData';
+import { reload, useServerAction, useUserPages } from './useServerData';
 
 const KEY = ['notifications'];
 
 const firstCount = ({ pages }) => pages[0].unreadCount;
 
-export const useNotifications = (options) => useUserPages(KEY, notifications.page, options);
+export const useInbox = (options) => useUserPages(KEY, notifications.page, options);
 
-export const useUnreadCount = () => useNotifications({ select: firstCount }).data ?? 0;
+export const reloadNotifications = () => reload(KEY);
+
+export const useUnreadCount = () => useInbox({ select: firstCount }).data ?? 0;
 
 export const useMarkRead = () => useServerAction(notifications.markRead, { reloads: [KEY] });
 
