@@ -57,6 +57,7 @@ const EvidencePack = ({ ids }) => {
       }
     >
       <List
+        tabIndex={0}
         data={pack?.skus}
         header={summary}
         empty={empty}

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { stepZoom } from '../../services/device/zoom';
@@ -12,15 +12,23 @@ const ImageReader = ({ file, uri, title }) => {
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [zoom, setZoom] = useState(1);
   const [failed, setFailed] = useState(false);
+  const down = useRef(null);
+  const across = useRef(null);
   if (failed) return <CannotShow file={file} />;
+
+  const centre = () => {
+    const margin = (zoom - 1) / 2;
+    down.current.scrollTo({ y: frame.height * margin, animated: false });
+    across.current.scrollTo({ x: frame.width * margin, animated: false });
+  };
   return (
     <>
       <View style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-        <ScrollView>
-          <ScrollView horizontal>
+        <ScrollView ref={down} tabIndex={0} onContentSizeChange={centre}>
+          <ScrollView ref={across} tabIndex={0} horizontal>
             <Image
               source={{ uri }}
-              alt={title}
+              accessibilityLabel={title}
               contentFit="contain"
               cachePolicy="none"
               style={{ width: frame.width * zoom, height: frame.height * zoom }}

@@ -41,7 +41,9 @@ const PassportReader = ({ file, path }) => {
       <Chip tone="info" icon="passport" label={t(`passport.${passport.layout}`)} />
     </Column>
   );
-  return <List data={cards} renderItem={renderCard} header={header} empty={<Skeleton />} />;
+  return (
+    <List tabIndex={0} data={cards} renderItem={renderCard} header={header} empty={<Skeleton />} />
+  );
 };
 
 export default PassportReader;

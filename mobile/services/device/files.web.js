@@ -10,15 +10,19 @@ const inside = (folder) => {
   return { prefix, range: IDBKeyRange.bound(prefix, `${prefix}\uffff`) };
 };
 
-async function save(path, blob) {
+async function save(path, value) {
   try {
-    await set(path, blob, store);
+    await set(path, value, store);
   } catch (cause) {
     throw cause?.name === 'QuotaExceededError' ? new FileError('disk-full', { cause }) : cause;
   }
 }
 
-export const readBlob = (path) => get(path, store);
+// Text is stored as it is, because the browser makes a file on disk for every blob.
+export async function readBlob(path) {
+  const value = await get(path, store);
+  return typeof value === 'string' ? new Blob([value]) : value;
+}
 
 /** The browser's twin of the app's private files: blobs in IndexedDB, keyed by path. */
 export const files = {
@@ -37,7 +41,7 @@ export const files = {
   readTail: async (path, length) =>
     new Uint8Array(await (await readBlob(path)).slice(-length).arrayBuffer()),
 
-  writeText: (path, text) => save(path, new Blob([text])),
+  writeText: (path, text) => save(path, text),
 
   copyFrom: async (uri, path) => save(path, await (await fetch(uri)).blob()),
 

@@ -7,6 +7,7 @@ import { sweep } from './space';
 
 const SKUS_PER_BATCH = 50;
 const PARALLEL_SKUS = 4;
+const REPORT_MS = 250;
 
 /** One file's fault mustn't hold up the rest, as a lost connection or a full disk does. */
 const isOwnFault = (error) => error.code === 'damaged' || error.status === 404;
@@ -66,8 +67,11 @@ async function catchUp(cache, { wanted, syncedAt, online, signal, isOutdated }) 
   const behind = [...wanted.values()].filter(({ id, revision }) => held[id]?.revision !== revision);
   const due = behind.filter(({ id, revision }) => cache.faulty.get(id) !== revision);
   let done = wanted.size - behind.length;
-  const report = (running) =>
+  let reportedAt;
+  function report(running) {
+    reportedAt = Date.now();
     cache.store.setState({ progress: { done, total: wanted.size, running } });
+  }
 
   cache.store.setState({ failure: null });
   report(online && due.length > 0);
@@ -76,7 +80,7 @@ async function catchUp(cache, { wanted, syncedAt, online, signal, isOutdated }) 
       if (signal.aborted || isOutdated()) return;
       await holdBatch(cache, due.slice(start, start + SKUS_PER_BATCH), signal, () => {
         done += 1;
-        report(true);
+        if (Date.now() - reportedAt > REPORT_MS) report(true);
       });
     }
   } finally {
