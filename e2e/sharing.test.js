@@ -40,6 +40,21 @@ describeInBrowser('sharing', ({ server, open }) => {
     await documentRow(page, 'On this device').waitFor();
   });
 
+  it('uses the browser’s share sheet where it has one', async () => {
+    const { page } = await openSku([FIRST]);
+    await page.evaluate(() => {
+      navigator.canShare = () => true;
+      navigator.share = async ({ files: [{ name, type, size }] }) =>
+        (window.shared = { name, type, size });
+    });
+    await shareButton(page, 'Version 1').click();
+    assert.deepEqual(await (await page.waitForFunction(() => window.shared)).jsonValue(), {
+      name: 'SKU-1042_Declaration-of-Conformity_v1_de.pdf',
+      type: 'application/pdf',
+      size: (await pdfSaying(FIRST.says)).length,
+    });
+  });
+
   it('offers version 2 when the version 1 on the device has been replaced', async () => {
     const { user, page } = await openSku([FIRST]);
     await openDocument(page, 'Version 1');
@@ -71,7 +86,7 @@ describeInBrowser('sharing', ({ server, open }) => {
     for (const [row, question] of [
       ['Expired', 'Share an expired declaration?'],
       ['Draft', 'Share a draft?'],
-      ['Technical dossier', 'Share a confidential document?'],
+      ['Current', 'Share a confidential document?'],
     ]) {
       await shareButton(page, row).click();
       await see(page, question);

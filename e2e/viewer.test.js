@@ -31,7 +31,7 @@ describeInBrowser('the viewer', ({ server, open }) => {
     const page = await open(user, { path: `sku/${sku.id}?tab=documents` });
     assert.match(
       await documentRow(page, 'Current').innerText(),
-      /Version 2 · 2 May 2027 · DE · \d+ kB/,
+      /Version 2\s2 May 2027 · DE · \d+ kB/,
     );
     assert.equal(await documentRow(page, 'Superseded').count(), 0);
     await see(page.getByTestId('documents-dossier'), 'None on file');
