@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { it } from 'node:test';
 import { coursesIn } from '../academy/catalogue.js';
 import { useServer } from '../testing/server.js';
+import { describeOnBoth } from '../testing/storage.js';
 
 const SUBSTANCES = 'Which article covers substance restrictions?';
 const ask = (user, question, headers) => user.post('/assistant', { question }, headers);
 
-describe('the assistant', () => {
-  const server = useServer();
+describeOnBoth('the assistant', (engine) => {
+  const server = useServer({ engine });
 
   it('answers with a passage, and its citation opens', async () => {
     const user = await server.workspace();

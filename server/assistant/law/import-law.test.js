@@ -3,13 +3,14 @@ import { before, describe, it } from 'node:test';
 import { importLawContent, madeUpLaw, officialLawFile } from '../../testing/law.js';
 import { needsSamples } from '../../testing/needs.js';
 import { useServer } from '../../testing/server.js';
+import { describeOnBoth } from '../../testing/storage.js';
 
 const WHOLE = { articles: 71, annexes: 13, recitals: 188 };
 const read = async (user, ref, headers) =>
   (await user.get(`/articles/${encodeURIComponent(ref)}`, headers)).body;
 
-describe('import law', () => {
-  const server = useServer({ now: null });
+describeOnBoth('import law', (engine) => {
+  const server = useServer({ engine, now: null });
   const OBSERVATORY = 'The observatory shall publish its almanac at every solstice.';
   const withArticle31 = (text) => madeUpLaw({ bodies: { art_31: `<p>${text}</p>` } });
 
