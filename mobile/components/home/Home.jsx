@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { reloadAssessment, useReloadOnReturn } from '../../hooks/useFreshWorkspace';
 import { useNextStep } from '../../hooks/useNextStep';
 import { useWorkspace, useWorkspaces } from '../../hooks/useWorkspace';
+import AssistantButton, { ASSISTANT_BUTTON_SIZE } from '../assistant/AssistantButton';
 import { Hero, LastSynced, QueryView, Screen } from '../common';
 import NextDeadline from '../deadlines/NextDeadline';
 import Bell from '../notifications/Bell';
@@ -30,7 +32,7 @@ const Home = () => {
   );
 
   return (
-    <Screen header={hero} scrollHeader onRefresh={reloadAssessment}>
+    <Screen header={hero} scrollHeader onRefresh={reloadAssessment} floating={<AssistantButton />}>
       <LastSynced query={synced} />
       <QueryView query={nextStep} rows={2}>
         {(step) => (
@@ -41,6 +43,7 @@ const Home = () => {
           </>
         )}
       </QueryView>
+      <View style={{ height: ASSISTANT_BUTTON_SIZE }} />
     </Screen>
   );
 };
