@@ -8,11 +8,11 @@ import { lessonIndex, officialIndex, summaryIndex } from './sources.js';
 import { weigh } from './weigh.js';
 
 export const BARS = {
-  summary: { coverage: 0.55, evidence: 2 },
+  summary: { coverage: 0.58, evidence: 1.6 },
   // Long texts hold most words somewhere, so they must account for nearly the whole question.
   quotation: { coverage: 0.9, evidence: 8 },
   // How near the best score another passage must come to be cited too.
-  rival: { share: 0.8 },
+  rival: { share: 0.85 },
 };
 
 const clears = (bar) => (hit) => hit.coverage >= bar.coverage && hit.evidence >= bar.evidence;

@@ -4,9 +4,11 @@
  */
 export const KINDS = {
   // What the regulation is about: PFAS, deposits, fines.
-  subjects: { weight: 1, worth: 1, cost: 0.3 },
+  subjects: { weight: 1.2, worth: 1.5, cost: 0.4 },
+  // What is asked about a subject, in words that other topics share: keep, sign, register.
+  aspects: { weight: 1, worth: 0.8, cost: 0.2 },
   // What people mention in passing: bottles, cardboard, coffee. Alone they prove little.
-  things: { weight: 0.8, worth: 0.5, cost: 0.1 },
+  things: { weight: 0.65, worth: 0.5, cost: 0.1 },
   general: { weight: 0.3, worth: 0.25, cost: 0 },
   number: { weight: 0.4, worth: 0.25, cost: 0 },
   // Outside the vocabulary, but somewhere in the summaries.
@@ -21,11 +23,15 @@ export const KINDS = {
 /** A question's meanings, each once, weighed by their rarity in an index. */
 export function weigh(meanings, { size, postings }) {
   const distinct = new Map(meanings.map((terms) => [terms.join(), terms]));
+  let unknowns = 0;
   return [...distinct.values()].map((terms) => {
     const found = Math.max(...terms.map((term) => postings.get(term)?.size ?? 0));
     const rarity = Math.log(1 + size / (found + 1));
     const [kind] = terms[0].split(':');
-    const { weight, worth, cost } = KINDS[kind === 'word' && !found ? 'unknown' : kind];
-    return { terms, weight: weight * rarity, worth: worth * rarity, cost: cost * rarity };
+    const unknown = kind === 'word' && !found;
+    const { weight, worth, cost } = KINDS[unknown ? 'unknown' : kind];
+    // The first strange word may be the topic. Many of them are rather a story told around it.
+    const fading = unknown ? 1 / (unknowns += 1) : 1;
+    return { terms, weight: weight * rarity, worth: worth * rarity, cost: cost * rarity * fading };
   });
 }
