@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useBottomClearance } from '../../hooks/useLayout';
-import { shadow, space } from '../../styles';
+import { space, useTheme } from '../../styles';
 import { IconButton } from '../ui';
 
 export const ASSISTANT_BUTTON_SIZE = 56;
@@ -10,6 +10,7 @@ export const ASSISTANT_BUTTON_SIZE = 56;
 const AssistantButton = () => {
   const { t } = useTranslation('assistant');
   const bottom = useBottomClearance();
+  const { shadow } = useTheme();
   const size = { width: ASSISTANT_BUTTON_SIZE, height: ASSISTANT_BUTTON_SIZE };
   return (
     <IconButton
