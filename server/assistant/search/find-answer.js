@@ -5,12 +5,12 @@ import { languageOf } from './language.js';
 import { meaningsOf } from './meanings.js';
 import { rankPassages } from './passage-index.js';
 import { lessonIndex, officialIndex, summaryIndex } from './sources.js';
-import { weigh } from './weigh.js';
+import { priorOf, weigh } from './weigh.js';
 
-export const BARS = {
-  summary: { coverage: 0.58, evidence: 1.6 },
+const BARS = {
+  summary: { coverage: 0.55, evidence: 3 },
   // Long texts hold most words somewhere, so they must account for nearly the whole question.
-  quotation: { coverage: 0.9, evidence: 8 },
+  quotation: { coverage: 0.9, evidence: 9 },
   // How near the best score another passage must come to be cited too.
   rival: { share: 0.85 },
 };
@@ -38,16 +38,17 @@ function citationsFor({ passages, lesson, language }) {
 export async function findAnswer(question, { language, courseIds, editions }) {
   const asked = await languageOf(question, language);
   const index = await summaryIndex(asked);
-  const words = weigh(meaningsOf(question, asked), index);
+  const meanings = meaningsOf(question, asked);
+  const query = { words: weigh(meanings, index), prior: priorOf(meanings) };
   const edition = inLanguageOrEnglish(editions, asked);
 
-  const ranked = rankPassages(index, words);
+  const ranked = rankPassages(index, query);
   const summaries = ranked
     .filter(({ score }) => score >= BARS.rival.share * ranked[0].score)
     .filter(clears(BARS.summary))
     .map(({ passage }) => passage);
   const quotable = (source) =>
-    rankPassages(source, words)
+    rankPassages(source, query)
       .filter(clears(BARS.quotation))
       .map(({ passage }) => passage);
   const [official] = edition ? quotable(await officialIndex(edition)) : [];

@@ -45,9 +45,9 @@ export async function indexPassages(passages) {
  * Passages for weighed words, best first. `score` is BM25, `evidence` what the words that a passage
  * has are worth, and `coverage` that worth set against the `cost` of the words that it lacks.
  */
-export function rankPassages({ postings }, words) {
+export function rankPassages({ postings }, { words, prior }) {
   const hits = new Map();
-  const allCosts = words.reduce((sum, { cost }) => sum + cost, 0);
+  const allCosts = words.reduce((sum, { cost }) => sum + cost, prior.lack);
   for (const { terms, weight, worth, cost } of words) {
     const strengths = new Map();
     for (const term of terms) {
@@ -56,7 +56,8 @@ export function rankPassages({ postings }, words) {
       }
     }
     for (const [passage, strength] of strengths) {
-      if (!hits.has(passage)) hits.set(passage, { passage, score: 0, evidence: 0, lack: allCosts });
+      if (!hits.has(passage))
+        hits.set(passage, { passage, score: 0, evidence: prior.evidence, lack: allCosts });
       const hit = hits.get(passage);
       hit.score += weight * strength;
       hit.evidence += worth;

@@ -4,7 +4,7 @@ import { onceEach } from '../../platform/once-each.js';
 import { fold, stemOf, wordsOf } from './words.js';
 
 const require = createRequire(import.meta.url);
-const GROUPS = ['subjects', 'aspects', 'things', 'general', 'outside'];
+const GROUPS = ['subjects', 'aspects', 'things', 'cues', 'general', 'outside'];
 
 const add = (map, key, value) => map.set(key, [...new Set([...(map.get(key) ?? []), value])]);
 

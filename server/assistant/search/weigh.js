@@ -2,13 +2,15 @@
  * What each kind of word does, as a multiple of its rarity: its `weight` in the ranking, its `worth`
  * as evidence for a passage that has it, and its `cost` to a passage that lacks it.
  */
-export const KINDS = {
+const KINDS = {
   // What the regulation is about: PFAS, deposits, fines.
   subjects: { weight: 1.2, worth: 1.5, cost: 0.4 },
   // What is asked about a subject, in words that other topics share: keep, sign, register.
   aspects: { weight: 1, worth: 0.8, cost: 0.2 },
   // What people mention in passing: bottles, cardboard, coffee. Alone they prove little.
   things: { weight: 0.65, worth: 0.5, cost: 0.1 },
+  // Signs that a question is about duties for packaging at all: must, allowed, packaging.
+  cues: { weight: 0.3, worth: 0, cost: 0 },
   general: { weight: 0.3, worth: 0.25, cost: 0 },
   number: { weight: 0.4, worth: 0.25, cost: 0 },
   // Outside the vocabulary, but somewhere in the summaries.
@@ -19,6 +21,24 @@ export const KINDS = {
   outside: { weight: 0, worth: 0, cost: 2 },
   ref: { weight: 2, worth: 2, cost: 2 },
 };
+
+// What a scheme charges, or a country levies, is never in the regulation.
+const NATIONAL_RATES = [
+  ['aspects:fee', 'general:named-country'],
+  ['aspects:fee', 'things:amount'],
+  ['things:amount', 'general:named-country'],
+  ['things:price', 'general:named-country'],
+];
+const NATIONAL_RATE_COST = 8;
+const COMING_YEAR = /^number:20(2[6-9]|3\d|40)$/;
+
+/** The `evidence` and `lack` that a question brings to every passage, whatever its words. */
+export function priorOf(meanings) {
+  const terms = new Set(meanings.flat());
+  const cues = [...terms].filter((term) => term.startsWith('cues:') || COMING_YEAR.test(term));
+  const asksRate = NATIONAL_RATES.some((pair) => pair.every((term) => terms.has(term)));
+  return { evidence: cues.length, lack: asksRate ? NATIONAL_RATE_COST : 0 };
+}
 
 /** A question's meanings, each once, weighed by their rarity in an index. */
 export function weigh(meanings, { size, postings }) {
