@@ -56,7 +56,11 @@ export default function routes(app, context) {
     return reply.code(204).send();
   });
 
-  const summary = object({ title: text, passages: arrayOf(object({ heading: text, text })) });
+  const summary = object({
+    title: text,
+    language: text,
+    passages: arrayOf(object({ heading: text, text })),
+  });
   const article = {
     summary: 'An article, annex or recital: the official words once imported, else our summary',
     params: object({ ref: textUpTo(40) }),

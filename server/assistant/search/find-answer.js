@@ -8,9 +8,9 @@ import { lessonIndex, officialIndex, summaryIndex } from './sources.js';
 import { priorOf, weigh } from './weigh.js';
 
 const BARS = {
-  summary: { coverage: 0.55, evidence: 3 },
+  summary: { coverage: 0.57, evidence: 3 },
   // Long texts hold most words somewhere, so they must account for nearly the whole question.
-  quotation: { coverage: 0.9, evidence: 9 },
+  quotation: { coverage: 0.9, evidence: 8 },
   // How near the best score another passage must come to be cited too.
   rival: { share: 0.85 },
 };
