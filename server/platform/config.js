@@ -2,7 +2,7 @@ import path from 'node:path';
 import envPaths from 'env-paths';
 import { InputError } from './errors.js';
 
-const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
+const LOG_DETAILS = ['silent', 'error', 'warn', 'info', 'debug'];
 
 export const isLoopback = (host) => /^(localhost|(::ffff:)?127(\.\d+){3}|\[?::1\]?)$/i.test(host);
 
@@ -48,8 +48,8 @@ export function readConfig(env = process.env) {
     sandbox: false,
     lockWaitMs: 10_000,
   };
-  if (!LOG_LEVELS.includes(config.logLevel)) {
-    throw new InputError(`LOG_LEVEL must be one of ${LOG_LEVELS.join(', ')}.`);
+  if (!LOG_DETAILS.includes(config.logLevel)) {
+    throw new InputError(`LOG_LEVEL must be one of ${LOG_DETAILS.join(', ')}.`);
   }
   if (config.smtpUrl && !config.publicUrl && !isLoopback(new URL(config.smtpUrl).hostname)) {
     throw new InputError(
