@@ -1,0 +1,60 @@
+import { PHOTO_LIMITS } from '@packaging-tracker/rules/photos';
+import { may } from '@packaging-tracker/rules/roles';
+import { forbidden, notFound } from '../platform/errors.js';
+import { newId } from '../platform/ids.js';
+import { changePortfolio } from '../portfolio/change.js';
+import { normalisePhoto } from './normalise.js';
+import { findPhoto } from './queries.js';
+import { refuse } from './refuse.js';
+
+/** The photo if this same upload has arrived before. Refuses a new one that can't be added. */
+async function earlierArrival(db, { id, workspaceId, skuId, authorId }) {
+  await db
+    .selectFrom('skus')
+    .select('id')
+    .where('id', '=', skuId)
+    .where('workspaceId', '=', workspaceId)
+    .executeTakeFirstOrThrow(notFound);
+  const earlier = await findPhoto(db, id);
+  if (earlier?.skuId === skuId && earlier.authorId === authorId) return earlier;
+  if (earlier) throw refuse('id_in_use', 409);
+  const held = await db.selectFrom('photos').select('id').where('skuId', '=', skuId).execute();
+  if (held.length >= PHOTO_LIMITS.perSku) throw refuse('too_many_photos', 409);
+  return null;
+}
+
+function record(change, kind, { id, skuId, caption, author }) {
+  change.touch([skuId]);
+  change.record(skuId, kind, { photoId: id, caption, author });
+}
+
+/** Gives `{ photo, created }`. Sending the same `id` again adds nothing. */
+export async function addPhoto(context, { user, workspace }, skuId, upload) {
+  const { id = newId(), caption, takenAt, file } = upload;
+  const row = { id, workspaceId: workspace.id, skuId, authorId: user.id, caption, takenAt };
+  const earlier = await earlierArrival(context.db, row);
+  if (earlier) return { photo: earlier, created: false };
+
+  const { fileKey, bytes } = await context.files.put(await normalisePhoto(file));
+  return changePortfolio(context, workspace.id, async (change) => {
+    // Another upload may have finished while this one was being processed.
+    const meanwhile = await earlierArrival(change.trx, row);
+    if (meanwhile) return { photo: meanwhile, created: false };
+    await change.trx
+      .insertInto('photos')
+      .values({ ...row, fileKey, bytes, createdAt: change.now })
+      .execute();
+    const photo = await findPhoto(change.trx, id);
+    record(change, 'photo_added', photo);
+    return { photo, created: true };
+  });
+}
+
+export const deletePhoto = (context, { user, workspace, role }, id) =>
+  changePortfolio(context, workspace.id, async (change) => {
+    const photo = await findPhoto(change.trx, id);
+    if (photo?.workspaceId !== workspace.id) throw notFound();
+    if (photo.authorId !== user.id && !may(role, 'deleteAnyPhoto')) throw forbidden();
+    await change.trx.deleteFrom('photos').where('id', '=', id).execute();
+    record(change, 'photo_deleted', photo);
+  });
