@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { RULES_VERSION } from '@packaging-tracker/rules';
 import { addDays, instantOn } from '@packaging-tracker/rules/calendar';
 import { validUntilRangeAffected } from '@packaging-tracker/rules/next-step/assess-sku';
@@ -68,6 +69,8 @@ class Change {
     for (const ids of chunksOf(this.#touched)) await this.#findings.reassess(ids);
     this.#touched.clear();
     await insertAll(this.trx, 'events', this.#events.splice(0));
+    // SQLite never yields to the event loop, so a long change would hold up every read.
+    await setImmediate();
   }
 
   async #followCalendar() {

@@ -1,0 +1,87 @@
+import { ROLES } from '@packaging-tracker/rules/roles';
+import { addMember, findUser, removeMember } from '../accounts/users.js';
+import { nextStep } from '../next-step/plan.js';
+import { nextStepSchema } from '../next-step/schemas.js';
+import { notFound } from '../platform/errors.js';
+import { flag, idParams, noContent, object, oneOf, text } from '../platform/schemas.js';
+import { upToDate } from '../portfolio/change.js';
+import { acceptAnswer, rejectAnswer } from '../requests/review.js';
+import { requestSchema } from '../requests/schemas.js';
+import { operatorKey, workspaceKey } from './access.js';
+import importRoutes from './import-routes.js';
+import { createWorkspaceWithKey } from './keys.js';
+
+function memberRoutes(app, context, config) {
+  const url = '/backoffice/members/:email';
+  const params = object({ email: text }, ['email']);
+
+  const put = {
+    summary: 'Adds a member or changes their role. Name and password count only for a new user',
+    params,
+    body: object({ role: oneOf(ROLES), name: text, password: text }, ['role']),
+    response: { 200: object({ id: text, isNewUser: flag }) },
+  };
+  app.put(url, { schema: put, config }, async ({ caller, params: { email }, body }) => {
+    const { role, name, password } = body;
+    const isNewUser = !(await findUser(context.db, email));
+    const member = { workspaceId: caller.workspace.id, email, role, name, password };
+    return { ...(await addMember(context, { ...member, keepName: true })), isNewUser };
+  });
+
+  const remove = { summary: 'Removes a member, at once', params, response: noContent };
+  app.delete(url, { schema: remove, config }, async ({ caller, params: { email } }, reply) => {
+    if (!(await removeMember(context, { workspaceId: caller.workspace.id, email }))) {
+      throw notFound();
+    }
+    return reply.code(204).send();
+  });
+}
+
+function reviewRoutes(app, context, config) {
+  const options = (summary, body) => ({
+    schema: { summary, params: idParams, body, response: { 200: requestSchema } },
+    config,
+    async preValidation(request) {
+      request.body ??= {};
+    },
+  });
+  app.post(
+    '/backoffice/supplier-requests/:id/accept',
+    options("Accepts a supplier's answer", object({ override: flag })),
+    ({ caller, params, body: { override } }) =>
+      acceptAnswer(context, params.id, { workspaceId: caller.workspace.id, override }),
+  );
+  app.post(
+    '/backoffice/supplier-requests/:id/reject',
+    options(
+      "Rejects a supplier's answer, and tells them why",
+      object({ reason: text }, ['reason']),
+    ),
+    ({ caller, params, body: { reason } }) =>
+      rejectAnswer(context, params.id, { workspaceId: caller.workspace.id, reason }),
+  );
+}
+
+export default async function routes(app, context) {
+  const create = {
+    summary: "Creates a workspace and its key. Takes an operator's key",
+    body: object({ name: text }, ['name']),
+    response: { 201: object({ id: text, key: text }) },
+  };
+  app.post(
+    '/backoffice/workspaces',
+    { schema: create, config: operatorKey(context) },
+    async ({ body }, reply) =>
+      reply.code(201).send(await createWorkspaceWithKey(context, body.name)),
+  );
+
+  const config = workspaceKey(context);
+  const card = { summary: "The workspace's next step", response: { 200: nextStepSchema } };
+  app.get('/backoffice/next-step', { schema: card, config }, async ({ caller }) =>
+    nextStep(context, { ...caller, workspace: await upToDate(context, caller.workspace) }),
+  );
+
+  memberRoutes(app, context, config);
+  reviewRoutes(app, context, config);
+  await importRoutes(app, context, config);
+}
