@@ -1,4 +1,5 @@
 import { useFreshWorkspace } from '../../hooks/useFreshWorkspace';
+import { usePhotoSender } from '../../hooks/usePhotos';
 import { usePush } from '../../hooks/usePush';
 import { useReminderSchedule } from '../../hooks/useReminders';
 import { useWidgetFeed } from '../../hooks/useWidgets';
@@ -8,6 +9,7 @@ import ShareHost from '../share/ShareHost';
 
 const KeepFresh = () => {
   useFreshWorkspace();
+  usePhotoSender();
   usePush();
   useReminderSchedule();
   useWidgetFeed();

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import DocumentsTab from '../documents/DocumentsTab';
 import HistoryTab from '../history/HistoryTab';
+import PhotosTab from '../photos/PhotosTab';
 import { Column, Segments } from '../ui';
 
 /** In the order shown. Each is a component that takes `{ sku }`. */
-const TABS = { documents: DocumentsTab, history: HistoryTab };
+const TABS = { documents: DocumentsTab, photos: PhotosTab, history: HistoryTab };
 
 const SkuTabs = ({ sku, initialTab }) => {
   const { t } = useTranslation('portfolio');

@@ -1,0 +1,38 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { makeStyles } from '../../styles';
+import { Icon } from '../ui';
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: colors.border,
+  },
+  thumbnail: { width: 88, height: 88 },
+  preview: { height: 240 },
+}));
+
+/** A `thumbnail` or `preview`. The icon behind it stands in for a photo that can't be shown yet. */
+const Picture = ({ uri, label, form = 'thumbnail' }) => {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, styles[form]]}>
+      <Icon name="image-outline" size={32} color="secondary" />
+      {uri ? (
+        <Image
+          source={{ uri }}
+          accessibilityLabel={label}
+          contentFit={form === 'preview' ? 'contain' : 'cover'}
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+};
+
+export default Picture;
