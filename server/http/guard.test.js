@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import { keyFor, uploadForm } from '../testing/backoffice.js';
 import { call } from '../testing/client.js';
-import { furnishedWorkspace, useServerWithRoutes } from '../testing/every-route.js';
+import { furnishedWorkspace, smallPhoto, useServerWithRoutes } from '../testing/every-route.js';
 import { describeOnBoth } from '../testing/storage.js';
 
 const PUBLIC = [
@@ -89,11 +89,12 @@ describeOnBoth('every route', (engine) => {
     for (const view of earlier) assert.match(JSON.stringify(view), secrets);
 
     const key = bearer(await keyFor(server, stranger));
+    const upload = uploadForm({}, await smallPhoto());
     for (const route of closed) {
       const headers = route.access === 'key' ? key : stranger.headers();
       const takesId = route.url.includes(':');
       for (const id of takesId ? Object.values(ids) : [undefined]) {
-        for (const form of route.method === 'POST' ? [null, uploadForm({}, 'bytes')] : [null]) {
+        for (const form of route.method === 'POST' ? [null, upload] : [null]) {
           const { status, body } = await send(route, headers, id, form);
           const said = `${nameOf(route)} gave ${status}`;
           assert.ok(status < 500 && (!takesId || status >= 400), said);

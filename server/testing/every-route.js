@@ -1,5 +1,7 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { after, before } from 'node:test';
+import sharp from 'sharp';
+import { uploadForm } from './backoffice.js';
 import { addDocuments, skuByCode } from './documents.js';
 import { workspaceWithCap } from './requests.js';
 import { startServer } from './server.js';
@@ -20,6 +22,11 @@ export function useServerWithRoutes(options) {
   return server;
 }
 
+export const smallPhoto = () =>
+  sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+    .jpeg()
+    .toBuffer();
+
 /** A workspace with a record of each main kind. `ids` names them as routes do. */
 export async function furnishedWorkspace(server) {
   const { admin, ask, supplierId } = await workspaceWithCap(server, {
@@ -29,7 +36,13 @@ export async function furnishedWorkspace(server) {
   const { id: skuId, components, documents } = await skuByCode(admin, 'S1');
   const { body: request } = await ask();
   const reminder = { title: 'Secret plan', fireAt: '2090-01-01T00:00:00Z', skuId };
+  const { body: photo } = await admin.post(
+    `/skus/${skuId}/photos`,
+    uploadForm({}, await smallPhoto()),
+  );
   const ids = {
+    photoId: photo.id,
+    photoKey: photo.fileKey,
     skuId,
     supplierId,
     componentId: components[0].id,
