@@ -10,6 +10,7 @@ import { requestSchema } from '../requests/schemas.js';
 import { operatorKey, workspaceKey } from './access.js';
 import importRoutes from './import-routes.js';
 import { createWorkspaceWithKey } from './keys.js';
+import { refuseStrangersAccount } from './join-check.js';
 
 function memberRoutes(app, context, config) {
   const url = '/backoffice/members/:email';
@@ -23,9 +24,10 @@ function memberRoutes(app, context, config) {
   };
   app.put(url, { schema: put, config }, async ({ caller, params: { email }, body }) => {
     const { role, name, password } = body;
-    const isNewUser = !(await findUser(context.db, email));
+    const known = await findUser(context.db, email);
     const member = { workspaceId: caller.workspace.id, email, role, name, password };
-    return { ...(await addMember(context, { ...member, keepName: true })), isNewUser };
+    if (known) await refuseStrangersAccount(context, known, member);
+    return { ...(await addMember(context, { ...member, keepName: true })), isNewUser: !known };
   });
 
   const remove = { summary: 'Removes a member, at once', params, response: noContent };

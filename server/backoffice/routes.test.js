@@ -47,7 +47,9 @@ describeOnBoth('the back office', (engine) => {
     const url = `/members/${email}`;
     assert.equal(await statusOf(website.put(url, { role: 'viewer' })), 400);
     const added = await website.put(url, { role: 'viewer', name: 'Quality', password: PASSWORD });
-    const again = await other.website.put(url, { role: 'admin', name: 'X', password: 'different' });
+    const taken = await other.website.put(url, { role: 'admin', password: 'different' });
+    assert.deepEqual([taken.status, taken.body.code], [409, 'account_exists']);
+    const again = await other.website.put(url, { role: 'admin', name: 'X' });
     assert.deepEqual([added.body.isNewUser, again.body.isNewUser], [true, false]);
     const member = await signedIn(server.url, { email, workspaceId });
     assert.equal(member.user.displayName, 'Quality');
