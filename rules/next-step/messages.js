@@ -1,5 +1,10 @@
 import { ADVISORIES } from '../advisories.js';
 import { RULES } from './ruleset.js';
+import es from './translations/es.js';
+import fr from './translations/fr.js';
+import it from './translations/it.js';
+import pl from './translations/pl.js';
+import pt from './translations/pt.js';
 
 const english = {
   ...Object.fromEntries([...RULES, ...ADVISORIES].map(({ id, messages }) => [id, messages])),
@@ -22,4 +27,4 @@ const english = {
 };
 
 /** The engine's wording by language, in i18next's format. */
-export const MESSAGES = { en: english };
+export const MESSAGES = { en: english, fr, es, it, pl, pt };

@@ -1,4 +1,9 @@
 import en from './en.js';
+import es from './es.js';
+import fr from './fr.js';
+import it from './it.js';
+import pl from './pl.js';
+import pt from './pt.js';
 
 /** By language. They live here because the app's viewer and the server's PDF share them. */
-export const LABELS = { en };
+export const LABELS = { en, fr, es, it, pl, pt };
