@@ -1,0 +1,21 @@
+import { wholeList } from '../platform/paging.js';
+import { anyObject, listOf } from '../platform/schemas.js';
+import { currentReports, editionOf, findFile } from './reports.js';
+
+function routes(app, context) {
+  // Callers who ask while an edition is being made share that work.
+  const pending = new Map();
+  const schema = { summary: 'The current reports', response: { 200: listOf(anyObject) } };
+  app.get('/reports', { schema }, async ({ caller }) => {
+    const key = editionOf(caller);
+    if (!pending.has(key)) {
+      pending.set(
+        key,
+        currentReports(context, caller).finally(() => pending.delete(key)),
+      );
+    }
+    return wholeList(await pending.get(key));
+  });
+}
+
+export default { routes, findFile };
