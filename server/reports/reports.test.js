@@ -5,9 +5,11 @@ import { fileURLToPath } from 'node:url';
 import { parse } from 'csv-parse/sync';
 import { importSkus } from '../imports/import-skus.js';
 import { importVolumes } from '../imports/import-volumes.js';
+import { needsSamples, samplesDir } from '../testing/needs.js';
 import { pdfText } from '../testing/pdf-text.js';
 import { useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
+import { csvFile } from '../testing/table-files.js';
 
 const example = (name) => fileURLToPath(new URL(`../../examples/${name}.csv`, import.meta.url));
 const rowsOf = (bytes) => parse(bytes, { bom: true, columns: true });
@@ -43,5 +45,42 @@ describeOnBoth('reports', (engine) => {
     }
     const stranger = await server.workspace();
     assert.equal((await stranger.get(`/files/${baseline.fileKey}`)).status, 404);
+  });
+
+  it("match a separate calculation for a retailer's file, in German", needsSamples(), async () => {
+    const admin = await server.workspace();
+    const sample = (name) => `${samplesDir}/portfolio/${name}`;
+    const [file, mapFile] = [sample('packagings-mousquetaires.csv'), sample('map.json')];
+    await server.command([
+      'import',
+      'skus',
+      file,
+      '--map',
+      mapFile,
+      '--workspace',
+      admin.workspaceId,
+    ]);
+    const map = JSON.parse(readFileSync(mapFile));
+    const parts = parse(readFileSync(file), { bom: true, columns: true, delimiter: ',' });
+    const figure = (part, column, usual) =>
+      parseFloat(part[map[column]]?.replace(',', '.') || usual);
+    const grams = parts.reduce(
+      (sum, part) =>
+        sum +
+        (figure(part, 'weight_g', 0) *
+          figure(part, 'quantity', 1) *
+          figure(part, 'weight_share', 100)) /
+          100,
+      0,
+    );
+    const lines = (await admin.all('/skus')).map(({ code }) => `${code},FR,2026,5000`);
+    const volumes = await csvFile(['sku_code,market,year,units', ...lines].join('\n'));
+    await importVolumes(server.context, admin.workspaceId, { path: volumes });
+    const [, sheet] = (await admin.get('/reports', { 'accept-language': 'de' })).body.items;
+    const csv = String((await admin.get(`/files/${sheet.fileKey}`)).body);
+    const [, kilograms] = csv.match(
+      /^\uFEFFmarket;.*\r\nFR;2026;unclassified;Nicht zugeordnet;(\d+,\d{3})/,
+    );
+    assert.ok(Math.abs(kilograms.replace(',', '.') - grams * 5) < 0.001);
   });
 });
