@@ -1,8 +1,10 @@
 import { ADVISORIES } from '../advisories.js';
 import { RULES } from './ruleset.js';
+import de from './translations/de.js';
 import es from './translations/es.js';
 import fr from './translations/fr.js';
 import it from './translations/it.js';
+import nl from './translations/nl.js';
 import pl from './translations/pl.js';
 import pt from './translations/pt.js';
 
@@ -27,4 +29,4 @@ const english = {
 };
 
 /** The engine's wording by language, in i18next's format. */
-export const MESSAGES = { en: english, fr, es, it, pl, pt };
+export const MESSAGES = { en: english, de, fr, es, it, nl, pl, pt };
