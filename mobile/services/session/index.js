@@ -21,6 +21,8 @@ import { wipe } from './wipe';
 const DEVICE = `device@${serverUrl}`;
 const SESSION = `session@${serverUrl}`;
 
+const leavingKey = (userId) => `${userScope(userId)}leaving`;
+
 const { getState, setState } = useSessionStore;
 
 function remember(changes) {
@@ -65,7 +67,10 @@ export async function restoreSession() {
   }
   const saved = await storage.get(SESSION);
   if (saved?.formerUserId) await clearAway(saved);
-  if (saved?.user) begin(saved.user);
+  if (saved?.user) {
+    await finishLeaving(saved.user.id);
+    begin(saved.user);
+  }
   setState(
     saved?.user
       ? { deviceId, status: 'signedIn', user: saved.user, workspaceId: saved.workspaceId }
@@ -89,10 +94,20 @@ export const signOut = () => end({ endedByServer: false });
 
 export const chooseWorkspace = (workspaceId) => remember({ workspaceId });
 
+async function finishLeaving(userId, workspaceId) {
+  const leaving = workspaceId ?? (await storage.get(leavingKey(userId)));
+  if (!leaving) return;
+  await wipe({ userId, workspaceId: leaving });
+  await storage.remove(leavingKey(userId));
+}
+
 async function forgetWorkspace(workspaceId) {
   const { user, workspaceId: active } = getState();
+  // Noted first, so that a wipe that is cut short is finished at the next start, also offline.
+  const noted = storage.set(leavingKey(user.id), workspaceId).catch(() => {});
   if (workspaceId === active) await remember({ workspaceId: null });
-  await wipe({ userId: user.id, workspaceId });
+  await noted;
+  await finishLeaving(user.id, workspaceId);
 }
 
 async function leaveRemovedWorkspace(workspaceId) {
