@@ -66,20 +66,30 @@ function readRows(text, separator) {
   }
 }
 
+// What Western text never holds, such as "S³oik" for "Słoik" or "Áóðêàí" for "Буркан".
+const GARBLED_WORD = /\p{L}[¥³¹¿¾Ÿ]\p{Ll}|[£¯¼ÈÐðþìù]\p{Ll}|[áéíø][èì]|õ(?!e)|[À-ÿ]{4}/u;
+
 // The bytes do not say which code page they are in, so the guess is shown for a person to check.
 function encodingNotice(text, encoding) {
-  const at = text.search(/[^\p{ASCII}]/u);
-  const sample = text.slice(Math.max(0, at - 12), at + 12);
-  return `Read the text as ${encoding.toLowerCase()}, as in ${quoted(sample)}. If accents look wrong, import again with --encoding, or save the file as "CSV UTF-8".`;
+  const readAt = (at) =>
+    `as ${encoding.toLowerCase()}, as in ${quoted(text.slice(Math.max(0, at - 12), at + 12))}`;
+  const garbledAt = text.search(GARBLED_WORD);
+  if (garbledAt >= 0) {
+    throw new ImportError(
+      `The file does not name its encoding, and is garbled when read ${readAt(garbledAt)}. Save it as XLSX or "CSV UTF-8", or pass --encoding windows-1250 (Central European), windows-1251 (Cyrillic), windows-1252 (Western), windows-1253 (Greek) or windows-1257 (Baltic).`,
+    );
+  }
+  return `Read the text ${readAt(text.search(/[^\p{ASCII}]/u))}. If accents look wrong, import again with --encoding, or save the file as "CSV UTF-8".`;
 }
 
 /** One reading of the text for each separator; the one that shows a header is the right one. */
 export function csvSheets(bytes, chosenEncoding) {
   const { text, encoding } = decodeText(bytes, chosenEncoding);
   const top = text.slice(0, TABLE_LIMITS.rowCharacters);
+  const notice = !chosenEncoding && !/^utf/i.test(encoding) && encodingNotice(text, encoding);
   return SEPARATORS.map((separator) => ({
     separator,
-    notice: !chosenEncoding && !/^utf/i.test(encoding) && encodingNotice(text, encoding),
+    notice,
     endsMidLine: !'\r\n'.includes(text.at(-1)),
     top: split(top, separator, {
       to: TABLE_LIMITS.rowsAboveHeader + 1,

@@ -79,6 +79,20 @@ describe('a CSV file', () => {
     });
   }
 
+  for (const [encoding, name] of [
+    ['windows-1250', 'Opakowania Łódź'],
+    ['windows-1250', 'Těstoviny'],
+    ['windows-1251', 'Буркан'],
+    ['windows-1253', 'Ελαιόλαδο'],
+  ]) {
+    it(`is refused rather than garbled, with ${name} among English names in ${encoding}`, async () => {
+      const english = 'A-1;Cardboard box for the delivery of bottles\n'.repeat(50);
+      const path = fileWith(iconv.encode(`sku_code;sku_name\nB-2;${name}\n${english}`, encoding));
+      await assert.rejects(read(path), new RegExp(`garbled when read as.*${encoding}`));
+      assert.equal((await valuesIn({ path, encoding }))[0].sku_name, name);
+    });
+  }
+
   it('takes the encoding that it is told', async () => {
     const path = fileWith(iconv.encode('sku_code\nŠķīvis\n', 'windows-1257'));
     assert.deepEqual(await valuesIn({ path, encoding: 'windows-1257' }), [{ sku_code: 'Šķīvis' }]);
