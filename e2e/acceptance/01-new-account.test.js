@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { describeInBrowser, openTab, screenshots, see, shown } from '../support/index.js';
 
-describeInBrowser('a new account with no SKUs', ({ server, open }) => {
+describeInBrowser('acceptance 1: new account, no SKUs', ({ server, open }) => {
   it('shows a dash for the level, and says where SKUs come from', async () => {
     const page = await open(await server.workspace());
     await page.getByTestId('level').getByText('—', { exact: true }).waitFor();

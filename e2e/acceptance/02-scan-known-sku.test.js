@@ -12,7 +12,7 @@ const LABELS = [
 
 for (const [name, bcid, text] of LABELS) {
   describeInBrowser(
-    `scanning a known ${name}`,
+    `acceptance 2: scan a known SKU, by its ${name}`,
     ({ server, open }) => {
       it('opens the SKU once, so that Back leads to where the scan began', async () => {
         const page = await open(await server.workspace([JAR, TRAY]), { path: 'portfolio' });

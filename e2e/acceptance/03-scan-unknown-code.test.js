@@ -7,7 +7,7 @@ import { button, describeInBrowser, screenshots, see } from '../support/index.js
 const ADDRESS = 'https://passports.example/p/4711';
 
 describeInBrowser(
-  'scanning an unknown code',
+  'acceptance 3: scan an unknown code',
   ({ server, open }) => {
     it('says so with what was read, and a retry finds a SKU that was added since', async () => {
       const user = await server.workspace([JAR]);

@@ -6,7 +6,7 @@ import { button, describeInBrowser, screenshots, see } from '../support/index.js
 const field = (page) => page.getByLabel('SKU code or barcode');
 
 describeInBrowser(
-  'the scanner with the camera denied',
+  'acceptance 4: camera permission denied',
   ({ server, open }) => {
     it('explains, leads to settings, and takes a typed code', async () => {
       const page = await open(await server.workspace([JAR]), { path: 'scan' });

@@ -3,7 +3,7 @@ import { answersTo } from '../../server/testing/quiz.js';
 import { courseCard, fillInQuiz } from '../support/academy.js';
 import { button, describeInBrowser, openTab, screenshots, see } from '../support/index.js';
 
-describeInBrowser('passing a quiz', ({ server, open }) => {
+describeInBrowser('acceptance 7: pass a quiz', ({ server, open }) => {
   it('with 80% gives 80 XP, a certificate and the new level', async () => {
     const user = await server.workspace();
     for (const { id, productId } of (await user.all('/courses')).slice(1, 6)) {

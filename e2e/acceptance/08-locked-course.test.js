@@ -3,7 +3,7 @@ import { it } from 'node:test';
 import { courseCard } from '../support/academy.js';
 import { button, describeInBrowser, openTab, screenshots, see } from '../support/index.js';
 
-describeInBrowser('a locked course', ({ server, open }) => {
+describeInBrowser('acceptance 8: locked course', ({ server, open }) => {
   it('shows Buy, and its lessons unlock after a sandbox purchase', async () => {
     const page = await open(await server.workspace());
     await openTab(page, 'Academy');

@@ -4,7 +4,7 @@ import { officialLawFile } from '../../server/testing/law.js';
 import { needsSamples } from '../../server/testing/needs.js';
 import { button, describeInBrowser, screenshots, see } from '../support/index.js';
 
-describeInBrowser("the assistant's citations", ({ server, open }) => {
+describeInBrowser('acceptance 9: assistant citation', ({ server, open }) => {
   async function openCitation() {
     const page = await open(await server.workspace());
     await button(page, 'Ask the assistant').click();
@@ -18,7 +18,7 @@ describeInBrowser("the assistant's citations", ({ server, open }) => {
     return page;
   }
 
-  it('open our summary, labelled as one, until the official text is imported', async () => {
+  it('opens our summary, labelled as one, until the official text is imported', async () => {
     const page = await openCitation();
     await see(page, 'Our summary, not the official text');
     await see(page, 'together must not exceed 100 mg/kg');
@@ -26,7 +26,7 @@ describeInBrowser("the assistant's citations", ({ server, open }) => {
     await screenshots(page, 'article-summary');
   });
 
-  it('open the official words, with credit, after that', needsSamples(), async () => {
+  it('opens the official words, with credit, after that', needsSamples(), async () => {
     assert.equal((await server.command(['import', 'law', officialLawFile()])).code, 0);
     const page = await openCitation();
     await see(page, 'shall not exceed 100 mg/kg');

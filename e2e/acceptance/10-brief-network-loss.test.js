@@ -10,7 +10,7 @@ import {
 } from '../support/index.js';
 import { SMALL_PORTFOLIO } from '../support/records.js';
 
-describeInBrowser('a brief loss of network', ({ server, open }) => {
+describeInBrowser('acceptance 10: brief network loss', ({ server, open }) => {
   it('relaunches to the cached Home, not to sign-in, and catches up afterwards', async () => {
     const user = await server.workspace(SMALL_PORTFOLIO);
     const page = await open(user, { serviceWorkers: 'allow' });

@@ -3,7 +3,7 @@ import { it } from 'node:test';
 import { describeInBrowser, openTab, see, signOut, storedText } from '../support/index.js';
 import { SMALL_PORTFOLIO } from '../support/records.js';
 
-describeInBrowser('signing out on one device', ({ server, open }) => {
+describeInBrowser('acceptance 11: sign out on one device', ({ server, open }) => {
   it('empties that device, and leaves the other signed in', async () => {
     const user = await server.workspace(SMALL_PORTFOLIO, 'Orchard Foods');
     const [a, b] = [await open(user), await open(user)];

@@ -16,7 +16,7 @@ const LOCKED = 'The app is locked';
 const lockSwitch = (page, checked) =>
   page.getByRole('switch', { name: 'Biometric unlock', checked });
 
-describeInBrowser('the biometric lock', ({ server, open }) => {
+describeInBrowser('acceptance 12: biometric lock', ({ server, open }) => {
   async function openWithLock() {
     const user = await server.workspace(SMALL_PORTFOLIO);
     // WebAuthn needs a host name.
