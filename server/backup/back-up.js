@@ -6,13 +6,10 @@ import { pipeline } from 'node:stream/promises';
 import yazl from 'yazl';
 import { inSnapshot } from '../platform/db/helpers.js';
 import { appliedMigrations, refuseNewer } from '../platform/db/migrate.js';
+import { schemaOf } from '../platform/db/schema.js';
 import { InputError } from '../platform/errors.js';
-import { fileEntry, FORMAT, isFileEntry, MANIFEST, tableEntry } from './format.js';
-import { batchesOf, tablesOf } from './tables.js';
-
-// Any stored file whose key a row mentions goes in. One named as a `fileKey`, in a column or in
-// JSON, must be there.
-const KEY = /("fileKey\\?":\\?")?([0-9a-f]{64})/g;
+import { fileEntry, fileKeysIn, FORMAT, MANIFEST, tableEntry } from './format.js';
+import { batchesOf } from './tables.js';
 
 /** Adds one entry, waits until all of it has gone in, and gives its SHA-256. */
 async function addEntry(zip, name, chunks, { compress, signal }) {
@@ -35,22 +32,15 @@ async function addDatabase(zip, db, signal) {
     throw new InputError('There is no data here to back up. Check DATA_DIR and DATABASE_URL.');
   }
   await refuseNewer(migrations, 'The database');
-  const found = {
-    migrations: migrations.sort(),
-    sha256: {},
-    rows: 0,
-    keys: new Set(),
-    needed: new Set(),
-  };
+  const found = { migrations: migrations.sort(), sha256: {}, rows: 0, needed: new Set() };
   async function* lines(table) {
     for await (const rows of batchesOf(db, table)) {
-      const text = rows.map((row) => `${JSON.stringify(row)}\n`).join('');
-      for (const [, named, key] of text.matchAll(KEY)) (named ? found.needed : found.keys).add(key);
+      for (const { fileKey } of rows) if (fileKey) found.needed.add(fileKey);
       found.rows += rows.length;
-      yield text;
+      yield rows.map((row) => `${JSON.stringify(row)}\n`).join('');
     }
   }
-  for (const table of await tablesOf(migrations)) {
+  for (const table of (await schemaOf(migrations)).tables) {
     found.sha256[tableEntry(table)] = await addEntry(zip, tableEntry(table), lines(table), {
       compress: true,
       signal,
@@ -60,18 +50,17 @@ async function addDatabase(zip, db, signal) {
 }
 
 async function fill(zip, { db, files, clock }, { despiteDamage, signal }) {
-  // Files never change and are stored before their rows, so the snapshot's files are all there.
-  const { migrations, sha256, rows, keys, needed } = await inSnapshot(db, (trx) =>
+  // Files are stored before their rows and outlast them by a day, so the snapshot's are all there.
+  const { migrations, sha256, rows, needed } = await inSnapshot(db, (trx) =>
     addDatabase(zip, trx, signal),
   );
   const damaged = new Set(needed);
   for await (const fileKey of files.keys()) {
-    if (!needed.has(fileKey) && !keys.has(fileKey)) continue;
+    if (!needed.has(fileKey)) continue;
     const actual = await addEntry(zip, fileEntry(fileKey), await files.read(fileKey), {
       compress: false,
       signal,
     });
-    damaged.add(fileKey);
     if (actual !== fileKey) continue;
     sha256[fileEntry(fileKey)] = fileKey;
     damaged.delete(fileKey);
@@ -84,7 +73,7 @@ async function fill(zip, { db, files, clock }, { despiteDamage, signal }) {
   const manifest = { format: FORMAT, createdAt: clock.instant(), migrations, sha256 };
   zip.addBuffer(Buffer.from(JSON.stringify(manifest)), MANIFEST);
   zip.end();
-  return { rows, files: Object.keys(sha256).filter(isFileEntry).length, damaged: [...damaged] };
+  return { rows, files: fileKeysIn(sha256).length, damaged: [...damaged] };
 }
 
 /** Writes the database, as of one moment, and its files. The file appears only once it is whole. */

@@ -5,4 +5,9 @@ export const MANIFEST = 'manifest.json';
 
 export const tableEntry = (table) => `tables/${table}.jsonl`;
 export const fileEntry = (fileKey) => `files/${fileKey}`;
-export const isFileEntry = (name) => name.startsWith('files/');
+
+/** The keys of the files among a manifest's checksums. */
+export const fileKeysIn = (sha256) =>
+  Object.keys(sha256)
+    .filter((name) => name.startsWith('files/'))
+    .map((name) => sha256[name]);

@@ -4,9 +4,9 @@ import { json } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import yauzl from 'yauzl';
 import { refuseNewer } from '../platform/db/migrate.js';
+import { schemaOf } from '../platform/db/schema.js';
 import { InputError } from '../platform/errors.js';
-import { FORMAT, MANIFEST, tableEntry } from './format.js';
-import { tablesOf } from './tables.js';
+import { fileKeysIn, FORMAT, MANIFEST, tableEntry } from './format.js';
 
 async function check(zip) {
   const entries = new Map();
@@ -23,13 +23,13 @@ async function check(zip) {
       'The backup was written by a newer release. Upgrade packaging-tracker first.',
     );
   await refuseNewer(migrations, 'The backup');
-  const tables = await tablesOf(migrations);
+  const { tables } = await schemaOf(migrations);
   for (const name of new Set([...tables.map(tableEntry), ...Object.keys(sha256)])) {
     const hash = createHash('sha256');
     for await (const chunk of await read(name)) hash.update(chunk);
     if (hash.digest('hex') !== sha256[name]) throw new Error(`${name} does not match its checksum`);
   }
-  return { migrations, tables, names: Object.keys(sha256), read, close: () => zip.close() };
+  return { migrations, tables, fileKeys: fileKeysIn(sha256), read, close: () => zip.close() };
 }
 
 /** Opens a backup after checking every byte that a restore would use. */

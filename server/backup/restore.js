@@ -6,10 +6,10 @@ import {
   knownMigrations,
   refuseNewer,
 } from '../platform/db/migrate.js';
+import { schemaOf } from '../platform/db/schema.js';
 import { InputError } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
-import { isFileEntry, tableEntry } from './format.js';
-import { tablesOf } from './tables.js';
+import { fileEntry, tableEntry } from './format.js';
 
 const ROWS_PER_WRITE = 2000;
 // What a server that was merely started leaves behind.
@@ -19,7 +19,7 @@ const BOOKKEEPING = ['facts', 'rateCounts'];
 async function emptyTables(db) {
   const applied = await appliedMigrations(db);
   await refuseNewer(applied, 'The database');
-  const tables = await tablesOf(applied.sort());
+  const { tables } = await schemaOf(applied.sort());
   for (const table of tables.filter((name) => !BOOKKEEPING.includes(name))) {
     if (await db.selectFrom(table).selectAll().limit(1).executeTakeFirst()) {
       throw new InputError(
@@ -59,11 +59,30 @@ async function loadDatabase(trx, backup) {
   return rows;
 }
 
-/** Restores a checked backup into empty storage, all or nothing. */
-export async function restore({ db, files }, backup) {
+/** Only if no data came to be: a commit can succeed unheard, or another restore can win. */
+async function takeBack({ db, files }, fileKeys) {
   await emptyTables(db);
-  const fileEntries = backup.names.filter(isFileEntry);
-  for (const name of fileEntries) await files.put(await backup.read(name));
-  const rows = await db.transaction().execute((trx) => loadDatabase(trx, backup));
-  return { rows, files: fileEntries.length };
+  for (const fileKey of fileKeys) await files.remove(fileKey);
+}
+
+/** Restores a checked backup into empty storage, all or nothing. */
+export async function restore(storage, backup) {
+  const { db, files, log } = storage;
+  await emptyTables(db);
+  const thereBefore = new Set();
+  for await (const fileKey of files.keys()) thereBefore.add(fileKey);
+  const added = [];
+  try {
+    for (const fileKey of backup.fileKeys) {
+      if (!thereBefore.has(fileKey)) added.push(fileKey);
+      await files.put(await backup.read(fileEntry(fileKey)));
+    }
+    const rows = await db.transaction().execute((trx) => loadDatabase(trx, backup));
+    return { rows, files: backup.fileKeys.length };
+  } catch (error) {
+    await takeBack(storage, added).catch((err) =>
+      log.warn({ err }, 'the files that were restored so far stay in the store'),
+    );
+    throw error;
+  }
 }

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import proxyAddr from '@fastify/proxy-addr';
 import envPaths from 'env-paths';
 import { InputError } from './errors.js';
 
@@ -16,10 +17,36 @@ function address(env, name, protocols, example) {
   return value;
 }
 
+function proxies(env) {
+  const listed = env.TRUST_PROXY?.split(/[\s,]+/).filter(Boolean) ?? [];
+  try {
+    // "1" is meant as "yes", but would be read as the address 0.0.0.1.
+    if (!listed.some((entry) => /^\d+$/.test(entry)))
+      return listed.length > 0 && proxyAddr.compile(listed);
+  } catch {
+    // Refused below.
+  }
+  throw new InputError(
+    "TRUST_PROXY must list your proxies' addresses. Write it like 127.0.0.1,10.0.0.0/8",
+  );
+}
+
+function sender(env) {
+  const value = env.MAIL_FROM?.trim() || null;
+  if (value && !/^(.*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/.test(value)) {
+    throw new InputError(
+      'MAIL_FROM is not a mail address. Write it like Compliance <compliance@example.com>',
+    );
+  }
+  return value;
+}
+
 /** Reads and checks the settings. Nothing else reads the environment. */
 export function readConfig(env = process.env) {
   const web = ['https:', 'http:'];
   const filesUrl = address(env, 'FILES_URL', ['s3:'], 's3://bucket');
+  if (filesUrl && !new URL(filesUrl).hostname)
+    throw new InputError('FILES_URL names no bucket. Write it like s3://bucket');
   const config = {
     dataDir: path.resolve(env.DATA_DIR || envPaths('packaging-tracker', { suffix: '' }).data),
     databaseUrl: address(
@@ -39,11 +66,11 @@ export function readConfig(env = process.env) {
       ['smtp:', 'smtps:'],
       'smtps://user:password@mail.example.com',
     ),
-    mailFrom: env.MAIL_FROM?.trim() || null,
+    mailFrom: sender(env),
     publicUrl:
       address(env, 'PUBLIC_URL', web, 'https://tracker.example.com')?.replace(/\/+$/, '') ?? null,
     websiteUrl: address(env, 'WEBSITE_URL', web, 'https://compliance.example.com'),
-    trustProxy: env.TRUST_PROXY?.trim() || false,
+    trustProxy: proxies(env),
     logLevel: env.LOG_LEVEL || 'info',
     sandbox: false,
     lockWaitMs: 10_000,

@@ -1,28 +1,38 @@
-import { chmod, mkdir } from 'node:fs/promises';
-import pino from 'pino';
+import { chmod, mkdir, stat } from 'node:fs/promises';
 import { createClock } from './clock.js';
 import { migrate } from './db/migrate.js';
 import { openDatabase } from './db/open-database.js';
+import { InputError } from './errors.js';
+import { enterInLedger } from './files/ledger.js';
 import { openFiles } from './files/open-files.js';
 import { createJobRunner } from './jobs.js';
+import { createLog } from './log.js';
 
-// Drivers attach the failing row or address to an error, and those can hold secrets.
-const err = ({ name, code, message, stack }) => ({ name, code, message, stack });
+const STICKY = 0o1000;
 
-/** Opens the storage as it is, without migrating. Operations take the result as `context`. */
-export async function openStorage(
-  config,
-  { clock = createClock(), logTo = pino.destination(2) } = {},
-) {
-  await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
-  await chmod(config.dataDir, 0o700);
-  const log = pino({ level: config.logLevel, serializers: { err } }, logTo);
+async function makePrivateFolder(folder) {
+  try {
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    // Closing a folder such as /tmp would break every other program.
+    if ((await stat(folder)).mode & STICKY) throw new Error('all users share it');
+    await chmod(folder, 0o700);
+  } catch (error) {
+    throw new InputError(
+      `${folder} cannot be the data folder (${error.code ?? error.message}). Set DATA_DIR to a folder that this user owns, and that holds nothing else.`,
+    );
+  }
+}
+
+/** Opens the storage as it is: nothing is migrated, and stored files enter no ledger. */
+export async function openStorage(config, { clock = createClock(), logTo, beforeStoring } = {}) {
+  await makePrivateFolder(config.dataDir);
+  const log = createLog(config, logTo);
   const context = {
     config,
     clock,
     log,
     db: await openDatabase(config, log),
-    files: await openFiles(config),
+    files: await openFiles(config, beforeStoring),
   };
   context.jobs = createJobRunner(context);
   context.close = async () => {
@@ -35,7 +45,10 @@ export async function openStorage(
 
 /** `{ config, clock, log, db, files, jobs, close }`, on a database that is up to date. */
 export async function openContext(config, options) {
-  const context = await openStorage(config, options);
+  const context = await openStorage(config, {
+    ...options,
+    beforeStoring: (fileKey) => enterInLedger(context.db, fileKey),
+  });
   try {
     await migrate(context.db);
   } catch (error) {

@@ -1,5 +1,4 @@
 import { allWorkspaces } from '../accounts/workspaces.js';
-import { spoolFolder, sweepSpool } from '../platform/files/spool.js';
 import { upToDate } from './change.js';
 import routes from './routes.js';
 
@@ -9,12 +8,5 @@ async function catchUpWorkspaces(context) {
 
 export default {
   routes,
-  jobs: [
-    { name: 'catch-up', everyMs: 30_000, run: catchUpWorkspaces },
-    {
-      name: 'sweep-spool',
-      everyMs: 86_400_000,
-      run: ({ config }) => sweepSpool(spoolFolder(config)),
-    },
-  ],
+  jobs: [{ name: 'catch-up', everyMs: 30_000, run: catchUpWorkspaces }],
 };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import { describe } from 'node:test';
 import pg from 'pg';
 import { needsPostgres } from './needs.js';
@@ -32,3 +33,6 @@ export function describeOnBoth(name, suite) {
   describe(`${name}, on SQLite`, () => suite('sqlite'));
   describe(`${name}, on PostgreSQL`, needsPostgres(), () => suite('postgres'));
 }
+
+/** The keys of all that is in a context's file store. */
+export const storedKeys = ({ files }) => Readable.from(files.keys()).toArray();

@@ -13,6 +13,7 @@ export default (program) =>
     .action(async ({ host, port, sandbox = false }) => {
       const context = await openContext({ ...readConfig(), sandbox });
       try {
+        await context.files.check();
         await claimDataForServing(context, host);
         await serveUntilStopped(context, { host, port });
       } finally {

@@ -8,6 +8,8 @@ export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAd
 /** A text column that sorts by code point in both databases, as JavaScript's `<` does. */
 export const sortedText = (db) => (isPostgres(db) ? sql`text collate "C"` : 'text');
 
+export const isRead = (compiledQuery) => /^select/i.test(compiledQuery.sql);
+
 export const isUniqueViolation = (error) =>
   /^(23505|SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY))$/.test(error.code);
 

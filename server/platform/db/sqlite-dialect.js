@@ -3,6 +3,7 @@ import { Mutex, withTimeout } from 'async-mutex';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { isRead } from './helpers.js';
 
 const LOCK_POLL_MS = 10;
 const SPARE_READERS = 4;
@@ -63,7 +64,7 @@ class Driver {
   }
 
   #runAlone(query) {
-    if (/^select/i.test(query.sql)) return this.#whenUnlocked(() => run(this.reader, query));
+    if (isRead(query)) return this.#whenUnlocked(() => run(this.reader, query));
     return this.turn.runExclusive(() => this.#whenUnlocked(() => run(this.writer, query)));
   }
 

@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
 import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { spool } from './spool.js';
 
 async function syncFolder(folder) {
   // Windows cannot open a folder, and makes a rename durable by itself.
@@ -10,24 +9,25 @@ async function syncFolder(folder) {
   await handle.sync().finally(() => handle.close());
 }
 
-export function createFolderStore(root, spoolFolder) {
+export function createFolderStore(root) {
   const pathOf = (fileKey) => path.join(root, fileKey.slice(0, 2), fileKey);
   return {
-    put: (source) =>
-      spool(spoolFolder, source, async (temporary, { fileKey }) => {
-        const folder = path.dirname(pathOf(fileKey));
-        const created = await mkdir(folder, { recursive: true, mode: 0o700 });
-        await rename(temporary, pathOf(fileKey));
-        await syncFolder(folder);
-        if (created) await syncFolder(root);
-      }),
+    async place(temporary, { fileKey }) {
+      const folder = path.dirname(pathOf(fileKey));
+      const created = await mkdir(folder, { recursive: true, mode: 0o700 });
+      await rename(temporary, pathOf(fileKey));
+      await syncFolder(folder);
+      if (created) await syncFolder(root);
+    },
     read: async (fileKey) =>
       (await open(pathOf(fileKey))).createReadStream({ highWaterMark: 262_144 }),
     remove: (fileKey) => rm(pathOf(fileKey), { force: true }),
     async *keys() {
       if (!existsSync(root)) return;
-      for (const folder of await readdir(root)) yield* await readdir(path.join(root, folder));
+      for (const entry of await readdir(root, { withFileTypes: true }))
+        if (entry.isDirectory()) yield* await readdir(path.join(root, entry.name));
     },
+    check() {},
     close() {},
   };
 }

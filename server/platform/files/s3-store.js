@@ -2,14 +2,15 @@ import { createReadStream } from 'node:fs';
 import {
   DeleteObjectCommand,
   GetObjectCommand,
+  ListObjectsV2Command,
   paginateListObjectsV2,
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
-import { spool } from './spool.js';
+import { InputError } from '../errors.js';
 
 /** `url` is `s3://bucket` or `s3://bucket/prefix`. The client reads the usual `AWS_*` settings. */
-export function createS3Store({ url, region, selfHosted }, spoolFolder) {
+export function createS3Store({ url, region, selfHosted }) {
   const { hostname: Bucket, pathname } = new URL(url);
   const Prefix = `${pathname}/`.replace(/\/+/g, '/').slice(1);
   const client = new S3Client({
@@ -22,12 +23,17 @@ export function createS3Store({ url, region, selfHosted }, spoolFolder) {
   });
   const at = (fileKey) => ({ Bucket, Key: Prefix + fileKey });
   return {
-    put: (source) =>
-      spool(spoolFolder, source, async (temporary, { fileKey, bytes }) => {
-        const Body = createReadStream(temporary);
-        await client
-          .send(new PutObjectCommand({ ...at(fileKey), Body, ContentLength: bytes }))
-          .finally(() => Body.destroy());
+    async place(temporary, { fileKey, bytes }) {
+      const Body = createReadStream(temporary);
+      await client
+        .send(new PutObjectCommand({ ...at(fileKey), Body, ContentLength: bytes }))
+        .finally(() => Body.destroy());
+    },
+    check: () =>
+      client.send(new ListObjectsV2Command({ Bucket, Prefix, MaxKeys: 1 })).catch((error) => {
+        throw new InputError(
+          `The bucket "${Bucket}" cannot be read (${error.code ?? error.name}). Create it if need be, and check FILES_URL, AWS_ENDPOINT_URL, AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY.`,
+        );
       }),
     read: async (fileKey) => (await client.send(new GetObjectCommand(at(fileKey)))).Body,
     remove: (fileKey) => client.send(new DeleteObjectCommand(at(fileKey))),

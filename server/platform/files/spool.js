@@ -4,7 +4,8 @@ import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
-const ABANDONED_AFTER_MS = 86_400_000;
+// A request may take ten minutes, and a command waits as long for a lock.
+const ABANDONED_AFTER_MS = 3_600_000;
 
 export const spoolFolder = (config) => path.join(config.dataDir, 'spool');
 
@@ -37,12 +38,13 @@ export async function spool(folder, source, keep) {
 }
 
 /** Removes what a killed process left half written. */
-export async function sweepSpool(folder) {
+export async function sweepSpool({ config }) {
+  const folder = spoolFolder(config);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   for (const name of await readdir(folder)) {
     const file = path.join(folder, name);
     const written = await stat(file).catch(() => null);
     if (written && Date.now() - written.mtimeMs > ABANDONED_AFTER_MS)
-      await rm(file, { force: true, recursive: true });
+      await rm(file, { force: true });
   }
 }
