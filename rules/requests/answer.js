@@ -51,6 +51,12 @@ export const unansweredFields = (fields, entries) =>
 export const unsuppliedFields = (fields, entries) =>
   unansweredFields(fields, entries.filter(closesGap));
 
-/** Whether the answer's files are evidence for Article 5, as opposed to other paperwork. */
-export const declaresSubstances = (entries) =>
-  entries.some(({ field, status }) => status === 'provided' && fieldDefinition(field).substance);
+const isSubstance = (field) => fieldDefinition(field).substance;
+
+/**
+ * Whether the answer's files can stand as the part's Article 5 declaration. A heavy-metal result
+ * cannot while the PFAS that were also asked for are lacking, nor the other way round.
+ */
+export const declaresSubstances = (fields, entries) =>
+  entries.some(({ field, status }) => status === 'provided' && isSubstance(field)) &&
+  !unsuppliedFields(fields, entries).some(isSubstance);

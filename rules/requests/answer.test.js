@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { closesGap, readFieldAnswer } from './answer.js';
+import { closesGap, declaresSubstances, readFieldAnswer } from './answer.js';
 import { article5Flags } from './article5.js';
 
 const flagsOf = (field, values, mayTouchFood = true) =>
@@ -26,6 +26,23 @@ test('a detection limit proves conformity only up to the legal limit', () => {
   assert.deepEqual(flagsOf('pfas', { pfas_single: '<25', pfas_sum: '<251' }), [
     'pfas_sum detection_limit_too_high',
   ]);
+});
+
+test('"not applicable" is flagged wherever Article 5 applies', () => {
+  const entries = ['heavy_metals', 'pfas', 'weight'].map((field) => ({
+    field,
+    status: 'not_applicable',
+  }));
+  const flagged = (mayTouchFood) =>
+    article5Flags(entries, { mayTouchFood }).map(({ field }) => field);
+  assert.deepEqual([flagged(true), flagged(false)], [['heavy_metals', 'pfas'], ['heavy_metals']]);
+});
+
+test('files declare substances only if none that was asked for is lacking', () => {
+  const metals = { field: 'heavy_metals', status: 'provided' };
+  assert.ok(declaresSubstances(['heavy_metals', 'weight'], [metals]));
+  assert.ok(!declaresSubstances(['heavy_metals', 'pfas'], [metals]));
+  assert.ok(!declaresSubstances(['pfas'], [{ field: 'pfas', status: 'not_applicable' }]));
 });
 
 test('only a whole answer or "not applicable" closes a gap', () => {

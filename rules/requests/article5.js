@@ -9,23 +9,33 @@ const LIMITS = {
   pfas_total: { limit: 50, article: '5(5)(c)', failsAtLimit: true, foodOnly: true },
 };
 
+/** Where the law applies whatever a supplier says, "not applicable" proves nothing. */
+const SCOPES = new Map([
+  ['heavy_metals', { article: '5(4)' }],
+  ['pfas', { article: '5(5)', foodOnly: true }],
+]);
+
 function flagKind({ value, belowLimit }, { limit, failsAtLimit }) {
   if (belowLimit) return value > limit ? 'detection_limit_too_high' : null;
   return value > limit || (failsAtLimit && value === limit) ? 'beyond_limit' : null;
 }
 
 /**
- * The values in an answer that do not show conformity with Article 5. `mayTouchFood` is false
- * only when every pack that uses the part is known not to touch food.
+ * What in an answer does not show conformity with Article 5. `mayTouchFood` is false only when
+ * every pack that uses the part is known not to touch food.
  */
 export function article5Flags(entries, { mayTouchFood }) {
-  return entries.flatMap(({ field, measures = [] }) =>
-    measures.flatMap((measure) => {
+  const applies = (rule) => rule && (mayTouchFood || !rule.foodOnly);
+  return entries.flatMap(({ field, status, measures = [] }) => {
+    const scope = SCOPES.get(field);
+    if (status === 'not_applicable' && applies(scope))
+      return [{ field, kind: 'exemption_claimed', article: scope.article }];
+    return measures.flatMap((measure) => {
       const rule = LIMITS[measure.id];
-      const kind = rule && (mayTouchFood || !rule.foodOnly) && flagKind(measure, rule);
+      const kind = applies(rule) && flagKind(measure, rule);
       if (!kind) return [];
       const { id, value, unit } = measure;
       return [{ field, measure: id, kind, value, unit, limit: rule.limit, article: rule.article }];
-    }),
-  );
+    });
+  });
 }

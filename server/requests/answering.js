@@ -2,8 +2,10 @@ import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { takesAnswer } from '@packaging-tracker/rules/requests/states';
 import { sendSoon } from '../mail/outbox.js';
 import { upsertAll } from '../platform/db/helpers.js';
+import { newId } from '../platform/ids.js';
 import { changePortfolio } from '../portfolio/change.js';
 import { filesOfLink, markFilesSent } from './evidence-files.js';
+import { flagsOf } from './flags.js';
 import { receiptLetter } from './letters.js';
 import { findLink, mailSupplier, tellAuthor, updateLink } from './links.js';
 import { advance, recordOnParts, requestsOfLink, saveRequests } from './rows.js';
@@ -40,6 +42,15 @@ export async function markOpened(context, link, requests) {
   });
 }
 
+/** A flagged part leads the notification, since it matters even where its gap has closed. */
+async function announceAnswer({ trx, context }, link, answered) {
+  for (const request of answered) {
+    if ((await flagsOf(trx, request)).length > 0)
+      return tellAuthor(context, link, 'flagged', [request]);
+  }
+  return tellAuthor(context, link, 'answered', answered);
+}
+
 /**
  * Stores an answer for each of `answers` (`[{ request, entries }]`) that still takes one, and
  * gives their number. One that was cancelled or answered meanwhile is left as it is.
@@ -59,17 +70,18 @@ export async function recordAnswers(
     if (taken.length === 0) return 0;
 
     const files = (await filesOfLink(trx, link)).filter(({ id }) => fileIds.includes(id));
+    const whole = { id: newId(), partCount: taken.length, respondent, comment, files };
     const answered = taken.map(({ request, entries }) => ({
       ...advance(current.get(request.id), 'answer', answeredAt, { by: respondent.name }),
       answeredAt,
-      answer: { entries, respondent, comment, files },
+      answer: { ...whole, entries },
       review: 'pending',
     }));
     await saveRequests(change, link, answered);
     await markFilesSent(change, files);
     await saveDraft(trx, link, sheet, { texts: { ...unused, ...respondent } });
     recordOnParts(change, link, 'request_answered', answered);
-    await tellAuthor(change.context, link, 'answered', answered);
+    await announceAnswer(change, link, answered);
     const receipt = receiptLetter(wordingFor(link), {
       answers: taken,
       respondent,

@@ -5,11 +5,9 @@ import sharp from 'sharp';
 import { call } from '../testing/client.js';
 import { pdfSaying } from '../testing/documents.js';
 import {
-  cap,
-  newSupplier,
+  askedAboutRange,
   openPage,
   postAnswer,
-  skuWith,
   useMailingServer,
   workspaceWithCap,
 } from '../testing/requests.js';
@@ -55,23 +53,6 @@ describeOnBoth("the supplier's page", (engine) => {
     const workspace = await workspaceWithCap(server, { part: { missingFields } });
     const { body: request } = await workspace.ask();
     return { ...workspace, request, url: request.answerUrl, now: () => workspace.read(request) };
-  }
-
-  async function askedAboutRange(size, missingFields) {
-    const supplier = newSupplier();
-    const parts = Array.from({ length: size }, (_, index) =>
-      cap(supplier, {
-        name: 'Screw cap with tamper band, white',
-        partCode: `CAP-${index + 1}`,
-        missingFields,
-      }),
-    );
-    const admin = await server.workspace(parts.map((part) => skuWith(part.partCode, [part])));
-    const [{ id: supplierId }] = await admin.all('/suppliers');
-    const { body } = await admin.post('/supplier-requests/batch', { supplierId });
-    const requests = async () =>
-      new Map((await admin.all('/supplier-requests')).map((one) => [one.partCode, one]));
-    return { admin, url: body.items[0].answerUrl, requests };
   }
 
   test('following the link changes nothing; starting on the form opens the request', async () => {
@@ -240,7 +221,7 @@ describeOnBoth("the supplier's page", (engine) => {
   });
 
   test('one statement and one file answer a range, but each part has its own weight', async () => {
-    const { admin, url, requests } = await askedAboutRange(40, ['heavy_metals', 'weight']);
+    const { admin, url, requests } = await askedAboutRange(server, 40, ['heavy_metals', 'weight']);
     const all = ticked((await openPage(url)).body, 'part');
     assert.equal(all.length, 40);
     const inputs = {
@@ -272,7 +253,7 @@ describeOnBoth("the supplier's page", (engine) => {
   });
 
   test('the page stays under 50 KB for any range, and one answer can still cover it all', async () => {
-    const { url, requests } = await askedAboutRange(300, EVERY_FIELD);
+    const { url, requests } = await askedAboutRange(server, 300, EVERY_FIELD);
     const { body } = await openPage(url);
     assert.ok(Buffer.byteLength(body) < 50_000, `${Buffer.byteLength(body)} bytes`);
     assert.ok((await openPage(`${url}?part=300`)).body.includes('CAP-300'));

@@ -4,6 +4,7 @@ import { isUniqueViolation } from '../platform/db/helpers.js';
 import { skuByCode } from '../testing/documents.js';
 import { linkIn } from '../testing/mail-server.js';
 import {
+  askedAboutRange,
   cap,
   newSupplier,
   openPage,
@@ -179,6 +180,16 @@ describeOnBoth('asking a supplier', (engine) => {
     assert.match((await openPage(body.answerUrl)).body, /was cancelled/);
     assert.equal((await postAnswer(body.answerUrl, { heavy_metals: '1' })).status, 409);
     assert.equal((await ask()).status, 201);
+  });
+
+  test("a range's mail has its link above the list of parts, and one act cancels it all", async () => {
+    const { admin, address, requests } = await askedAboutRange(server, 12, ['pfas']);
+    assert.match((await server.mailsTo(address))[0].text, /PFAS: 12 parts[^]*\/answer\/[^]*CAP-12/);
+    const { id } = (await requests()).get('CAP-1');
+    assert.equal((await admin.get(`/supplier-requests/${id}`)).body.othersOpenInMail, 11);
+    await admin.post(`/supplier-requests/${id}/cancel?wholeMail=true`);
+    assert.deepEqual(await admin.all('/supplier-requests?state=open'), []);
+    assert.equal((await server.mailsTo(address)).length, 2);
   });
 
   test('a cancel racing an answer ends in one state', async () => {

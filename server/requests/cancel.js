@@ -7,23 +7,25 @@ import { findLink, mailSupplier } from './links.js';
 import { advance, findRequest, recordOnParts, requestsOfLink, saveRequests } from './rows.js';
 import { wordingFor } from './wording.js';
 
-export async function cancelRequest(context, { workspace, user }, id) {
+/** With `wholeMail`, also cancels the other open requests that went out in the same mail. */
+export async function cancelRequest(context, { workspace, user }, id, { wholeMail } = {}) {
   await changePortfolio(context, workspace.id, async (change) => {
     const request = await findRequest(change.trx, id);
     if (request?.workspaceId !== workspace.id) throw notFound();
-    const cancelled = advance(request, 'cancel', change.now, { by: user.displayName });
-    if (!cancelled) throw new Refusal(409, 'requests:errors.not_open');
+    if (!isOpen(request.state)) throw new Refusal(409, 'requests:errors.not_open');
 
     const link = await findLink(change.trx, 'id', request.linkId);
-    await saveRequests(change, link, [cancelled]);
-    recordOnParts(change, link, 'request_cancelled', [cancelled]);
-    const othersStand = (await requestsOfLink(change.trx, link.id)).some(({ state }) =>
-      isOpen(state),
+    const open = (await requestsOfLink(change.trx, link.id)).filter(({ state }) => isOpen(state));
+    const cancelled = (wholeMail ? open : [request]).map((one) =>
+      advance(one, 'cancel', change.now, { by: user.displayName }),
     );
+    await saveRequests(change, link, cancelled);
+    recordOnParts(change, link, 'request_cancelled', cancelled);
+    const othersStand = open.length > cancelled.length;
     await mailSupplier(
       change.context,
       link,
-      cancellationLetter(wordingFor(link), request, { othersStand }),
+      cancellationLetter(wordingFor(link), cancelled, { othersStand }),
     );
   });
   sendSoon(context);

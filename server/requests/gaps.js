@@ -99,6 +99,21 @@ export async function partsWithGaps(db, partKeys) {
     .sort((a, b) => compare(label(a), label(b)));
 }
 
+/** Those of these requests that ask for something still missing, each with only those `fields`. */
+export async function stillNeeded(db, requests) {
+  const parts = await partsWithGaps(
+    db,
+    requests.map(({ partKey }) => partKey),
+  );
+  const missing = new Map(parts.map(({ partKey, fields }) => [partKey, fields]));
+  return requests
+    .map((request) => ({
+      ...request,
+      fields: request.fields.filter((field) => missing.get(request.partKey)?.includes(field)),
+    }))
+    .filter(({ fields }) => fields.length > 0);
+}
+
 /** Gives a function from part key to the number of SKUs that its gap holds back. */
 export async function loadSkuCounts(db, partKeys) {
   const steps = await loadPartSteps(db, partKeys);

@@ -1,20 +1,35 @@
+import { unansweredFields } from '@packaging-tracker/rules/requests/answer';
 import { fieldDefinition } from '@packaging-tracker/rules/requests/fields';
 import { renderLetter } from '../mail/letter.js';
+import { groupBy } from '../platform/db/helpers.js';
 
 const LISTED_PARTS = 200;
+/** A longer list would push the link off a phone's screen. */
+const LINES_ABOVE_LINK = 8;
 
-function shortList({ t }, lines) {
-  const more = lines.length - LISTED_PARTS;
-  return {
-    list: more > 0 ? [...lines.slice(0, LISTED_PARTS), t('mail.more', { count: more })] : lines,
-  };
+function shortList({ t }, lines, most = LISTED_PARTS) {
+  const more = lines.length - most;
+  return { list: more > 0 ? [...lines.slice(0, most), t('mail.more', { count: more })] : lines };
 }
+
+const partList = (wording, requests) => shortList(wording, requests.map(wording.partLabel));
 
 function neededList(wording, requests) {
   const { t, partLabel, fieldList } = wording;
   const line = (request) =>
     t('mail.partNeeds', { part: partLabel(request), fields: fieldList(request.fields) });
   return shortList(wording, requests.map(line));
+}
+
+function neededSummary(wording, requests) {
+  const asked = groupBy(
+    requests.flatMap(({ fields }) => fields),
+    (field) => field,
+  );
+  const lines = [...asked].map(([field, { length: count }]) =>
+    wording.t('mail.fieldCount', { field: wording.fieldLabel(field), count }),
+  );
+  return shortList(wording, lines, LINES_ABOVE_LINK);
 }
 
 function letter({ t, language }, subject, blocks) {
@@ -24,53 +39,59 @@ function letter({ t, language }, subject, blocks) {
 
 const quoted = (heading, quote) => (quote ? [{ text: heading }, { quote }] : []);
 
-// The link comes before anything that a user typed, so that it is the first one in the mail.
-const invitation = ({ t }, { url, message }) => [
-  { url, label: t('mail.answerButton') },
-  ...quoted(t('mail.request.message'), message),
-  { text: t('mail.request.law') },
-  { note: t('mail.noAccount') },
-];
+function invitation(wording, requests, { url, message }) {
+  const { t } = wording;
+  const isRange = requests.length > LINES_ABOVE_LINK;
+  return [
+    (isRange ? neededSummary : neededList)(wording, requests),
+    // The link comes before the author's message, so that it is the first one in the mail.
+    { url, label: t('mail.answerButton') },
+    ...quoted(t('mail.request.message'), message),
+    { text: t('mail.request.law') },
+    { note: t('mail.noAccount') },
+    ...(isRange ? [{ text: t('mail.request.parts') }, neededList(wording, requests)] : []),
+  ];
+}
 
-export function requestLetter(wording, requests, { url, message }) {
+const subjectOf = ({ t }, kind, requests) =>
+  requests.length === 1
+    ? t(`mail.${kind}.subject`, { part: requests[0].partName })
+    : t(`mail.${kind}.subjectSeveral`, { count: requests.length });
+
+export function requestLetter(wording, requests, link) {
   const { t, day } = wording;
-  const subject =
-    requests.length === 1
-      ? t('mail.request.subject', { part: requests[0].partName })
-      : t('mail.request.subjectSeveral', { count: requests.length });
-  return letter(wording, subject, [
+  return letter(wording, subjectOf(wording, 'request', requests), [
     { text: t('mail.request.intro', { date: day(requests[0].dueAt) }) },
-    neededList(wording, requests),
-    ...invitation(wording, { url, message }),
+    ...invitation(wording, requests, link),
   ]);
 }
 
-export function reminderLetter(wording, requests, { url, message }) {
+export function reminderLetter(wording, requests, link) {
   const { t, day } = wording;
   const date = day(requests[0].dueAt);
   return letter(wording, t('mail.reminder.subject', { date }), [
     { text: t('mail.reminder.intro', { date }) },
-    neededList(wording, requests),
-    ...invitation(wording, { url, message }),
+    ...invitation(wording, requests, link),
   ]);
 }
 
-export function cancellationLetter(wording, request, { othersStand }) {
-  const { t, partLabel } = wording;
-  return letter(wording, t('mail.cancellation.subject', { part: request.partName }), [
+export function cancellationLetter(wording, requests, { othersStand }) {
+  const { t } = wording;
+  return letter(wording, subjectOf(wording, 'cancellation', requests), [
     { text: t('mail.cancellation.intro') },
-    { list: [partLabel(request)] },
+    partList(wording, requests),
     othersStand && { text: t('mail.cancellation.othersStand') },
   ]);
 }
 
-export function rejectionLetter(wording, request, reason) {
-  const { t, partLabel } = wording;
-  return letter(wording, t('mail.rejection.subject', { part: request.partName }), [
+export function rejectionLetter(wording, requests, reason) {
+  const { t } = wording;
+  return letter(wording, subjectOf(wording, 'rejection', requests), [
     { text: t('mail.rejection.intro') },
-    { list: [partLabel(request)] },
     ...quoted(t('mail.rejection.reason'), reason),
     { text: t('mail.rejection.next') },
+    { text: t('mail.rejection.parts') },
+    partList(wording, requests),
   ]);
 }
 
@@ -101,7 +122,10 @@ function statedLines({ t, fieldLabel, measureLabel, language }, entry, part) {
 }
 
 export function receiptLetter(wording, { answers, respondent, comment, files, answeredAt }) {
-  const { t, day, partLabel } = wording;
+  const { t, day, fieldList } = wording;
+  const unanswered = new Set(
+    answers.flatMap(({ request, entries }) => unansweredFields(request.fields, entries)),
+  );
   const stated = answers.flatMap(({ request, entries }) =>
     entries.flatMap((entry) =>
       statedLines(
@@ -113,15 +137,18 @@ export function receiptLetter(wording, { answers, respondent, comment, files, an
   );
   return letter(wording, t('mail.receipt.subject'), [
     { text: t('mail.receipt.intro', { name: respondent.name, date: day(answeredAt) }) },
-    { text: t('mail.receipt.parts') },
-    shortList(
-      wording,
-      answers.map(({ request }) => partLabel(request)),
-    ),
     { text: t('mail.receipt.values') },
     shortList(wording, [...new Set(stated)]),
+    unanswered.size > 0 && {
+      text: t('mail.receipt.unanswered', { fields: fieldList([...unanswered]) }),
+    },
     ...quoted(t('mail.receipt.comment'), comment),
     files.length > 0 && { text: t('mail.receipt.files') },
     files.length > 0 && { list: files.map(({ fileName }) => fileName) },
+    { text: t('mail.receipt.parts') },
+    partList(
+      wording,
+      answers.map(({ request }) => request),
+    ),
   ]);
 }

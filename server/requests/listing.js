@@ -1,8 +1,8 @@
 import { unsuppliedFields } from '@packaging-tracker/rules/requests/answer';
 import { oneLine } from '../mail/letter.js';
 import { changePortfolio } from '../portfolio/change.js';
+import { describeFlag } from './flags.js';
 import { listRequests } from './present.js';
-import { describeFlag } from './review.js';
 
 export async function allRequests(context, workspaceId, state) {
   // An empty change refuses an unknown workspace, and expires what is due.
@@ -17,14 +17,42 @@ export async function allRequests(context, workspaceId, state) {
   return items;
 }
 
+function describeEntry({ field, status, measures, text, reason }) {
+  const amount = ({ id, value, unit, belowLimit }) =>
+    `${id} ${belowLimit ? '<' : ''}${value} ${unit}`;
+  if (measures) return measures.map(amount).join(', ');
+  return oneLine(`${field}: ${text ?? `${status.replace('_', ' ')} (${reason})`}`);
+}
+
+/** What a reviewer must know of an answer before giving a verdict. */
+const describeAnswer = ({ entries, unanswered, files, flags, partCount }) =>
+  [
+    ...entries.map(describeEntry),
+    unanswered.length > 0 && oneLine(`Unanswered: ${unanswered.join(', ')}`),
+    `Evidence: ${files.map(({ fileName }) => fileName).join(', ') || 'none'}`,
+    ...flags.map((flag) => `FLAGGED: ${describeFlag(flag)}`),
+    partCount > 1 && `One answer for ${partCount} parts`,
+  ].filter(Boolean);
+
 export function describeRequest({ id, state, partName, partCode, supplierName, answer }) {
   const standing = answer ? `${state}, ${answer.review.status}` : state;
   const part = oneLine(`${partName} ${partCode ?? ''}`);
-  const flags = answer?.flags.map((flag) => `\n    ${describeFlag(flag)}`) ?? [];
-  return `${id}  ${standing.padEnd(18)}  ${part}  (${oneLine(supplierName)})${flags.join('')}`;
+  return [
+    `${id}  ${standing.padEnd(18)}  ${part}  (${oneLine(supplierName)})`,
+    ...(answer?.review.status === 'pending' ? describeAnswer(answer) : []),
+  ].join('\n    ');
 }
 
-export function describeAcceptance({ fields, answer, affectedCount }) {
+const wholeAnswerHint = ({ answer, reviewedCount }) =>
+  reviewedCount === 1 &&
+  answer.partCount > 1 &&
+  `The same answer covers ${answer.partCount} parts. Add --whole-answer to review them all at once.`;
+
+export function describeAcceptance(request) {
+  const { fields, answer, affectedCount, reviewedCount } = request;
+  if (reviewedCount === 0) return 'Already accepted.';
+  if (reviewedCount > 1)
+    return `Accepted for ${reviewedCount} parts. What it did not supply stays a gap.`;
   const left = unsuppliedFields(fields, answer.entries);
   const closed = fields.filter((field) => !left.includes(field));
   return [
@@ -33,6 +61,21 @@ export function describeAcceptance({ fields, answer, affectedCount }) {
       `Supplied for ${affectedCount} SKU${affectedCount === 1 ? '' : 's'}: ${closed.join(', ')}.`,
     left.length > 0 && `Not supplied: ${left.join(', ')}.`,
     `Evidence files: ${answer.files.length}.`,
+    wholeAnswerHint(request),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+export function describeRejection(request) {
+  const { reviewedCount, delivery, contactEmail } = request;
+  if (reviewedCount === 0) return 'Already rejected.';
+  return [
+    reviewedCount > 1 ? `Rejected for ${reviewedCount} parts.` : 'Rejected.',
+    delivery === 'not_configured'
+      ? `The request went out with no SMTP_URL set. Without one, tell ${contactEmail} yourself.`
+      : `The server mails the reason to ${contactEmail}.`,
+    wholeAnswerHint(request),
   ]
     .filter(Boolean)
     .join('\n');

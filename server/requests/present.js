@@ -1,5 +1,4 @@
 import { unansweredFields } from '@packaging-tracker/rules/requests/answer';
-import { article5Flags } from '@packaging-tracker/rules/requests/article5';
 import { searchWordsOf } from '@packaging-tracker/rules/search';
 import { may } from '@packaging-tracker/rules/roles';
 import { sql } from 'kysely';
@@ -7,16 +6,10 @@ import { deliveryOf } from '../mail/outbox.js';
 import { groupBy, selectAll } from '../platform/db/helpers.js';
 import { notFound } from '../platform/errors.js';
 import { decodeCursor, pageOf } from '../platform/paging.js';
-import { loadSkuCounts, mayTouchFood } from './gaps.js';
+import { flagsOf } from './flags.js';
+import { loadSkuCounts } from './gaps.js';
 import { answerUrl } from './links.js';
 import { readRequest, requestRows, stateIsOpen } from './rows.js';
-
-/** Worked out on each read, since a pack's food contact can change after the answer. */
-export async function flagsOf(db, { partKey, answer: { entries } }) {
-  const flags = article5Flags(entries, { mayTouchFood: true });
-  const anyPack = article5Flags(entries, { mayTouchFood: false });
-  return flags.length === anyPack.length || (await mayTouchFood(db, partKey)) ? flags : anyPack;
-}
 
 async function presentAnswer(db, request) {
   const { answer, answeredAt, state, fields, review, timeline } = request;
@@ -95,7 +88,15 @@ export async function showRequest(context, workspaceId, id, caller) {
     .where('workspaceId', '=', workspaceId)
     .execute();
   if (rows.length === 0) throw notFound();
-  return (await present(context, rows, caller))[0];
+  const { others } = await context.db
+    .selectFrom('requests')
+    .select(({ fn }) => fn.countAll().as('others'))
+    .where('linkId', '=', rows[0].linkId)
+    .where('id', '<>', id)
+    .where(stateIsOpen)
+    .executeTakeFirst();
+  const [request] = await present(context, rows, caller);
+  return { ...request, othersOpenInMail: Number(others) };
 }
 
 export async function showRequestsOfLink(context, linkId, caller) {

@@ -1,69 +1,29 @@
-import path from 'node:path';
-import { brusselsDate } from '@packaging-tracker/rules/calendar';
-import { closesGap, declaresSubstances } from '@packaging-tracker/rules/requests/answer';
+import { closesGap } from '@packaging-tracker/rules/requests/answer';
 import { article5Flags } from '@packaging-tracker/rules/requests/article5';
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { nextReview } from '@packaging-tracker/rules/requests/states';
-import { fileDocuments } from '../documents/file-documents.js';
 import { withdrawDocumentsFrom } from '../documents/withdraw.js';
 import { sendSoon } from '../mail/outbox.js';
-import { groupBy, selectAll } from '../platform/db/helpers.js';
 import { notFound, Refusal } from '../platform/errors.js';
 import { changePortfolio } from '../portfolio/change.js';
 import { supplyPartFields, withdrawPartFields } from '../portfolio/part-values.js';
+import { fileAcceptedEvidence } from './accepted-evidence.js';
+import { describeFlag, flagsOf } from './flags.js';
 import { loadSkuCounts, mayTouchFood } from './gaps.js';
 import { rejectionLetter } from './letters.js';
 import { findLink, mailSupplier, tellAuthor } from './links.js';
-import { flagsOf, showRequest } from './present.js';
+import { showRequest } from './present.js';
 import {
   findRequest,
   readRequest,
   recordOnParts,
   requestRows,
+  requestsOfLink,
   saveRequests,
   withEvent,
 } from './rows.js';
 import { cleanText } from './text.js';
 import { wordingFor } from './wording.js';
-
-const english = wordingFor({}, 'en');
-
-/**
- * Evidence is filed for its part alone. Its title names the fields, so that a later "report.pdf"
- * about something else does not supersede it.
- */
-function filingsOf({ id, partKey, partName, answer, timeline }, skuId) {
-  const subject = answer.entries.map(({ field }) => english.fieldLabel(field)).join(', ');
-  return answer.files.map(({ fileKey, fileName, mime, bytes }) => ({
-    skuId,
-    kind: declaresSubstances(answer.entries) ? 'substance' : 'dossier',
-    title: `${subject.slice(0, 80)}: ${path.parse(fileName).name}`,
-    partKey,
-    component: partName,
-    issuedOn: brusselsDate(timeline.find(({ kind }) => kind === 'accepted').at),
-    fileKey,
-    mime,
-    bytes,
-    sourceId: id,
-  }));
-}
-
-/** Gives each `{ skuId, partKey }` the evidence of its part's accepted answers, if it lacks it. */
-async function fileAcceptedEvidence(change, uses) {
-  const rows = await selectAll(new Set(uses.map(({ partKey }) => partKey)), (keys) =>
-    requestRows(change.trx)
-      .where('partKey', 'in', keys)
-      .where('review', '=', 'accepted')
-      .orderBy('answeredAt'),
-  );
-  const accepted = groupBy(rows.map(readRequest), ({ partKey }) => partKey);
-  await fileDocuments(
-    change,
-    uses.flatMap(({ skuId, partKey }) =>
-      (accepted.get(partKey) ?? []).flatMap((request) => filingsOf(request, skuId)),
-    ),
-  );
-}
 
 /** Makes these entries all that the request supplies. Gives the ids of the SKUs with the part. */
 async function supply(change, { id: requestId, partKey }, entries) {
@@ -105,75 +65,98 @@ export async function followSavedSkus(change, uses) {
   await reopenForFoodContact(change);
 }
 
-/** Runs `apply` for a verdict that the answer can take. Repeating a verdict changes nothing. */
-async function review(context, id, workspaceId, [verdict, outcome], apply) {
-  const found = await findRequest(context.db, id);
-  if (!found || (workspaceId && found.workspaceId !== workspaceId)) throw notFound();
-  await changePortfolio(context, found.workspaceId, async (change) => {
-    const request = await findRequest(change.trx, id);
-    if (request.review === outcome) return;
-    if (!nextReview(request.review, verdict)) {
-      throw new Refusal(
-        409,
-        `requests:errors.${request.review ? 'already_rejected' : 'not_answered'}`,
-      );
-    }
-    const link = await findLink(change.trx, 'id', request.linkId);
-    const { skuIds, detail, ...values } = await apply(change, request, link);
-    const reviewed = withEvent(
-      { ...request, ...values, review: outcome },
-      outcome,
-      change.now,
-      detail,
+/** The requests that take this verdict: this one, or every part of the same answer. */
+async function chooseForReview(db, request, [verdict, outcome], wholeAnswer) {
+  const candidates =
+    wholeAnswer && request.answer
+      ? (await requestsOfLink(db, request.linkId)).filter(
+          ({ answer }) => answer?.id === request.answer.id,
+        )
+      : [request];
+  const chosen = candidates.filter(({ review }) => nextReview(review, verdict));
+  if (chosen.length === 0 && !candidates.some(({ review }) => review === outcome))
+    throw new Refusal(
+      409,
+      `requests:errors.${request.review ? 'already_rejected' : 'not_answered'}`,
     );
-    await saveRequests(change, link, [reviewed]);
-    recordOnParts(change, link, `answer_${outcome}`, [reviewed]);
-    await fileAcceptedEvidence(
-      change,
-      skuIds.map((skuId) => ({ skuId, partKey: request.partKey })),
-    );
-  });
-  sendSoon(context);
-  return showRequest(context, found.workspaceId, id);
+  return chosen;
 }
 
-export const describeFlag = (flag) =>
-  english.t(`flags.${flag.kind}`, { ...flag, measure: english.measureLabel(flag.measure) });
+/**
+ * Gives a verdict, to all of the requests or none. Repeating one changes nothing. `apply` acts on
+ * one request, and `announce` on them all. Gives the request, and `reviewedCount`.
+ */
+async function review(context, id, { workspaceId, wholeAnswer }, { verdict, apply, announce }) {
+  const found = await findRequest(context.db, id);
+  if (!found || (workspaceId && found.workspaceId !== workspaceId)) throw notFound();
+  const reviewedCount = await changePortfolio(context, found.workspaceId, async (change) => {
+    const { trx, now } = change;
+    const chosen = await chooseForReview(trx, await findRequest(trx, id), verdict, wholeAnswer);
+    if (chosen.length === 0) return 0;
+    const [, outcome] = verdict;
+    const [reviewed, uses] = [[], []];
+    for (const request of chosen) {
+      const { skuIds, detail, ...values } = await apply(change, request);
+      reviewed.push(withEvent({ ...request, ...values, review: outcome }, outcome, now, detail));
+      for (const skuId of skuIds) uses.push({ skuId, partKey: request.partKey });
+    }
+    const link = await findLink(trx, 'id', found.linkId);
+    await saveRequests(change, link, reviewed);
+    recordOnParts(change, link, `answer_${outcome}`, reviewed);
+    await fileAcceptedEvidence(change, uses);
+    await announce?.(change, link, reviewed);
+    return reviewed.length;
+  });
+  sendSoon(context);
+  return { ...(await showRequest(context, found.workspaceId, id)), reviewedCount };
+}
+
+async function accept(change, request, override) {
+  const { partKey, answer } = request;
+  const flags = await flagsOf(change.trx, request);
+  if (flags.length > 0 && !override) {
+    throw new Refusal(409, 'requests:errors.override_needed', {
+      values: { flags: flags.map(describeFlag).join(' ') },
+      details: { flags, requestId: request.id },
+    });
+  }
+  const helpedCount = (await loadSkuCounts(change.trx, [partKey]))(partKey);
+  const failsForFood = article5Flags(answer.entries, { mayTouchFood: true }).length > flags.length;
+  return {
+    skuIds: await supply(change, request, answer.entries),
+    helpedCount,
+    nonFoodOnly: failsForFood ? 1 : null,
+    detail: { overridden: flags.length > 0 },
+  };
+}
 
 /**
  * Writes the supplied values to the part, closes those gaps on every SKU that uses it, and files
- * the evidence with them. With `workspaceId`, another workspace's request is not found.
+ * the evidence with them. With `workspaceId`, another workspace's request is not found. With
+ * `wholeAnswer`, the same holds for each part that the supplier's answer covered.
  */
-export const acceptAnswer = (context, id, { workspaceId, override = false } = {}) =>
-  review(context, id, workspaceId, ['accept', 'accepted'], async (change, request) => {
-    const { partKey, answer } = request;
-    const flags = await flagsOf(change.trx, request);
-    if (flags.length > 0 && !override) {
-      const values = { flags: flags.map(describeFlag).join(' ') };
-      throw new Refusal(409, 'requests:errors.override_needed', { values, details: { flags } });
-    }
-    const helpedCount = (await loadSkuCounts(change.trx, [partKey]))(partKey);
-    const skuIds = await supply(change, request, answer.entries);
-    const failsForFood =
-      article5Flags(answer.entries, { mayTouchFood: true }).length > flags.length;
-    return {
-      skuIds,
-      helpedCount,
-      nonFoodOnly: failsForFood ? 1 : null,
-      detail: { overridden: flags.length > 0 },
-    };
+export const acceptAnswer = (context, id, { override = false, ...scope } = {}) =>
+  review(context, id, scope, {
+    verdict: ['accept', 'accepted'],
+    apply: (change, request) => accept(change, request, override),
   });
 
-/** Tells the supplier why. An accepted answer's gaps reopen, and its evidence is withdrawn. */
-export async function rejectAnswer(context, id, { workspaceId, reason: typed = '' }) {
+async function reject(change, request, reason) {
+  const wasAccepted = request.timeline.some(({ kind }) => kind === 'accepted');
+  if (!wasAccepted) return { skuIds: [], detail: { reason } };
+  await withdrawDocumentsFrom(change, request.id);
+  return { skuIds: await supply(change, request, []), nonFoodOnly: null, detail: { reason } };
+}
+
+/** Tells the supplier why, in one mail. An accepted answer's gaps reopen, and its evidence is withdrawn. */
+export async function rejectAnswer(context, id, { reason: typed = '', ...scope }) {
   const [reason, max] = [cleanText(typed), REQUEST_LIMITS.messageLength];
   if (!reason || reason.length > max)
     throw new Refusal(400, 'requests:errors.reason_needed', { values: { max } });
-  return review(context, id, workspaceId, ['reject', 'rejected'], async (change, request, link) => {
-    await mailSupplier(change.context, link, rejectionLetter(wordingFor(link), request, reason));
-    const wasAccepted = request.timeline.some(({ kind }) => kind === 'accepted');
-    if (!wasAccepted) return { skuIds: [], detail: { reason } };
-    await withdrawDocumentsFrom(change, id);
-    return { skuIds: await supply(change, request, []), nonFoodOnly: null, detail: { reason } };
+  return review(context, id, scope, {
+    verdict: ['reject', 'rejected'],
+    apply: (change, request) => reject(change, request, reason),
+    announce: (change, link, requests) =>
+      mailSupplier(change.context, link, rejectionLetter(wordingFor(link), requests, reason)),
   });
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDocuments, pdfSaying, skuByCode } from '../testing/documents.js';
 import {
+  askedAboutRange,
   cap,
   postAnswer,
   skuWith,
@@ -114,6 +115,35 @@ describeOnBoth('reviewing an answer', (engine) => {
     assert.match(refused.stderr, /above the limit of 100 mg\/kg[^]*--override/);
     const { json } = await server.command(['request', 'accept', id, '--override', '--json']);
     assert.deepEqual([json.answer.review.overridden, await gapsOf(admin, 'S1')], [true, []]);
+  });
+
+  test('"not applicable" closes no Article 5 gap without an override, and the author is warned', async () => {
+    const inputs = {
+      'heavy_metals-excuse': 'not_applicable',
+      'heavy_metals-reason': 'Only plastic',
+    };
+    const { admin, id } = await answered({}, inputs);
+    await assert.rejects(acceptAnswer(server.context, id), { code: 'override_needed' });
+    assert.match((await admin.all('/notifications'))[0].body, /does not show conformity/);
+  });
+
+  test('one verdict serves every part of one answer, and no part of another', async () => {
+    const { admin, address, url, requests } = await askedAboutRange(server, 4, ['heavy_metals']);
+    await postAnswer(url, { part: [1, 2, 3], heavy_metals: '<5' });
+    await postAnswer(url, { part: 4, heavy_metals: '80' });
+    const { id } = (await requests()).get('CAP-2');
+    const level = async () => (await admin.all('/workspaces'))[0].complianceLevel;
+
+    const accepted = await server.command(['request', 'accept', id, '--whole-answer']);
+    assert.match(accepted.stdout, /Accepted for 3 parts/);
+    assert.equal(await level(), 75);
+    await rejectAnswer(server.context, id, { reason: 'Unsigned', wholeAnswer: true });
+    assert.equal(await level(), 0);
+    const rejections = (await server.mailsTo(address)).filter(({ text }) => /Unsigned/.test(text));
+    assert.deepEqual(
+      rejections.map(({ text }) => text.match(/CAP-\d/g)),
+      [['CAP-1', 'CAP-2', 'CAP-3']],
+    );
   });
 
   test('PFAS are flagged as soon as one pack with the part may touch food', async () => {

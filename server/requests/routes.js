@@ -1,6 +1,7 @@
 import { REQUEST_STATES } from '@packaging-tracker/rules/requests/states';
 import { wholeList } from '../platform/paging.js';
 import {
+  flag,
   idParams,
   integer,
   listOf,
@@ -68,12 +69,16 @@ export default async function routes(app, context) {
     show(caller, params.id),
   );
 
-  const cancel = { ...one, summary: 'Cancel an open request, and tell the supplier' };
+  const cancel = {
+    ...one,
+    summary: 'Cancel an open request, or all that are open in its mail, and tell the supplier',
+    querystring: object({ wholeMail: flag }),
+  };
   app.post(
     '/supplier-requests/:id/cancel',
     { schema: cancel, config },
-    async ({ caller, params }) => {
-      await cancelRequest(context, caller, params.id);
+    async ({ caller, params, query }) => {
+      await cancelRequest(context, caller, params.id, query);
       return show(caller, params.id);
     },
   );

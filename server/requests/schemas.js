@@ -17,6 +17,8 @@ import {
 } from '../platform/schemas.js';
 
 const answer = object({
+  id: text,
+  partCount: integer,
   answeredAt: instant,
   late: flag,
   respondent: object({ name: text, email: text, jobTitle: nullable(text) }),
@@ -35,7 +37,7 @@ const answer = object({
     object({
       field: text,
       measure: text,
-      kind: oneOf(['beyond_limit', 'detection_limit_too_high']),
+      kind: oneOf(['beyond_limit', 'detection_limit_too_high', 'exemption_claimed']),
       value: number,
       unit: text,
       limit: number,
@@ -80,6 +82,7 @@ export const requestSchema = object({
   delivery: oneOf(DELIVERIES),
   deliveryError: nullable(text),
   gapOpen: flag,
+  othersOpenInMail: integer,
   answerUrl: nullable(text),
   answer: nullable(answer),
   timeline: arrayOf(

@@ -2,6 +2,7 @@ import { isOpen, nextReminderAt } from '@packaging-tracker/rules/requests/states
 import { discardMail, sendSoon } from '../mail/outbox.js';
 import { groupBy } from '../platform/db/helpers.js';
 import { changePortfolio } from '../portfolio/change.js';
+import { stillNeeded } from './gaps.js';
 import { reminderLetter } from './letters.js';
 import {
   answerUrl,
@@ -34,7 +35,8 @@ export async function expireRequests(change) {
     const expired = rows.map((row) => advance(readRequest(row), 'expire', change.now));
     await saveRequests(change, link, expired);
     recordOnParts(change, link, 'request_expired', expired);
-    await tellAuthor(change.context, link, 'expired', expired);
+    const missed = await stillNeeded(change.trx, expired);
+    if (missed.length > 0) await tellAuthor(change.context, link, 'expired', missed);
   }
   const next = await open.orderBy('dueAt').limit(1).executeTakeFirst();
   if (next) change.wakeAt(next.dueAt);
@@ -48,14 +50,19 @@ async function remind(change, linkId) {
   await updateLink(trx, link, { remindAt: nextReminderAt(link.sentAt, now) });
 
   const open = (await requestsOfLink(trx, linkId)).filter(({ state }) => isOpen(state));
+  const needed = await stillNeeded(trx, open);
   const topic = reminderTopic(link);
-  const invitation = { url: answerUrl(context.config, link.token), message: link.message };
   await discardMail(context, topic);
-  await mailSupplier(context, link, reminderLetter(wordingFor(link), open, invitation), { topic });
+  if (needed.length === 0) return;
+  const invitation = { url: answerUrl(context.config, link.token), message: link.message };
+  await mailSupplier(context, link, reminderLetter(wordingFor(link), needed, invitation), {
+    topic,
+  });
+  const reminded = new Set(needed.map(({ id }) => id));
   await saveRequests(
     change,
     link,
-    open.map((request) => withEvent(request, 'reminded', now)),
+    open.filter(({ id }) => reminded.has(id)).map((request) => withEvent(request, 'reminded', now)),
   );
 }
 

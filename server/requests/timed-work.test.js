@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { openPage, postAnswer, useMailingServer, workspaceWithCap } from '../testing/requests.js';
+import {
+  cap,
+  openPage,
+  postAnswer,
+  skuWith,
+  useMailingServer,
+  workspaceWithCap,
+} from '../testing/requests.js';
 import { QUIET_DAY } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
 import { acceptAnswer } from './review.js';
@@ -61,6 +68,16 @@ describeOnBoth('requests over time', (engine) => {
     server.inbox.refusal = () => null;
     await server.setClock(day(13));
     assert.equal(reminders(), 0);
+  });
+
+  test('nobody is chased once the gap has closed another way', async () => {
+    const { admin, supplier, day, reminders, now } = await asked();
+    await server.save(admin.workspaceId, [
+      skuWith('S1', [cap(supplier, { missingFields: ['weight'] })]),
+    ]);
+    for (const days of [7, 12, 14]) await server.setClock(day(days));
+    assert.deepEqual([reminders(), (await now()).timeline.length], [0, 2]);
+    assert.deepEqual(await admin.all('/notifications'), []);
   });
 
   test('a late answer is taken for 30 days and reviewed like any other', async () => {

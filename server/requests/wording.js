@@ -22,3 +22,6 @@ export function wordingFor(link, language = link.language) {
     },
   };
 }
+
+/** For commands, the back office and the titles of documents. */
+export const inEnglish = wordingFor({}, 'en');

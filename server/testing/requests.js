@@ -68,6 +68,24 @@ export async function workspaceWithCap(
   return { admin, supplier, address: supplier.contactEmail, supplierId, ask, read };
 }
 
+/** A workspace whose supplier has been asked, in one mail, about the parts CAP-1 to CAP-`size`. */
+export async function askedAboutRange(server, size, missingFields) {
+  const supplier = newSupplier();
+  const parts = Array.from({ length: size }, (_, index) =>
+    cap(supplier, {
+      name: 'Screw cap with tamper band, white',
+      partCode: `CAP-${index + 1}`,
+      missingFields,
+    }),
+  );
+  const admin = await server.workspace(parts.map((part) => skuWith(part.partCode, [part])));
+  const [{ id: supplierId }] = await admin.all('/suppliers');
+  const { body } = await admin.post('/supplier-requests/batch', { supplierId });
+  const requests = async () =>
+    new Map((await admin.all('/supplier-requests')).map((one) => [one.partCode, one]));
+  return { admin, address: supplier.contactEmail, url: body.items[0].answerUrl, requests };
+}
+
 export const openPage = (url) => call(url, 'GET', '');
 
 /** Posts the supplier's form as a browser does. `files` maps names to bytes. */

@@ -29,8 +29,14 @@ const Review = ({ fields, answer: { review, flags, entries } }) => {
   const remarks = [
     review.overridden && t('answer.acceptedOverridden'),
     left.length > 0 && t('answer.acceptedPartly', { fields: fieldNames.list(left) }),
-  ];
-  return <Callout tone="success" title={title} message={remarks.filter(Boolean).join(' ')} />;
+  ].filter(Boolean);
+  return (
+    <Callout
+      tone={remarks.length > 0 ? 'warning' : 'success'}
+      title={title}
+      message={remarks.join(' ')}
+    />
+  );
 };
 
 const Answer = ({ request: { fields, answer } }) => {

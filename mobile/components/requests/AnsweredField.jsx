@@ -48,6 +48,7 @@ const AnsweredField = ({ field, entry = { status: 'unanswered' }, flags }) => {
   const styles = useStyles();
   const fieldNames = useFieldNames();
   const { status, measures = [], text, reason } = entry;
+  const exemption = flags.find((flag) => flag.field === field && !flag.measure);
   return (
     <Column gap="sm" style={styles.field}>
       <Row spread wrap>
@@ -67,6 +68,7 @@ const AnsweredField = ({ field, entry = { status: 'unanswered' }, flags }) => {
       ))}
       {text && <Text selectable>{text}</Text>}
       {reason && <Text selectable>{reason}</Text>}
+      {exemption && <Callout tone="danger" message={t('answer.exemption_claimed', exemption)} />}
       {status === 'incomplete' && <Text color="warning">{t('answer.incompleteNote')}</Text>}
     </Column>
   );

@@ -8,6 +8,8 @@ const ADVICE = {
   override_needed: (id, { message }) => `${message}\nTo accept it all the same, add --override.`,
 };
 
+const WHOLE_ANSWER_OPTION = ['--whole-answer', 'also every other part that the same answer covers'];
+
 async function giveVerdict(operation, id, options) {
   const operations = await import('../../requests/review.js');
   try {
@@ -36,21 +38,20 @@ export default (program) => {
     });
 
   defineCommand(program, 'request accept <id>', "Accept a supplier's answer, and close its gaps")
+    .option(...WHOLE_ANSWER_OPTION)
     .option('--override', 'accept values that do not show conformity with Article 5')
     .action(async (id, options) => {
       const { describeAcceptance } = await import('../../requests/listing.js');
-      const request = await giveVerdict('acceptAnswer', id, { override: options.override });
+      const request = await giveVerdict('acceptAnswer', id, options);
       printResult(options, request, describeAcceptance(request));
     });
 
   defineCommand(program, 'request reject <id>', "Reject a supplier's answer, and tell them why")
     .requiredOption('--reason <text>', 'the reason, which the supplier will read')
+    .option(...WHOLE_ANSWER_OPTION)
     .action(async (id, options) => {
-      const request = await giveVerdict('rejectAnswer', id, { reason: options.reason });
-      printResult(
-        options,
-        request,
-        `Rejected. The server mails the reason to ${request.contactEmail}.`,
-      );
+      const { describeRejection } = await import('../../requests/listing.js');
+      const request = await giveVerdict('rejectAnswer', id, options);
+      printResult(options, request, describeRejection(request));
     });
 };
