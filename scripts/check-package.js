@@ -38,16 +38,17 @@ async function runMainJob(cwd) {
   const { id } = await command(['workspace', 'create', 'Installed']);
   const email = 'admin@example.com';
   await command(['user', 'add', email, '--workspace', id, '--role', 'admin'], PASSWORD);
-  await command([
-    'import',
-    'skus',
-    'node_modules/packaging-tracker/examples/skus.csv',
-    '--workspace',
-    id,
-  ]);
+  for (const table of ['skus', 'documents', 'volumes']) {
+    const example = `node_modules/packaging-tracker/examples/${table}.csv`;
+    await command(['import', table, example, '--workspace', id]);
+  }
   await whileServing(['serve'], async (url) => {
     const admin = await signedIn(url, { email, workspaceId: id });
     assert.equal((await admin.get('/next-step')).body.ruleId, 'expired-doc');
+    // Its index is drawn in a worker, with fonts from another package.
+    const [sku] = await admin.all('/skus/lookup?payload=SKU-1001');
+    const pack = await admin.get(`/evidence-pack?sku=${sku.id}`);
+    assert.ok(pack.body.includes('index.pdf'));
   });
   await whileServing(['demo'], async (url) =>
     assert.match((await call(url, 'GET', '/app/')).body, /<script/),
@@ -62,7 +63,7 @@ try {
     npmIn(folder, 'install', '--no-audit', '--no-fund', SOURCES[name]());
     assert.ok(!existsSync(path.join(folder, 'node_modules/expo')), 'Expo came along');
     await runMainJob(folder);
-    console.log(`Installed from ${name}: import, serve and demo work.`);
+    console.log(`Installed from ${name}: imports, serve, an evidence pack and demo work.`);
   }
 } finally {
   rmSync(scratch, { recursive: true, force: true });
