@@ -1,6 +1,6 @@
 import { translator, wordingIn } from '../platform/i18n.js';
 import { COLOURS, createPdf, pdfBytes } from '../platform/pdf/document.js';
-import { useStyle } from '../platform/pdf/text.js';
+import { drawLine, LINE_SPACING, wrap } from '../platform/pdf/text.js';
 
 const FRAME = 28;
 const SIDE = 90;
@@ -30,11 +30,15 @@ function drawSeal(pdf, y) {
 
 /** Centres text in the band from `top`, in smaller type if that is what it takes to fit. */
 function drawBand(pdf, text, { top, height, ...style }) {
-  const options = { width: pdf.page.width - 2 * SIDE, align: 'center' };
-  const needed = (size) => useStyle(pdf, { ...style, size }).heightOfString(text, options);
-  let { size } = style;
-  while (needed(size) > height) size *= 0.9;
-  pdf.text(text, SIDE, top + (height - needed(size)) / 2, options);
+  const width = pdf.page.width - 2 * SIDE;
+  const lines = wrap(pdf, text, style, width);
+  const step = style.size * LINE_SPACING;
+  const spare = height - lines.length * step;
+  if (spare < 0) return drawBand(pdf, text, { top, height, ...style, size: style.size * 0.9 });
+  lines.forEach((line, index) => {
+    const y = top + spare / 2 + index * step;
+    drawLine(pdf, line, { ...style, align: 'center' }, { x: SIDE, y, width });
+  });
 }
 
 export function drawCertificate({ id, holder, course, score, issuedAt, language }) {

@@ -1,9 +1,6 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import { openSync } from 'fontkit';
 import PDFDocument from 'pdfkit';
-
-const FONT_FILES = { regular: 'DejaVuSans.ttf', bold: 'DejaVuSans-Bold.ttf' };
+import { mainFonts } from './fonts.js';
 
 const STANDARD_FONTS = Object.entries({ regular: 'Helvetica', bold: 'Helvetica-Bold' });
 
@@ -16,23 +13,6 @@ export const COLOURS = {
   warning: '#a3261c',
   warningTint: '#fbeeec',
 };
-
-const FIRST_LIGATURE = 0xfb00;
-
-function openFont(file) {
-  const font = openSync(createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${file}`));
-  // fontkit remembers a glyph's character from its first use. An E first met as part of an É
-  // would have none, and drop out of copied text in every later document.
-  for (const codePoint of font.characterSet) {
-    if (codePoint < FIRST_LIGATURE) font.glyphForCodePoint(codePoint);
-  }
-  return font;
-}
-
-// Parsing a font costs more than a short document does, so documents share them.
-let fonts;
-const embeddedFonts = () =>
-  (fonts ??= Object.entries(FONT_FILES).map(([name, file]) => [name, openFont(file)]));
 
 /**
  * An A4 pdfkit document with the fonts `regular` and `bold`, which cover every EU language.
@@ -49,7 +29,7 @@ export function createPdf({ title, language, createdAt, standardFonts, ...option
     info: { Title: title, CreationDate: new Date(createdAt) },
     ...options,
   });
-  for (const [name, font] of standardFonts ? STANDARD_FONTS : embeddedFonts())
+  for (const [name, font] of standardFonts ? STANDARD_FONTS : mainFonts())
     pdf.registerFont(name, font);
   return pdf.font('regular').fillColor(COLOURS.ink);
 }

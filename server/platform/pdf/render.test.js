@@ -21,6 +21,11 @@ test('text can be copied in any EU alphabet, whatever was rendered before', asyn
   );
 });
 
+test('East Asian names are printed, and scripts that would come out wrong are spelled out', async () => {
+  const text = await pdfText(await renderPdf(paragraph('茉莉花茶 パッケージ 고추장 tea, שם ไ')));
+  assert.match(text, /茉莉花茶 ?パッケージ ?고추장 ?tea, \[U\+05E9 U\+05DD\] \[U\+0E44\]/);
+});
+
 test('a table repeats its header on each page and loses nothing of a row taller than one', async () => {
   const rows = [['word '.repeat(3000)], ['Last row']];
   const table = { type: 'table', columns: [{ title: 'Header' }], rows };

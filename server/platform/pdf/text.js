@@ -1,4 +1,5 @@
 import { COLOURS } from './document.js';
+import { eastAsianFont, printable, runsOf } from './fonts.js';
 
 export const LINE_SPACING = 1.38;
 
@@ -10,25 +11,30 @@ export function ensureRoom(pdf, height) {
   if (roomLeft(pdf) < height) pdf.addPage();
 }
 
-export const useStyle = (pdf, { size, bold, colour = 'ink' }) =>
-  pdf
-    .font(bold ? 'bold' : 'regular')
-    .fontSize(size)
-    .fillColor(COLOURS[colour] ?? colour);
+function useFont(pdf, { size, bold }, eastAsian) {
+  if (eastAsian) pdf.registerFont('eastAsian', eastAsianFont());
+  return pdf.font(eastAsian ? 'eastAsian' : bold ? 'bold' : 'regular').fontSize(size);
+}
+
+const widthOf = (pdf, text, style) =>
+  runsOf(text).reduce(
+    (width, run) => width + useFont(pdf, style, run.eastAsian).widthOfString(run.text),
+    0,
+  );
 
 /** Cuts a word that is wider than a line, after a separator where there is one. */
-function cutWord(pdf, word, width) {
+function cutWord(pdf, word, style, width) {
   const pieces = [];
   let piece = '';
   let used = 0;
   for (const character of word) {
-    const advance = pdf.widthOfString(character);
+    const advance = widthOf(pdf, character, style);
     if (piece && used + advance > width) {
       const joint = piece.search(/[^/_-]*$/);
       const end = joint > piece.length / 2 ? joint : piece.length;
       pieces.push(piece.slice(0, end));
       piece = piece.slice(end);
-      used = pdf.widthOfString(piece);
+      used = widthOf(pdf, piece, style);
     }
     piece += character;
     used += advance;
@@ -41,23 +47,22 @@ function cutWord(pdf, word, width) {
  * without them a table row cannot continue on the next page.
  */
 export function wrap(pdf, text, style, width) {
-  useStyle(pdf, style);
-  const space = pdf.widthOfString(' ');
+  const space = widthOf(pdf, ' ', style);
   const lines = [];
-  for (const paragraph of String(text ?? '').split(/\r\n?|\n/)) {
+  for (const paragraph of printable(String(text ?? '')).split(/\r\n?|\n/)) {
     let line = '';
     let used = 0;
     for (const word of paragraph.split(/[ \p{Cc}]+/u).filter(Boolean)) {
-      const wordWidth = pdf.widthOfString(word);
+      const wordWidth = widthOf(pdf, word, style);
       if (line && used + space + wordWidth <= width) {
         line += ` ${word}`;
         used += space + wordWidth;
         continue;
       }
       if (line) lines.push(line);
-      const pieces = wordWidth > width ? cutWord(pdf, word, width) : [word];
+      const pieces = wordWidth > width ? cutWord(pdf, word, style, width) : [word];
       line = pieces.pop();
-      used = pdf.widthOfString(line);
+      used = pieces.length > 0 ? widthOf(pdf, line, style) : wordWidth;
       lines.push(...pieces);
     }
     lines.push(line);
@@ -65,12 +70,17 @@ export function wrap(pdf, text, style, width) {
   return lines;
 }
 
-/** Draws one line without moving the cursor. */
+const SLACK_BEFORE = { center: 0.5, right: 1 };
+
+/** Draws one of `wrap`'s lines without moving the cursor. */
 export function drawLine(pdf, line, style, { x, y, width }) {
+  const { colour = 'ink', align } = style;
   const cursor = pdf.y;
-  useStyle(pdf, style);
-  const left = style.align === 'right' ? x + width - pdf.widthOfString(line) : x;
-  pdf.text(line, left, y, { lineBreak: false });
+  pdf.fillColor(COLOURS[colour] ?? colour);
+  pdf.x = align in SLACK_BEFORE ? x + (width - widthOf(pdf, line, style)) * SLACK_BEFORE[align] : x;
+  for (const { text, eastAsian } of runsOf(line)) {
+    useFont(pdf, style, eastAsian).text(text, pdf.x, y, { lineBreak: false });
+  }
   pdf.y = cursor;
 }
 
