@@ -33,7 +33,7 @@ export const DEADLINES = [
   fixed('2030-01-01', 'reuse-targets-2030', '29', 'reuseOperators'),
   earliest('2030-01-01', 'reuse-proof', '30(4)', 'reuseOperators'),
   fixed('2030-01-01', 'refill-floor-space', '28(5)', 'largeShops'),
-  earliest('2031-06-30', 'first-reuse-report', '31(2)', 'reuseOperators'),
+  fixed('2031-06-30', 'first-reuse-report', '31(2)', 'reuseOperators'),
   earliest('2031-08-12', 'unlabelled-stock', '12(12)', 'all'),
   earliest('2032-02-12', 'unlabelled-reusable-stock', '12(12)', 'all'),
   earliest('2035-01-01', 'recycled-at-scale', '6(2)(b)', 'manufacturersAndImporters'),
