@@ -107,12 +107,22 @@ test('a file name tells the recipient what it is', () => {
   );
   assert.equal(
     documentFileName('A/7', { ...document, kind: 'substance', component: 'Füße', title: 'PFAS' }),
-    'A-7_Substance-Declaration_Fusse_PFAS_v3_de.pdf',
+    'A-7_Substance-Declaration_Füße_PFAS_v3_de.pdf',
   );
+  assert.deepEqual(['МЛЯКО 7', 'Δήλωση', '牛乳/1', 'Fu\u0308ße', 'a\u202eb'].map(skuFolderName), [
+    'МЛЯКО-7',
+    'Δήλωση',
+    '牛乳-1',
+    'Füße',
+    'a-b',
+  ]);
 });
 
 test('no text makes an unsafe file name, and names never collide', () => {
-  const text = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('..', '../a', 'NUL', '-r'));
+  const text = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom('..', '../a', 'NUL', '-r', '牛'.repeat(200), '𠮷'.repeat(200)),
+  );
   fc.assert(
     fc.property(text, text, (code, title) => {
       const name = documentFileName(code, {
@@ -121,7 +131,8 @@ test('no text makes an unsafe file name, and names never collide', () => {
         component: title,
         version: 1,
       });
-      assert.match(name, /^\w[\w.-]{0,200}$/);
+      assert.match(name, /^(?![.-])[\p{L}\p{M}\w.-]+$/u);
+      assert.ok(Buffer.byteLength(name) <= 230);
       assert.doesNotMatch(skuFolderName(code), /\.\.|^nul$|^$/i);
     }),
     { seed: 40 },

@@ -1,4 +1,4 @@
-// Names stay in English and ASCII: they reach people in any country, through any mail program.
+// Kinds are named in English, because a file reaches people in any country.
 const KIND_NAMES = {
   doc: 'Declaration-of-Conformity',
   dossier: 'Technical-Dossier',
@@ -14,32 +14,26 @@ const EXTENSIONS = {
   'image/png': 'png',
 };
 
-// Letters that Unicode does not split into a base and an accent.
-const PLAIN_LETTERS = {
-  ß: 'ss',
-  æ: 'ae',
-  Æ: 'AE',
-  œ: 'oe',
-  Œ: 'OE',
-  ø: 'o',
-  Ø: 'O',
-  ł: 'l',
-  Ł: 'L',
-};
-
-const MAX_PIECE_LENGTH = 40;
+// A name has up to three pieces of users' text, and file systems allow it 255 bytes.
+const MAX_PIECE_BYTES = 60;
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 
-/** Users' text as a piece of a file name that is safe on every system. It may come out empty. */
+const utf8Length = (text) => encodeURIComponent(text).replace(/%../g, '.').length;
+
+function shortened(text) {
+  const letters = Array.from(text).slice(0, MAX_PIECE_BYTES);
+  while (utf8Length(letters.join('')) > MAX_PIECE_BYTES) letters.pop();
+  return letters.join('');
+}
+
+/** Users' text, in any script, as a piece of a file name that is safe everywhere. It may be empty. */
 const namePiece = (text) =>
-  (text ?? '')
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæÆœŒøØłŁ]/g, (letter) => PLAIN_LETTERS[letter])
-    .replace(/[^\w.]+/g, '-')
-    .replace(/[.-]{2,}/g, '-')
-    .slice(0, MAX_PIECE_LENGTH)
-    .replace(/^[.-]+|[.-]+$/g, '');
+  shortened(
+    (text ?? '')
+      .normalize('NFKC')
+      .replace(/[^\p{L}\p{M}\d_.]+/gu, '-')
+      .replace(/[.-]{2,}/g, '-'),
+  ).replace(/^[.-]+|[.-]+$/g, '');
 
 export const skuFolderName = (code) => namePiece(code).replace(WINDOWS_DEVICE, 'SKU-$1') || 'SKU';
 
@@ -60,6 +54,9 @@ export function documentFileName(skuCode, document) {
 
 /** The name of a JSON passport's readable copy. */
 export const readableFileName = ({ fileName }) => fileName.replace(/\.json$/, '_readable.pdf');
+
+/** The end of a photo's id tells it from the SKU's others. */
+export const photoFileName = (skuCode, id) => `${skuFolderName(skuCode)}_Photo_${id.slice(-8)}.jpg`;
 
 export function evidencePackFileName(skuCodes, today) {
   const subject = skuCodes.length === 1 ? skuFolderName(skuCodes[0]) : `${skuCodes.length}-SKUs`;

@@ -37,6 +37,7 @@ describeOnBoth('photos', (engine) => {
     assert.deepEqual([reply.body.caption, reply.body.takenAt], ['Lid', '2027-06-01T08:00:00.000Z']);
     const { width, height, exif } = await (await stored(reply)).metadata();
     assert.deepEqual([width, height, exif], [1024, 2048, undefined]);
+    assert.match(reply.body.fileName, /^TRAY-1_Photo_\w{8}\.jpg$/);
     assert.deepEqual(await listed(), [reply.body]);
   });
 

@@ -1,12 +1,20 @@
+import { photoFileName } from '@packaging-tracker/rules/documents/file-names';
+
 const photoRows = (db) =>
   db
     .selectFrom('photos')
     .innerJoin('users', 'users.id', 'photos.authorId')
+    .innerJoin('skus', 'skus.id', 'photos.skuId')
     .selectAll('photos')
-    .select('users.displayName as author');
+    .select(['users.displayName as author', 'skus.code as skuCode']);
 
 const present = (row) =>
-  row && { ...row, state: 'uploaded', mime: 'image/jpeg', fileName: `photo-${row.id}.jpg` };
+  row && {
+    ...row,
+    state: 'uploaded',
+    mime: 'image/jpeg',
+    fileName: photoFileName(row.skuCode, row.id),
+  };
 
 export const findPhoto = async (db, id) =>
   present(await photoRows(db).where('photos.id', '=', id).executeTakeFirst());

@@ -83,7 +83,7 @@ describeOnBoth('the evidence pack', (engine) => {
     ];
     assert.equal(new Set(names.map((name) => name.toLowerCase())).size, 4 + 2 * codes.length);
     for (const name of names.slice(4))
-      assert.match(name, /^(?!index\.pdf\/|NUL\/)\w[\w.-]*\/\w[\w.-]*$/);
+      assert.match(name, /^(?!index\.pdf\/|NUL\/)\p{L}[\p{L}\w.-]*\/\p{L}[\p{L}\w.-]*$/u);
   });
 
   test('it takes 1 to 200 SKUs, all of the workspace', async () => {
