@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { holderOf, keyFor } from '../testing/backoffice.js';
 import { signedIn } from '../testing/client.js';
 import { useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
+import { addMember, resetPassword } from './users.js';
 
 describeOnBoth('the account commands', (engine) => {
   const server = useServer({ engine, now: null });
@@ -50,6 +52,38 @@ describeOnBoth('the account commands', (engine) => {
     assert.deepEqual(
       (await server.command(['user', 'list', '--workspace', id, '--json'])).json.items,
       [],
+    );
+  });
+
+  it('give no workspace to whoever registered an email first through another', async () => {
+    const [ours, theirs] = [await server.workspace(), await server.workspace()];
+    const [email, password] = ['chief@example.com', 'the stranger chose this'];
+    const website = holderOf(server, await keyFor(server, theirs));
+    await website.put(`/members/${email}`, { role: 'viewer', password });
+    const stranger = await signedIn(server.url, { email, password, workspaceId: ours.workspaceId });
+    const add = ['user', 'add', email, '--workspace', ours.workspaceId, '--role', 'admin'];
+
+    const refused = await server.command(add, { input: 'what the chief was told' });
+    assert.equal(refused.code, 1);
+    assert.match(refused.stderr, /someone else chose.*"user password"/);
+    assert.equal((await stranger.get('/skus')).status, 403);
+
+    await resetPassword(server.context, email, () => 'what the chief was told');
+    assert.equal((await server.command(add)).code, 0);
+    assert.equal((await stranger.get('/skus')).status, 401);
+  });
+
+  it('notice an email that is registered while the password is being typed', async () => {
+    const [ours, theirs] = [await server.workspace(), await server.workspace()];
+    const member = { email: 'late@example.com', role: 'admin' };
+    async function password() {
+      const { workspaceId } = theirs;
+      await addMember(server.context, { ...member, workspaceId, password: 'their password' });
+      return 'our password';
+    }
+    await assert.rejects(
+      addMember(server.context, { ...member, workspaceId: ours.workspaceId, password }),
+      { code: 'account_exists' },
     );
   });
 });

@@ -2,8 +2,9 @@ import { ROLES } from '@packaging-tracker/rules/roles';
 import { string } from 'yup';
 import { InputError } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
-import { hashPassword } from './passwords.js';
-import { requireWorkspace } from './workspaces.js';
+import { forgetUses, spend } from '../platform/rate-limit.js';
+import { checkPassword, hashPassword } from './passwords.js';
+import { requireWorkspace, workspacesOf } from './workspaces.js';
 
 export const emailKey = (email) => email.trim().toLowerCase();
 
@@ -24,51 +25,92 @@ async function requireUser(db, email) {
   return user;
 }
 
-/**
- * Adds or changes a membership. `password` counts only for a new user, and may be a function that
- * is asked only then. `keepName` leaves an existing user's name alone.
- */
-export async function addMember(
-  { db, clock },
-  { workspaceId, email, role, name, password, keepName },
-) {
+const given = (password) => (typeof password === 'function' ? password() : password);
+
+function checkMember({ email, role, name }) {
   if (!string().required().email().max(254).isValidSync(emailKey(email))) {
     throw new InputError(`"${email}" is not an email address.`);
   }
   if (!ROLES.includes(role)) throw new InputError(`The role must be one of ${ROLES.join(', ')}.`);
   if (name?.length > 200) throw new InputError('A name has at most 200 characters.');
-  await requireWorkspace(db, workspaceId);
-  const displayName = name?.trim();
-  const known = await findUser(db, email);
-  const passwordHash =
-    !known && (await hashPassword(typeof password === 'function' ? await password() : password));
+}
 
-  return db.transaction().execute(async (trx) => {
-    if (!known) {
-      await trx
-        .insertInto('users')
-        .values({
-          id: newId(),
-          email: emailKey(email),
-          displayName: displayName || emailKey(email).split('@')[0],
-          passwordHash,
-          locale: 'en',
-          biometricsEnabled: 0,
-          createdAt: clock.instant(),
-        })
-        .onConflict((conflict) => conflict.column('email').doNothing())
-        .execute();
-    } else if (displayName && !keepName) {
-      await trx.updateTable('users').set({ displayName }).where('id', '=', known.id).execute();
-    }
-    const { id } = await findUser(trx, email);
-    await trx
-      .insertInto('memberships')
-      .values({ userId: id, workspaceId, role })
-      .onConflict((conflict) => conflict.columns(['userId', 'workspaceId']).doUpdateSet({ role }))
-      .execute();
-    return { id };
+/**
+ * Emails are not verified, so an account belongs to whoever chose its password. One that another
+ * workspace's key made joins only with that password, or when the caller vouches for it.
+ */
+async function refuseStranger(context, user, { workspaceId, password, existingAccount }) {
+  const isOfAnother = user.createdByWorkspaceId && user.createdByWorkspaceId !== workspaceId;
+  if (typeof password !== 'string' && (existingAccount || !isOfAnother)) return;
+  if ((await workspacesOf(context.db, user.id)).some(({ id }) => id === workspaceId)) return;
+  const offered = await given(password);
+  if (offered) {
+    const guesses = { key: `join ${workspaceId} ${user.id}`, most: 10, windowMs: 15 * 60_000 };
+    await spend(context, guesses);
+    if (await checkPassword(user.passwordHash, offered)) return forgetUses(context, guesses);
+  }
+  throw new InputError(`${user.email} has an account whose password someone else chose.`, {
+    status: 409,
+    code: 'account_exists',
   });
+}
+
+async function newUser({ clock }, { workspaceId, email, name, password, byKey }) {
+  return {
+    id: newId(),
+    email: emailKey(email),
+    displayName: name?.trim() || emailKey(email).split('@')[0],
+    passwordHash: await hashPassword(password),
+    locale: 'en',
+    biometricsEnabled: 0,
+    createdByWorkspaceId: byKey ? workspaceId : null,
+    createdAt: clock.instant(),
+  };
+}
+
+const grantRole = (db, userId, { workspaceId, role }) =>
+  db
+    .insertInto('memberships')
+    .values({ userId, workspaceId, role })
+    .onConflict((conflict) => conflict.columns(['userId', 'workspaceId']).doUpdateSet({ role }))
+    .execute();
+
+async function addNew(context, member) {
+  const user = await newUser(context, member);
+  const isFirst = await context.db.transaction().execute(async (trx) => {
+    const inserted = await trx
+      .insertInto('users')
+      .values(user)
+      .onConflict((conflict) => conflict.column('email').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (inserted) await grantRole(trx, user.id, member);
+    return inserted;
+  });
+  // Someone else may have registered the email meanwhile.
+  return isFirst ? { id: user.id, isNewUser: true } : addMember(context, member);
+}
+
+/**
+ * Adds or changes a membership: `{ workspaceId, email, role, name, password, existingAccount }`.
+ * `password` may be a function, which is asked only when one is needed. `byKey` says that the
+ * workspace's own key is asking, which may not rename an existing user.
+ */
+export async function addMember(context, member) {
+  const { db } = context;
+  checkMember(member);
+  await requireWorkspace(db, member.workspaceId);
+  const user = await findUser(db, member.email);
+  if (!user) return addNew(context, { ...member, password: await given(member.password) });
+
+  await refuseStranger(context, user, member);
+  const displayName = !member.byKey && member.name?.trim();
+  await db.transaction().execute(async (trx) => {
+    if (displayName)
+      await trx.updateTable('users').set({ displayName }).where('id', '=', user.id).execute();
+    await grantRole(trx, user.id, member);
+  });
+  return { id: user.id, isNewUser: false };
 }
 
 /** Gives whether there was such a member. Each request checks membership, so it holds at once. */
@@ -98,7 +140,11 @@ export async function resetPassword({ db }, email, askPassword) {
   const { id } = await requireUser(db, email);
   const passwordHash = await hashPassword(await askPassword());
   await db.transaction().execute(async (trx) => {
-    await trx.updateTable('users').set({ passwordHash }).where('id', '=', id).execute();
+    await trx
+      .updateTable('users')
+      .set({ passwordHash, createdByWorkspaceId: null })
+      .where('id', '=', id)
+      .execute();
     await trx.deleteFrom('sessions').where('userId', '=', id).execute();
   });
   return { id };

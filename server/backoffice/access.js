@@ -3,7 +3,7 @@ import { bearerToken } from '../http/guard.js';
 import { InputError } from '../platform/errors.js';
 import { findLiveKey } from './keys.js';
 
-const refused = (status, code, message) => Object.assign(new InputError(message), { status, code });
+const refused = (status, code, message) => new InputError(message, { status, code });
 
 async function keyOf(context, request) {
   const secret = bearerToken(request);

@@ -1,53 +1,16 @@
 import multipart from '@fastify/multipart';
-import { MAX_PDF_BYTES } from '@packaging-tracker/rules/documents/limits';
-import { importDocuments } from '../documents/import-documents.js';
 import { importSkus } from '../imports/import-skus.js';
 import { importVolumes } from '../imports/import-volumes.js';
 import { MEGABYTE } from '../imports/tables/limits.js';
-import { InputError } from '../platform/errors.js';
-import { spool, spoolFolder } from '../platform/files/spool.js';
 import { anyObject, arrayOf, flag, integer, object, text } from '../platform/schemas.js';
+import { importUpload, UPLOAD_LIMITS } from './document-upload.js';
 
 const bodyLimit = 10 * MEGABYTE;
 const rows = { ...arrayOf(anyObject), maxItems: 10_000 };
-const UPLOAD_LIMITS = { files: 1, fileSize: MAX_PDF_BYTES, fields: 20, fieldSize: MEGABYTE };
 
 const outcome = (counts) => ({
   200: object({ ...counts, ignoredColumns: arrayOf(text), notices: arrayOf(text) }),
 });
-
-/** The form as a row of the documents table, and the bytes of its file. */
-async function readUpload(request) {
-  const cells = new Map();
-  let content, file;
-  for await (const part of request.parts()) {
-    if (part.type === 'file') [content, file] = [await part.toBuffer(), part.filename || 'file'];
-    else if (cells.has(part.fieldname)) throw new Error(`"${part.fieldname}" is there twice.`);
-    else if (part.valueTruncated) throw new Error(`"${part.fieldname}" is longer than 1 MB.`);
-    else cells.set(part.fieldname, part.value);
-  }
-  if (request.raw.readableAborted) throw new Error('the upload was cut short.');
-  if (!content) throw new Error('attach the document as "file".');
-  return { row: { ...Object.fromEntries(cells), file }, content };
-}
-
-async function importUpload(context, request) {
-  const { row, content } = await readUpload(request).catch((error) => {
-    if (error.statusCode === 413) throw error;
-    throw new InputError(`The multipart form cannot be read: ${error.message}`);
-  });
-  let result;
-  await spool(spoolFolder(context.config), content, async (location) => {
-    // Whatever the row calls its file, only the upload is ever read.
-    result = await importDocuments(
-      context,
-      request.caller.workspace.id,
-      { rows: [row] },
-      () => location,
-    );
-  });
-  return result;
-}
 
 export default async function importRoutes(app, context, config) {
   const skus = {

@@ -1,5 +1,5 @@
 import { ROLES } from '@packaging-tracker/rules/roles';
-import { addMember, findUser, removeMember } from '../accounts/users.js';
+import { addMember, removeMember } from '../accounts/users.js';
 import { nextStep } from '../next-step/plan.js';
 import { nextStepSchema } from '../next-step/schemas.js';
 import { notFound } from '../platform/errors.js';
@@ -10,7 +10,8 @@ import { requestSchema } from '../requests/schemas.js';
 import { operatorKey, workspaceKey } from './access.js';
 import importRoutes from './import-routes.js';
 import { createWorkspaceWithKey } from './keys.js';
-import { refuseStrangersAccount } from './join-check.js';
+
+const HOW_TO_JOIN = `If you know that it is this person's, send its password, or "existingAccount": true and no password.`;
 
 function memberRoutes(app, context, config) {
   const url = '/backoffice/members/:email';
@@ -19,15 +20,17 @@ function memberRoutes(app, context, config) {
   const put = {
     summary: 'Adds a member or changes their role. Name and password count only for a new user',
     params,
-    body: object({ role: oneOf(ROLES), name: text, password: text }, ['role']),
+    body: object({ role: oneOf(ROLES), name: text, password: text, existingAccount: flag }, [
+      'role',
+    ]),
     response: { 200: object({ id: text, isNewUser: flag }) },
   };
   app.put(url, { schema: put, config }, async ({ caller, params: { email }, body }) => {
-    const { role, name, password } = body;
-    const known = await findUser(context.db, email);
-    const member = { workspaceId: caller.workspace.id, email, role, name, password };
-    if (known) await refuseStrangersAccount(context, known, member);
-    return { ...(await addMember(context, { ...member, keepName: true })), isNewUser: !known };
+    const member = { ...body, workspaceId: caller.workspace.id, email, byKey: true };
+    return addMember(context, member).catch((error) => {
+      if (error.code === 'account_exists') error.message += ` ${HOW_TO_JOIN}`;
+      throw error;
+    });
   });
 
   const remove = { summary: 'Removes a member, at once', params, response: noContent };
@@ -49,18 +52,18 @@ function reviewRoutes(app, context, config) {
   });
   app.post(
     '/backoffice/supplier-requests/:id/accept',
-    options("Accepts a supplier's answer", object({ override: flag })),
-    ({ caller, params, body: { override } }) =>
-      acceptAnswer(context, params.id, { workspaceId: caller.workspace.id, override }),
+    options("Accepts a supplier's answer", object({ override: flag, wholeAnswer: flag })),
+    ({ caller, params, body: { override, wholeAnswer } }) =>
+      acceptAnswer(context, params.id, { workspaceId: caller.workspace.id, override, wholeAnswer }),
   );
   app.post(
     '/backoffice/supplier-requests/:id/reject',
     options(
       "Rejects a supplier's answer, and tells them why",
-      object({ reason: text }, ['reason']),
+      object({ reason: text, wholeAnswer: flag }, ['reason']),
     ),
-    ({ caller, params, body: { reason } }) =>
-      rejectAnswer(context, params.id, { workspaceId: caller.workspace.id, reason }),
+    ({ caller, params, body: { reason, wholeAnswer } }) =>
+      rejectAnswer(context, params.id, { workspaceId: caller.workspace.id, reason, wholeAnswer }),
   );
 }
 

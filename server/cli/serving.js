@@ -1,7 +1,5 @@
 import { InvalidArgumentError } from 'commander';
 
-const DRAIN_MS = 25_000;
-
 function asPort(value) {
   if (!/^\d+$/.test(value) || Number(value) > 65_535)
     throw new InvalidArgumentError('Use a number from 0 to 65535.');
@@ -23,6 +21,5 @@ export async function serveUntilStopped(context, address, onListening = () => {}
   console.log(`Listening on ${server.url}`);
   await onListening(server.url);
   context.log.info({ signal: await stopped }, 'finishing running requests');
-  setTimeout(() => server.app.server.closeAllConnections(), DRAIN_MS).unref();
   await server.close();
 }

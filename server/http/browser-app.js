@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 import { Refusal } from '../platform/errors.js';
 
-export const BROWSER_APP = fileURLToPath(new URL('../../dist/app', import.meta.url));
+const BROWSER_APP = fileURLToPath(new URL('../../dist/app', import.meta.url));
 
 // The refresh token lives in this origin, so nothing but our own scripts may run or be called.
 const POLICY = [

@@ -9,7 +9,7 @@ import { installGuard } from './guard.js';
 import { serveHealth } from './health.js';
 import { serveOpenApi } from './openapi.js';
 import { installRequestLog } from './request-log.js';
-import { installSecurityHeaders } from './security-headers.js';
+import { setSecurityHeaders } from './security-headers.js';
 
 /** The whole API on a context. It neither listens nor starts the timed work. */
 export async function buildServer(context) {
@@ -17,12 +17,17 @@ export async function buildServer(context) {
   const app = Fastify({
     trustProxy: context.config.trustProxy,
     bodyLimit: 64 * 1024,
-    requestTimeout: 600_000,
+    // A photo on a poor mobile link takes many minutes.
+    requestTimeout: 1_800_000,
+    // What still arrives on an open connection during a shutdown is served.
+    return503OnClosing: false,
     routerOptions: { maxParamLength: 320 },
     frameworkErrors: (error, request, reply) =>
-      reply.code(400).send({ code: 'bad_input', message: error.message }),
+      setSecurityHeaders(request, reply, () =>
+        reply.code(400).send({ code: 'bad_input', message: error.message }),
+      ),
   });
-  installSecurityHeaders(app);
+  app.addHook('onRequest', setSecurityHeaders);
   installRequestLog(app, context);
   installErrorReplies(app, context);
   await serveOpenApi(app);

@@ -1,13 +1,13 @@
-import { InputError, notFound, outageOf, Refusal } from '../platform/errors.js';
+import { InputError, notFound, outageOf, Refusal, tooLarge } from '../platform/errors.js';
 import { pickLanguage, translator } from '../platform/i18n.js';
 
 const MOST_NESTING = 32;
 
 const badInput = (cause) => new Refusal(400, 'common:errors.bad_input', { values: { cause } });
 
-function refusalFor(error) {
+function refusalFor(error, request) {
   if (error instanceof Refusal || error instanceof InputError) return error;
-  if (error.statusCode === 413) return new Refusal(413, 'common:errors.too_large');
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') return tooLarge(request.routeOptions.bodyLimit);
   if (error.statusCode === 404) return notFound();
   if (error.statusCode >= 400 && error.statusCode < 500) return badInput(error.message);
   return outageOf(error) ?? new Refusal(500, 'common:errors.internal');
@@ -29,12 +29,18 @@ export function installErrorReplies(app, { log }) {
     done();
   });
 
+  // A caller that sends all of an upload before it reads would otherwise never hear a refusal.
+  app.addHook('onResponse', ({ raw }, reply, done) => {
+    if (!raw.complete) raw.unpipe().resume();
+    done();
+  });
+
   app.setNotFoundHandler(async () => {
     throw notFound();
   });
 
   app.setErrorHandler(async (error, request, reply) => {
-    const { status, code, key, values, details, message, retryAfter } = refusalFor(error);
+    const { status, code, key, values, details, message, retryAfter } = refusalFor(error, request);
     if (status >= 500) log.error({ err: error, route: request.routeOptions.url }, 'request failed');
     if (retryAfter) reply.header('retry-after', retryAfter);
     const t =

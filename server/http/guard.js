@@ -7,7 +7,7 @@ import { upToDate } from '../portfolio/change.js';
 export const bearerToken = (request) =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
-export const unauthorized = () => new Refusal(401, 'common:errors.unauthorized');
+const unauthorized = () => new Refusal(401, 'common:errors.unauthorized');
 
 async function admit(context, request, { access = 'workspace', action }) {
   const token = bearerToken(request);

@@ -1,18 +1,19 @@
-// A route that serves a page replaces the policy with one of its own.
-const HEADERS = {
-  'cache-control': 'no-store',
-  'content-security-policy': "default-src 'none'; frame-ancestors 'none'; sandbox",
-  'cross-origin-opener-policy': 'same-origin',
-  'cross-origin-resource-policy': 'same-origin',
-  'referrer-policy': 'no-referrer',
-  'strict-transport-security': 'max-age=31536000',
-  'x-content-type-options': 'nosniff',
-  'x-frame-options': 'DENY',
-};
+import helmet from 'helmet';
 
-export function installSecurityHeaders(app) {
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.headers(HEADERS);
-    done();
-  });
+const NONE = ["'none'"];
+
+// A route that serves a page replaces the policy with one of its own.
+const applyHelmet = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: NONE, frameAncestors: NONE, sandbox: [] },
+  },
+  // The company's other hosts are not ours to bind.
+  strictTransportSecurity: { includeSubDomains: false },
+  xFrameOptions: { action: 'deny' },
+});
+
+export function setSecurityHeaders(request, reply, done) {
+  reply.header('cache-control', 'no-store');
+  applyHelmet(request.raw, reply.raw, done);
 }

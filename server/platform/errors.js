@@ -20,12 +20,19 @@ export class Refusal extends Error {
 
 /** Refused input from a command or the back office, whose messages are in English. */
 export class InputError extends Error {
-  status = 400;
-  code = 'bad_input';
+  constructor(message, { status = 400, code = 'bad_input' } = {}) {
+    super(message);
+    Object.assign(this, { status, code });
+  }
 }
 
 export const notFound = () => new Refusal(404, 'common:errors.not_found');
 export const forbidden = () => new Refusal(403, 'common:errors.forbidden');
+
+export function tooLarge(mostBytes) {
+  const limit = mostBytes < 2 ** 20 ? `${mostBytes / 2 ** 10} KB` : `${mostBytes / 2 ** 20} MB`;
+  return new Refusal(413, 'common:errors.too_large', { values: { limit } });
+}
 
 const BUSY = /^(SQLITE_BUSY|55P03$|40P01$|40001$)/;
 const FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|53100)$/;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createKey } from '../backoffice/keys.js';
 import { call, verbs } from './client.js';
 
@@ -20,3 +21,7 @@ export function uploadForm(fields, content, fileName = 'upload.pdf') {
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   return form;
 }
+
+/** Passes for a PDF, costs nothing to make, and is never the same twice. */
+export const fillerPdf = (bytes = 2000) =>
+  Buffer.from(`%PDF-1.4\n% ${randomUUID()}\n`.padEnd(bytes - 5) + '%%EOF');

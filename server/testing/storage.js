@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync, readdirSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { describe } from 'node:test';
 import pg from 'pg';
+import { spoolFolder } from '../platform/files/spool.js';
 import { needsPostgres } from './needs.js';
 
 async function onPostgres(statement) {
@@ -36,3 +38,16 @@ export function describeOnBoth(name, suite) {
 
 /** The keys of all that is in a context's file store. */
 export const storedKeys = ({ files }) => Readable.from(files.keys()).toArray();
+
+/** The settings for empty storage that lasts as long as one test. */
+export async function storageFor(test, engine) {
+  const { env, remove } = await createStorage(engine);
+  test.after(remove);
+  return env;
+}
+
+/** The paths of the uploads that are on their way in, or were left half written. */
+export function spooled({ DATA_DIR }) {
+  const folder = spoolFolder({ dataDir: DATA_DIR });
+  return existsSync(folder) ? readdirSync(folder).map((name) => path.join(folder, name)) : [];
+}

@@ -7,6 +7,21 @@ const withUsers = async (work) => {
   return withContext((context) => work(users, context));
 };
 
+async function addUser(email, options) {
+  const { workspace: workspaceId, name, existingAccount } = options;
+  const role = options.role.toLowerCase();
+  const member = { workspaceId, email, role, name, existingAccount, password: askPassword };
+  const { id, isNewUser } = await withUsers((users, context) =>
+    users.addMember(context, member),
+  ).catch((error) => {
+    if (error.code === 'account_exists')
+      error.message += ` If you know that it is this person's, add --existing-account. Otherwise run "user password" first, which shuts out whoever holds it.`;
+    throw error;
+  });
+  if (!isNewUser) console.error(`${email} has an account already, and keeps its password.`);
+  printResult(options, { id }, `${email} has the role ${role}.`);
+}
+
 export default (program) => {
   defineCommand(
     program,
@@ -16,18 +31,8 @@ export default (program) => {
     .requiredOption(...WORKSPACE_OPTION)
     .requiredOption('--role <role>', 'viewer, member or admin')
     .option('--name <name>', 'the name that colleagues and suppliers see')
-    .action(async (email, options) => {
-      const { workspace: workspaceId, name } = options;
-      const member = {
-        workspaceId,
-        email,
-        role: options.role.toLowerCase(),
-        name,
-        password: askPassword,
-      };
-      const result = await withUsers((users, context) => users.addMember(context, member));
-      printResult(options, result, `${email} has the role ${member.role}.`);
-    });
+    .option('--existing-account', "add an account that another workspace's key made")
+    .action(addUser);
 
   defineCommand(program, 'user list', "List a workspace's members")
     .requiredOption(...WORKSPACE_OPTION)

@@ -4,7 +4,7 @@ import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
-// A request may take ten minutes, and a command waits as long for a lock.
+// Longer than any request may take, or any command waits for a lock.
 const ABANDONED_AFTER_MS = 3_600_000;
 
 export const spoolFolder = (config) => path.join(config.dataDir, 'spool');
