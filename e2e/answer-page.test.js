@@ -3,7 +3,7 @@ import { it } from 'node:test';
 import { KNOWN_FIELDS } from '@packaging-tracker/rules/fields';
 import axe from 'axe-core';
 import { pdfSaying } from '../server/testing/documents.js';
-import { cap, newSupplier, skuWith, workspaceWithCap } from '../server/testing/requests.js';
+import { askedAboutRange, workspaceWithCap } from '../server/testing/requests.js';
 import { button, describeInBrowser, screenshots, see } from './support/index.js';
 
 async function assertAccessible(page) {
@@ -17,7 +17,23 @@ async function assertAccessible(page) {
     );
   }
   assert.ok(await page.evaluate(() => document.documentElement.scrollWidth <= window.innerWidth));
+  const tooSmall = await page.$$eval('a, button, input, textarea', (controls) =>
+    controls
+      .map((control) => control.closest('label') ?? control)
+      .filter(
+        ({ offsetHeight: height, offsetWidth: width }) =>
+          height > 0 && Math.min(height, width) < 44,
+      )
+      .map(({ outerHTML }) => outerHTML),
+  );
+  assert.deepEqual(tooSmall, []);
 }
+
+const pdfNamed = async (name) => ({
+  name,
+  mimeType: 'application/pdf',
+  buffer: await pdfSaying(name),
+});
 
 describeInBrowser("the supplier's page", ({ server, open }) => {
   it('is accessible on a small phone: blank, with errors and when done', async () => {
@@ -55,28 +71,60 @@ describeInBrowser("the supplier's page", ({ server, open }) => {
     await assertAccessible(page);
   });
 
-  it('takes one statement and one file for 40 parts, across a saved draft, without scripts', async () => {
-    const supplier = newSupplier();
-    const parts = Array.from({ length: 40 }, (_, index) =>
-      cap(supplier, { partCode: `C-${index + 1}` }),
+  it('keeps an interrupted visit and its files for a colleague, who sends it', async () => {
+    const { url, requests } = await askedAboutRange(server, 12, ['heavy_metals']);
+    const phone = await open(null, { size: 'small' });
+    await phone.goto(url);
+    await phone.getByLabel('Find a part').fill('cap-12');
+    await button(phone, 'Untick all').click();
+    await see(phone, /covers: 11\s\/\s12/);
+    await phone.getByLabel('Heavy metals').fill('<5');
+    await phone.keyboard.press('Enter');
+    const word = {
+      name: 'statement.docx',
+      mimeType: 'application/msword',
+      buffer: Buffer.from('Text'),
+    };
+    const files = [word, await pdfNamed('prices.pdf'), await pdfNamed('statement.pdf')];
+    await phone.getByLabel('Attach evidence files').setInputFiles(files);
+    await see(phone, 'statement.docx is not a complete PDF');
+    await assertAccessible(phone);
+    await phone.getByLabel('prices.pdf').uncheck();
+    await see(phone, 'Draft saved, not sent yet');
+
+    const desktop = await open(null, { size: 'tablet' });
+    await desktop.goto(url);
+    await see(desktop, 'It has not been sent yet.');
+    await desktop.getByLabel('Your name').fill('Quality desk');
+    await button(desktop, 'Send answer').click();
+    await see(desktop, '1 part still needs an answer.');
+    const after = await requests();
+    const { entries, files: sent } = after.get('CAP-1').answer;
+    assert.deepEqual(
+      [
+        entries[0].measures[0].value,
+        sent.map(({ fileName }) => fileName),
+        after.get('CAP-12').answer,
+      ],
+      [5, ['statement.pdf'], null],
     );
-    const admin = await server.workspace(parts.map((part) => skuWith(part.partCode, [part])));
-    const [{ id: supplierId }] = await admin.all('/suppliers');
-    const [{ answerUrl }] = (await admin.post('/supplier-requests/batch', { supplierId })).body
-      .items;
+  });
+
+  it('takes one statement and one file for 40 parts, across a saved draft, without scripts', async () => {
+    const { admin, url: answerUrl } = await askedAboutRange(server, 40, ['heavy_metals']);
     const page = await open(null, { javaScriptEnabled: false });
 
     await page.goto(answerUrl);
     await screenshots(page, 'answer-page-range');
-    await page.getByLabel('Article number C-40').uncheck();
+    await button(page, 'Untick all').click();
+    await see(page, /covers: 0\s\/\s40/);
+    await button(page, 'Tick all').click();
+    await see(page, /covers: 40\s\/\s40/);
+    await page.getByLabel('CAP-40').uncheck();
     await page.getByLabel('Heavy metals').fill('< 5');
-    await page.getByLabel('Attach evidence files').setInputFiles({
-      name: 'range.pdf',
-      mimeType: 'application/pdf',
-      buffer: await pdfSaying('Range'),
-    });
+    await page.getByLabel('Attach evidence files').setInputFiles(await pdfNamed('range.pdf'));
     await button(page, 'Save draft').click();
-    await see(page, 'Your draft is saved.');
+    await see(page, 'Your draft is saved');
     await page.goto(answerUrl);
     await page.getByLabel('Your name').fill('Quality desk');
     await button(page, 'Send answer').click();

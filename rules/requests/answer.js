@@ -4,6 +4,14 @@ import { parseMeasurement } from './measurement.js';
 /** What a supplier may say in place of a value. Each needs a reason. */
 export const EXCUSES = ['not_applicable', 'not_available'];
 
+/** Most likely a sum copied in mg/kg, which would pass at a thousand times the limit. */
+function sumIsBelowSingle(measures) {
+  const [single, sum] = ['pfas_single', 'pfas_sum'].map((id) =>
+    measures.find((one) => one.id === id),
+  );
+  return single && sum && !single.belowLimit && sum.value < single.value;
+}
+
 function readValues(field, { text = '', values = {} }) {
   const { measures: ids } = fieldDefinition(field);
   if (ids.length === 0) return { entry: text ? { field, status: 'provided', text } : null };
@@ -16,6 +24,7 @@ function readValues(field, { text = '', values = {} }) {
     .map(({ id, ...problem }) => ({ input: id, ...problem }));
   if (errors.length > 0) return { errors };
   if (parsed.length === 0) return { entry: null };
+  if (sumIsBelowSingle(parsed)) return { errors: [{ input: 'pfas_sum', error: 'sumBelowSingle' }] };
 
   const complete = ids.every((id) => values[id] || MEASURES[id].optional);
   const measures = parsed.map((measure) => ({ ...measure, unit: MEASURES[measure.id].unit }));

@@ -54,6 +54,13 @@ test('only a whole answer or "not applicable" closes a gap', () => {
   assert.ok(!closes('pfas', { excuse: 'not_available', reason: 'At the laboratory' }));
 });
 
+test('a sum of PFAS cannot be below the highest one that was found', () => {
+  const read = (single) =>
+    readFieldAnswer('pfas', { values: { pfas_single: single, pfas_sum: '0,3' } });
+  assert.deepEqual(read('20').errors, [{ input: 'pfas_sum', error: 'sumBelowSingle' }]);
+  assert.ok(read('<20').entry);
+});
+
 test('an excuse needs a reason and cannot stand beside a value', () => {
   const errorOf = (typed) => readFieldAnswer('weight', typed).errors[0].error;
   assert.equal(errorOf({ excuse: 'not_available' }), 'reasonNeeded');

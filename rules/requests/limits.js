@@ -12,4 +12,6 @@ export const REQUEST_LIMITS = {
   filesPerLink: 50,
   bytesPerLink: 200 * MEGABYTE,
   referralsPerLink: 5,
+  visitsPerWindow: 600,
+  visitWindowMs: 15 * 60_000,
 };

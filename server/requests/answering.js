@@ -1,7 +1,6 @@
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { takesAnswer } from '@packaging-tracker/rules/requests/states';
 import { sendSoon } from '../mail/outbox.js';
-import { upsertAll } from '../platform/db/helpers.js';
 import { newId } from '../platform/ids.js';
 import { changePortfolio } from '../portfolio/change.js';
 import { filesOfLink, markFilesSent } from './evidence-files.js';
@@ -11,23 +10,8 @@ import { findLink, mailSupplier, tellAuthor, updateLink } from './links.js';
 import { advance, recordOnParts, requestsOfLink, saveRequests } from './rows.js';
 import { wordingFor } from './wording.js';
 
-export async function loadDraft(db, link, sheet) {
-  const row = await db
-    .selectFrom('answerDrafts')
-    .select('content')
-    .where('linkId', '=', link.id)
-    .where('sheet', '=', sheet)
-    .executeTakeFirst();
-  return row && JSON.parse(row.content);
-}
-
-export const saveDraft = (db, link, sheet, draft) =>
-  upsertAll(
-    db,
-    'answerDrafts',
-    [{ linkId: link.id, sheet, content: JSON.stringify(draft) }],
-    ['linkId', 'sheet'],
-  );
+export const saveDraft = (db, link, draft) =>
+  updateLink(db, link, { draft: JSON.stringify(draft) });
 
 /** A person has started on the form. `requests` are the link's, as last read. */
 export async function markOpened(context, link, requests) {
@@ -58,7 +42,6 @@ async function announceAnswer({ trx, context }, link, answered) {
 export async function recordAnswers(
   context,
   link,
-  sheet,
   { answers, respondent, comment, fileIds, unused },
 ) {
   const count = await changePortfolio(context, link.workspaceId, async (change) => {
@@ -79,7 +62,7 @@ export async function recordAnswers(
     }));
     await saveRequests(change, link, answered);
     await markFilesSent(change, files);
-    await saveDraft(trx, link, sheet, { texts: { ...unused, ...respondent } });
+    await saveDraft(trx, link, { texts: { ...unused, ...respondent } });
     recordOnParts(change, link, 'request_answered', answered);
     await announceAnswer(change, link, answered);
     const receipt = receiptLetter(wordingFor(link), {

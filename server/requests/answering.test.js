@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import sharp from 'sharp';
+import { hashSecret } from '../platform/ids.js';
+import { countUse } from '../platform/rate-limit.js';
 import { call } from '../testing/client.js';
 import { pdfSaying } from '../testing/documents.js';
 import {
@@ -12,6 +14,7 @@ import {
   workspaceWithCap,
 } from '../testing/requests.js';
 import { describeOnBoth } from '../testing/storage.js';
+import { findLink } from './links.js';
 
 const EVERY_FIELD = [
   'heavy_metals',
@@ -252,17 +255,61 @@ describeOnBoth("the supplier's page", (engine) => {
     assert.deepEqual([after.get('CAP-40').state, ticked(body, 'evidence')], ['opened', []]);
   });
 
-  test('the page stays under 50 KB for any range, and one answer can still cover it all', async () => {
-    const { url, requests } = await askedAboutRange(server, 300, EVERY_FIELD);
-    const { body } = await openPage(url);
-    assert.ok(Buffer.byteLength(body) < 50_000, `${Buffer.byteLength(body)} bytes`);
-    assert.ok((await openPage(`${url}?part=300`)).body.includes('CAP-300'));
-    assert.ok(
-      (await openPage(url + /\?from=\d+/.exec(body)[0])).body.includes(
-        `CAP-${ticked(body, 'part').length + 1}<`,
-      ),
+  test('a range of 150 parts is one page', async () => {
+    const { url } = await askedAboutRange(server, 150, ['heavy_metals', 'pfas']);
+    assert.equal(ticked((await openPage(url)).body, 'part').length, 150);
+  });
+
+  test('any range stays under 50 KB a page, and its pages make one answer', async () => {
+    const { url, requests } = await askedAboutRange(server, 130, EVERY_FIELD);
+    const pageOf = async (number) => (await openPage(`${url}?page=${number}`)).body;
+    const [first, second] = [await pageOf(1), await pageOf(2)];
+    assert.ok(Buffer.byteLength(first) < 50_000, `${Buffer.byteLength(first)} bytes`);
+
+    const [exception, weighed, ...others] = ticked(second, 'part');
+    const onSecond = (weight, intent) =>
+      postAnswer(`${url}?page=2`, {
+        part: [weighed, ...others],
+        heavy_metals: '<5',
+        [`weight-${weighed}`]: weight,
+        intent,
+      });
+    await onSecond('heavy', 'previous');
+    assert.ok((await pageOf(1)).includes('value="&lt;5"'));
+    const refused = await postAnswer(url, { part: ticked(first, 'part'), heavy_metals: '<5' });
+    assert.ok(refused.body.includes('value="heavy"') && refused.body.includes('Write one number'));
+
+    await onSecond('2,5', 'send');
+    const after = await requests();
+    assert.deepEqual(
+      [...after.values()].filter(({ answer }) => !answer).map(({ partCode }) => partCode),
+      [`CAP-${exception}`],
     );
-    await postAnswer(url, { part: ticked(body, 'part'), rest: 'yes', heavy_metals: '<5' });
-    assert.ok([...(await requests()).values()].every(({ state }) => state === 'answered'));
+    assert.equal(after.get(`CAP-${weighed}`).answer.entries[1].measures[0].value, 2.5);
+  });
+
+  test('too many visits to a link are refused for a while, and views keep no answer out', async () => {
+    const [{ url }, other] = [await asked(), await asked()];
+    const { id } = await findLink(server.context.db, 'token', url.split('/').at(-1));
+    const useUp = async (kind) => {
+      const limit = { key: `answer ${kind} link ${id}`, windowMs: 60_000 };
+      await countUse(server.context, limit);
+      await server.context.db
+        .updateTable('rateCounts')
+        .set({ count: REQUEST_LIMITS.visitsPerWindow })
+        .where('key', '=', hashSecret(limit.key))
+        .execute();
+    };
+    const save = async () => (await postAnswer(url, { intent: 'save' })).status;
+
+    await useUp('view');
+    const { status, headers, body } = await openPage(url);
+    assert.deepEqual([status, headers.has('retry-after')], [429, true]);
+    assert.match(body, /<h1>Please wait/);
+    assert.deepEqual([await save(), (await openPage(other.url)).status], [303, 200]);
+    await useUp('post');
+    assert.equal(await save(), 429);
+    await server.setClock(server.context.clock.instant(REQUEST_LIMITS.visitWindowMs));
+    assert.deepEqual([await save(), (await openPage(url)).status], [303, 200]);
   });
 });

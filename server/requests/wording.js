@@ -2,8 +2,14 @@ import { isKnownField } from '@packaging-tracker/rules/requests/fields';
 import { translator, wordingIn } from '../platform/i18n.js';
 
 /** The words of the mail and the page. `t` knows the link's buyer, author and supplier. */
-export function wordingFor(link, language = link.language) {
-  const names = { buyer: link.buyerName, author: link.authorName, supplier: link.supplierName };
+export function wordingFor(link) {
+  const { language } = link;
+  const names = {
+    buyer: link.buyerName,
+    author: link.authorName,
+    authorEmail: link.authorEmail,
+    supplier: link.supplierName,
+  };
   const t = (key, values) => translator(language)(`requests:${key}`, { ...names, ...values });
   const { day, fields } = wordingIn(language).format;
   const partLabel = ({ partName: part, partCode: code }) =>
@@ -24,4 +30,4 @@ export function wordingFor(link, language = link.language) {
 }
 
 /** For commands, the back office and the titles of documents. */
-export const inEnglish = wordingFor({}, 'en');
+export const inEnglish = wordingFor({ language: 'en' });

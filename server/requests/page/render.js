@@ -4,11 +4,11 @@ import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
 
 const templates = new Eta({ views: fileURLToPath(new URL('.', import.meta.url)), cache: true });
-const style = readFileSync(new URL('style.css', import.meta.url), 'utf8').replace(/\s+/g, ' ');
-
-// Without scripts, the first save or send marks the request as opened instead.
-const script =
-  "const form=document.forms.answer;form.addEventListener('input',()=>fetch(form.dataset.start,{method:'POST'}),{once:true})";
+const inlined = (name) =>
+  readFileSync(new URL(name, import.meta.url), 'utf8')
+    .replace(/^\s*\/[/*].*$/gm, '')
+    .replace(/\n\s*/g, ' ');
+const [style, script] = [inlined('style.css'), inlined('enhance.js')];
 
 const hash = (source) => `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
 

@@ -51,7 +51,8 @@ header p {
   margin: 8px auto 0;
 }
 h1 {
-  margin: 0;
+  max-width: 40rem;
+  margin: 0 auto;
   font-size: 1.5rem;
   line-height: 1.25;
 }
@@ -83,7 +84,6 @@ a {
 }
 .link {
   display: inline-flex;
-  flex: none;
   align-items: center;
   min-height: 44px;
   color: var(--green);
@@ -100,8 +100,7 @@ header .link {
   background: var(--card);
   box-shadow: 0 2px 4px #0000001a;
 }
-.notice,
-blockquote {
+.notice {
   margin: 16px 0;
   padding: 12px 16px;
   border-left: 4px solid var(--green);
@@ -109,6 +108,7 @@ blockquote {
   background: var(--tint);
 }
 blockquote {
+  margin: 0;
   white-space: pre-line;
 }
 .problems {
@@ -169,50 +169,71 @@ textarea {
 header :focus-visible {
   outline-color: #fff;
 }
-.tick {
-  display: flex;
-  flex: 1;
-  gap: 12px;
+.tick,
+.parts label {
+  display: grid;
+  grid-template-columns: auto 1fr;
+  align-content: center;
   align-items: center;
+  column-gap: 12px;
   min-height: 44px;
   margin: 0;
-  padding: 4px 0;
+  padding: 6px 0;
 }
-.tick input {
-  flex: none;
+.tick input,
+.parts input {
   width: 22px;
   height: 22px;
   margin: 0;
 }
-.row {
-  display: flex;
-  gap: 12px;
-  align-items: center;
-  border-top: 1px solid var(--border);
+.parts {
+  margin: 12px 0;
+  padding: 0 12px;
+  border: 1px solid var(--outline);
+  border-radius: 12px;
 }
-.needs {
-  margin: -4px 0 8px 34px;
+.long {
+  max-height: min(24rem, 60vh);
+  overflow-y: auto;
 }
-.hint + .row {
-  margin-top: 12px;
+.parts input {
+  grid-row: span 2;
 }
-.row .link {
+.parts label {
+  font-weight: 400;
+}
+.parts h2 {
+  margin: 0 -12px;
+  padding: 8px 12px;
+  border-radius: 11px;
+  background: var(--tint);
   font-size: 0.875rem;
 }
+.count {
+  font-weight: 600;
+}
+.pair + .hint {
+  margin-top: 12px;
+}
+.pair,
 .excuses {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(4.5rem, 1fr));
-  gap: 6px;
-  margin: 16px 0 10px;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin-top: 12px;
+}
+.pair button,
+.excuses .tick {
+  flex: auto;
+  width: auto;
+  min-height: 44px;
+  margin: 0;
+  padding: 6px 10px;
 }
 .excuses .tick {
-  flex-direction: column;
-  gap: 4px;
-  padding: 8px 2px;
+  column-gap: 8px;
   border: 1px solid var(--border);
   border-radius: 12px;
-  line-height: 1.2;
-  text-align: center;
 }
 .excuses .tick:has(:checked) {
   border-color: var(--green);
@@ -223,8 +244,26 @@ header :focus-visible {
   font-size: 0.875rem;
   font-weight: 400;
 }
-.minor {
-  margin-top: 4px;
+#progress {
+  position: fixed;
+  right: 8px;
+  bottom: 8px;
+  max-width: calc(100% - 16px);
+  border-radius: 12px;
+  background: var(--text);
+  color: var(--card);
+  font-size: 0.875rem;
+  pointer-events: none;
+}
+#progress:not(:empty) {
+  padding: 6px 12px;
+}
+[hidden] {
+  display: none !important;
+}
+.parts div:not(:has(label:not([hidden]))),
+.card:has([value='']:checked) .reason:has(:placeholder-shown) {
+  display: none;
 }
 button,
 ::file-selector-button {
@@ -242,6 +281,7 @@ button,
   margin-right: 12px;
 }
 [type='file'] {
+  padding: 8px;
   border-style: dashed;
 }
 button {

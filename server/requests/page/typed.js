@@ -27,18 +27,38 @@ const textsOf = (form, names) =>
       .map((name) => [name, (name in MAX_LENGTHS ? oneLine : cleanText)(form.get(name))]),
   );
 
-/** Keeps, of a posted form, what this sheet asks for. This is also the stored form of a draft. */
-export function draftFrom(form, sheet) {
-  const names = sheet.questions.flatMap((question) => [
+export const inputNames = (questions) =>
+  questions.flatMap((question) => [
     ...question.inputs.map(({ name }) => name),
     excuseName(question),
     reasonName(question),
   ]);
+
+export const tickedIn = (form) => new Set(form.getAll('part').map(Number));
+
+/** A draft with no `parts` covers them all. */
+export function coveredParts({ parts }, { waiting }) {
+  const ticked = new Set(parts);
+  return parts ? waiting.filter(({ position }) => ticked.has(position)) : waiting;
+}
+
+function partsFrom(form, { draft, sheet, page }) {
+  const intent = form.get('intent');
+  if (intent === 'all') return undefined;
+  if (intent === 'none') return [];
+  const elsewhere = coveredParts(draft, sheet).filter((part) => !page.parts.includes(part));
+  return [...tickedIn(form), ...elsewhere.map(({ position }) => position)];
+}
+
+/** The stored draft, with what one of its pages shows replaced by what was posted from it. */
+export function draftFrom(form, visit) {
+  const names = [...inputNames(visit.page.questions), 'name', 'email', 'jobTitle', 'comment'];
+  const elsewhere = Object.entries(visit.draft.texts).filter(([name]) => !names.includes(name));
   return {
-    texts: textsOf(form, [...names, 'name', 'email', 'jobTitle', 'comment']),
-    parts: form.getAll('part').map(Number),
-    rest: form.has('rest'),
+    texts: { ...Object.fromEntries(elsewhere), ...textsOf(form, names) },
+    parts: partsFrom(form, visit),
     fileIds: form.getAll('evidence'),
+    savedAt: visit.now,
   };
 }
 
@@ -97,11 +117,9 @@ function unusedTexts(texts, sheet, answers) {
  * Turns a draft into an answer for each part that it covers, or into problems by input name.
  * A ticked part about which nothing was said is left waiting.
  */
-export function readDraft({ texts, parts, rest }, sheet) {
-  const covered = [
-    ...sheet.parts.filter(({ position }) => parts.includes(position)),
-    ...(rest ? sheet.rest : []),
-  ];
+export function readDraft(draft, sheet) {
+  const { texts } = draft;
+  const covered = coveredParts(draft, sheet);
   const problems = new Map();
   const answers = covered.flatMap((request) => {
     const results = sheet.questions

@@ -1,7 +1,8 @@
 import { EXCUSES } from '@packaging-tracker/rules/requests/answer';
-import { isKnownField, MEASURES } from '@packaging-tracker/rules/requests/fields';
+import { fieldDefinition, isKnownField, MEASURES } from '@packaging-tracker/rules/requests/fields';
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { lastAnswerAt, stateAt } from '@packaging-tracker/rules/requests/states';
+import { partsView } from './parts-view.js';
 import { excuseName, maxLengthOf, reasonName } from './typed.js';
 
 const FILE_LIMITS = {
@@ -35,9 +36,9 @@ function inputMaker(t, texts, problems) {
   };
 }
 
-function boxLabel({ t, measureLabel }, measure, part) {
+function boxLabel({ t, measureLabel, partLabel }, measure, part) {
   const { unit, optional } = MEASURES[measure];
-  const label = t('page.withUnit', { label: measureLabel(measure, part), unit });
+  const label = t('page.withUnit', { label: part ? partLabel(part) : measureLabel(measure), unit });
   return optional ? t('page.optional', { label }) : label;
 }
 
@@ -47,18 +48,20 @@ function questionView(wording, question, sheet, input) {
   const hintId = `${question.key}-hint`;
   const excuse = input(excuseName(question), title);
   const count = question.parts.length;
+  const { perPart } = fieldDefinition(question.field);
   const box = ({ name, measure, part }) => {
     if (!measure) return input(name, title, { hintId, multiline: true });
     // A phone's number pad has no "<", which a detection limit needs.
     const attributes = { inputmode: !MEASURES[measure].detectable && 'decimal' };
-    const label = boxLabel(wording, measure, sheet.parts.length > 1 && part);
+    const label = boxLabel(wording, measure, sheet.waiting.length > 1 && part);
     return input(name, label, { hintId, attributes });
   };
   return {
     title,
     hintId,
     hint: [
-      count < sheet.parts.length && t('page.neededFor', { count }),
+      count < sheet.waiting.length && t('page.neededFor', { count }),
+      perPart && question.inputs.length < count && t('page.boxesElsewhere'),
       isKnownField(question.field) && t(`page.hints.${question.field}`),
     ]
       .filter(Boolean)
@@ -74,44 +77,25 @@ function questionView(wording, question, sheet, input) {
         checked: value === excuse.value,
       })),
     },
-    reason: input(reasonName(question), t('page.reason'), { minor: true, listedAs: title }),
-  };
-}
-
-function partsView({ t, fieldList }, sheet, draft) {
-  const needsOf = ({ fields }) =>
-    fields.length < sheet.questions.length && t('page.needs', { fields: fieldList(fields) });
-  return {
-    parts: sheet.parts.map((request) => ({
-      name: 'part',
-      value: request.position,
-      label: request.partName,
-      detail: request.partCode && t('page.articleNumber', { code: request.partCode }),
-      needs: needsOf(request),
-      checked: draft.parts?.includes(request.position) ?? true,
-    })),
-    rest: sheet.rest.length > 0 && {
-      name: 'rest',
-      value: 'yes',
-      label: t('page.rest', { count: sheet.rest.length }),
-      checked: draft.rest,
-    },
-    links: [
-      sheet.nextFrom && { href: `?from=${sheet.nextFrom}`, label: t('page.nextParts') },
-      sheet.query && sheet.waiting.length > 1 && { href: '?', label: t('page.allParts') },
-    ].filter(Boolean),
+    reason: input(reasonName(question), t('page.reason'), {
+      minor: true,
+      listedAs: title,
+      // The styles tell an empty box by its placeholder.
+      attributes: { maxlength: REQUEST_LIMITS.answerLength, placeholder: ' ' },
+    }),
   };
 }
 
 /** Everything that the form's template prints. Addresses are relative, to work behind any proxy. */
-export function formView(wording, { link, sheet, draft, files, problems, notices, now }) {
+export function formView(visit) {
+  const { wording, link, sheet, page, draft, files, problems, notices, now, sendsMail } = visit;
   const { t, day } = wording;
   const { input, listProblems } = inputMaker(t, draft.texts, problems);
-  const { dueAt } = sheet.parts[0];
+  const { dueAt } = page.parts[0];
   const heading = t('page.title');
   const personal = (name, attributes) =>
     input(name, t(`page.${name}`), { attributes: { maxlength: maxLengthOf(name), ...attributes } });
-  const late = stateAt(sheet.parts[0], now) === 'expired';
+  const late = stateAt(page.parts[0], now) === 'expired';
 
   return {
     t,
@@ -123,10 +107,10 @@ export function formView(wording, { link, sheet, draft, files, problems, notices
       ...notices,
       ...(late ? [t('page.late', { date: day(dueAt), lastDate: day(lastAnswerAt(dueAt)) })] : []),
     ],
-    action: link.token + sheet.query,
+    action: `${link.token}?page=${page.number}`,
     startAction: `${link.token}/start`,
-    ...partsView(wording, sheet, draft),
-    questions: sheet.questions.map((question) => questionView(wording, question, sheet, input)),
+    ...partsView(visit),
+    questions: page.questions.map((question) => questionView(wording, question, sheet, input)),
     filesHint: t('page.filesHint', FILE_LIMITS),
     upload: input('files', t('page.addFiles'), {
       hintId: 'files-hint',
@@ -139,6 +123,7 @@ export function formView(wording, { link, sheet, draft, files, problems, notices
       label: fileName,
       checked: draft.fileIds?.includes(id),
     })),
+    sendsMail,
     respondent: [
       personal('name', { autocomplete: 'name', required: 'required' }),
       personal('email', { type: 'email', autocomplete: 'email', required: 'required' }),
