@@ -3,7 +3,8 @@ import { create } from 'zustand';
 
 import { themes } from './theme';
 
-export { radius, size, space } from './theme';
+export { scaleText } from './textScale';
+export { MAX_TEXT_SCALE, radius, size, space } from './theme';
 
 const systemTheme = () => (Appearance.getColorScheme() === 'dark' ? themes.dark : themes.light);
 

@@ -89,6 +89,8 @@ export const type = {
   caption: font(12, 16, '400'),
 };
 
+export const MAX_TEXT_SCALE = 2;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
 
 export const radius = { sm: 6, md: 12, lg: 18, xl: 24, xxl: 32, pill: 999 };

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Markdown from 'react-native-markdown-display';
 
-import { useTheme } from '../../styles';
+import { scaleText, useTheme } from '../../styles';
 
 // The library's own rule draws a heading as a plain view, which a screen reader can't jump to.
 const RULES = {
@@ -13,11 +13,13 @@ const RULES = {
   ),
 };
 
+const scaled = (font) => StyleSheet.flatten(scaleText(font));
+
 const stylesFor = ({ colors, space, type }) => ({
-  body: { ...type.lead, color: colors.text },
+  body: { ...scaled(type.lead), color: colors.text },
   paragraph: { marginTop: 0, marginBottom: space.md },
   heading3: {
-    ...type.subheading,
+    ...scaled(type.subheading),
     color: colors.brand,
     marginTop: space.sm,
     marginBottom: space.sm,

@@ -37,7 +37,7 @@ const Stepper = ({ count, current }) => {
               <Text
                 variant="tag"
                 color="onHero"
-                allowFontScaling={false}
+                maxFontSizeMultiplier={1}
                 style={reached && styles.reachedDigit}
               >
                 {step + 1}

@@ -3,14 +3,14 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { toast, useToastStore } from '../../stores/toast';
-import { makeStyles, size, space, useTheme } from '../../styles';
+import { makeStyles, space, useTheme } from '../../styles';
 import { Icon, Text } from '../ui';
 
 const LIFE_MS = { success: 4000, neutral: 4000, danger: 7000 };
 const ICONS = { success: 'check-circle', neutral: 'information', danger: 'alert-circle' };
 
 const useStyles = makeStyles(({ radius, shadow }) => ({
-  // Taps pass through, so a toast never stands between a thumb and a button.
+  // It lies over the header, which holds no content, and taps pass through to Back.
   host: {
     position: 'absolute',
     left: space.lg,
@@ -25,6 +25,7 @@ const useStyles = makeStyles(({ radius, shadow }) => ({
     maxWidth: 480,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
+    borderWidth: 1,
     borderRadius: radius.lg,
     ...shadow.floating,
   },
@@ -33,7 +34,7 @@ const useStyles = makeStyles(({ radius, shadow }) => ({
 const ToastHost = () => {
   const styles = useStyles();
   const { tones } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const { current } = useToastStore();
 
   useEffect(() => {
@@ -46,13 +47,10 @@ const ToastHost = () => {
   if (!current) return null;
   const { text, fill } = tones[current.tone];
   return (
-    <View
-      role="alert"
-      style={[styles.host, { bottom: bottom + size.tabBar + space.xxxl + space.md }]}
-    >
-      <View style={[styles.toast, { backgroundColor: text }]}>
-        <Icon name={ICONS[current.tone]} color={fill} />
-        <Text variant="strong" style={{ color: fill, flexShrink: 1 }}>
+    <View role="alert" style={[styles.host, { top: top + space.sm }]}>
+      <View style={[styles.toast, { backgroundColor: fill, borderColor: text }]}>
+        <Icon name={ICONS[current.tone]} color={text} />
+        <Text variant="strong" style={{ color: text, flexShrink: 1 }}>
           {current.message}
         </Text>
       </View>

@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { Stack } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '../../styles';
 
@@ -13,11 +14,12 @@ const SHEET = {
 const StackRoutes = () => {
   const { scheme, colors } = useTheme();
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const motion = useReducedMotion() && { animation: 'fade' };
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>
-      <Stack screenOptions={OPTIONS}>
+      <Stack screenOptions={{ ...OPTIONS, ...motion }}>
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="assistant" options={SHEET} />
+        <Stack.Screen name="assistant" options={{ ...SHEET, ...motion }} />
       </Stack>
     </ThemeProvider>
   );

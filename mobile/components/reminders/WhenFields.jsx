@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import DateTimeInput from '../../services/device/DateTimeInput';
-import { makeStyles } from '../../styles';
+import { makeStyles, scaleText } from '../../styles';
 import { ChoiceChip, Column, Row, Text } from '../ui';
 import { LEAD_CHOICES, leadLabel } from './leadTimes';
 
@@ -39,7 +39,7 @@ const WhenFields = () => {
                 value={values[mode]}
                 onChange={(value) => setFieldValue(mode, value)}
                 style={styles.box}
-                textStyle={styles.text}
+                textStyle={scaleText(styles.text)}
               />
             </Column>
           ))}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { Row } from './Layout';
+import { useLargeText } from '../../hooks/useLayout';
+import { Column, Row } from './Layout';
 import Text from './Text';
 
 const styles = StyleSheet.create({
@@ -9,18 +10,28 @@ const styles = StyleSheet.create({
   value: { flex: 1, textAlign: 'right' },
 });
 
-/** A label on the left; on the right a `value` as text, or any children. */
-const DetailRow = ({ label, value, children }) => (
-  <Row gap="lg" spread style={styles.row}>
-    <Text color="secondary" style={styles.label}>
-      {label}
-    </Text>
-    {children ?? (
-      <Text variant="strong" selectable style={styles.value}>
-        {value}
+/** A label, and beside it a `value` as text or any children. With large text they stack. */
+const DetailRow = ({ label, value, children }) => {
+  const beside = !useLargeText();
+  const parts = (
+    <>
+      <Text color="secondary" style={beside && styles.label}>
+        {label}
       </Text>
-    )}
-  </Row>
-);
+      {children ?? (
+        <Text variant="strong" selectable style={beside && styles.value}>
+          {value}
+        </Text>
+      )}
+    </>
+  );
+  return beside ? (
+    <Row gap="lg" spread style={styles.row}>
+      {parts}
+    </Row>
+  ) : (
+    <Column gap={null}>{parts}</Column>
+  );
+};
 
 export default DetailRow;

@@ -24,7 +24,7 @@ const GradeChip = ({ grade, size = sizes.touch }) => {
     >
       <Text
         center
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={{ color: text, fontSize: size * 0.42, lineHeight: size * 0.6, fontWeight: '700' }}
       >
         {grade ?? '–'}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { makeStyles, useTheme } from '../../styles';
+import { makeStyles, MAX_TEXT_SCALE, scaleText, useTheme } from '../../styles';
 import Icon from './Icon';
 
 const useStyles = makeStyles(({ colors, radius, space, type }) => ({
@@ -51,7 +51,8 @@ const Input = ({ label, icon, right, invalid, onBlur, style, inputStyle, ...prop
         placeholderTextColor={colors.secondary}
         onFocus={() => setFocused(true)}
         onBlur={handleBlur}
-        style={[styles.input, props.multiline && styles.multiline, inputStyle]}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={scaleText([styles.input, props.multiline && styles.multiline, inputStyle])}
         {...props}
       />
       {right}

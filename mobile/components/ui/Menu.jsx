@@ -72,7 +72,7 @@ export const SwitchRow = ({ value, onChange, ...props }) => {
       aria-checked={value}
       onPress={() => onChange(!value)}
       right={
-        <View aria-hidden style={styles.passive} ref={(node) => node?.setAttribute?.('inert', '')}>
+        <View aria-hidden inert style={styles.passive}>
           <Switch
             value={value}
             trackColor={{ false: colors.outline, true: colors.graphic }}

@@ -1,17 +1,27 @@
 import { Text as NativeText } from 'react-native';
 
-import { useTheme } from '../../styles';
+import { MAX_TEXT_SCALE, scaleText, useTheme } from '../../styles';
 
 const HEADINGS = new Set(['title', 'heading', 'subheading']);
 
 /** `variant` names a style of the type scale, and `color` a colour of the theme. */
-const Text = ({ variant = 'body', color = 'text', center = false, style, ...props }) => {
+const Text = ({
+  variant = 'body',
+  color = 'text',
+  center = false,
+  maxFontSizeMultiplier = MAX_TEXT_SCALE,
+  style,
+  ...props
+}) => {
   const { type, colors } = useTheme();
   return (
     <NativeText
       role={HEADINGS.has(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={2}
-      style={[type[variant], { color: colors[color] }, center && { textAlign: 'center' }, style]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={scaleText(
+        [type[variant], { color: colors[color] }, center && { textAlign: 'center' }, style],
+        maxFontSizeMultiplier,
+      )}
       {...props}
     />
   );
