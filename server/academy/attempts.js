@@ -3,9 +3,12 @@ import { levelFor, xpFor } from '@packaging-tracker/rules/academy/xp';
 import { isUniqueViolation } from '../platform/db/helpers.js';
 import { notFound, Refusal } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
+import { spend } from '../platform/rate-limit.js';
 import { answerKey, findCourse } from './catalogue.js';
 import { claimCertificate, draftCertificate, listCertificates } from './certificates.js';
 import { requireOwned } from './entitlements.js';
+
+const ATTEMPTS = { most: 20, windowMs: 3_600_000 };
 
 export async function getProgress({ db }, userId) {
   const { total } = await db
@@ -48,13 +51,16 @@ async function record(context, caller, course, attempt) {
   }
 }
 
-async function resultOf(context, caller, id) {
-  const attempt = await context.db
+const findAttempt = ({ db }, userId, id) =>
+  db
     .selectFrom('quizAttempts')
     .selectAll()
-    .where('userId', '=', caller.user.id)
+    .where('userId', '=', userId)
     .where('id', '=', id)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+
+async function resultOf(context, caller, id) {
+  const attempt = await findAttempt(context, caller.user.id, id);
   const certificates = await listCertificates(context, caller);
   return {
     ...attempt,
@@ -71,6 +77,9 @@ export async function submitAttempt(context, caller, { id = newId(), courseId, a
   if (!course) throw notFound();
   await requireOwned(context, caller.user.id, courseId);
   refuseStrayAnswers(course, answers);
+  if (!(await findAttempt(context, caller.user.id, id))) {
+    await spend(context, { key: `quiz ${caller.user.id}`, ...ATTEMPTS });
+  }
 
   const { score, review } = markQuiz(answerKey(courseId), answers);
   const created = await record(context, caller, course, {

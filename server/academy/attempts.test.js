@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
 import { pdfPages } from '../testing/pdf-text.js';
 import { answersTo } from '../testing/quiz.js';
@@ -36,6 +37,21 @@ describeOnBoth('quiz attempts', (engine) => {
     });
     const { bestScore, passed } = (await user.get(`/courses/${FREE}`)).body;
     assert.deepEqual({ bestScore, passed }, { bestScore: 100, passed: true });
+  });
+
+  it('are limited to 20 an hour, which one that is sent again does not count against', async () => {
+    const user = await server.workspace();
+    const id = randomUUID();
+    await sit(user, 1, { id });
+    for (let count = 2; count <= 20; count += 1) assert.equal((await sit(user, 1)).status, 201);
+
+    const { status, body } = await sit(user, 10);
+    assert.deepEqual([status, body.message], [429, 'Too many attempts. Try again in 60 minutes.']);
+    assert.deepEqual(await user.all('/certificates'), []);
+    assert.equal((await sit(user, 1, { id })).status, 200);
+
+    await server.setClock(server.context.clock.instant(3_600_000));
+    assert.equal((await sit(user, 10)).status, 201);
   });
 
   it('reach level 2 at 500 XP', async () => {
