@@ -1,9 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { assistant } from '../services/api/assistant';
 import { queryClient } from '../services/queries';
-import { workspaceKey } from '../services/scope';
-import { useServerAction, useUserQuery, useWorkspacePages } from './useServerData';
+import { userKey } from '../services/scope';
+import { useServerAction, useUserPages } from './useServerData';
 
 const CHAT = ['assistant'];
 
@@ -15,19 +13,14 @@ function withExchange(chat, { question, ...answer }) {
 
 /** The chat, newest first, and its two writes. An answer shows without waiting for a reload. */
 export function useAssistant() {
-  const key = workspaceKey(...CHAT);
+  const key = userKey(...CHAT);
   const update = (change) => queryClient.setQueryData(key, (chat) => chat && change(chat));
   return {
-    chat: useWorkspacePages(CHAT, assistant.chatPage),
+    chat: useUserPages(CHAT, assistant.chatPage),
     ask: useServerAction(assistant.ask, {
       reloads: [CHAT],
       onSuccess: (answer) => update((chat) => withExchange(chat, answer)),
     }),
     clear: useServerAction(assistant.clear, { reloads: [CHAT] }),
   };
-}
-
-export function useArticle(ref) {
-  const { i18n } = useTranslation();
-  return useUserQuery(['article', ref, i18n.language], () => assistant.article(ref));
 }

@@ -75,7 +75,7 @@ const grades = {
 
 const font = (fontSize, lineHeight, fontWeight) => ({ fontSize, lineHeight, fontWeight });
 
-export const type = {
+const type = {
   figure: font(56, 62, '700'),
   display: font(32, 38, '700'),
   title: font(24, 30, '700'),
@@ -97,7 +97,7 @@ export const radius = { sm: 6, md: 12, lg: 18, xl: 24, xxl: 32, pill: 999 };
 
 export const size = { touch: 44, content: 720, wide: 660, tabBar: 68 };
 
-export const shadow = {
+const shadow = {
   card: { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.07)' },
   floating: { boxShadow: '0 4px 14px rgba(0, 0, 0, 0.16)' },
   brand: { boxShadow: '0 4px 12px rgba(4, 120, 87, 0.28)' },

@@ -81,9 +81,10 @@ const QuizResult = ({ course, quiz: { result, restart } }) => {
             <Chip tone="success" icon="arrow-up-bold" label={t('result.levelUp')} />
           )}
         </Row>
-        {!certificate && (
+        {!passed && <Text center>{t('result.passMark', { score: PASS_SCORE })}</Text>}
+        {!certificate && xpGained > 0 && (
           <Text color="secondary" center>
-            {t(xpGained > 0 ? 'result.retakeRule' : 'result.passMark', { score: PASS_SCORE })}
+            {t('result.retakeRule')}
           </Text>
         )}
       </Column>

@@ -43,7 +43,7 @@ const Syllabus = ({ course }) => {
           subtitle={
             bestScore === null
               ? t('quiz.terms', { count: course.questionCount, score: PASS_SCORE })
-              : t('quiz.best', { score: bestScore })
+              : t(passed ? 'course.passedWith' : 'quiz.best', { score: bestScore })
           }
           onPress={openQuiz}
         />

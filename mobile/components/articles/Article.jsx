@@ -3,7 +3,7 @@ import { openURL } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useArticle } from '../../hooks/useAssistant';
+import { useArticle } from '../../hooks/useArticle';
 import { Hero, QueryView, Screen } from '../common';
 import { Button, Segments } from '../ui';
 import { articleName } from './articleName';

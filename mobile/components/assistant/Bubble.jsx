@@ -34,10 +34,10 @@ const Citation = ({ citation: { type, ref, title } }) => {
   );
 };
 
-export const QuestionBubble = ({ text }) => {
+export const QuestionBubble = ({ text, onLayout }) => {
   const styles = useStyles();
   return (
-    <View style={[styles.bubble, styles.question]}>
+    <View style={[styles.bubble, styles.question]} onLayout={onLayout}>
       <Text variant="lead" color="onBrand" selectable>
         {text}
       </Text>

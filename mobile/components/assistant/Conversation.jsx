@@ -37,14 +37,17 @@ const Conversation = ({ chat, pending, onAsk, disabled }) => {
   const { t } = useTranslation('assistant');
   const scroller = useRef(null);
   const followed = useRef(null);
-  const newest = pending ?? chat.data?.[0]?.id;
+  const newest = pending ?? chat.data?.find(({ role }) => role === 'user')?.id;
 
-  // Earlier messages also make the content grow, and must not send the reader back down.
-  const followNewest = () => {
-    if (followed.current === newest) return;
-    followed.current = newest;
-    if (newest) scroller.current.scrollToEnd({ animated: false });
-  };
+  // A long answer is read from its question down. Earlier messages that load also move that
+  // question, and must not send the reader back to it.
+  const follow =
+    (key) =>
+    ({ nativeEvent: { layout } }) => {
+      if (key !== newest || followed.current === key) return;
+      followed.current = key;
+      scroller.current.scrollTo({ y: layout.y - space.lg, animated: false });
+    };
 
   return (
     <ScrollView
@@ -54,7 +57,6 @@ const Conversation = ({ chat, pending, onAsk, disabled }) => {
       aria-label={t('title')}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={followNewest}
     >
       {chat.hasNextPage && (
         <Button
@@ -68,15 +70,20 @@ const Conversation = ({ chat, pending, onAsk, disabled }) => {
       )}
       <QueryView query={chat} empty={!pending && <Introduction {...{ onAsk, disabled }} />}>
         {(messages) =>
-          [...messages].reverse().map(({ id, role, ...message }) => {
-            const Bubble = role === 'user' ? QuestionBubble : AnswerBubble;
-            return <Bubble key={id} {...message} />;
-          })
+          [...messages]
+            .reverse()
+            .map(({ id, role, ...message }) =>
+              role === 'user' ? (
+                <QuestionBubble key={id} text={message.text} onLayout={follow(id)} />
+              ) : (
+                <AnswerBubble key={id} {...message} />
+              ),
+            )
         }
       </QueryView>
       {pending ? (
         <>
-          <QuestionBubble text={pending} />
+          <QuestionBubble text={pending} onLayout={follow(pending)} />
           <SearchingBubble />
         </>
       ) : null}

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DetailPane } from '../../hooks/useLayout';
+import { DetailPane, useLargeText } from '../../hooks/useLayout';
 import { makeStyles } from '../../styles';
 import { goBack } from '../navigation/goBack';
 import { Column, IconButton, Meter, Row, Text } from '../ui';
 import Gradient from './Gradient';
+
+const LONG_TITLE = 40;
 
 const useStyles = makeStyles(({ colors, radius, shadow, size, space }) => ({
   rounded: {
@@ -56,6 +58,8 @@ const Hero = ({
   const pane = useContext(DetailPane);
   const ownBack = typeof back === 'function' ? back : null;
   const handleBack = ownBack ?? (back && !pane?.beside ? (pane?.onClose ?? goBack) : null);
+  const large = useLargeText();
+  const pinnedVariant = title?.length > LONG_TITLE ? 'label' : 'heading';
   return (
     <Gradient style={[styles[form], { paddingTop: top }]}>
       <Column style={styles.content}>
@@ -75,22 +79,23 @@ const Hero = ({
           <Column gap={null} grow>
             {title ? (
               <Text
-                variant={back ? 'heading' : 'title'}
+                role="heading"
+                variant={back ? pinnedVariant : 'title'}
                 color="onHero"
                 center={!alignStart}
-                numberOfLines={3}
-                maxFontSizeMultiplier={1.4}
+                numberOfLines={5}
+                maxFontSizeMultiplier={back ? 1.2 : 1.4}
               >
                 {title}
               </Text>
             ) : null}
             {subtitle ? (
-              <Text color="onHero" center={!alignStart} maxFontSizeMultiplier={1.4}>
+              <Text color="onHero" center={!alignStart} maxFontSizeMultiplier={1.3}>
                 {subtitle}
               </Text>
             ) : null}
           </Column>
-          <Row style={styles.slot}>{right}</Row>
+          {(right || !large || !handleBack) && <Row style={styles.slot}>{right}</Row>}
         </Row>
         {progress && <Meter onHero {...progress} />}
         {children}

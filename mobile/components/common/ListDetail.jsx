@@ -1,7 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DetailPane, useWide } from '../../hooks/useLayout';
 import { makeStyles } from '../../styles';
@@ -27,7 +26,6 @@ const useStyles = makeStyles(({ colors }) => ({
 const ListDetail = ({ list, detail, placeholder, onClose }) => {
   const styles = useStyles();
   const beside = useWide();
-  const { left, right } = useSafeAreaInsets();
   const covering = !beside && Boolean(detail);
 
   useFocusEffect(
@@ -42,7 +40,7 @@ const ListDetail = ({ list, detail, placeholder, onClose }) => {
   );
 
   return (
-    <View style={[styles.panes, { paddingLeft: left, paddingRight: right }]}>
+    <View style={styles.panes}>
       <View style={[beside ? styles.listBeside : styles.fill, covering && styles.hidden]}>
         {list}
       </View>

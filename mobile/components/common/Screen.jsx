@@ -42,8 +42,10 @@ const Screen = ({
   const clearance = useBottomClearance();
   const { endGap, ...scrolling } = usePageScroll({ onRefresh, hasFooter: Boolean(footer) });
   const underSheet = header?.props.form === 'sheet' && styles.underSheet;
+  // Under a list, the keyboard covers the footer, which would otherwise leave the list no room.
+  const aboveKeyboard = scroll || !footer;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" enabled={aboveKeyboard} style={styles.screen}>
       {!scrollHeader && header}
       {scroll ? (
         <ScrollView ref={scrollRef} contentContainerStyle={styles.grow} {...scrolling}>

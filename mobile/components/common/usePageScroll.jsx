@@ -23,6 +23,8 @@ export function usePageScroll({ onRefresh, hasFooter }) {
   };
   return {
     endGap: space.xxl + (hasFooter ? 0 : clearance),
+    // A page without a control can then be scrolled from a keyboard.
+    tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
     refreshControl: onRefresh && (
       <RefreshControl

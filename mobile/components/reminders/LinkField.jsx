@@ -21,7 +21,7 @@ import {
   Text,
 } from '../ui';
 import { NO_LINK } from './formValues';
-import LinkChip from './LinkChip';
+import LinkedRecord from './LinkedRecord';
 
 const MOST_SKUS_SHOWN = 20;
 
@@ -101,7 +101,7 @@ const LinkField = () => {
       </Text>
       {value.skuId || value.deadlineId ? (
         <Row>
-          <LinkChip {...value} style={{ alignSelf: 'center' }} />
+          <LinkedRecord {...value} style={{ alignSelf: 'center' }} />
           <IconButton icon="close" label={t('form.unlink')} onPress={() => setValue(NO_LINK)} />
         </Row>
       ) : (

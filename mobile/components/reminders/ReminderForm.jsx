@@ -1,5 +1,6 @@
 import { REMINDER_LIMITS } from '@packaging-tracker/rules/reminders';
 import { FormikProvider, useFormik } from 'formik';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOnline } from '../../hooks/useOnline';
@@ -21,6 +22,7 @@ const ReminderForm = ({ reminder }) => {
   const online = useOnline();
   const save = useSaveReminder();
   const remove = useDeleteReminder();
+  const scroller = useRef(null);
   const form = useFormik({
     initialValues: valuesOf(reminder),
     validationSchema: schemaFor(t, reminder),
@@ -37,6 +39,12 @@ const ReminderForm = ({ reminder }) => {
   function handleSaved() {
     leave(t('form.saved'));
     askPermission();
+  }
+
+  // Every field that can be wrong is at the top.
+  function handleSave() {
+    scroller.current.scrollTo({ y: 0, animated: false });
+    form.submitForm();
   }
 
   async function handleDelete() {
@@ -58,14 +66,18 @@ const ReminderForm = ({ reminder }) => {
         title={t('form.save')}
         busy={form.isSubmitting}
         disabled={!online}
-        onPress={form.submitForm}
+        onPress={handleSave}
       />
     </>
   );
 
   return (
     <FormikProvider value={form}>
-      <Screen header={<Hero back title={t(reminder ? 'edit' : 'add')} />} footer={footer}>
+      <Screen
+        header={<Hero back title={t(reminder ? 'edit' : 'add')} />}
+        footer={footer}
+        scrollRef={scroller}
+      >
         <TextField name="title" label={t('form.title')} limit={REMINDER_LIMITS.titleLength} />
         <WhenFields />
         <LinkField />

@@ -10,7 +10,7 @@ import { Hero, LastSynced, List, Notice, QueryView, Screen } from '../common';
 import PermissionBanner from '../notifications/PermissionBanner';
 import { Button, Card, Chip, Column, Icon, IconTile, Row, Text } from '../ui';
 import { leadLabel } from './leadTimes';
-import LinkChip from './LinkChip';
+import LinkedRecord from './LinkedRecord';
 
 const openForm = (id) => router.push({ pathname: '/reminder', params: id ? { id } : {} });
 
@@ -27,7 +27,7 @@ const ReminderRow = ({ reminder, past }) => {
           <Text color="secondary">{format.moment(fireAt)}</Text>
           <Row gap="xs" wrap>
             <Chip label={past ? t('past') : leadLabel(t, leadMinutes)} />
-            <LinkChip skuCode={skuCode} deadlineId={deadlineId} />
+            <LinkedRecord skuCode={skuCode} deadlineId={deadlineId} />
           </Row>
         </Column>
         <Icon name="pencil-outline" size={20} />

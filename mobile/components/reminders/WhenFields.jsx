@@ -1,6 +1,7 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
+import { useLargeText } from '../../hooks/useLayout';
 import DateTimeInput from '../../services/device/DateTimeInput';
 import { makeStyles, scaleText } from '../../styles';
 import { ChoiceChip, Column, Row, Text } from '../ui';
@@ -8,6 +9,7 @@ import { LEAD_CHOICES, leadLabel } from './leadTimes';
 
 const useStyles = makeStyles(({ colors, radius, space, type }) => ({
   field: { flexGrow: 1, flexBasis: 140 },
+  wholeRow: { flexBasis: '100%' },
   box: {
     minHeight: 50,
     justifyContent: 'center',
@@ -24,12 +26,13 @@ const WhenFields = () => {
   const { t } = useTranslation('reminders');
   const styles = useStyles();
   const { values, errors, setFieldValue } = useFormikContext();
+  const large = useLargeText();
   return (
     <>
       <Column gap="xs">
         <Row gap="md" wrap>
           {['date', 'time'].map((mode) => (
-            <Column key={mode} gap="xs" style={styles.field}>
+            <Column key={mode} gap="xs" style={[styles.field, large && styles.wholeRow]}>
               <Text variant="label" color="brand" aria-hidden>
                 {t(`form.${mode}`)}
               </Text>

@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderLeftWidth: 4,
   },
+  actions: { marginTop: space.xs },
 });
 
 /** A notice in the page. Children, such as a button, go under the message. */
@@ -36,7 +37,11 @@ const Callout = ({ tone = 'info', icon, title, message, style, children }) => {
           </Text>
         ) : null}
         {message ? <Text style={{ color: text }}>{message}</Text> : null}
-        {children}
+        {children ? (
+          <Column gap="sm" style={styles.actions}>
+            {children}
+          </Column>
+        ) : null}
       </Column>
     </Row>
   );

@@ -8,7 +8,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    maxWidth: '100%',
     gap: space.xs,
     paddingHorizontal: space.md,
     borderRadius: radius.xl,

@@ -4,7 +4,7 @@ import Chip from './Chip';
 import Tappable from './Tappable';
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center' },
 });
 
 /** A chip that leads somewhere, inside a target large enough for a thumb. */

@@ -50,7 +50,7 @@ export const MenuRow = ({
   const styles = useStyles();
   const Surface = props.onPress ? Tappable : View;
   return (
-    <Surface style={styles.row} {...props}>
+    <Surface accessibilityHint={props.label && subtitle} style={styles.row} {...props}>
       {icon ? <IconTile icon={icon} tone={tone} /> : null}
       <Column gap={null} grow>
         <Text variant={titleVariant}>{title}</Text>

@@ -1,15 +1,23 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useLockStore } from '../../stores/lock';
 import { useTheme } from '../../styles';
 
-const HIDDEN = { display: 'none' };
+const ORIENTATIONS = ['portrait', 'landscape'];
+// On iOS, onModalHide comes while the native modal is still there and nothing else can be presented.
+const HIDDEN_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
+
+const styles = StyleSheet.create({
+  window: { margin: 0 },
+  hidden: { display: 'none' },
+  aboveKeyboard: { flex: 1, pointerEvents: 'box-none' },
+});
 
 /** The one wrapper round react-native-modal, under `Dialog` and `Sheet`. */
-const Overlay = ({ visible, label, onClose, onHidden, style, ...props }) => {
+const Overlay = ({ visible, label, onClose, onHidden, style, children, ...props }) => {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const duration = useReducedMotion() ? 1 : 220;
@@ -20,9 +28,9 @@ const Overlay = ({ visible, label, onClose, onHidden, style, ...props }) => {
   return (
     <Modal
       isVisible={open}
-      style={[style, locked && HIDDEN]}
+      style={[styles.window, locked && styles.hidden]}
       aria-label={label}
-      avoidKeyboard
+      supportedOrientations={ORIENTATIONS}
       statusBarTranslucent
       deviceWidth={width}
       deviceHeight={height}
@@ -34,9 +42,14 @@ const Overlay = ({ visible, label, onClose, onHidden, style, ...props }) => {
       backdropTransitionOutTiming={1}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      {...(onHidden && { [HIDDEN_EVENT]: onHidden })}
       {...props}
-    />
+    >
+      {/* The library's own avoidKeyboard does nothing on Android. */}
+      <KeyboardAvoidingView behavior="padding" style={[styles.aboveKeyboard, style]}>
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
   );
 };
 

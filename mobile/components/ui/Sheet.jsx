@@ -9,7 +9,7 @@ import Overlay from './Overlay';
 import Text from './Text';
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  overlay: { margin: 0, justifyContent: 'flex-end' },
+  overlay: { justifyContent: 'flex-end' },
   sheet: {
     alignSelf: 'center',
     width: '100%',

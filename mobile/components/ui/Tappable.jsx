@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { size } from '../../styles';
 
 const styles = StyleSheet.create({
-  base: { minHeight: size.touch, minWidth: size.touch },
+  base: { minHeight: size.touch, minWidth: size.touch, maxWidth: '100%' },
   pressed: { opacity: 0.8, transform: [{ scale: 0.98 }] },
   disabled: { opacity: 0.6 },
 });

@@ -2,7 +2,7 @@ import { useDeadlines } from '../../hooks/useDeadlines';
 import { Chip } from '../ui';
 
 /** The SKU or the deadline that a reminder is linked to, if any. */
-const LinkChip = ({ skuCode, deadlineId, style }) => {
+const LinkedRecord = ({ skuCode, deadlineId, style }) => {
   const deadline = useDeadlines().data?.find(({ id }) => id === deadlineId);
   if (!skuCode && !deadline) return null;
   const look = skuCode
@@ -11,4 +11,4 @@ const LinkChip = ({ skuCode, deadlineId, style }) => {
   return <Chip {...look} style={style} />;
 };
 
-export default LinkChip;
+export default LinkedRecord;
