@@ -2,45 +2,79 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { createBucket, needsS3 } from '../testing/bucket.js';
 import { signedIn } from '../testing/client.js';
-import { runCommand, spawnServer } from '../testing/command.js';
-import { skuByCode, withDocumentsTable } from '../testing/documents.js';
+import { spawnServer } from '../testing/command.js';
+import { skuByCode } from '../testing/documents.js';
+import { startBystander, workspaceUnderLoad } from '../testing/load.js';
+import { startMailServer } from '../testing/mail-server.js';
 import { needsPostgres } from '../testing/needs.js';
 import { startRelay } from '../testing/relay.js';
-import { skuWith } from '../testing/requests.js';
+import { workspaceWithCap } from '../testing/requests.js';
 import { startServer } from '../testing/server.js';
+import { until } from '../testing/until.js';
 
 /** Cuts a server process off from the service that `setting` names, and connects it again. */
-async function assertSurvivesOutage(test, setting, engine, more) {
-  const seeded = await startServer({ engine, now: null, sandbox: false });
-  test.after(seeded.close);
-  const admin = await seeded.workspace([skuWith('S1', [])]);
-  const env = { ...seeded.env, ...more };
-  const imported = await withDocumentsTable([{ sku_code: 'S1', kind: 'dossier' }], (table) =>
-    runCommand(['import', 'documents', table, '--workspace', admin.workspaceId], { env }),
-  );
-  assert.equal(imported.code, 0, imported.stderr);
+async function assertSurvivesOutage(test, { setting, engine, more, meanwhile }) {
+  const bystander = await startBystander({ engine });
+  const { admin, writes, assertKept } = await workspaceUnderLoad(bystander);
+  const env = { ...bystander.env, ...more };
   const relay = await startRelay(env[setting]);
   const server = await spawnServer({ env: { ...env, [setting]: relay.url } });
-  try {
-    const user = await signedIn(server.url, admin);
-    const download = `/files/${(await skuByCode(user, 'S1')).documents[0].fileKey}`;
-    const { body } = await user.get(download);
-    relay.cut();
-    assert.equal((await user.get(download)).status, 503, server.output());
-    relay.mend();
-    const again = await user.get(download);
-    assert.deepEqual([again.status, again.body], [200, body]);
-  } finally {
-    await server.stop('SIGKILL');
-  }
+  test.after(() => server.stop('SIGKILL').then(bystander.close));
+  const user = await signedIn(server.url, admin);
+  await writes.document(server.url);
+  const download = `/files/${(await skuByCode(user, 'S1')).documents[0].fileKey}`;
+
+  relay.cut();
+  assert.equal((await user.get(download)).status, 503, server.output());
+  assert.equal((await writes.document(server.url)).status, 503, server.output());
+  await meanwhile(user);
+
+  relay.mend();
+  assert.equal((await user.get(download)).status, 200);
+  for (const write of Object.values(writes)) assert.ok((await write(server.url)).status < 400);
+  await assertKept(server.url);
 }
 
-describe('a 503 and then the same download, still signed in', { concurrency: true }, () => {
+describe('nothing is lost, and nobody is signed out', { concurrency: true }, () => {
   it('when PostgreSQL goes away and comes back', needsPostgres(), (test) =>
-    assertSurvivesOutage(test, 'DATABASE_URL', 'postgres'),
+    assertSurvivesOutage(test, {
+      setting: 'DATABASE_URL',
+      engine: 'postgres',
+      async meanwhile(user) {
+        assert.equal((await user.get('/health')).status, 503);
+        const { refreshToken } = user;
+        assert.equal((await user.post('/auth/refresh', { refreshToken })).status, 503);
+      },
+    }),
   );
 
   it('when the file store goes away and comes back', needsS3(), async (test) =>
-    assertSurvivesOutage(test, 'AWS_ENDPOINT_URL', 'sqlite', await createBucket()),
+    assertSurvivesOutage(test, {
+      setting: 'AWS_ENDPOINT_URL',
+      more: await createBucket(),
+      meanwhile: async (user) => assert.equal((await user.get('/next-step')).status, 200),
+    }),
   );
+
+  it('when the mail server goes away and comes back', async (test) => {
+    const inbox = await startMailServer();
+    const relay = await startRelay(inbox.url);
+    const server = await startServer({ env: { SMTP_URL: relay.url } });
+    test.after(() => server.close().then(inbox.close));
+    const { address, ask, read } = await workspaceWithCap(server);
+    const failed = server.context.db
+      .selectFrom('mails')
+      .select('id')
+      .where('error', 'is not', null);
+
+    relay.cut();
+    const { status, body: request } = await ask();
+    assert.equal(status, 201);
+    await until(() => failed.executeTakeFirst());
+    assert.equal((await read(request)).delivery, 'queued');
+
+    relay.mend();
+    await until(async () => (await read(request)).delivery === 'sent');
+    assert.equal(inbox.to(address).length, 1);
+  });
 });

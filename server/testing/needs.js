@@ -1,3 +1,5 @@
+import { canMount } from './small-disk.js';
+
 /** A `skip` value for a test that needs something absent. CI sets REQUIRE_ALL_TESTS, and allows none. */
 export function skipWithout(value, what) {
   if (value) return false;
@@ -11,4 +13,7 @@ export const needsSamples = () => ({
 });
 export const needsPostgres = () => ({
   skip: skipWithout(process.env.TEST_DATABASE_URL, 'PostgreSQL at TEST_DATABASE_URL'),
+});
+export const needsSmallDisk = () => ({
+  skip: skipWithout(canMount(), 'the right to mount a tmpfs, which root has on Linux'),
 });

@@ -15,7 +15,7 @@ export default (program) => {
   defineCommand(
     program,
     'document withdraw <id>',
-    'Take a misfiled version out of use; its record stays',
+    'Stop serving a version filed by mistake, but keep it listed',
   ).action(async (id, options) => {
     const { withdrawDocument } = await import('../../documents/withdraw.js');
     const restored = await withContext((context) => withdrawDocument(context, id));
