@@ -1,5 +1,6 @@
 import { i18n } from '../../localization';
 import { useSessionStore } from '../../stores/session';
+import { removePhotoScraps } from '../device/photoScraps';
 import { dropWhere, loadQueue } from '../photos/queue';
 
 export default {
@@ -8,8 +9,9 @@ export default {
     return count > 0 ? i18n.t('photos:unsent', { count }) : null;
   },
 
-  async wipe({ userId, workspaceId, keepUnsent }) {
-    if (keepUnsent) return;
-    await dropWhere(userId, (photo) => !workspaceId || photo.workspaceId === workspaceId);
+  // Signing out leaves the queue for its author: the photos in it exist nowhere else.
+  async wipe({ userId, workspaceId }) {
+    if (workspaceId) await dropWhere(userId, (photo) => photo.workspaceId === workspaceId);
+    else await removePhotoScraps();
   },
 };

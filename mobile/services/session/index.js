@@ -37,15 +37,15 @@ function begin(user, accessToken) {
   bindSession({ tokens, onRemoved: leaveRemovedWorkspace });
 }
 
-/** A session that the server ended keeps its unsent work, in case the same user signs in again. */
-async function clearAway({ formerUserId, keepUnsent }) {
+async function clearAway({ formerUserId, endedByServer }) {
   await retireRefreshToken(formerUserId).catch(() => {});
-  await wipe({ userId: formerUserId, keepUnsent });
-  if (!keepUnsent) await storage.remove(SESSION);
+  await wipe({ userId: formerUserId });
+  // The note stays, so that the sign-in screen can still say why it is there after a restart.
+  if (!endedByServer) await storage.remove(SESSION);
 }
 
 async function end({ endedByServer }) {
-  const ended = { formerUserId: getState().user.id, keepUnsent: endedByServer };
+  const ended = { formerUserId: getState().user.id, endedByServer };
   bindSession(null);
   setState({ status: 'starting', user: null, workspaceId: null });
   try {
@@ -74,7 +74,7 @@ export async function restoreSession() {
   setState(
     saved?.user
       ? { deviceId, status: 'signedIn', user: saved.user, workspaceId: saved.workspaceId }
-      : { deviceId, status: 'signedOut', endedByServer: Boolean(saved?.keepUnsent) },
+      : { deviceId, status: 'signedOut', endedByServer: Boolean(saved?.endedByServer) },
   );
   revokeRetiredTokens();
 }
@@ -83,8 +83,6 @@ export async function signIn({ email, password }) {
   const { deviceId } = getState();
   const { user, accessToken, refreshToken } = await accounts.signIn({ email, password, deviceId });
   if (!refreshToken) throw new ApiError();
-  const formerUserId = (await storage.get(SESSION))?.formerUserId;
-  if (formerUserId && formerUserId !== user.id) await wipe({ userId: formerUserId });
   await saveRefreshToken(user.id, refreshToken);
   begin(user, accessToken);
   await remember({ status: 'signedIn', user, workspaceId: null, endedByServer: false });

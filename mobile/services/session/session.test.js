@@ -6,7 +6,7 @@ import { refusal, standInServer } from '../../testing/stand-in-server';
 import { api, bindSession } from '../api/client';
 import { forgetAllTokens, revokeRetiredTokens } from '../api/tokens';
 import { storage } from '../device/storage';
-import { workspaceScope } from '../scope';
+import { userScope, workspaceScope } from '../scope';
 import { chooseWorkspace, loadWorkspaces, restoreSession, signIn, signOut } from './index';
 
 const lostConnection = () => {
@@ -113,10 +113,10 @@ describe('the session ends', () => {
   const storeSome = () =>
     Promise.all([
       storage.set(`${workspaceScope()}list`, 'cached list'),
-      storage.set(`${workspaceScope()}unsent/photos`, 'queued photo'),
+      storage.set(`${userScope()}unsent/photos`, 'queued photo'),
     ]);
 
-  it('on a refused refresh, keeping unsent work for the same user only', async () => {
+  it('on a refused refresh, keeping unsent work whoever signs in next', async () => {
     await storeSome();
     expireAccessToken();
     routes['POST /auth/refresh'] = () => refusal(401);
@@ -127,7 +127,9 @@ describe('the session ends', () => {
     expect(await everythingStored()).toContain('queued photo');
 
     await signIn({ email: 'ben', password: 'secret' });
-    expect(await everythingStored()).not.toContain('queued photo');
+    await signOut();
+    await signIn({ email: 'ana', password: 'secret' });
+    expect(await storage.get(`${userScope()}unsent/photos`)).toBe('queued photo');
   });
 
   it('when the secret is gone, as after restoring the app onto another phone', async () => {
@@ -150,7 +152,8 @@ describe('the session ends', () => {
     await signOut();
     await settle();
     expect(status()).toBe('signedOut');
-    expect(await everythingStored()).not.toMatch(/ana|cached list|queued photo/);
+    expect(await everythingStored()).not.toMatch(/ana(?!\|unsent\/)|cached list/);
+    expect(await everythingStored()).toContain('queued photo');
 
     const revoked = [];
     routes['POST /auth/logout'] = ({ body }) => revoked.push(body.refreshToken) && { status: 204 };

@@ -1,0 +1,2 @@
+// A browser keeps its working copies in memory.
+export async function removePhotoScraps() {}
