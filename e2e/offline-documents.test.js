@@ -64,9 +64,10 @@ describeInBrowser(
       await online.close();
       const page = await device.newPage();
       await page.goto('./scan');
-      await documentRow(page, 'On this device').waitFor();
-      await openDocument(page, 'Version 1');
+      await documentRow(page, /Current as of .*On this device/).waitFor();
+      await button(page, 'Read the declaration').click();
       await see(page, FIRST.says);
+      await see(page, /^Current as of \d+ \w+ \d{4}/);
       await button(page, 'Share').click();
       await see(page, /there may be a newer version\. Last confirmed: \d+ \w+ \d{4}/);
       await screenshots(page, 'share-offline', ['phone']);

@@ -33,6 +33,11 @@ describeInBrowser(
       await screenshots(page, 'scan-choice', ['phone']);
       await page.getByText(TRAY.name).click();
       await page.getByRole('heading', { name: TRAY.name }).waitFor();
+
+      await button(page, 'Scan next').click();
+      await field(page).and(page.locator(':focus')).waitFor();
+      await page.keyboard.type(`${JAR.code}\n`);
+      await page.getByRole('heading', { name: JAR.name }).waitFor();
     });
   },
   { args: CAMERA_DENIED },

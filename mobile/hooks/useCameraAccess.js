@@ -38,5 +38,10 @@ export function useCameraAccess() {
     };
   }, [update]);
 
-  return { status, fail: () => setStatus('unavailable'), retry: () => update({ ask: true }) };
+  return {
+    status,
+    blocked: status === 'denied' || status === 'unavailable',
+    fail: () => setStatus('unavailable'),
+    retry: () => update({ ask: true }),
+  };
 }

@@ -50,10 +50,11 @@ export function useOfflineKeeper() {
     let outdated = false;
     const { signal } = stopping.current;
     idle.current = false;
-    keepInStep(cache, { wanted, syncedAt, online, signal, isOutdated: () => outdated }).then(() => {
+    keepInStep(cache, { wanted, online, signal, isOutdated: () => outdated }).then(() => {
       if (!outdated) idle.current = wanted.size === 0;
     });
     return () => void (outdated = true);
+    // Each sync is also the moment to try again what failed.
   }, [cache, loaded, wanted, syncedAt, online]);
 }
 

@@ -1,32 +1,60 @@
+import { PHOTO_LIMITS } from '@packaging-tracker/rules/photos';
+import { may } from '@packaging-tracker/rules/roles';
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { photos } from '../services/api/photos';
 import { files } from '../services/device/files';
-import { usePhotoQueues } from '../services/photos/queue';
-import { startSending } from '../services/photos/sender';
+import { dropWhere, usePhotoQueues } from '../services/photos/queue';
+import { startSending, useUploadStore } from '../services/photos/sender';
 import { useUser } from './useAccount';
 import { useServerAction } from './useServerData';
+import { useWorkspace } from './useWorkspace';
 
-export { pickPhoto } from '../services/device/photoPicker';
+export { pickPhoto, takePhoto } from '../services/device/photoPicker';
+export { removePhotoScraps } from '../services/device/photoScraps';
 export { dropPhoto, queuePhoto, retryPhoto } from '../services/photos/queue';
+
+export const openPhotoForm = ({ id, code }) =>
+  router.push({ pathname: '/add-photo', params: { sku: id, code } });
 
 export function usePhotoSender() {
   const userId = useUser()?.id;
   useEffect(() => (userId ? startSending(userId) : undefined), [userId]);
 }
 
-/** A SKU's photos, newest first: those still on the device, then the server's. */
-export function usePhotos({ id: skuId, photos: uploaded = [] }) {
+/** The user's photos that are only on this device, from all their workspaces, newest first. */
+export function useUnsentPhotos() {
   const userId = useUser()?.id;
-  const queue = usePhotoQueues((queues) => queues[userId]) ?? [];
-  const unsent = queue.filter(
-    (photo) => photo.skuId === skuId && !uploaded.some(({ id }) => id === photo.id),
-  );
-  return { unsent: unsent.reverse(), uploaded };
+  return [...(usePhotoQueues((queues) => queues[userId]) ?? [])].reverse();
 }
 
-export const useDeletePhoto = ({ id, skuId }) =>
-  useServerAction(() => photos.remove(id), { reloads: [['sku', skuId]] });
+/** How much of a photo has gone, from 0 to 1, while it is being sent. */
+export const useSentShare = ({ id }) =>
+  useUploadStore(({ upload }) => (upload?.id === id ? upload.sent : undefined));
+
+/** A SKU's photos, newest first, and whether the user can add another. */
+export function usePhotos({ id: skuId, photos: uploaded = [] } = {}) {
+  const unsent = useUnsentPhotos().filter(
+    (photo) => photo.skuId === skuId && !uploaded.some(({ id }) => id === photo.id),
+  );
+  return {
+    unsent,
+    uploaded,
+    mayAdd: may(useWorkspace()?.role, 'uploadPhoto'),
+    full: unsent.length + uploaded.length >= PHOTO_LIMITS.perSku,
+  };
+}
+
+export function useDeletePhoto({ id, skuId }) {
+  const userId = useUser()?.id;
+  async function remove() {
+    // If the reply to its upload was lost, it is still queued, and would come back.
+    await dropWhere(userId, (photo) => photo.id === id);
+    await photos.remove(id);
+  }
+  return useServerAction(remove, { reloads: [['sku', skuId]] });
+}
 
 export function useUnsentUri({ path }) {
   const [uri, setUri] = useState();

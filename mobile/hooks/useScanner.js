@@ -3,17 +3,19 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { haptics } from '../services/device/haptics';
 import { describeReading, indexOf, matchOnDevice, matchOnServer } from '../services/scanning';
-import { routeFor } from '../utils/targets';
 import { usePortfolio } from './usePortfolio';
 
 // A pack may carry several codes, and a frame can decode to a wrong one with a valid check digit.
 const KEEP_READING_MS = 900;
 const MAX_MISSES = 3;
 
-const newScan = () => ({ latched: false, misses: new Map(), timer: null });
+const newScan = () => ({ latched: false, typed: false, misses: new Map(), timer: null });
 
-export const openScannedSku = ({ id }) =>
-  router.replace(routeFor({ targetType: 'sku', targetId: id }));
+export const openScannedSku = ({ id }, typed) =>
+  router.replace({ pathname: '/sku/[id]', params: { id, scanned: typed ? 'typed' : 'camera' } });
+
+/** The scanner and the SKU take each other's place, so Back leads to where scanning began. */
+export const scanNext = (by) => router.replace({ pathname: '/scan', params: { by } });
 
 /**
  * Turns readings into one result a scan. A single match opens its SKU. Otherwise `result.status`
@@ -44,7 +46,7 @@ export function useScanner() {
       return setResult({ status: 'missed', ...miss });
     }
     haptics.success();
-    if (matches.length === 1) openScannedSku(matches[0]);
+    if (matches.length === 1) openScannedSku(matches[0], scan.current.typed);
     else setResult({ status: 'several', skus: matches });
   }
 
@@ -69,6 +71,7 @@ export function useScanner() {
 
   function onTyped(payload) {
     restart();
+    scan.current.typed = true;
     const reading = { payload, symbology: 'manual' };
     const matches = matchOnDevice(latestIndex.current, reading);
     return matches.length > 0 ? settle(matches) : askServer([reading]);

@@ -1,4 +1,5 @@
-import { useRef } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
 
 import { space } from '../styles';
 
@@ -8,11 +9,15 @@ export function useScrollTarget(sharedScrollRef) {
   const scrollRef = sharedScrollRef ?? ownScrollRef;
   const targetRef = useRef(null);
   const done = useRef(false);
+  const awaitingReturn = useRef(false);
 
-  const scrollToTarget = () =>
-    targetRef.current?.measureLayout(scrollRef.current.getInnerViewRef(), (_, top) =>
-      scrollRef.current?.scrollTo({ y: top - space.lg }),
-    );
+  const scrollToTarget = useCallback(
+    () =>
+      targetRef.current?.measureLayout(scrollRef.current.getInnerViewRef(), (_, top) =>
+        scrollRef.current?.scrollTo({ y: top - space.lg }),
+      ),
+    [scrollRef],
+  );
 
   /** For `onLayout`: later changes of size must not pull the page back. */
   const scrollOnce = () => {
@@ -20,5 +25,14 @@ export function useScrollTarget(sharedScrollRef) {
     done.current = true;
   };
 
-  return { scrollRef, targetRef, scrollToTarget, scrollOnce };
+  /** For a screen that is about to be covered, when it can't be measured. */
+  const scrollOnReturn = () => (awaitingReturn.current = true);
+  useFocusEffect(
+    useCallback(() => {
+      if (awaitingReturn.current) scrollToTarget();
+      awaitingReturn.current = false;
+    }, [scrollToTarget]),
+  );
+
+  return { scrollRef, targetRef, scrollToTarget, scrollOnce, scrollOnReturn };
 }

@@ -1,7 +1,5 @@
 import substanceRule from '../next-step/rules/missing-substance-declaration.js';
-import { DOCUMENT_KINDS } from './kinds.js';
-
-const EVIDENCE_KINDS = ['doc', 'dossier', 'substance'];
+import { DOCUMENT_KINDS, EVIDENCE_KINDS } from './kinds.js';
 
 export const OFFLINE_STATUSES = ['current', 'draft'];
 

@@ -3,8 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import SkuDetail from '../../components/sku/SkuDetail';
 
 const Sku = () => {
-  const { id, component, tab } = useLocalSearchParams();
-  return <SkuDetail key={id} id={id} componentId={component} initialTab={tab} />;
+  const { id, component, tab, scanned } = useLocalSearchParams();
+  return <SkuDetail key={id} id={id} componentId={component} initialTab={tab} scanned={scanned} />;
 };
 
 export default Sku;

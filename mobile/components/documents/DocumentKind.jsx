@@ -1,3 +1,4 @@
+import { EVIDENCE_KINDS } from '@packaging-tracker/rules/documents/kinds';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,20 +8,15 @@ import DocumentRow from './DocumentRow';
 import { KIND_ICONS } from './kindIcons';
 import { useAbsenceText } from './useAbsenceText';
 
-// An authority will ask for these, so their absence is a warning and not merely a fact.
-const REQUIRED_KINDS = ['doc', 'dossier', 'substance'];
-
 const styles = StyleSheet.create({ fold: { alignSelf: 'flex-start' } });
 
-const DocumentKind = ({ sku, actions, kind, shown, older, absence }) => {
+const DocumentKind = ({ query, kind, shown, older, absence }) => {
   const { t } = useTranslation('documents');
   const absenceText = useAbsenceText();
   const [unfolded, setUnfolded] = useState(false);
-  const row = (document) => (
-    <DocumentRow key={document.id} sku={sku} document={document} {...actions} />
-  );
+  const row = (document) => <DocumentRow key={document.id} query={query} document={document} />;
   const isEmpty = shown.length === 0 && !absence;
-  const warns = absence && REQUIRED_KINDS.includes(kind);
+  const warns = absence && EVIDENCE_KINDS.includes(kind);
   return (
     <Card testID={`documents-${kind}`} icon={KIND_ICONS[kind]} title={t(`kinds.${kind}`)}>
       {warns && <Callout tone="warning" message={absenceText(absence)} />}

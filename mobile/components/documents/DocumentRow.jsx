@@ -1,20 +1,12 @@
-import { isExpiredDoc } from '@packaging-tracker/rules/documents/sharing';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { openDocument, useShareDocument } from '../../hooks/useDocuments';
 import { useOnDevice } from '../../hooks/useFiles';
 import { useFormat } from '../../hooks/useFormat';
-import { useToday } from '../../hooks/useNextStep';
 import { makeStyles } from '../../styles';
 import { Chip, IconButton, Row, Tappable, Text } from '../ui';
-
-const STANDINGS = {
-  current: { tone: 'success', icon: 'check' },
-  expired: { tone: 'danger', icon: 'calendar-remove-outline' },
-  draft: { tone: 'warning', icon: 'pencil-outline' },
-  superseded: { tone: 'neutral', icon: 'history' },
-  withdrawn: { tone: 'neutral', icon: 'cancel' },
-};
+import Standing from './Standing';
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   row: {
@@ -26,14 +18,13 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   body: { flex: 1, gap: space.xs, padding: space.md, paddingRight: 0 },
 }));
 
-const DocumentRow = ({ sku, document, open, share }) => {
+const DocumentRow = ({ query, document }) => {
   const { t } = useTranslation('documents');
   const styles = useStyles();
   const format = useFormat();
-  const today = useToday();
+  const share = useShareDocument(query);
   const onDevice = useOnDevice(document.fileKey);
   const { title, version, issuedOn, language, bytes, component, status } = document;
-  const standing = isExpiredDoc(document, sku, today) ? 'expired' : status;
   const usable = status !== 'withdrawn';
   const Body = usable ? Tappable : View;
   // The card already names the kind, so a document with no title of its own leads with its version.
@@ -47,12 +38,12 @@ const DocumentRow = ({ sku, document, open, share }) => {
 
   return (
     <Row gap="xs" testID="document" style={styles.row}>
-      <Body style={styles.body} {...(usable && { onPress: () => open(document) })}>
+      <Body style={styles.body} {...(usable && { onPress: () => openDocument(document) })}>
         <Text variant="strong">{titled ? title : t('version', { version })}</Text>
         {component ? <Text color="secondary">{t('covers', { component })}</Text> : null}
         <Text color="secondary">{facts.filter(Boolean).join(' · ')}</Text>
         <Row gap="xs" wrap>
-          <Chip {...STANDINGS[standing]} label={t(`standing.${standing}`)} />
+          <Standing document={document} query={query} />
           {usable && (
             <Chip
               tone={onDevice ? 'info' : 'neutral'}

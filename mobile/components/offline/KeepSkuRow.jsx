@@ -11,7 +11,8 @@ const KeepSkuRow = ({ sku, entry }) => {
   const { t } = useTranslation('offline');
   const today = useToday();
   const { keep, stop, sizing } = useKeepOffline();
-  const ready = useCacheState(({ held }) => held[sku.id]?.revision >= sku.revision);
+  const latest = Math.max(sku.revision, entry?.sku.revision ?? 0);
+  const ready = useCacheState(({ held }) => held[sku.id]?.revision >= latest);
   const waiting = useProgressText();
   const covering = useChoices().filter(
     (choice) => coveredBy(choice, [entry ?? { sku }], today).length > 0,

@@ -9,7 +9,7 @@ const STATES = {
   failed: { icon: 'alert-circle-outline', tone: 'danger' },
 };
 
-const PhotoCard = ({ photo, picture, note, onDelete, children }) => {
+const PhotoCard = ({ photo, heading, picture, note, onDelete, children }) => {
   const { t } = useTranslation('photos');
   const handleDelete = async () => {
     const agreed = await confirm({
@@ -25,6 +25,7 @@ const PhotoCard = ({ photo, picture, note, onDelete, children }) => {
       <Row gap="md">
         {picture}
         <Column gap="xs" grow>
+          {heading ? <Text variant="label">{heading}</Text> : null}
           <Chip label={t(photo.state)} {...STATES[photo.state]} />
           {photo.caption ? <Text variant="strong">{photo.caption}</Text> : null}
           <Text color="secondary">{note}</Text>

@@ -1,44 +1,53 @@
 import { PHOTO_LIMITS } from '@packaging-tracker/rules/photos';
-import { may } from '@packaging-tracker/rules/roles';
-import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePhotos } from '../../hooks/usePhotos';
-import { useWorkspace } from '../../hooks/useWorkspace';
+import { openPhotoForm, usePhotos } from '../../hooks/usePhotos';
 import { Notice } from '../common';
-import { Button, Callout, Column } from '../ui';
+import { Button, Callout, Column, Text } from '../ui';
 import UnsentPhoto from './UnsentPhoto';
 import UploadedPhoto from './UploadedPhoto';
 
-const PhotosTab = ({ sku }) => {
+// Each photo shown is downloaded whole, and fifty at once would take all of a weak signal.
+const AT_A_TIME = 6;
+
+const PhotosTab = ({ sku, query }) => {
   const { t } = useTranslation('photos');
-  const role = useWorkspace()?.role;
-  const { unsent, uploaded } = usePhotos(sku);
-  const count = unsent.length + uploaded.length;
-  const mayAdd = may(role, 'uploadPhoto');
-  const full = count >= PHOTO_LIMITS.perSku;
-  const handleAdd = () =>
-    router.push({ pathname: '/add-photo', params: { sku: sku.id, code: sku.code } });
+  const { unsent, uploaded, mayAdd, full } = usePhotos(sku);
+  const [shown, setShown] = useState(AT_A_TIME);
 
   return (
     <Column>
       {mayAdd && full ? <Callout tone="info" message={t('full', PHOTO_LIMITS)} /> : null}
       {mayAdd && !full ? (
-        <Button title={t('add')} icon="camera-plus-outline" onPress={handleAdd} />
-      ) : null}
-      {count === 0 ? (
-        <Notice
-          icon="image-outline"
-          title={t('empty')}
-          message={t(mayAdd ? 'emptyHint' : 'viewerHint')}
+        <Button
+          variant="secondary"
+          title={t('add')}
+          icon="camera-plus-outline"
+          onPress={() => openPhotoForm(sku)}
         />
       ) : null}
       {unsent.map((photo) => (
         <UnsentPhoto key={photo.id} photo={photo} />
       ))}
-      {uploaded.map((photo) => (
-        <UploadedPhoto key={photo.id} photo={photo} role={role} />
+      {uploaded.slice(0, shown).map((photo) => (
+        <UploadedPhoto key={photo.id} photo={photo} />
       ))}
+      {!query.data && (
+        <Text color="secondary" center>
+          {t('notLoaded')}
+        </Text>
+      )}
+      {query.data && unsent.length + uploaded.length === 0 && (
+        <Notice
+          icon="image-outline"
+          title={t('empty')}
+          message={t(mayAdd ? 'emptyHint' : 'viewerHint')}
+        />
+      )}
+      {uploaded.length > shown && (
+        <Button variant="quiet" title={t('earlier')} onPress={() => setShown(shown + AT_A_TIME)} />
+      )}
     </Column>
   );
 };

@@ -13,7 +13,7 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     backgroundColor: colors.border,
   },
   thumbnail: { width: 88, height: 88 },
-  preview: { height: 240 },
+  preview: { width: '100%', aspectRatio: 4 / 3, maxHeight: 400 },
 }));
 
 /** A `thumbnail` or `preview`. The icon behind it stands in for a photo that can't be shown yet. */

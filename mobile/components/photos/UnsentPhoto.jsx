@@ -1,21 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
-import { dropPhoto, retryPhoto, useUnsentUri } from '../../hooks/usePhotos';
-import { Button } from '../ui';
+import { dropPhoto, retryPhoto, useSentShare, useUnsentUri } from '../../hooks/usePhotos';
+import { Button, Meter } from '../ui';
 import PhotoCard from './PhotoCard';
 import Picture from './Picture';
 
-const UnsentPhoto = ({ photo }) => {
+const UnsentPhoto = ({ photo, heading }) => {
   const { t } = useTranslation('photos');
   const uri = useUnsentUri(photo);
+  const sent = useSentShare(photo);
+  const sending = sent !== undefined;
+  const failed = !sending && photo.state === 'failed';
+  const note = sending ? 'sending' : failed ? 'willRetry' : 'waiting';
   return (
     <PhotoCard
-      photo={photo}
+      photo={sending ? { ...photo, state: 'pending' } : photo}
+      heading={heading}
       picture={<Picture uri={uri} label={photo.caption || t('photo')} />}
-      note={photo.problem ?? t('waiting')}
+      note={photo.refusal ?? t(note)}
       onDelete={() => dropPhoto(photo)}
     >
-      {photo.state === 'failed' ? (
+      {sending && <Meter label={t('sending')} value={sent} />}
+      {failed && (
         <Button
           title={t('retry')}
           icon="refresh"
@@ -23,7 +29,7 @@ const UnsentPhoto = ({ photo }) => {
           size="small"
           onPress={() => retryPhoto(photo)}
         />
-      ) : null}
+      )}
     </PhotoCard>
   );
 };

@@ -7,15 +7,17 @@ import { useFormat } from '../../hooks/useFormat';
 import { useOnline } from '../../hooks/useOnline';
 import { useDeletePhoto } from '../../hooks/usePhotos';
 import { messageOf } from '../../hooks/useServerData';
+import { useWorkspace } from '../../hooks/useWorkspace';
 import { toast } from '../../stores/toast';
 import { Tappable } from '../ui';
 import PhotoCard from './PhotoCard';
 import Picture from './Picture';
 
-const UploadedPhoto = ({ photo, role }) => {
+const UploadedPhoto = ({ photo }) => {
   const { t } = useTranslation('photos');
   const format = useFormat();
   const user = useUser();
+  const role = useWorkspace()?.role;
   const online = useOnline();
   const { uri } = useLocalFile(photo);
   const deletion = useDeletePhoto(photo);

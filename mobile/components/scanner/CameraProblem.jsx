@@ -4,7 +4,8 @@ import { Linking, Platform } from 'react-native';
 
 import { Button, Callout, Card, Column, IconTile, Row, Text } from '../ui';
 
-const CameraProblem = ({ status, onRetry }) => {
+/** `camera` is `useCameraAccess`'s, and `message` says what the camera is wanted for. */
+const CameraProblem = ({ camera: { status, retry }, message }) => {
   const { t } = useTranslation('scanner');
   const [explaining, setExplaining] = useState(false);
   // A page can't open the browser's settings, so there the button shows the way.
@@ -17,7 +18,7 @@ const CameraProblem = ({ status, onRetry }) => {
           <Text variant="subheading">{t(`${status}.title`)}</Text>
         </Column>
       </Row>
-      <Text color="secondary">{t(`${status}.message`)}</Text>
+      <Text color="secondary">{message}</Text>
       {explaining && <Callout message={t('denied.inBrowser')} />}
       <Row wrap>
         {status === 'denied' && (
@@ -29,7 +30,7 @@ const CameraProblem = ({ status, onRetry }) => {
             onPress={openSettings}
           />
         )}
-        <Button variant="quiet" size="small" title={t('retryCamera')} onPress={onRetry} />
+        <Button variant="quiet" size="small" title={t('retryCamera')} onPress={retry} />
       </Row>
     </Card>
   );

@@ -7,21 +7,16 @@ import { Notice } from '../common';
 import SkuRow from '../portfolio/SkuRow';
 import { Button, Callout, Card, Column, DetailRow, Text } from '../ui';
 
-const Choice = ({ skus, onRetry }) => {
+const Choice = ({ skus, typed, onRetry }) => {
   const { t } = useTranslation('scanner');
   const today = useToday();
+  const open = (sku) => openScannedSku(sku, typed);
   return (
     <Column>
       <Text variant="heading">{t('several.title', { count: skus.length })}</Text>
       <Text color="secondary">{t('several.message')}</Text>
       {skus.map((sku) => (
-        <SkuRow
-          key={sku.id}
-          sku={sku}
-          today={today}
-          onPress={openScannedSku}
-          onLongPress={openScannedSku}
-        />
+        <SkuRow key={sku.id} sku={sku} today={today} onPress={open} onLongPress={open} />
       ))}
       <Button variant="quiet" title={t('common:retry')} onPress={onRetry} />
     </Column>
@@ -32,7 +27,7 @@ const Choice = ({ skus, onRetry }) => {
 const ScanResult = ({ result: { skus, read, checked }, syncedAt, typed, onRetry }) => {
   const { t } = useTranslation('scanner');
   const format = useFormat();
-  if (skus) return <Choice skus={skus} onRetry={onRetry} />;
+  if (skus) return <Choice skus={skus} typed={typed} onRetry={onRetry} />;
 
   const title = t(checked ? 'missed.title' : 'unchecked.title');
   const message = t(checked ? `missed.${checked}` : 'unchecked.message', {

@@ -11,15 +11,15 @@ import ManualEntry from './ManualEntry';
 import ScanResult from './ScanResult';
 import Viewfinder from './Viewfinder';
 
-const Scanner = () => {
+const Scanner = ({ startTyping = false }) => {
   const { t } = useTranslation('scanner');
   const camera = useCameraAccess();
   const { result, syncedAt, onReading, onTyped, reset } = useScanner();
   const focused = useIsFocused();
-  const [typing, setTyping] = useState(false);
+  const [typing, setTyping] = useState(startTyping);
   const [torch, setTorch] = useState(false);
 
-  const blocked = camera.status === 'denied' || camera.status === 'unavailable';
+  const { blocked } = camera;
   const manual = typing || blocked;
   const asking = result?.status === 'asking';
   const aiming = !manual && (!result || asking);
@@ -60,7 +60,9 @@ const Scanner = () => {
           onFailure={camera.fail}
         />
       )}
-      {blocked && !result && <CameraProblem status={camera.status} onRetry={camera.retry} />}
+      {blocked && !result && (
+        <CameraProblem camera={camera} message={t(`${camera.status}.message`)} />
+      )}
       {manual && <ManualEntry autoFocus={typing} busy={asking} onSubmit={onTyped} />}
       {result && !asking && (
         <ScanResult

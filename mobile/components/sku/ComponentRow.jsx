@@ -16,7 +16,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderColor: colors.border,
   },
   linked: { borderColor: colors.brand, backgroundColor: colors.selected },
-  top: { alignItems: 'flex-start' },
+  name: { flexShrink: 1 },
 }));
 
 const ComponentRow = ({ sku, component, linked, ...props }) => {
@@ -38,17 +38,17 @@ const ComponentRow = ({ sku, component, linked, ...props }) => {
       style={[styles.row, linked && styles.linked]}
       {...props}
     >
-      <Row style={styles.top}>
-        <Column gap={null} grow>
-          <Text variant="label">{name}</Text>
-          {lines.filter(Boolean).map((line, index) => (
-            <Text key={index} color="secondary">
-              {line}
-            </Text>
-          ))}
-        </Column>
-        {hasGap && <Chip tone="warning" icon="alert-outline" label={t('sku.gap')} />}
-      </Row>
+      <Column gap={null}>
+        <Row wrap spread>
+          <Text variant="label" style={styles.name}>{name}</Text>
+          {hasGap && <Chip tone="warning" icon="alert-outline" label={t('sku.gap')} />}
+        </Row>
+        {lines.filter(Boolean).map((line, index) => (
+          <Text key={index} color="secondary">
+            {line}
+          </Text>
+        ))}
+      </Column>
       {hasGap && (
         <Text variant="strong" color="warning">
           {t('sku.missing', { fields: fieldNames.list(missingFields) })}

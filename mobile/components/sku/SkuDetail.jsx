@@ -1,7 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { usePortfolio } from '../../hooks/usePortfolio';
 import { useScrollTarget } from '../../hooks/useScrollTarget';
 import { useSku } from '../../hooks/useSku';
 import { Hero, LastSynced, Notice, QueryView, Screen } from '../common';
@@ -9,18 +9,24 @@ import SkuRequests from '../requests/SkuRequests';
 import { Callout, IconButton } from '../ui';
 import Components from './Components';
 import Findings from './Findings';
+import ScanActions from './ScanActions';
 import SkuSummary from './SkuSummary';
 import SkuTabs from './SkuTabs';
 
-/** `componentId` and `initialTab` come from a link, and are scrolled into view. */
-const SkuDetail = ({ id, componentId, initialTab }) => {
+/**
+ * `componentId` and `initialTab` come from a link, and are scrolled into view. `scanned` is how a
+ * scan led here: by `camera`, or `typed`.
+ */
+const SkuDetail = ({ id, componentId, initialTab, scanned }) => {
   const { t } = useTranslation('portfolio');
   const query = useSku(id);
+  const [tab, setTab] = useState(initialTab);
   const tabs = useScrollTarget();
   const linked = useScrollTarget(tabs.scrollRef);
   // The list's row shows at once, and offline, while the rest is on its way.
-  const listed = usePortfolio().data?.skus.find((row) => row.id === id);
-  const sku = query.data ?? listed;
+  const listed = query.entry?.sku;
+  const detail = query.data;
+  const sku = detail ?? listed;
 
   if (query.error?.status === 404) {
     return (
@@ -35,9 +41,12 @@ const SkuDetail = ({ id, componentId, initialTab }) => {
     );
   }
 
-  // Offline, a sync may have brought newer facts than the detail that was stored.
-  const behind = listed?.revision > sku?.revision;
-  const jump = query.data && (
+  const behind = query.doubt === 'changed';
+  const handleAddPhoto = () => {
+    setTab('photos');
+    tabs.scrollOnReturn();
+  };
+  const jump = detail && (
     <IconButton
       variant="hero"
       icon="file-document-multiple-outline"
@@ -49,24 +58,32 @@ const SkuDetail = ({ id, componentId, initialTab }) => {
   return (
     <Screen
       header={<Hero back title={sku?.name ?? t('sku.title')} subtitle={sku?.code} right={jump} />}
+      footer={scanned && <ScanActions sku={sku} scanned={scanned} onAddPhoto={handleAddPhoto} />}
       scrollRef={tabs.scrollRef}
       onRefresh={query.refetch}
     >
       <LastSynced query={query} />
-      {sku && <SkuSummary sku={behind ? listed : sku} />}
-      {behind && query.error && <Callout tone="warning" message={t('sku.behind')} />}
-      <QueryView query={query} rows={2}>
-        {(detail) => (
-          <>
-            <Findings sku={detail} />
-            <Components sku={detail} linkedId={componentId} link={linked} />
-            <SkuRequests requests={detail.requests} />
-            <View ref={tabs.targetRef} onLayout={initialTab ? tabs.scrollOnce : undefined}>
-              <SkuTabs sku={detail} initialTab={initialTab} />
-            </View>
-          </>
-        )}
-      </QueryView>
+      {sku && <SkuSummary sku={behind ? listed : sku} documents={detail?.documents} />}
+      {behind && !query.isFetching && <Callout tone="warning" message={t('sku.behind')} />}
+      {detail && (
+        <>
+          <Findings sku={detail} />
+          <Components sku={detail} linkedId={componentId} link={linked} />
+          <SkuRequests requests={detail.requests} />
+        </>
+      )}
+      {sku ? (
+        // The key lays the tabs out afresh once the detail has pushed them down.
+        <View
+          key={Boolean(detail)}
+          ref={tabs.targetRef}
+          onLayout={detail && initialTab ? tabs.scrollOnce : undefined}
+        >
+          <SkuTabs sku={sku} query={query} chosen={tab} onChoose={setTab} />
+        </View>
+      ) : (
+        <QueryView query={query} rows={2} />
+      )}
     </Screen>
   );
 };

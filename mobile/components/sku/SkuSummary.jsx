@@ -1,16 +1,22 @@
 import { docStateOn } from '@packaging-tracker/rules/doc-state';
 import { useTranslation } from 'react-i18next';
 
+import { openDocument } from '../../hooks/useDocuments';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNextStep';
 import DocChip from '../portfolio/DocChip';
-import { Card, Column, DetailRow, GradeChip, Row, Text } from '../ui';
+import { Button, Card, Column, DetailRow, GradeChip, Row, Text } from '../ui';
 
-const SkuSummary = ({ sku }) => {
-  const { t } = useTranslation('portfolio');
+const SkuSummary = ({ sku, documents = [] }) => {
+  const { t, i18n } = useTranslation('portfolio');
   const format = useFormat();
   const docState = docStateOn(sku, useToday());
   const foodContact = { true: 'yes', false: 'no' }[sku.foodContact] ?? 'unknown';
+  const declarations = documents.filter(
+    ({ kind, status }) => kind === 'doc' && status === 'current',
+  );
+  const declaration =
+    declarations.find(({ language }) => language === i18n.language) ?? declarations[0];
   return (
     <Card testID="sku-summary">
       <Row gap="md">
@@ -34,6 +40,15 @@ const SkuSummary = ({ sku }) => {
       />
       <DetailRow label={t('sku.foodContact.label')} value={t(`sku.foodContact.${foodContact}`)} />
       {sku.gtins.length > 0 && <DetailRow label={t('sku.gtin')} value={sku.gtins.join('\n')} />}
+      {declaration && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon="file-certificate-outline"
+          title={t('documents:readDeclaration')}
+          onPress={() => openDocument(declaration)}
+        />
+      )}
     </Card>
   );
 };

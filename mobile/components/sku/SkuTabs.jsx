@@ -1,28 +1,32 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import DocumentsTab from '../documents/DocumentsTab';
 import HistoryTab from '../history/HistoryTab';
 import PhotosTab from '../photos/PhotosTab';
 import { Column, Segments } from '../ui';
 
-/** In the order shown. Each is a component that takes `{ sku }`. */
+/** In the order shown. Each takes `useSku`'s `query`, and a `sku` that may be only the list's row. */
 const TABS = { documents: DocumentsTab, photos: PhotosTab, history: HistoryTab };
+const NAMES = Object.keys(TABS);
 
-const SkuTabs = ({ sku, initialTab }) => {
+// A short tab would shorten the page, and pull the segments from under the thumb.
+const SHARE_OF_WINDOW = 0.75;
+
+const SkuTabs = ({ sku, query, chosen, onChoose }) => {
   const { t } = useTranslation('portfolio');
-  const names = Object.keys(TABS);
-  const [name, setName] = useState(names.includes(initialTab) ? initialTab : names[0]);
+  const { height } = useWindowDimensions();
+  const name = NAMES.includes(chosen) ? chosen : NAMES[0];
   const Tab = TABS[name];
 
   return (
-    <Column gap="lg">
+    <Column gap="lg" style={query.data && { minHeight: height * SHARE_OF_WINDOW }}>
       <Segments
-        options={names.map((value) => ({ value, label: t(`sku.tabs.${value}`) }))}
+        options={NAMES.map((value) => ({ value, label: t(`sku.tabs.${value}`) }))}
         value={name}
-        onChange={setName}
+        onChange={onChoose}
       />
-      <Tab sku={sku} />
+      <Tab sku={sku} query={query} />
     </Column>
   );
 };

@@ -2,10 +2,11 @@ import { newerVersion, shareWarnings } from '@packaging-tracker/rules/documents/
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useDocumentActions } from '../../hooks/useDocuments';
+import { useShareDocument } from '../../hooks/useDocuments';
 import { useToday } from '../../hooks/useNextStep';
 import { useSku } from '../../hooks/useSku';
-import { LastSynced, Notice, QueryView } from '../common';
+import { Notice, QueryView } from '../common';
+import Standing from '../documents/Standing';
 import { Button, Callout } from '../ui';
 import Viewer from './Viewer';
 
@@ -13,7 +14,7 @@ import Viewer from './Viewer';
 const DocumentViewer = ({ skuId, documentId }) => {
   const { t } = useTranslation('viewer');
   const query = useSku(skuId, { refetchOnMount: 'always' });
-  const { share } = useDocumentActions(query);
+  const share = useShareDocument(query);
   const today = useToday();
   const sku = query.error?.status === 404 ? undefined : query.data;
   const document = sku?.documents.find(({ id }) => id === documentId);
@@ -28,9 +29,11 @@ const DocumentViewer = ({ skuId, documentId }) => {
   );
 
   if (!document || document.status === 'withdrawn') {
+    // A link can lead to a document that is newer than the device's copy of the SKU.
+    const unknown = !document && (query.isFetching || query.error);
     return (
       <Viewer title={document?.title}>
-        <QueryView query={query}>
+        <QueryView query={unknown ? { ...query, data: undefined } : query}>
           {() => (
             <Notice
               icon="file-cancel-outline"
@@ -47,18 +50,12 @@ const DocumentViewer = ({ skuId, documentId }) => {
   }
 
   const warning = shareWarnings(document, sku, today).find((name) => name !== 'confidential');
-  const banner = (warning || query.error) && (
-    <>
-      {warning && (
-        <Callout
-          tone={warning === 'expired' ? 'danger' : 'warning'}
-          title={t(`standing.${warning}`)}
-        >
-          {openNewer}
-        </Callout>
-      )}
-      {query.error && <LastSynced query={query} />}
-    </>
+  const banner = warning ? (
+    <Callout tone={warning === 'expired' ? 'danger' : 'warning'} title={t(`standing.${warning}`)}>
+      {openNewer}
+    </Callout>
+  ) : (
+    query.doubt && <Standing document={document} query={query} style={{ alignSelf: 'center' }} />
   );
   return (
     <Viewer

@@ -3,7 +3,12 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-const OPTIONS = { mediaTypes: ['images'], exif: true };
+const LIBRARY = {
+  mediaTypes: ['images'],
+  exif: true,
+  // The manipulator fails on the 10-bit HEIC that iOS would otherwise hand over.
+  preferredAssetRepresentationMode: 'compatible',
+};
 const EXIF_TIME = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)$/;
 
 /** With no offset in the file, the time is read as the device's own. */
@@ -16,23 +21,35 @@ function exifInstant({ DateTimeOriginal = '', OffsetTimeOriginal = '' }) {
 /** Encoding afresh gives a true JPEG whatever the label said, and drops the location. */
 async function reencode(uri) {
   const { longEdge } = PHOTO_LIMITS;
-  // The picker's width and height can be those from before rotation, so measure the decoded image.
-  let image = await ImageManipulator.manipulate(uri).renderAsync();
-  if (Math.max(image.width, image.height) > longEdge) {
-    const size = image.width > image.height ? { width: longEdge } : { height: longEdge };
-    image = await ImageManipulator.manipulate(image).resize(size).renderAsync();
+  const context = ImageManipulator.manipulate(uri);
+  let image;
+  try {
+    // The picker's width and height can be those from before rotation, so measure the decoded image.
+    image = await context.renderAsync();
+    const { width, height } = image;
+    if (Math.max(width, height) > longEdge) {
+      image.release();
+      context.resize(width > height ? { width: longEdge } : { height: longEdge });
+      image = await context.renderAsync();
+    }
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })).uri;
+  } finally {
+    // The garbage collector doesn't see these bitmaps, which can be 190 MB each.
+    image?.release();
+    context.release();
   }
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.9 })).uri;
 }
 
-/** From the `camera` or `library`: `{ uri, takenAt }`, `{ denied: true }`, or null if cancelled. */
-export async function pickPhoto(source) {
-  const fromCamera = source === 'camera';
-  if (fromCamera && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    return { denied: true };
-  }
-  const launch = fromCamera ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-  const { canceled, assets } = await launch(OPTIONS);
+/** Gives `{ uri, takenAt }`. `camera` is a CameraView that is ready. */
+export async function takePhoto(camera) {
+  const takenAt = new Date().toISOString();
+  const { uri } = await camera.takePictureAsync();
+  return { uri: await reencode(uri), takenAt };
+}
+
+/** The same from the library, or null if the user cancels. */
+export async function pickPhoto() {
+  const { canceled, assets } = await ImagePicker.launchImageLibraryAsync(LIBRARY);
   if (canceled) return null;
   const [{ uri, width, exif }] = assets;
   // Most browsers can't decode HEIC, and leave that to the server.

@@ -12,8 +12,6 @@ const STORED = {
   choices: [],
   /** By SKU id: `{ revision, files: { [sha256]: bytes } }`, once all of it is on the device. */
   held: {},
-  /** The sync that everything held was last found to agree with. */
-  checkedAt: 0,
 };
 
 const caches = new Map();

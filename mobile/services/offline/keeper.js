@@ -61,7 +61,7 @@ async function release(cache, wanted) {
   await sweep(cache);
 }
 
-async function catchUp(cache, { wanted, syncedAt, online, signal, isOutdated }) {
+async function catchUp(cache, { wanted, online, signal, isOutdated }) {
   await release(cache, wanted);
   const { held } = cache.store.getState();
   const behind = [...wanted.values()].filter(({ id, revision }) => held[id]?.revision !== revision);
@@ -87,7 +87,6 @@ async function catchUp(cache, { wanted, syncedAt, online, signal, isOutdated }) 
     report(false);
   }
   if (online && due.length > 0) await sweep(cache);
-  if (done === wanted.size) await cache.save({ checkedAt: syncedAt });
 }
 
 /**

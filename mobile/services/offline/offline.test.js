@@ -30,7 +30,7 @@ async function keep(ids = [...skus.keys()]) {
   const { signal } = new AbortController();
   await keepInStep(cache, {
     wanted,
-    syncedAt: 1234,
+
     online: true,
     signal,
     isOutdated: () => false,
@@ -126,7 +126,7 @@ describe('space', () => {
 describe('keeping offline', () => {
   it('holds details in files, and fetches a shared document once', async () => {
     for (let index = 0; index < 120; index += 1) publishSku(`sku-${index}`, 1, 'shared');
-    expect(await keep()).toMatchObject({ progress: { done: 120, total: 120 }, checkedAt: 1234 });
+    expect(await keep()).toMatchObject({ progress: { done: 120, total: 120 } });
     expect(phone.downloads).toHaveLength(1);
     expect((await readDetail(cache, 'sku-119')).sku).toEqual(skus.get('sku-119'));
     const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
@@ -144,11 +144,10 @@ describe('keeping offline', () => {
     expect(await onDevice(unread, read, ...newer)).toEqual([false, true, true, true]);
   });
 
-  it('learns of a new version even when its file can’t be fetched, and confirms nothing', async () => {
+  it('learns of a new version even when its file can’t be fetched', async () => {
     publishSku('a', 2, 'doc 2');
     system.serve = async () => ({ body: 'doc 2', cutAt: 1 });
     expect(await keep()).toMatchObject({
-      checkedAt: 0,
       progress: { done: 0 },
       failure: expect.any(Error),
     });

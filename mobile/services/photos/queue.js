@@ -6,7 +6,7 @@ import { files } from '../device/files';
 import { storage } from '../device/storage';
 import { userScope } from '../scope';
 
-const FRESH = { state: 'pending', attempts: 0, retryAt: 0, refused: false, problem: null };
+const FRESH = { state: 'pending', attempts: 0, retryAt: 0, refusal: null };
 
 /** By user id, the photos that the server doesn't have yet, oldest first. */
 export const usePhotoQueues = create(() => ({}));
@@ -47,15 +47,18 @@ export const retryPhoto = (photo) => amendPhoto(photo, FRESH);
 
 export const dropPhoto = ({ authorId, id }) => dropWhere(authorId, (photo) => photo.id === id);
 
-/** Gives every photo that wasn't refused its attempts back. */
-export const renewAttempts = (userId) => amendWhere(userId, (photo) => !photo.refused, FRESH);
+/** Ends the wait of every photo that wasn't refused. */
+export const renewAttempts = (userId) => amendWhere(userId, (photo) => !photo.refusal, FRESH);
 
-/** The id goes with every attempt, which is how the server knows a repeat. */
-export async function queuePhoto({ skuId, uri, caption, takenAt }) {
+/**
+ * `facts` are `{ skuId, skuCode, caption, takenAt }`. The id goes with every attempt, which is how
+ * the server knows a repeat.
+ */
+export async function queuePhoto({ uri, ...facts }) {
   const { user, workspaceId } = useSessionStore.getState();
   const id = randomUUID();
   const path = `unsent-photos/${id}.jpg`;
-  const photo = { ...FRESH, id, authorId: user.id, workspaceId, skuId, caption, takenAt, path };
+  const photo = { ...FRESH, ...facts, id, authorId: user.id, workspaceId, path };
   try {
     await files.copyFrom(uri, path);
     await changeQueue(user.id, (queue) => [...queue, photo]);

@@ -1,39 +1,65 @@
+import { create } from 'zustand';
+
 import { isOnline, useConnectionStore } from '../../stores/connection';
-import { messageOf } from '../api/errors';
 import { photos } from '../api/photos';
 import { queryClient } from '../queries';
 import { workspaceScope } from '../scope';
 import { amendPhoto, dropPhoto, renewAttempts, usePhotoQueues } from './queue';
 
-const MOST_ATTEMPTS = 8;
 const FIRST_WAIT_MS = 5_000;
+const LONGEST_WAIT_MS = 5 * 60_000;
+// On a weak signal a photo may take any time, so only silence counts as a timeout.
+const SILENCE_MS = 60_000;
+
+/** `upload` is `{ id, sent }` for the photo on its way, where `sent` runs from 0 to 1. */
+export const useUploadStore = create(() => ({ upload: null }));
 
 function showArrived({ workspaceId, authorId, skuId }, photo) {
   const queryKey = [workspaceScope(workspaceId, authorId), 'sku', skuId];
-  const others = (sku) => (sku.photos ?? []).filter(({ id }) => id !== photo.id);
-  queryClient.setQueryData(queryKey, (sku) => sku && { ...sku, photos: [photo, ...others(sku)] });
+  const { data: sku, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
+  if (sku) {
+    const others = sku.photos.filter(({ id }) => id !== photo.id);
+    // The rest of the SKU is no fresher than it was.
+    const options = { updatedAt: dataUpdatedAt };
+    queryClient.setQueryData(queryKey, { ...sku, photos: [photo, ...others] }, options);
+  }
   queryClient.invalidateQueries({ queryKey });
 }
 
-function failure({ attempts }, error) {
-  return {
-    state: 'failed',
-    problem: messageOf(error),
-    refused: Boolean(error.refused) && error.status !== 401,
-    attempts: attempts + 1,
-    retryAt: Date.now() + FIRST_WAIT_MS * 2 ** attempts,
-  };
+const failure = ({ attempts }, error) => ({
+  state: 'failed',
+  refusal: error.refused && error.status !== 401 ? error.message : null,
+  attempts: attempts + 1,
+  retryAt: Date.now() + Math.min(FIRST_WAIT_MS * 2 ** attempts, LONGEST_WAIT_MS),
+});
+
+async function upload(photo, controller) {
+  let silence;
+  function onProgress(sent) {
+    // The last report can come after the reply.
+    if (controller.signal.aborted) return;
+    clearTimeout(silence);
+    silence = setTimeout(() => controller.abort(), SILENCE_MS);
+    useUploadStore.setState({ upload: { id: photo.id, sent } });
+  }
+  onProgress(0);
+  try {
+    return await photos.upload(photo, { signal: controller.signal, onProgress });
+  } finally {
+    controller.abort();
+    clearTimeout(silence);
+  }
 }
 
 /** Sends a user's queue, of all their workspaces, one photo at a time. Gives a way to stop. */
 export function startSending(userId) {
   let stopped = false;
-  let busy = false;
+  let current = null;
   let timer;
 
-  async function send(photo) {
+  async function send({ photo, controller }) {
     try {
-      showArrived(photo, await photos.upload(photo));
+      showArrived(photo, await upload(photo, controller));
     } catch (error) {
       if (!stopped && isOnline()) await amendPhoto(photo, failure(photo, error));
       return;
@@ -41,25 +67,27 @@ export function startSending(userId) {
     await dropPhoto(photo);
   }
 
+  function resumeAfter(pause) {
+    if (stopped) return;
+    current = null;
+    useUploadStore.setState({ upload: null });
+    timer = setTimeout(sendNext, pause);
+  }
+
   function sendNext() {
     clearTimeout(timer);
-    if (stopped || busy || !isOnline()) return;
-    const [next] = (usePhotoQueues.getState()[userId] ?? [])
-      .filter(({ refused, attempts }) => !refused && attempts < MOST_ATTEMPTS)
-      .sort((a, b) => a.retryAt - b.retryAt);
-    if (!next) return;
-    const wait = next.retryAt - Date.now();
-    if (wait > 0) {
-      timer = setTimeout(sendNext, wait);
-      return;
-    }
-    busy = true;
-    const resumeAfter = (pause) => {
-      busy = false;
-      timer = setTimeout(sendNext, pause);
-    };
+    const queue = usePhotoQueues.getState()[userId] ?? [];
+    const deleted = current && !queue.some(({ id }) => id === current.photo.id);
+    if (deleted) current.controller.abort();
+    if (stopped || current || !isOnline()) return;
+
+    const [photo] = queue.filter(({ refusal }) => !refusal).sort((a, b) => a.retryAt - b.retryAt);
+    if (!photo) return;
+    const wait = photo.retryAt - Date.now();
+    if (wait > 0) return resumeAfter(wait);
+    current = { photo, controller: new AbortController() };
     // If the outcome could not be saved, going straight on would send the same photo in a loop.
-    send(next).then(
+    send(current).then(
       () => resumeAfter(0),
       () => resumeAfter(FIRST_WAIT_MS),
     );
@@ -68,7 +96,7 @@ export function startSending(userId) {
   const renew = () => renewAttempts(userId).catch(sendNext);
   const subscriptions = [
     usePhotoQueues.subscribe(sendNext),
-    // A lost connection is noticed only after a call has failed, so that attempt is given back.
+    // A lost connection is noticed only after a call has failed, so that failure is taken back.
     useConnectionStore.subscribe((now, before) => isOnline(now) !== isOnline(before) && renew()),
   ];
   renew();
@@ -76,6 +104,8 @@ export function startSending(userId) {
   return () => {
     stopped = true;
     clearTimeout(timer);
+    current?.controller.abort();
+    useUploadStore.setState({ upload: null });
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 }

@@ -1,56 +1,100 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { useConnectionStore } from '../../stores/connection';
 import { useSessionStore } from '../../stores/session';
+import { system } from '../../testing/fakeFileSystem';
 import { ApiError } from '../api/errors';
 import { photos } from '../api/photos';
 import cleanup from '../cleanup/photos';
-import { loadQueue, queuePhoto } from './queue';
+import { files } from '../device/files';
+import { queryClient } from '../queries';
+import { workspaceKey } from '../scope';
+import { dropPhoto, loadQueue, queuePhoto } from './queue';
 import { startSending } from './sender';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => String(Math.random()) }));
 jest.mock('../api/photos', () => ({ photos: { upload: jest.fn() } }));
-jest.mock('../device/files', () => ({ files: { copyFrom: jest.fn(), remove: jest.fn() } }));
 
 const pass = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
+const connect = () => useConnectionStore.setState({ hasNetwork: true });
+const lastUpload = () => photos.upload.mock.lastCall[1];
+const untilStopped = (_, { signal }) =>
+  new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Error('canceled'))));
 let stop;
 
 beforeEach(async () => {
   jest.useFakeTimers();
   photos.upload.mockReset();
+  system.reset();
+  await AsyncStorage.clear();
   useSessionStore.setState({ user: { id: 'ana' }, workspaceId: 'north' });
   useConnectionStore.setState({ hasNetwork: false });
-  await queuePhoto({ skuId: 'jar', uri: 'picked.jpg', caption: '' });
+  await files.writeText('picked.jpg', 'pixels');
+  await queuePhoto({ skuId: 'jar', uri: (await files.open('picked.jpg')).uri, caption: '' });
   stop = startSending('ana');
 });
 
-afterEach(async () => {
+afterEach(() => {
   stop();
-  await cleanup.wipe({ userId: 'ana' });
+  queryClient.clear();
 });
 
-it('waits while offline, then backs off until the photo arrives', async () => {
+it('waits while offline, then backs off, and never gives up', async () => {
   photos.upload.mockRejectedValue(new ApiError({ status: 503 }));
   await pass(3600);
   expect(await loadQueue('ana')).toMatchObject([{ state: 'pending', attempts: 0 }]);
-  useConnectionStore.setState({ hasNetwork: true });
+  connect();
   await pass(20);
   expect(await loadQueue('ana')).toMatchObject([{ state: 'failed', attempts: 3 }]);
+  await pass(3 * 3600);
   photos.upload.mockResolvedValue({});
-  await pass(3600);
-  expect(photos.upload).toHaveBeenCalledTimes(4);
+  await pass(301);
   expect(await loadQueue('ana')).toEqual([]);
+  expect(await files.list('unsent-photos')).toEqual([]);
 });
 
 it('keeps a refusal, and does not try again', async () => {
   photos.upload.mockRejectedValue(new ApiError({ status: 409, message: 'Full' }));
-  useConnectionStore.setState({ hasNetwork: true });
+  connect();
   await pass(3600);
   expect(photos.upload).toHaveBeenCalledTimes(1);
-  expect(await loadQueue('ana')).toMatchObject([{ state: 'failed', problem: 'Full' }]);
+  expect(await loadQueue('ana')).toMatchObject([{ state: 'failed', refusal: 'Full' }]);
 });
 
-it('outlasts a forced sign-out, for its own user and workspace only', async () => {
+it('gives a slow upload all the time it needs, and ends a silent one', async () => {
+  photos.upload.mockImplementation(untilStopped);
+  connect();
+  for (let tenth = 1; tenth <= 9; tenth += 1) {
+    await pass(50);
+    lastUpload().onProgress(tenth / 10);
+  }
+  expect(await loadQueue('ana')).toMatchObject([{ state: 'pending', attempts: 0 }]);
+  await pass(61);
+  expect(await loadQueue('ana')).toMatchObject([{ state: 'failed', refusal: null }]);
+});
+
+it('stops sending a photo that is deleted', async () => {
+  photos.upload.mockImplementation(untilStopped);
+  connect();
+  await pass(1);
+  await dropPhoto((await loadQueue('ana'))[0]);
+  expect(lastUpload().signal.aborted).toBe(true);
+});
+
+it('shows a photo that has arrived without passing its SKU off as fresh', async () => {
+  const key = workspaceKey('sku', 'jar');
+  queryClient.setQueryData(key, { photos: [] }, { updatedAt: 1234 });
+  photos.upload.mockResolvedValue({ id: 'new' });
+  connect();
+  await pass(1);
+  expect(queryClient.getQueryState(key)).toMatchObject({
+    data: { photos: [{ id: 'new' }] },
+    dataUpdatedAt: 1234,
+  });
+});
+
+it('outlasts a sign-out, for its own user and workspace only', async () => {
   expect(await cleanup.warning()).toMatch(/1 photo/);
-  await cleanup.wipe({ userId: 'ana', keepUnsent: true });
+  await cleanup.wipe({ userId: 'ana', workspaceId: null });
   await cleanup.wipe({ userId: 'ana', workspaceId: 'south' });
   expect(await loadQueue('ben')).toEqual([]);
   expect(await loadQueue('ana')).toHaveLength(1);

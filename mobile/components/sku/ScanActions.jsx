@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { openPhotoForm, usePhotos } from '../../hooks/usePhotos';
+import { scanNext } from '../../hooks/useScanner';
+import { Button, Row } from '../ui';
+
+const GROW = { flexGrow: 1 };
+
+/** What someone who goes from pack to pack does next, within a thumb's reach. */
+const ScanActions = ({ sku, scanned, onAddPhoto }) => {
+  const { t } = useTranslation('scanner');
+  const { mayAdd, full } = usePhotos(sku);
+  const handleAdd = () => {
+    onAddPhoto();
+    openPhotoForm(sku);
+  };
+  return (
+    <Row wrap>
+      {sku && mayAdd && !full && (
+        <Button
+          variant="secondary"
+          icon="camera-plus-outline"
+          title={t('photos:photo')}
+          label={t('photos:add')}
+          onPress={handleAdd}
+        />
+      )}
+      <Button
+        icon="barcode-scan"
+        title={t('next')}
+        style={GROW}
+        onPress={() => scanNext(scanned)}
+      />
+    </Row>
+  );
+};
+
+export default ScanActions;

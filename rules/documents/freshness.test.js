@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { freshnessOf } from './freshness.js';
+
+const NOW = Date.parse('2027-03-02T08:00:00Z');
+const YESTERDAY = NOW - 86_400_000;
+const SKU = { revision: 4, docState: 'issued', docValidUntil: null };
+
+const judge = (row, facts) =>
+  freshnessOf({
+    detail: { sku: SKU, at: YESTERDAY },
+    row,
+    reachable: true,
+    now: NOW,
+    today: '2027-03-02',
+    ...facts,
+  });
+
+test('a sync that finds the SKU unchanged confirms it, while the server can be reached', () => {
+  const row = { sku: SKU, at: NOW };
+  assert.deepEqual(judge(row), { sku: SKU, confirmedAt: NOW, doubt: null });
+  assert.equal(judge(row, { reachable: false }).doubt, 'unconfirmed');
+});
+
+test('silence confirms nothing, and nor does a list that lacks the SKU', () => {
+  const doubted = { sku: SKU, confirmedAt: YESTERDAY, doubt: 'unconfirmed' };
+  assert.deepEqual(judge({ sku: SKU, at: YESTERDAY }), doubted);
+  assert.deepEqual(judge({ at: NOW }), doubted);
+});
+
+test('a newer row can expire the stored DoC, but never renew it', () => {
+  const lapsed = judge({ sku: { ...SKU, revision: 5, docValidUntil: '2027-03-01' }, at: NOW });
+  assert.deepEqual(
+    [lapsed.doubt, lapsed.confirmedAt, lapsed.sku.docState],
+    ['changed', YESTERDAY, 'expired'],
+  );
+  const detail = { sku: { ...SKU, docState: 'expired' }, at: YESTERDAY };
+  const renewed = judge({ sku: { ...SKU, revision: 5 }, at: NOW }, { detail });
+  assert.deepEqual([renewed.doubt, renewed.sku.docState], ['changed', 'expired']);
+});
