@@ -1,25 +1,20 @@
-const { withGradleProperties } = require('expo/config-plugins');
-
 const { version } = require('./package.json');
-const widgetPlugins = require('./widgets/plugins');
+const { withLargerStorage, withOptionalCamera } = require('./plugins/android');
+const { withoutRemotePush, withSourceMap } = require('./plugins/ios');
+const texts = require('./plugins/texts');
+const { androidStrings, widgetPlugins } = require('./plugins/widgets');
 
 const appId = process.env.APP_ID ?? 'eu.packagingtracker.app';
-const languages = ['en', 'de', 'fr', 'es', 'it', 'nl', 'pl', 'pt'];
 const green = '#047857';
-const cameraPermission = 'The camera scans packaging labels and takes photos for a SKU’s file.';
+const darkGreen = '#065F46';
 
-/** Android caps AsyncStorage at 6 MB, which a large portfolio outgrows. */
-const withLargerStorage = (config) =>
-  withGradleProperties(config, (gradle) => {
-    const key = 'AsyncStorage_db_size_in_MB';
-    gradle.modResults = [
-      ...gradle.modResults.filter((entry) => entry.key !== key),
-      { type: 'property', key, value: '256' },
-    ];
-    return gradle;
-  });
+const permissionTexts = ({ camera, photos, faceId }) => ({
+  NSCameraUsageDescription: camera,
+  NSPhotoLibraryUsageDescription: photos,
+  NSFaceIDUsageDescription: faceId,
+});
 
-module.exports = withLargerStorage({
+module.exports = {
   name: 'Packaging Tracker',
   slug: 'packaging-tracker',
   scheme: 'packagingtracker',
@@ -27,10 +22,18 @@ module.exports = withLargerStorage({
   icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
+  locales: Object.fromEntries(
+    Object.entries(texts).map(([language, words]) => [
+      language,
+      { ios: permissionTexts(words), android: androidStrings(words) },
+    ]),
+  ),
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
+    icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
     config: { usesNonExemptEncryption: false },
+    infoPlist: permissionTexts(texts.en),
   },
   android: {
     package: appId,
@@ -41,31 +44,42 @@ module.exports = withLargerStorage({
       monochromeImage: './assets/mark.png',
       backgroundColor: green,
     },
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    // expo-screen-capture asks for this to watch for screenshots, which the app never does.
-    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES'],
+    permissions: ['SCHEDULE_EXACT_ALARM'],
+    // Libraries ask for these on behalf of features that the app doesn't use.
+    blockedPermissions: [
+      'DOWNLOAD_WITHOUT_NOTIFICATION',
+      'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_EXTERNAL_STORAGE',
+    ],
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: green },
   experiments: { baseUrl: process.env.WEB_BASE_URL },
+  // Of two plugins that change the same file, the one listed first has the last word.
   plugins: [
+    withLargerStorage,
+    withOptionalCamera,
+    withoutRemotePush,
+    withSourceMap,
     ['expo-router', { sitemap: false }],
     'expo-secure-store',
-    ['expo-localization', { supportedLocales: languages }],
-    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: green }],
-    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-localization', { supportedLocales: Object.keys(texts) }],
     [
-      'expo-image-picker',
+      'expo-splash-screen',
       {
-        cameraPermission,
-        microphonePermission: false,
-        photosPermission: 'Pick a packaging photo to attach to a SKU’s file.',
+        image: './assets/mark.png',
+        imageWidth: 200,
+        backgroundColor: green,
+        dark: { image: './assets/mark.png', backgroundColor: darkGreen },
       },
     ],
-    ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks the app.' }],
-    ['expo-notifications', { icon: './assets/mark.png', color: green }],
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { microphonePermission: false }],
+    'expo-local-authentication',
+    ['expo-notifications', { icon: './assets/notification.png', color: green }],
     '@react-native-community/datetimepicker',
-    '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
     ...widgetPlugins(appId),
   ],
-});
+};

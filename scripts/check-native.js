@@ -2,31 +2,12 @@
 // projects that Expo generates, and the Hermes bundles.
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
-import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { node, root } from './run.js';
+import { bundleSizes, expo, mobile, MOST_BUNDLE_MB } from './native-bundles.js';
+import { root } from './run.js';
 
-const MOST_BUNDLE_MB = 8;
-
-const mobile = path.join(root, 'mobile');
-const require = createRequire(path.join(mobile, 'package.json'));
-const { widget } = require('./widgets/names.json');
-
-const env = {
-  ...process.env,
-  CI: '1',
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_NO_GIT_STATUS: '1',
-  EXPO_PUBLIC_SERVER_URL: 'https://tracker.example',
-};
-
-const expo = (cwd, ...args) =>
-  assert.ok(
-    node([require.resolve('expo/bin/cli'), ...args], { cwd, env }),
-    `expo ${args[0]} failed`,
-  );
+const { widget } = JSON.parse(fs.readFileSync(path.join(mobile, 'widgets/names.json')));
 
 const explained = (key, words) => new RegExp(`<key>${key}</key>\\s*<string>[^<]*${words}`);
 const APP_GROUP = /<string>group\.[\w.]+<\/string>/;
@@ -38,20 +19,29 @@ const EXPECTED = {
     explained('NSFaceIDUsageDescription', 'unlocks the app'),
     /<key>NSSupportsLiveActivities<\/key>\s*<true\/>/,
   ],
+  'ios/PackagingTracker/Supporting/de.lproj/InfoPlist.strings': [/NSCamera\w+ = "Die Kamera/],
   'ios/PackagingTracker/PackagingTracker.entitlements': [APP_GROUP],
   'ios/PackagingTracker.xcodeproj/project.pbxproj': [
     /product-type\.app-extension/,
+    /SOURCEMAP_FILE = /,
     `${widget}.swift`,
+    /Localizable\.xcstrings in Resources \*\/,/,
   ],
+  'ios/ExpoWidgetsTarget/Localizable.xcstrings': [/Nächster Stichtag/],
   'ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements': [APP_GROUP],
   'ios/ExpoWidgetsTarget/index.swift': [`${widget}\\(\\)`, /WidgetLiveActivity\(\)/],
   [`ios/ExpoWidgetsTarget/${widget}.swift`]: [/\.systemSmall/, /\.accessoryRectangular/],
   'android/app/src/main/AndroidManifest.xml': [
     `<receiver android:name=".widget.${widget}"`,
+    /android:allowBackup="false"/,
+    /android:scheme="packagingtracker"/,
+    /hardware\.camera" android:required="false"/,
     /permission\.CAMERA"\/>/,
     /permission\.USE_BIOMETRIC"\/>/,
     /permission\.SCHEDULE_EXACT_ALARM"\/>/,
   ],
+  'android/gradle.properties': [/^AsyncStorage_db_size_in_MB=256$/m],
+  'android/app/src/main/res/values-b+de/strings.xml': [/widget_name">"Nächster Stichtag/],
   [`android/app/src/main/res/xml/widgetprovider_${widget.toLowerCase()}.xml`]: [
     /updatePeriodMillis="1800000"/,
   ],
@@ -60,7 +50,12 @@ const EXPECTED = {
 const FORBIDDEN = {
   // Expo's stock wording gives no reason, which App Review refuses.
   'ios/PackagingTracker/Info.plist': [/Allow \$\(PRODUCT_NAME\)/, /NSMicrophoneUsageDescription/],
-  'android/app/src/main/AndroidManifest.xml': [/permission\.(RECORD_AUDIO|READ_MEDIA_IMAGES)"\/>/],
+  'ios/PackagingTracker/PackagingTracker.entitlements': [/aps-environment/],
+  'android/app/src/main/AndroidManifest.xml': [
+    /usesCleartextTraffic/,
+    // Any permission but these, unless it is marked for removal.
+    /permission\.(?!(CAMERA|INTERNET|SCHEDULE_EXACT_ALARM|USE_BIOMETRIC|USE_FINGERPRINT|VIBRATE|BIND_REMOTEVIEWS)")\w+"(?! tools:node="remove")/,
+  ],
 };
 
 function checkNativeProjects(scratch) {
@@ -86,25 +81,17 @@ function checkNativeProjects(scratch) {
       }
     }
   }
-  console.log('The native projects have their widget targets and permission texts.');
-}
-
-function checkBundles(output) {
-  expo(mobile, 'export', '--platform', 'ios', '--platform', 'android', '--output-dir', output);
-  const { fileMetadata } = JSON.parse(fs.readFileSync(path.join(output, 'metadata.json')));
-  for (const platform of ['ios', 'android']) {
-    const megabytes = fs.statSync(path.join(output, fileMetadata[platform].bundle)).size / 1e6;
-    console.log(`The ${platform} bundle is ${megabytes.toFixed(1)} MB.`);
-    assert.ok(megabytes < MOST_BUNDLE_MB, `It must stay under ${MOST_BUNDLE_MB} MB.`);
-  }
+  console.log('The native projects have their widget targets, permissions and translations.');
 }
 
 const scratch = fs.mkdtempSync(path.join(tmpdir(), 'tracker-native-'));
-// Expo exports only to a folder inside the project.
-const bundles = path.join(mobile, '.expo/native-bundles');
 try {
   checkNativeProjects(scratch);
-  checkBundles(bundles);
 } finally {
-  for (const folder of [scratch, bundles]) fs.rmSync(folder, { recursive: true, force: true });
+  fs.rmSync(scratch, { recursive: true, force: true });
+}
+
+for (const [platform, megabytes] of Object.entries(bundleSizes())) {
+  console.log(`The ${platform} bundle is ${megabytes.toFixed(2)} MB.`);
+  assert.ok(megabytes < MOST_BUNDLE_MB, `It must stay under ${MOST_BUNDLE_MB} MB.`);
 }
