@@ -60,6 +60,8 @@ class Entry {
     this.uri = PathUtilities.join(...parts);
   }
   get path() {
+    // Android hands the address to java.net.URI.
+    if (android && /[[\]^|{}`"<> ]/.test(this.uri)) throw new Error('Illegal character in path');
     return pathOf(this.uri);
   }
   get name() {

@@ -7,6 +7,7 @@ const android = Platform.OS === 'android';
 const blank = () => ({
   answer: null,
   willAllow: true,
+  switchedOff: false,
   channels: new Set(),
   pending: new Map(),
   shown: [],
@@ -44,6 +45,7 @@ const system = {
 
 async function getPermissionsAsync() {
   const unasked = android ? 'denied' : 'undetermined';
+  if (system.switchedOff) return { status: 'denied', granted: android, canAskAgain: android };
   return {
     status: { true: 'granted', false: 'denied' }[system.answer] ?? unasked,
     granted: system.answer === true,

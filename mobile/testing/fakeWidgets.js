@@ -11,11 +11,14 @@ module.exports = {
   system,
   createWidget(name, layout) {
     system.layouts[name] = layout;
+    function updateTimeline(entries) {
+      if (holdsNull(entries)) throw new Error('A property list cannot hold null');
+      system.timeline = entries;
+    }
     return {
-      updateTimeline(entries) {
-        if (holdsNull(entries)) throw new Error('A property list cannot hold null');
-        system.timeline = entries;
-      },
+      updateTimeline,
+      updateSnapshot: (props) => updateTimeline([{ date: new Date(), props }]),
+      getTimeline: async () => system.timeline,
     };
   },
   createLiveActivity(name, layout) {

@@ -5,13 +5,16 @@ import { createLiveActivity, createWidget } from 'expo-widgets';
 import { storage } from '../services/device/storage';
 import { DeadlineActivity, DeadlineWidget } from './iosLayouts';
 import names from './names.json';
-import { buildTimeline } from './timeline';
+import { buildTimeline, waitingProps } from './timeline';
 
 const ACTIVITY_LIFE_MS = 8 * 3_600_000;
 const STARTED_KEY = 'live-activity-started';
 
 const widget = createWidget(names.widget, DeadlineWidget);
 const activities = createLiveActivity(names.activity, DeadlineActivity);
+
+// Until the first sign-in there are no dates, and a widget with no timeline stays a grey sketch.
+widget.getTimeline().then((entries) => entries.length || widget.updateSnapshot(waitingProps()));
 
 function isLastDayBefore(deadlines, now) {
   const today = brusselsDate(now);

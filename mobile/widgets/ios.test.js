@@ -37,6 +37,11 @@ const openAppAt = (instant, deadlines = DEADLINES) => {
   return refreshWidgets(deadlines);
 };
 
+let atFirstLaunch;
+beforeAll(() => {
+  atFirstLaunch = system.timeline;
+});
+
 beforeEach(async () => {
   jest.useFakeTimers();
   system.reset();
@@ -53,6 +58,15 @@ test.each(WIDGET_TEXTS)(
     expect(widgetAt(at, 'accessoryInline')).toEqual([expect.stringContaining(texts[2])]);
   },
 );
+
+test('with no props, as in the system’s placeholder, it draws an icon', () => {
+  expect(draw(names.widget, {}, { widgetFamily: 'systemSmall' }).type).toBe('ImageView');
+});
+
+test('before the first sign-in, it says to open the app', () => {
+  system.timeline = atFirstLaunch;
+  expect(widgetAt('2100-01-01', 'systemSmall')).toContain('Open the app to see it');
+});
 
 test('the live activity starts on request, follows the list, and outlasts an opening', async () => {
   expect(system.activities).toEqual([]);

@@ -13,6 +13,9 @@ import {
 
 export function DeadlineWidget(props, environment) {
   'widget';
+  // The system draws its placeholder with no props.
+  if (!props.title) return <Image systemName="calendar" />;
+
   if (environment.widgetFamily === 'accessoryInline') return <Text>{props.summary}</Text>;
 
   if (environment.widgetFamily === 'accessoryRectangular') {

@@ -74,7 +74,7 @@ describe('sharing', () => {
     expect(system.read(earlier).toString()).toBe('version 3');
   });
 
-  it.each(['../../Report.pdf', 'Größe 100% #1?.pdf'])(
+  it.each(['../../Report.pdf', 'Größe 100% #1?.pdf', 'Test [final] {2}^|`.pdf'])(
     'keeps a copy named %s where it is cleared',
     async (fileName) => {
       await sharing.share('content/0a1b', { ...PDF, fileName });

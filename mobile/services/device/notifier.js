@@ -12,9 +12,9 @@ Notifications.setNotificationHandler({
   }),
 });
 
-// Android 13 reports "denied" before it has ever asked, so `status` cannot be trusted.
-function toPermission({ granted, canAskAgain }) {
-  if (granted) return 'granted';
+// Android 13 says "denied" before it has ever asked, and `granted` with notifications switched off.
+function toPermission({ status, granted, canAskAgain }) {
+  if (granted) return status === 'granted' ? 'granted' : 'denied';
   return canAskAgain ? 'undecided' : 'denied';
 }
 

@@ -29,6 +29,12 @@ test('nothing is scheduled once permission is denied', async () => {
   expect(pendingIds()).toEqual([]);
 });
 
+test('notifications that the system has switched off count as denied', async () => {
+  await push.register();
+  system.switchedOff = true;
+  expect(await push.permission()).toBe('denied');
+});
+
 describe('with permission', () => {
   beforeEach(() => push.register());
 

@@ -7,6 +7,9 @@ import BlobUtil from 'react-native-blob-util';
 import { FileError } from './fileError';
 import { files, plainPath, writing } from './files';
 
+// No folders, and none of the signs that expo-file-system leaves unescaped and Android then refuses.
+const UNSAFE_IN_NAME = /^\.+|[/\\[\]^|]/g;
+
 const copies = () => new Directory(Paths.cache, 'shared');
 
 /**
@@ -15,7 +18,7 @@ const copies = () => new Directory(Paths.cache, 'shared');
  */
 async function copyAs(path, fileName) {
   const folder = new Directory(copies(), randomUUID());
-  const copy = new File(folder, fileName.replace(/[/\\]|^\.+/g, '-'));
+  const copy = new File(folder, fileName.replace(UNSAFE_IN_NAME, '-'));
   const { uri } = await files.open(path);
   await writing(() => {
     folder.create({ intermediates: true });

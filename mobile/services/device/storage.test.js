@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
 import { storage } from './storage';
 
@@ -30,3 +31,17 @@ it('treats a failed read as nothing stored', async () => {
   expect(await storage.get('list')).toBeNull();
   expect(await storage.get('list')).toEqual([1]);
 });
+
+if (Platform.OS === 'android') {
+  it('reports a full store, keeps the earlier value, and can still make room', async () => {
+    jest.replaceProperty(AsyncStorage, 'capacity', 1_000_000);
+    const [first, larger] = [500_000, 900_000].map((length) => 'x'.repeat(length));
+    await Promise.all([storage.set('list', first), storage.set('other', 'y'.repeat(400_000))]);
+    await expect(storage.set('list', larger)).rejects.toThrow('SQLITE_FULL');
+    expect(await storage.get('list')).toHaveLength(first.length);
+
+    await storage.remove('other');
+    await storage.set('list', larger);
+    expect(await storage.get('list')).toHaveLength(larger.length);
+  });
+}
