@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { readFileSync } from 'node:fs';
 
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
@@ -17,6 +18,23 @@ const network = {
 const userInterface = {
   regex: '^(\\.\\./)+(app|components|hooks)(/|$)',
   message: 'Services and stores know nothing of the interface.',
+};
+
+const hermesLacks = JSON.parse(
+  readFileSync(new URL('mobile/testing/hermes-lacks.json', import.meta.url)),
+);
+const onPhones = { message: 'Phones lack this: Hermes and React Native do not provide it.' };
+const hermesOnly = {
+  'no-restricted-globals': ['error', ...hermesLacks.globals.map((name) => ({ name, ...onPhones }))],
+  'no-restricted-properties': [
+    'error',
+    ...Object.entries(hermesLacks.statics).flatMap(([object, names]) =>
+      names.map((property) => ({ object, property, ...onPhones })),
+    ),
+    ...Object.values(hermesLacks.methods)
+      .flat()
+      .map((property) => ({ property, ...onPhones })),
+  ],
 };
 
 export default defineConfig([
@@ -60,6 +78,13 @@ export default defineConfig([
       message: 'The platform knows no feature.',
     }),
   },
+  {
+    files: ['{mobile,rules}/**/*.{js,jsx}'],
+    // The next step is worded on the server.
+    ignores: ['**/*.{test,web}.{js,jsx}', 'rules/next-step/wording.js'],
+    rules: hermesOnly,
+  },
+  { files: ['mobile/plugins/**'], languageOptions: { globals: globals.node } },
   { files: ['mobile/**/*.{js,jsx}'], rules: forbid(serverCode, navigation) },
   { files: ['mobile/{app,components}/**'], rules: forbid(serverCode, navigation, network) },
   { files: ['mobile/components/navigation/**'], rules: forbid(serverCode, network) },

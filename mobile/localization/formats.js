@@ -1,3 +1,4 @@
+import { localeOf } from '@packaging-tracker/rules/languages';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -12,11 +13,10 @@ import countries from './countries.json';
 import { i18n } from './index';
 
 const DATE_LOCALES = { en: enGB, de, fr, es, it, nl, pl, pt };
-const REGIONAL_TAGS = { en: 'en-GB', pt: 'pt-PT' };
 const MINUTE = 60_000;
 
 function buildFormats(language) {
-  const tag = REGIONAL_TAGS[language] ?? language;
+  const tag = localeOf(language);
   const t = i18n.getFixedT(language);
   const date = { day: 'numeric', month: 'short', year: 'numeric' };
   const time = { hour: '2-digit', minute: '2-digit' };

@@ -1,5 +1,6 @@
+import { LANGUAGES } from '@packaging-tracker/rules/languages';
+
 import { formatsFor } from './formats';
-import { LANGUAGES } from './index';
 
 it('writes dates, numbers and lists the European way', () => {
   const format = formatsFor('en');

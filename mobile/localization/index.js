@@ -1,8 +1,7 @@
+import { LANGUAGES } from '@packaging-tracker/rules/languages';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-
-export const LANGUAGES = ['en', 'de', 'fr', 'es', 'it', 'nl', 'pl', 'pt'];
 
 const files = require.context('./languages', true, /\.json$/);
 

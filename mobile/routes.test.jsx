@@ -1,0 +1,167 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
+import { ExpoRoot, router } from 'expo-router';
+import { store } from 'expo-router/build/global-state/router-store';
+import { format } from 'node:util';
+import { Dimensions } from 'react-native';
+
+import { i18n } from './localization';
+import { api } from './services/api/client';
+import { queryClient } from './services/queries';
+import { nativeFaults } from './testing/nativeFaults';
+import { connectToDemoServer } from './testing/realServer';
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `packagingtracker://${path}`,
+}));
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  Camera: { getCameraPermissionsAsync: async () => ({ granted: true }) },
+}));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+const PATIENTLY = { timeout: 60_000, interval: 20 };
+// From react-native-modal, in development only.
+const HARMLESS = /^InteractionManager has been deprecated/;
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+const TABLET = { width: 1024, height: 768, scale: 2, fontScale: 1 };
+
+const files = require.context('./app', true, /\.jsx$/);
+const ROUTES = files
+  .keys()
+  .filter((file) => !/_layout|\+not-found/.test(file))
+  .map((file) => file.replace(/^\.|\/\(tabs\)|(\/index)?\.jsx$/g, '') || '/');
+
+/** The addresses at which to open the routes that need a record. Any other is opened as it is. */
+const ADDRESSES = {
+  '/add-photo': ({ sku }) => [`/add-photo?sku=${sku.id}`],
+  '/articles/[ref]': () => ['/articles/5'],
+  '/courses/[id]': ({ courses }) => courses.slice(0, 2).map(({ id }) => `/courses/${id}`),
+  '/evidence-pack': ({ sku }) => [`/evidence-pack?skus=${sku.id}`],
+  '/lessons/[id]': ({ courses }) => [`/lessons/${courses[0].lessons[0].id}`],
+  '/quiz/[id]': ({ courses }) => [`/quiz/${courses[0].id}`],
+  '/requests/[id]': ({ request }) => [`/requests/${request.id}`],
+  '/requests/new': ({ gaps }) => [`/requests/new?componentId=${gaps[1].id}`],
+  '/sku/[id]': ({ sku, gaps }) => [
+    `/sku/${gaps[0].skuId}?tab=photos`,
+    `/sku/${sku.id}`,
+    `/sku/${sku.id}?tab=history`,
+  ],
+  '/step-skus': ({ step }) => [`/step-skus?step=${encodeURIComponent(step.id)}`],
+  '/viewer': ({ sku }) =>
+    ['doc', 'dpp']
+      .map((wanted) => sku.documents.find(({ kind }) => kind === wanted))
+      .map(({ id }) => `/viewer?sku=${sku.id}&document=${id}`),
+};
+
+const complaints = [];
+const clocks = jest.spyOn(globalThis, 'setInterval');
+let server;
+let records;
+
+const resize = (size) => act(() => Dimensions.set({ window: size, screen: size }));
+
+/** Waits until all is loaded, and then holds the screen to a phone's rules. */
+async function expectSound() {
+  await waitFor(() => {
+    expect(server.isBusy() || queryClient.isFetching() > 0).toBe(false);
+    expect(screen.queryByLabelText(i18n.t('loading'))).toBeNull();
+  }, PATIENTLY);
+  const tree = screen.toJSON();
+  const failures = ['failed.title', 'offline.title', 'errors.unexpected'].map((key) => i18n.t(key));
+  expect([
+    ...complaints.splice(0).filter((complaint) => !HARMLESS.test(complaint)),
+    ...nativeFaults(tree),
+    ...failures.filter((text) => screen.queryByText(text)),
+  ]).toEqual([]);
+}
+
+async function visit(address, whileThere) {
+  act(() => router.navigate(address));
+  try {
+    await expectSound();
+    expect(store.getRouteInfo().pathname).toBe(address.split('?')[0]);
+    await whileThere?.();
+  } finally {
+    act(() => (router.canDismiss() ? router.dismissAll() : router.navigate('/')));
+  }
+}
+
+async function findRecords() {
+  const rows = await api.getAll('/skus');
+  const detail = ({ id }) => api.get(`/skus/${id}`);
+  const sku = await detail(rows.find(({ code }) => code === 'SKU-1042'));
+  const withGaps = await Promise.all(
+    rows
+      .filter((row) => row.hasGaps)
+      .slice(0, 9)
+      .map(detail),
+  );
+  const parts = withGaps.flatMap(({ id, components }) =>
+    components.map((part) => ({ ...part, skuId: id })),
+  );
+  const askable = parts.filter((part) => part.supplierId && part.missingFields.length > 0);
+  const gaps = [askable[0], askable.find((part) => part.supplierId !== askable[0].supplierId)];
+  const { id: componentId, supplierId } = gaps[0];
+  const fireAt = new Date(Date.now() + 3_600_000);
+  await api.post('/reminders', { title: 'Chase the cap', fireAt, skuId: sku.id });
+  await api.post('/assistant', { question: 'Which article covers substance restrictions?' });
+  return {
+    sku,
+    gaps,
+    request: await api.post('/supplier-requests', { componentId, supplierId }),
+    courses: await api.getAll('/courses'),
+    step: (await api.get('/action-plan')).items[0],
+  };
+}
+
+beforeAll(async () => {
+  // Replies arrive when they will, as on a phone, and not inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  for (const level of ['error', 'warn']) {
+    jest
+      .spyOn(console, level)
+      .mockImplementation((...words) => complaints.push(format(...words).slice(0, 500)));
+  }
+  server = await connectToDemoServer();
+  resize(PHONE);
+  render(<ExpoRoot context={files} location="/deadlines" />);
+});
+
+afterAll(async () => {
+  screen.unmount();
+  await queryClient.cancelQueries();
+  queryClient.clear();
+  clocks.mock.results.forEach(({ value }) => clearInterval(value));
+  await server.stop();
+});
+
+it('signs in, and then opens the link that launched the app', async () => {
+  const email = await screen.findByLabelText('Email', {}, PATIENTLY);
+  await expectSound();
+  fireEvent.changeText(email, 'member@larkfield.example');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'packaging-demo');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await screen.findByLabelText(i18n.t('back'), {}, PATIENTLY);
+  await expectSound();
+  expect(store.getRouteInfo().pathname).toBe('/deadlines');
+  records = await findRecords();
+});
+
+it.each(ROUTES)('draws %s', async (route) => {
+  for (const address of ADDRESSES[route]?.(records) ?? [route]) await visit(address);
+});
+
+it('draws a sheet', () =>
+  visit('/portfolio', async () => {
+    fireEvent.press(screen.getByLabelText(/^Filters/));
+    await screen.findByLabelText(i18n.t('close'), {}, PATIENTLY);
+    await expectSound();
+    fireEvent.press(screen.getByLabelText(i18n.t('close')));
+  }));
+
+it('draws a list beside its detail on a tablet', async () => {
+  resize(TABLET);
+  await visit(`/portfolio?sku=${records.sku.id}`);
+  await visit(`/academy?course=${records.courses[0].id}`);
+});
