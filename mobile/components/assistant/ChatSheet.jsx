@@ -25,6 +25,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.page,
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   header: {
     padding: space.sm,

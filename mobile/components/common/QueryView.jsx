@@ -17,7 +17,10 @@ const QueryView = ({ query, empty, isEmpty = isEmptyList, rows, children }) => {
   const online = useOnline();
   const { data, error, refetch } = query;
 
-  if (data !== undefined && error?.status !== 404) {
+  if (error?.status === 404) {
+    return <Notice icon="file-question-outline" tone="neutral" title={messageOf(error)} />;
+  }
+  if (data !== undefined) {
     return empty && isEmpty(data) ? empty : (children?.(data) ?? null);
   }
   if (!error) return <Skeleton rows={rows} />;

@@ -18,6 +18,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.page,
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   header: { paddingLeft: space.xl, paddingRight: space.sm, paddingTop: space.md },
   title: { flex: 1 },
