@@ -31,7 +31,8 @@ export default {
   messages: {
     label: 'Missing Article 5 declaration',
     title: 'Add a substance declaration for {{code}}',
-    reason: '{{name}} has no substance declaration, which its technical file needs as evidence.',
+    reason:
+      '{{name}} has no substance declaration. Its technical file must show that it meets Article 5.',
     reasonParts:
       '{{name}} has substance declarations for only some of its parts. Its technical file still needs evidence for: {{parts}}.',
     foodContact: 'The pack touches food, so the evidence must cover heavy metals and PFAS.',

@@ -15,7 +15,7 @@ export default {
     label: 'Not recyclable in an EU market',
     title: 'Plan a recyclable pack for {{code}}',
     reason:
-      '{{name}} is graded not recyclable. Its EU markets: {{markets}}. The grade is indicative until the EU publishes its method; such packs are barred from 2030 at the earliest.',
+      '{{name}} is graded not recyclable. Its EU markets: {{markets}}. The grade is indicative until the EU publishes its method; unless exempt, such packs are barred from 2030 at the earliest.',
     action: 'Open {{code}}',
   },
 };

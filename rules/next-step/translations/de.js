@@ -12,14 +12,14 @@ export default {
     label: 'Nicht recyclingfähig auf einem EU-Markt',
     title: 'Recyclingfähige Verpackung für {{code}} planen',
     reason:
-      '{{name}} ist als nicht recyclingfähig eingestuft. EU-Märkte: {{markets}}. Die Stufe ist ein Richtwert, bis die EU ihre Methode veröffentlicht; solche Verpackungen sind frühestens ab 2030 verboten.',
+      '{{name}} ist als nicht recyclingfähig eingestuft. EU-Märkte: {{markets}}. Die Stufe ist ein Richtwert, bis die EU ihre Methode veröffentlicht; solche Verpackungen sind frühestens ab 2030 verboten, sofern keine Ausnahme gilt.',
     action: '{{code}} öffnen',
   },
   'missing-substance-declaration': {
     label: 'Fehlende Erklärung zu Artikel 5',
     title: 'Stofferklärung für {{code}} hinzufügen',
     reason:
-      'Für {{name}} fehlt die Stofferklärung, die die technische Dokumentation als Nachweis braucht.',
+      'Für {{name}} fehlt die Stofferklärung. Die technische Dokumentation muss belegen, dass Artikel 5 eingehalten ist.',
     reasonParts:
       '{{name}} hat nur für einige Teile Stofferklärungen. Die technische Dokumentation braucht noch Nachweise für: {{parts}}.',
     foodContact:

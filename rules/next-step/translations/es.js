@@ -12,14 +12,14 @@ export default {
     label: 'No reciclable en un mercado de la UE',
     title: 'Planifique un envase reciclable para {{code}}',
     reason:
-      '{{name}} está clasificado como no reciclable. Sus mercados de la UE: {{markets}}. El grado es orientativo hasta que la UE publique su método; estos envases se prohíben a partir de 2030 como muy pronto.',
+      '{{name}} está clasificado como no reciclable. Sus mercados de la UE: {{markets}}. El grado es orientativo hasta que la UE publique su método; salvo exención, estos envases se prohíben a partir de 2030 como muy pronto.',
     action: 'Abrir {{code}}',
   },
   'missing-substance-declaration': {
     label: 'Falta la declaración del artículo 5',
     title: 'Añada una declaración de sustancias para {{code}}',
     reason:
-      '{{name}} no tiene declaración de sustancias, que su documentación técnica necesita como prueba.',
+      '{{name}} no tiene declaración de sustancias. Su documentación técnica debe demostrar que cumple el artículo 5.',
     reasonParts:
       '{{name}} solo tiene declaraciones de sustancias de algunas de sus piezas. Su documentación técnica aún necesita pruebas de: {{parts}}.',
     foodContact:

@@ -12,14 +12,14 @@ export default {
     label: 'Non recyclable sur un marché de l’UE',
     title: 'Prévoir un emballage recyclable pour {{code}}',
     reason:
-      '{{name}} est classé non recyclable. Ses marchés dans l’UE : {{markets}}. La classe est indicative tant que l’UE n’a pas publié sa méthode ; ces emballages seront interdits au plus tôt en 2030.',
+      '{{name}} est classé non recyclable. Ses marchés dans l’UE : {{markets}}. La classe est indicative tant que l’UE n’a pas publié sa méthode ; sauf exemption, ces emballages seront interdits au plus tôt en 2030.',
     action: 'Ouvrir {{code}}',
   },
   'missing-substance-declaration': {
     label: 'Déclaration article 5 manquante',
     title: 'Ajouter une déclaration de substances pour {{code}}',
     reason:
-      '{{name}} n’a pas de déclaration de substances, nécessaire comme preuve dans sa documentation technique.',
+      '{{name}} n’a pas de déclaration de substances. Sa documentation technique doit démontrer le respect de l’article 5.',
     reasonParts:
       '{{name}} n’a de déclarations de substances que pour certains composants. Sa documentation technique nécessite encore des preuves pour : {{parts}}.',
     foodContact:

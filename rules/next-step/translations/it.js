@@ -12,14 +12,14 @@ export default {
     label: 'Non riciclabile in un mercato UE',
     title: 'Pianifica un imballaggio riciclabile per {{code}}',
     reason:
-      '{{name}} è classificato non riciclabile. I suoi mercati UE: {{markets}}. La classe è indicativa finché l’UE non pubblica il suo metodo; questi imballaggi saranno vietati non prima del 2030.',
+      '{{name}} è classificato non riciclabile. I suoi mercati UE: {{markets}}. La classe è indicativa finché l’UE non pubblica il suo metodo; salvo esenzioni, questi imballaggi saranno vietati non prima del 2030.',
     action: 'Apri {{code}}',
   },
   'missing-substance-declaration': {
     label: 'Dichiarazione articolo 5 mancante',
     title: 'Aggiungi una dichiarazione sulle sostanze per {{code}}',
     reason:
-      '{{name}} non ha una dichiarazione sulle sostanze, necessaria come prova nella documentazione tecnica.',
+      '{{name}} non ha una dichiarazione sulle sostanze. La documentazione tecnica deve dimostrare il rispetto dell’articolo 5.',
     reasonParts:
       '{{name}} ha dichiarazioni sulle sostanze solo per alcuni componenti. Nella documentazione tecnica servono ancora prove per: {{parts}}.',
     foodContact:

@@ -12,16 +12,16 @@ export default {
     label: 'Niet recyclebaar op een EU-markt',
     title: 'Plan een recyclebare verpakking voor {{code}}',
     reason:
-      '{{name}} is ingedeeld als niet recyclebaar. EU-markten: {{markets}}. De klasse is indicatief totdat de EU haar methode publiceert; zulke verpakkingen zijn op zijn vroegst vanaf 2030 verboden.',
+      '{{name}} is ingedeeld als niet recyclebaar. EU-markten: {{markets}}. De klasse is indicatief totdat de EU haar methode publiceert; zulke verpakkingen zijn op zijn vroegst vanaf 2030 verboden, tenzij ze zijn vrijgesteld.',
     action: 'Open {{code}}',
   },
   'missing-substance-declaration': {
     label: 'Ontbrekende verklaring artikel 5',
     title: 'Voeg een stoffenverklaring toe voor {{code}}',
     reason:
-      '{{name}} heeft geen stoffenverklaring, terwijl het technisch dossier die als bewijs nodig heeft.',
+      '{{name}} heeft geen stoffenverklaring. De technische documentatie moet aantonen dat aan artikel 5 is voldaan.',
     reasonParts:
-      '{{name}} heeft slechts voor enkele onderdelen een stoffenverklaring. Het technisch dossier mist nog bewijs voor: {{parts}}.',
+      '{{name}} heeft slechts voor enkele onderdelen een stoffenverklaring. De technische documentatie mist nog bewijs voor: {{parts}}.',
     foodContact:
       'De verpakking komt met voedsel in contact, dus het bewijs moet zware metalen en PFAS omvatten.',
     noFoodContact: 'Het bewijs moet zware metalen omvatten.',

@@ -12,14 +12,14 @@ export default {
     label: 'Niezdatne do recyklingu na rynku UE',
     title: 'Zaplanuj opakowanie zdatne do recyklingu dla {{code}}',
     reason:
-      'Opakowanie „{{name}}” oceniono jako niezdatne do recyklingu. Jego rynki UE: {{markets}}. Ocena jest orientacyjna, dopóki UE nie opublikuje metody; takie opakowania będą zakazane najwcześniej od 2030 r.',
+      'Opakowanie „{{name}}” oceniono jako niezdatne do recyklingu. Jego rynki UE: {{markets}}. Ocena jest orientacyjna, dopóki UE nie opublikuje metody; takie opakowania, o ile nie są zwolnione, będą zakazane najwcześniej od 2030 r.',
     action: 'Otwórz {{code}}',
   },
   'missing-substance-declaration': {
     label: 'Brak deklaracji z art. 5',
     title: 'Dodaj deklarację dotyczącą substancji dla {{code}}',
     reason:
-      '„{{name}}” nie ma deklaracji dotyczącej substancji, potrzebnej jako dowód w dokumentacji technicznej.',
+      '„{{name}}” nie ma deklaracji dotyczącej substancji. Dokumentacja techniczna musi wykazywać zgodność z art. 5.',
     reasonParts:
       '„{{name}}” ma deklaracje dotyczące substancji tylko dla części elementów. W dokumentacji technicznej nadal brak dowodów dla: {{parts}}.',
     foodContact:
@@ -98,7 +98,7 @@ export default {
   fields: {
     heavy_metals: 'metale ciężkie',
     pfas: 'PFAS',
-    recycled_content: 'zawartość recyklatu',
+    recycled_content: 'zawartość materiału z recyklingu',
     weight: 'masa',
     material_composition: 'skład materiałowy',
     recyclability_evidence: 'dowód zdatności do recyklingu',

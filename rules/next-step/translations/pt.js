@@ -12,14 +12,14 @@ export default {
     label: 'Não reciclável num mercado da UE',
     title: 'Planeie uma embalagem reciclável para {{code}}',
     reason:
-      '{{name}} tem a classificação de não reciclável. Os seus mercados da UE: {{markets}}. A classe é indicativa até a UE publicar o seu método; estas embalagens serão proibidas, mas não antes de 2030.',
+      '{{name}} tem a classificação de não reciclável. Os seus mercados da UE: {{markets}}. A classe é indicativa até a UE publicar o seu método; salvo isenção, estas embalagens serão proibidas, mas não antes de 2030.',
     action: 'Abrir {{code}}',
   },
   'missing-substance-declaration': {
     label: 'Falta a declaração do artigo 5.º',
     title: 'Adicione uma declaração de substâncias para {{code}}',
     reason:
-      '{{name}} não tem declaração de substâncias, de que a documentação técnica precisa como prova.',
+      '{{name}} não tem declaração de substâncias. A documentação técnica tem de demonstrar o cumprimento do artigo 5.º.',
     reasonParts:
       '{{name}} só tem declarações de substâncias para algumas das suas peças. A documentação técnica ainda precisa de provas para: {{parts}}.',
     foodContact:
