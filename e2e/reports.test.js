@@ -2,29 +2,55 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { importVolumes } from '../server/imports/import-volumes.js';
 import { csvFile } from '../server/testing/table-files.js';
-import { receive } from './support/documents.js';
+import { filesOnDevice, inDialog, receive } from './support/documents.js';
 import { button, describeInBrowser, screenshots, see } from './support/index.js';
 
 const jar = { name: 'Jar', materialCategory: 1, weightG: 150 };
+const SHEET = 'EPR worksheet: Germany, 2026';
 
 describeInBrowser('reports', ({ server, open }) => {
-  it('shows an EPR table with what it omits, and shares the file', async () => {
-    const user = await server.workspace(
-      ['SOLD', 'UNCOUNTED'].map((code) => ({
-        code,
-        name: code,
-        markets: ['DE'],
-        components: [jar],
-      })),
-    );
-    const volumes = await csvFile('sku_code,market,year,units\nSOLD,DE,2026,1000');
-    await importVolumes(server.context, user.workspaceId, { path: volumes });
-    const page = await open(user, { path: 'reports' });
-    await button(page, 'Open: EPR DE 2026').click();
-    await see(page, '150 kg');
-    await see(page, 'UNCOUNTED');
-    await screenshots(page, 'reports');
-    const { name } = await receive(page, button(page, 'Share: EPR DE 2026'));
-    assert.equal(name, 'EPR_DE_2026.csv');
-  });
+  it(
+    'shares only what the server has now, and offline asks first',
+    { timeout: 120_000 },
+    async () => {
+      const user = await server.workspace(
+        ['SOLD', 'UNCOUNTED'].map((code) => ({
+          code,
+          name: code,
+          markets: ['DE'],
+          components: [jar],
+        })),
+      );
+      const sell = (line) =>
+        importVolumes(server.context, user.workspaceId, {
+          path: csvFile('sku_code,market,year,units', line),
+        });
+      await sell('SOLD,DE,2026,1000');
+      const page = await open(user, { path: 'reports' });
+      await button(page, `Open: ${SHEET}`).click();
+      await see(page, 'Not counted: no volume');
+      await screenshots(page, 'report');
+      await button(page, 'Share').click();
+      await see(page, 'Share an incomplete worksheet?');
+      await inDialog(page, 'Cancel').click();
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
+
+      await sell('UNCOUNTED,DE,2026,1000');
+      const [baseline] = await user.all('/reports');
+      const { name, bytes } = await receive(page, button(page, 'Share'));
+      assert.equal(name, 'EPR_DE_2026.csv');
+      assert.match(String(bytes), /Total,300\.000/);
+
+      while (!String(await filesOnDevice(page)).includes(baseline.fileKey));
+      await page.context().setOffline(true);
+      await button(page, 'Back').click();
+      await screenshots(page, 'reports');
+      await button(page, 'Share: Baseline compliance report').click();
+      await see(page, 'this report may be out of date');
+      assert.equal(
+        (await receive(page, inDialog(page, 'Share anyway'))).bytes.length,
+        baseline.bytes,
+      );
+    },
+  );
 });

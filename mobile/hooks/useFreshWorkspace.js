@@ -39,7 +39,15 @@ export function useFreshWorkspace() {
 
   useOnChange(useToday(), reloadAssessment);
   useOnChange(portfolio.data?.syncToken, () =>
-    reload(['workspaces'], ['next-step'], ['action-plan'], ['sku'], ['requests']),
+    reload(
+      ['workspaces'],
+      ['next-step'],
+      ['action-plan'],
+      ['step-skus'],
+      ['sku'],
+      ['requests'],
+      ['reports'],
+    ),
   );
 
   useEffect(() => {

@@ -4,6 +4,13 @@ import { docStateOn } from '../doc-state.js';
 export const isExpiredDoc = (document, sku, today) =>
   document.kind === 'doc' && document.status === 'current' && docStateOn(sku, today) === 'expired';
 
+/** A file travels without the app's warnings, so its name says that it no longer holds. */
+export function sharedFileName(document, sku, today) {
+  const lapsed = isExpiredDoc(document, sku, today) && 'EXPIRED';
+  const mark = document.status === 'superseded' ? 'SUPERSEDED' : lapsed;
+  return mark ? document.fileName.replace(/\.\w+$/, `_${mark}$&`) : document.fileName;
+}
+
 /** What a person should be told before this document leaves the company. */
 export const shareWarnings = (document, sku, today) =>
   [

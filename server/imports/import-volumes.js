@@ -39,15 +39,25 @@ function volumesOf({ rows, problems }, skus, workspaceId) {
 }
 
 async function saveVolumes(change, volumes) {
+  const running = Number(change.today.slice(0, 4));
   for (const chunk of chunksOf(volumes)) {
     const { numInsertedOrUpdatedRows } = await change.trx
       .insertInto('volumes')
-      .values(chunk)
+      .values(chunk.map((volume) => ({ ...volume, interim: Number(volume.year >= running) })))
       .onConflict((conflict) =>
         conflict
           .columns(['skuId', 'market', 'year'])
-          .doUpdateSet((column) => ({ units: column.ref('excluded.units') }))
-          .whereRef('volumes.units', '<>', 'excluded.units'),
+          .doUpdateSet((column) => ({
+            units: column.ref('excluded.units'),
+            interim: column.ref('excluded.interim'),
+          }))
+          .where(({ eb, refTuple }) =>
+            eb(
+              refTuple('volumes.units', 'volumes.interim'),
+              '<>',
+              refTuple('excluded.units', 'excluded.interim'),
+            ),
+          ),
       )
       .executeTakeFirst();
     if (numInsertedOrUpdatedRows > 0) change.touchWorkspace();

@@ -1,88 +1,129 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { docStateOn } from '@packaging-tracker/rules/doc-state';
+import { DOC_STATES } from '@packaging-tracker/rules/doc-state';
+import { GRADES } from '@packaging-tracker/rules/grades';
+import { localeOf } from '@packaging-tracker/rules/languages';
+import { countEuMarkets, EU_MARKETS, isEuMarket } from '@packaging-tracker/rules/markets';
 import { standingOf } from '../accounts/workspaces.js';
-import { actionPlanPage } from '../next-step/plan.js';
+import { translator, wordingIn } from '../platform/i18n.js';
 import { renderPdfInWorker } from '../platform/pdf/worker.js';
 
 const BAR_LENGTH = 40;
 
-export async function wholePlan(context, caller) {
-  const steps = [];
-  let cursor;
-  do {
-    const page = await actionPlanPage(context, caller, { cursor, limit: 25 });
-    steps.push(...page.items.map(({ title, reason }) => [title, reason]));
-    cursor = page.nextCursor;
-    await letOthersRun();
-  } while (cursor);
-  return steps;
-}
+const heading = (text) => ({ type: 'heading', text });
 
+/** `columns` are `[title, width, align]`. */
 const table = (columns, rows) => ({
   type: 'table',
-  columns: columns.map(([title, width]) => ({ title, width })),
+  columns: columns.map(([title, width, align]) => ({ title, width, align })),
   rows,
 });
 
-export async function baselineReport({ workspace, skus, steps, generatedAt }, translate, language) {
-  const t = (key, values) => translate(`reports:${key}`, values);
-  const heading = (key) => ({ type: 'heading', text: t(key) });
-  const { skuCount, compliantCount, complianceLevel: level } = standingOf(workspace);
-  const today = workspace.assessedOn;
-  const title = t('baseline');
-  const subtitle = `${workspace.name} · ${today}`;
-  const bars = ['A', 'B', 'C', 'NR', null].map((grade) => {
-    const count = skus.filter((sku) => sku.grade === grade).length;
+function wordingFor(language) {
+  const t = translator(language);
+  const say = (key, values) => t(`reports:${key}`, values);
+  const locale = localeOf(language);
+  return {
+    t,
+    say,
+    number: new Intl.NumberFormat(locale).format,
+    percent: new Intl.NumberFormat(locale, { style: 'percent' }).format,
+    grade: (grade) => grade ?? say('notGraded'),
+    docState: (state) => say(`doc.${state}`),
+  };
+}
+
+function chart(skus, title, field, values, wording) {
+  const bars = values.map((value) => {
+    const count = skus.filter((sku) => sku[field] === value).length;
     const text = '█'.repeat(count && Math.ceil((BAR_LENGTH * count) / skus.length));
-    return [grade ?? t('notGraded'), String(count), { text, colour: 'accent' }];
+    return [wording[field](value), wording.number(count), { text, colour: 'accent' }];
   });
-  const standing = level === null ? '–' : `${level} % (${compliantCount} / ${skuCount})`;
-  const skuRows = skus.map((sku) => [
-    sku.code,
-    sku.name,
-    sku.grade ?? t('notGraded'),
-    t(`doc.${docStateOn(sku, today)}`),
-  ]);
-  const blocks = [
-    { type: 'title', text: title, subtitle },
-    heading('level'),
-    { type: 'paragraph', text: standing, bold: true },
-    { type: 'note', text: t('caveat') },
-    heading('grade'),
+  const columns = [
+    [title, 3.5],
+    ['SKU', 1, 'right'],
+    ['', 5.5],
+  ];
+  return table(columns, bars);
+}
+
+function summaryBlocks({ workspace, skus, card }, wording) {
+  const { t, say, number, percent } = wording;
+  const { skuCount: all, compliantCount: compliant, complianceLevel } = standingOf(workspace);
+  const level = complianceLevel === null ? '—' : percent(complianceLevel / 100);
+  return [
+    { type: 'note', text: say('caveat') },
+    heading(`${say('level')}: ${level}`),
+    { type: 'paragraph', text: say('compliant', { compliant, all }) },
+    chart(skus, say('grade'), 'grade', [...GRADES, null], wording),
+    chart(skus, t('documents:kinds.doc'), 'docState', DOC_STATES, wording),
+    heading(say('findings')),
+    { type: 'rows', rows: card.trace.map(({ label, count }) => ({ label, value: number(count) })) },
+    ...card.advisories.map(({ label }) => ({ type: 'paragraph', text: label })),
+  ];
+}
+
+function planBlocks({ card, plan }, { say }) {
+  const columns = [
+    [say('step'), 2],
+    [say('reason'), 3],
+  ];
+  // With no steps, the card is the one that says that nothing is due.
+  const steps = plan.items.length > 0 ? plan.items : [card];
+  return [
+    heading(say('plan')),
+    plan.nextCursor && { type: 'paragraph', text: say('firstSteps', { number: steps.length }) },
     table(
-      [
-        [t('grade'), 2],
-        ['SKU', 1],
-        ['', 6],
-      ],
-      bars,
-    ),
-    heading('plan'),
-    table(
-      [
-        [t('step'), 2],
-        [t('reason'), 3],
-      ],
-      steps,
-    ),
-    { type: 'heading', text: 'SKU' },
-    table(
-      [
-        ['SKU', 2],
-        [t('name'), 4],
-        [t('grade'), 2],
-        ['DoC', 2],
-      ],
-      skuRows,
+      columns,
+      steps.map(({ title, reason }) => [title, reason]),
     ),
   ];
-  const description = { title, language, createdAt: generatedAt, footer: subtitle, blocks };
+}
+
+const marketsOf = ({ markets }) =>
+  countEuMarkets(markets) === EU_MARKETS.size
+    ? ['EU-27', ...markets.filter((market) => !isEuMarket(market))]
+    : markets;
+
+function skuBlocks({ skus }, { t, say, grade, docState }) {
+  const columns = [
+    ['SKU', 14],
+    [say('name'), 27],
+    [t('documents:pack.markets'), 16],
+    [say('grade'), 11],
+    ['DoC', 13],
+    [say('lacks'), 20],
+  ];
+  const docStates = Object.fromEntries(DOC_STATES.map((state) => [state, docState(state)]));
+  const [declaration, componentData] = [say('lacking.declaration'), say('lacking.componentData')];
+  const rows = skus.map((sku) => [
+    sku.code,
+    sku.name,
+    marketsOf(sku).join(' '),
+    grade(sku.grade),
+    docStates[sku.docState],
+    [sku.lacksDeclaration && declaration, sku.hasGaps && componentData].filter(Boolean).join('\n'),
+  ]);
+  return skus.length > 0 ? [heading(say('portfolio')), table(columns, rows)] : [];
+}
+
+/** The baseline report, with its file's `content`. */
+export async function baselineReport(facts, language) {
+  const { workspace, generatedAt } = facts;
+  const wording = wordingFor(language);
+  const title = wording.say('baseline');
+  const subtitle = `${workspace.name} · ${wordingIn(language).format.date(workspace.assessedOn)}`;
+  const blocks = [
+    { type: 'title', text: title, subtitle },
+    ...summaryBlocks(facts, wording),
+    ...planBlocks(facts, wording),
+    ...skuBlocks(facts, wording),
+  ].filter(Boolean);
+  const footer = `${title} · ${subtitle}`;
   return {
     kind: 'baseline_pdf',
     market: null,
     title,
     mime: 'application/pdf',
-    fileName: `Baseline_${today}.pdf`,
-    content: await renderPdfInWorker(description),
+    fileName: `Baseline_${workspace.assessedOn}.pdf`,
+    content: await renderPdfInWorker({ title, language, createdAt: generatedAt, footer, blocks }),
   };
 }

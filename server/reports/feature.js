@@ -1,11 +1,12 @@
 import { wholeList } from '../platform/paging.js';
-import { anyObject, listOf } from '../platform/schemas.js';
-import { currentReports, editionOf, findFile } from './reports.js';
+import { listOf } from '../platform/schemas.js';
+import { currentReports, editionOf, findFile, forgetOldReports } from './reports.js';
+import { reportSchema } from './schemas.js';
 
 function routes(app, context) {
   // Callers who ask while an edition is being made share that work.
   const pending = new Map();
-  const schema = { summary: 'The current reports', response: { 200: listOf(anyObject) } };
+  const schema = { summary: 'The current reports', response: { 200: listOf(reportSchema) } };
   app.get('/reports', { schema }, async ({ caller }) => {
     const key = editionOf(caller);
     if (!pending.has(key)) {
@@ -18,4 +19,6 @@ function routes(app, context) {
   });
 }
 
-export default { routes, findFile };
+const jobs = [{ name: 'old-reports', everyMs: 3_600_000, run: forgetOldReports }];
+
+export default { routes, jobs, findFile };

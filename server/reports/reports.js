@@ -1,53 +1,33 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { requireWorkspace } from '../accounts/workspaces.js';
-import { inSnapshot, insertAll } from '../platform/db/helpers.js';
-import { translator } from '../platform/i18n.js';
-import { baselineReport, wholePlan } from './baseline.js';
-import { addToSheets, eprReports, openSheets } from './epr.js';
+import { insertAll } from '../platform/db/helpers.js';
+import { baselineReport } from './baseline.js';
+import { eprReports } from './epr.js';
+import { reportFacts } from './facts.js';
 
+const KEPT_MS = 24 * 3_600_000;
+
+/** Every change, and every new day, raises the revision and so calls for a new edition. */
 export const editionOf = ({ workspace, language }) =>
   `${workspace.syncEpoch}-${workspace.revision}-${language}`;
 
 const reportsOf = (db, { workspace }) =>
   db.selectFrom('reports').select('detail').where('workspaceId', '=', workspace.id);
 
-/** Reads from one snapshot, in small pages so that other requests get their turns. */
-const gather = (context, caller) =>
-  inSnapshot(context.db, async (db) => {
-    const workspace = await requireWorkspace(db, caller.workspace.id);
-    const sheets = await openSheets(db, workspace);
-    const pageAfter = (codeKey) =>
-      db
-        .selectFrom('skus')
-        .selectAll()
-        .where('workspaceId', '=', workspace.id)
-        .where('codeKey', '>', codeKey)
-        .orderBy('codeKey')
-        .limit(50)
-        .execute();
-    const skus = [];
-    for (let page = await pageAfter(''); page.length; page = await pageAfter(page.at(-1).codeKey)) {
-      await addToSheets(db, sheets, page);
-      skus.push(...page.filter(({ archivedAt }) => !archivedAt));
-      await letOthersRun();
-    }
-    const steps = await wholePlan({ ...context, db }, caller);
-    return { workspace, sheets, skus, steps, generatedAt: context.clock.instant() };
-  });
-
-async function makeReports(context, caller) {
+async function makeEdition(context, caller) {
   const { language } = caller;
-  const facts = await gather(context, caller);
+  const facts = await reportFacts(context, caller);
   const { workspace, generatedAt } = facts;
-  const t = translator(language);
   const edition = editionOf({ workspace, language });
-  const made = [await baselineReport(facts, t, language), ...eprReports(facts.sheets, t, language)];
+  const made = [await baselineReport(facts, language), ...eprReports(facts, language)];
   const rows = [];
   for (const [position, { content, ...report }] of made.entries()) {
     const { fileKey, bytes } = await context.files.put(content);
-    const keys = { id: `${edition}-${position}`, workspaceId: workspace.id, fileKey };
-    const detail = JSON.stringify({ ...report, ...keys, bytes, generatedAt });
-    rows.push({ ...keys, edition, position, detail });
+    const keys = { id: `${edition}-${position}`, workspaceId: workspace.id, fileKey, generatedAt };
+    rows.push({
+      ...keys,
+      edition,
+      position,
+      detail: JSON.stringify({ ...report, ...keys, bytes }),
+    });
   }
   await insertAll(context.db, 'reports', rows, (query) =>
     query.onConflict((conflict) => conflict.doNothing()),
@@ -60,9 +40,13 @@ export async function currentReports(context, caller) {
   const stored = (edition) =>
     reportsOf(context.db, caller).where('edition', '=', edition).orderBy('position').execute();
   let rows = await stored(editionOf(caller));
-  if (rows.length === 0) rows = await stored(await makeReports(context, caller));
+  if (rows.length === 0) rows = await stored(await makeEdition(context, caller));
   return rows.map(({ detail }) => JSON.parse(detail));
 }
+
+/** A replaced edition stays a while, since someone may be about to download what it listed. */
+export const forgetOldReports = ({ db, clock }) =>
+  db.deleteFrom('reports').where('generatedAt', '<', clock.instant(-KEPT_MS)).execute();
 
 export async function findFile({ db }, fileKey, caller) {
   const row = await reportsOf(db, caller).where('fileKey', '=', fileKey).executeTakeFirst();

@@ -1,21 +1,105 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import { it } from 'node:test';
+import { afterEach, it } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { parse } from 'csv-parse/sync';
 import { importSkus } from '../imports/import-skus.js';
 import { importVolumes } from '../imports/import-volumes.js';
+import { setArchived } from '../portfolio/archive.js';
+import { acceptAnswer, rejectAnswer } from '../requests/review.js';
 import { needsSamples, samplesDir } from '../testing/needs.js';
+import { cap, newSupplier, postAnswer, skuWith, useMailingServer } from '../testing/requests.js';
+import { skuByCode } from '../testing/documents.js';
 import { pdfText } from '../testing/pdf-text.js';
-import { useServer } from '../testing/server.js';
+import { QUIET_DAY } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
 import { csvFile } from '../testing/table-files.js';
 
 const example = (name) => fileURLToPath(new URL(`../../examples/${name}.csv`, import.meta.url));
 const rowsOf = (bytes) => parse(bytes, { bom: true, columns: true });
+const JAR = { name: 'Jar', materialCategory: 1, weightG: 150 };
 
 describeOnBoth('reports', (engine) => {
-  const server = useServer({ engine });
+  const server = useMailingServer({ engine });
+  afterEach(() => server.setClock(QUIET_DAY));
+
+  const loadVolumes = ({ workspaceId }, ...lines) =>
+    importVolumes(server.context, workspaceId, {
+      path: csvFile('sku_code,market,year,units', ...lines),
+    });
+
+  /** A market's file: its name, and its lines without the columns that they all share. */
+  async function sheetOf(admin, market) {
+    const { fileName, fileKey } = (await admin.all('/reports')).find(
+      (one) => one.market === market,
+    );
+    const rows = rowsOf((await admin.get(`/files/${fileKey}`)).body);
+    return [
+      fileName,
+      ...rows.map((row) => `${row.material_category} ${row.weight_kg}${row.sku_code}`),
+    ];
+  }
+
+  it("count a supplier's weight only while it is accepted", async () => {
+    const part = { materialCategory: 12, quantity: 2, missingFields: ['weight'] };
+    const admin = await server.workspace([skuWith('=A', [cap(newSupplier(), part), JAR])]);
+    await loadVolumes(admin, '=A,DE,2026,1000');
+    const [{ id: componentId, supplierId }] = (await skuByCode(admin, '=A')).components;
+    const { body: request } = await admin.post('/supplier-requests', { componentId, supplierId });
+    await postAnswer(request.answerUrl, { 'weight-1': '2,4' });
+    const without = ['EPR_DE_2026_incomplete.csv', '1 150.000', 'total 150.000', "omitted '=A"];
+    assert.deepEqual(await sheetOf(admin, 'DE'), without);
+    await acceptAnswer(server.context, request.id);
+    assert.deepEqual(await sheetOf(admin, 'DE'), [
+      'EPR_DE_2026.csv',
+      '1 150.000',
+      '12 4.800',
+      'total 154.800',
+    ]);
+    await rejectAnswer(server.context, request.id, { reason: 'Wrong part' });
+    assert.deepEqual(await sheetOf(admin, 'DE'), without);
+  });
+
+  it('count what an archived SKU sold, and give no total where nothing is known', async () => {
+    const records = [
+      skuWith('SOLD', [JAR]),
+      skuWith('GONE', [JAR]),
+      skuWith('NEW', [JAR], { markets: ['FR'] }),
+    ];
+    const admin = await server.workspace(records);
+    await loadVolumes(admin, 'SOLD,DE,2026,10', 'SOLD,DE,2025,7');
+    await setArchived(server.context, admin.workspaceId, ['SOLD', 'GONE'], true);
+    assert.deepEqual(await sheetOf(admin, 'DE'), ['EPR_DE_2026.csv', '1 1.500', 'total 1.500']);
+    assert.deepEqual(await sheetOf(admin, 'FR'), [
+      'EPR_FR_2026_incomplete.csv',
+      'total ',
+      'omitted NEW',
+    ]);
+  });
+
+  it('call a year partial until its volumes are imported after its end', async () => {
+    const admin = await server.workspace([skuWith('A', [JAR])]);
+    await loadVolumes(admin, 'A,DE,2027,10');
+    const fileName = async () => (await sheetOf(await server.member(admin.workspaceId), 'DE'))[0];
+    assert.equal(await fileName(), 'EPR_DE_2027_partial-year.csv');
+    await server.setClock('2028-01-02T10:00:00Z');
+    assert.equal(await fileName(), 'EPR_DE_2027_partial-year.csv');
+    await loadVolumes(admin, 'A,DE,2027,10');
+    assert.equal(await fileName(), 'EPR_DE_2027.csv');
+  });
+
+  it('are remade when a DoC lapses overnight, and the old ones are forgotten', async () => {
+    const admin = await server.workspace([skuWith('A', [JAR], { docValidUntil: '2027-06-15' })]);
+    const fileOf = ({ fileKey }) => admin.get(`/files/${fileKey}`);
+    const [before] = await admin.all('/reports');
+    assert.deepEqual((await admin.all('/reports'))[0], before);
+    await server.setClock('2027-06-15T22:30:00Z');
+    const [after] = await admin.all('/reports');
+    assert.match(await pdfText((await fileOf(before)).body), /Compliance level: 100%/);
+    assert.match(await pdfText((await fileOf(after)).body), /16 June 2027.*Compliance level: 0%/);
+    await server.setClock('2027-06-16T11:00:00Z');
+    assert.deepEqual([(await fileOf(before)).status, (await fileOf(after)).status], [404, 200]);
+  });
 
   it('follow the data, and match a separate calculation for the demo company', async () => {
     const admin = await server.workspace();
@@ -24,7 +108,10 @@ describeOnBoth('reports', (engine) => {
     await importVolumes(server.context, admin.workspaceId, { path: example('volumes') });
     const [baseline, ...sheets] = await admin.all('/reports');
     const bytesOf = async ({ fileKey }) => (await admin.get(`/files/${fileKey}`)).body;
-    assert.match(await pdfText(await bytesOf(baseline)), /Action plan.*Strawberry jam/);
+    assert.match(
+      await pdfText(await bytesOf(baseline)),
+      /Compliance level: \d+%.*Action plan.*All SKUs.*Strawberry jam/,
+    );
 
     const parts = rowsOf(readFileSync(example('skus')));
     const volumes = rowsOf(readFileSync(example('volumes')));
@@ -38,7 +125,7 @@ describeOnBoth('reports', (engine) => {
       }
     }
     const rows = (await Promise.all(sheets.map(bytesOf))).flatMap(rowsOf);
-    const weighed = rows.filter((row) => row.material_category !== 'omitted');
+    const weighed = rows.filter((row) => !['omitted', 'total'].includes(row.material_category));
     assert.equal(weighed.length, Object.keys(expected).length);
     for (const { market, material_category, weight_kg } of weighed) {
       assert.ok(Math.abs(expected[`${market} ${material_category}`] - weight_kg) < 0.001);
@@ -74,12 +161,11 @@ describeOnBoth('reports', (engine) => {
       0,
     );
     const lines = (await admin.all('/skus')).map(({ code }) => `${code},FR,2026,5000`);
-    const volumes = await csvFile(['sku_code,market,year,units', ...lines].join('\n'));
-    await importVolumes(server.context, admin.workspaceId, { path: volumes });
+    await loadVolumes(admin, ...lines);
     const [, sheet] = (await admin.get('/reports', { 'accept-language': 'de' })).body.items;
     const csv = String((await admin.get(`/files/${sheet.fileKey}`)).body);
     const [, kilograms] = csv.match(
-      /^\uFEFFmarket;.*\r\nFR;2026;unclassified;Nicht zugeordnet;(\d+,\d{3})/,
+      /^\uFEFFmarket;.*\r\nFR;2026;full_year;unclassified;Nicht zugeordnet;(\d+,\d{3})/,
     );
     assert.ok(Math.abs(kilograms.replace(',', '.') - grams * 5) < 0.001);
   });

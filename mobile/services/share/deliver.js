@@ -1,4 +1,5 @@
 import { i18n } from '../../localization';
+import { isOnline } from '../../stores/connection';
 import { shareDialog, useShareStore } from '../../stores/share';
 import { toast } from '../../stores/toast';
 import { messageOf } from '../api/errors';
@@ -30,7 +31,7 @@ export async function runShare(steps) {
 }
 
 /** Runs `work(onProgress)`, behind a dialog with a cancel button unless it is quick. */
-export async function patiently({ cancel }, { title, fileName, bytes }, work) {
+async function patiently({ cancel }, { title, fileName, bytes }, work) {
   let received = 0;
   let shown = false;
   let ended = false;
@@ -48,6 +49,15 @@ export async function patiently({ cancel }, { title, fileName, bytes }, work) {
     ended = true;
     clearTimeout(timer);
   }
+}
+
+/** The answer to `ask(signal)`, or null if the server can't be reached. */
+export async function checkWithServer(run, wording, ask) {
+  if (!isOnline()) return null;
+  return patiently(run, wording, () => ask(run.signal)).catch((error) => {
+    if (run.signal.aborted || error.refused) throw error;
+    return null;
+  });
 }
 
 async function handOver({ cache, signal }, path, file, how) {

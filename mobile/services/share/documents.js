@@ -1,15 +1,18 @@
 import { readableFileName } from '@packaging-tracker/rules/documents/file-names';
-import { newerVersion, shareWarnings } from '@packaging-tracker/rules/documents/sharing';
+import {
+  newerVersion,
+  sharedFileName,
+  shareWarnings,
+} from '@packaging-tracker/rules/documents/sharing';
 
 import { i18n } from '../../localization';
 import { formatsFor } from '../../localization/formats';
-import { isOnline } from '../../stores/connection';
 import { shareDialog } from '../../stores/share';
 import { documents, downloadRoutes } from '../api/documents';
 import { ApiError } from '../api/errors';
 import { queryClient } from '../queries';
 import { workspaceKey } from '../scope';
-import { deliverFile, deliverFresh, patiently, runShare } from './deliver';
+import { checkWithServer, deliverFile, deliverFresh, runShare } from './deliver';
 
 // On a weak signal, a share that says how old its knowledge is beats one that never starts.
 const CHECK_MS = 6000;
@@ -19,14 +22,10 @@ const t = (key, values) => i18n.t(`share:${key}`, values);
 
 /** The SKU as the server has it now, or null if the server can't say. */
 async function confirmSku(run, { skuId, fileName }) {
-  if (!isOnline()) return null;
   const key = workspaceKey('sku', skuId);
-  const details = await patiently(run, { title: t('checking'), fileName }, () =>
-    documents.skuDetails([skuId], { timeout: CHECK_MS, signal: run.signal }),
-  ).catch((error) => {
-    if (run.signal.aborted || error.refused) throw error;
-    return null;
-  });
+  const details = await checkWithServer(run, { title: t('checking'), fileName }, (signal) =>
+    documents.skuDetails([skuId], { timeout: CHECK_MS, signal }),
+  );
   if (!details) return null;
   if (details.length === 0) throw new ApiError({ message: t('skuGone') });
   queryClient.setQueryData(key, details[0]);
@@ -106,8 +105,9 @@ export const shareDocument = (asked, { sku: known, confirmedAt, today }) =>
       message: t('warnings.unconfirmed', { when: formatsFor().moment(confirmedAt) }),
     };
     const doubts = confirmed ? [] : [unconfirmed];
-    const document = await chooseVersion(latest, { sku, today }, doubts);
-    if (!document) return;
+    const chosen = await chooseVersion(latest, { sku, today }, doubts);
+    if (!chosen) return;
+    const document = { ...chosen, fileName: sharedFileName(chosen, sku, today) };
 
     const isJson = document.mime === 'application/json';
     const form = isJson ? await chooseForm(document, Boolean(confirmed)) : 'original';

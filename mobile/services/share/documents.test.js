@@ -68,6 +68,7 @@ it('warns that the newer version on offer has itself expired', async () => {
     expect.stringMatching(/has expired/),
   ]);
   expect(sent()).toEqual(['version 2']);
+  expect(shareAsync.mock.calls[0][0]).toMatch(/_EXPIRED\.pdf$/);
 });
 
 it.each([

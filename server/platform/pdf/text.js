@@ -70,6 +70,8 @@ export function wrap(pdf, text, style, width) {
   return lines;
 }
 
+const ASCENT = 0.93;
+const ONE_LINE = { lineBreak: false, baseline: 'alphabetic' };
 const SLACK_BEFORE = { center: 0.5, right: 1 };
 
 /** Draws one of `wrap`'s lines without moving the cursor. */
@@ -79,7 +81,7 @@ export function drawLine(pdf, line, style, { x, y, width }) {
   pdf.fillColor(COLOURS[colour] ?? colour);
   pdf.x = align in SLACK_BEFORE ? x + (width - widthOf(pdf, line, style)) * SLACK_BEFORE[align] : x;
   for (const { text, eastAsian } of runsOf(line)) {
-    useFont(pdf, style, eastAsian).text(text, pdf.x, y, { lineBreak: false });
+    useFont(pdf, style, eastAsian).text(text, pdf.x, y + style.size * ASCENT, ONE_LINE);
   }
   pdf.y = cursor;
 }

@@ -1,0 +1,43 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import { shareReport, useReports } from '../../hooks/useReports';
+import { Notice, QueryView } from '../common';
+import Viewer from '../viewer/Viewer';
+import Freshness from './Freshness';
+import Worksheet from './Worksheet';
+
+/** A market's worksheet, or with no market the baseline. It follows each new edition. */
+const Report = () => {
+  const { t } = useTranslation('reports');
+  const format = useFormat();
+  const { market = null } = useLocalSearchParams();
+  const query = useReports();
+  const report = query.data?.find((other) => other.market === market);
+  if (!report) {
+    return (
+      <Viewer title={t('title')}>
+        <QueryView query={query}>
+          {() => <Notice icon="file-question-outline" tone="neutral" title={t('gone')} />}
+        </QueryView>
+      </Viewer>
+    );
+  }
+
+  const frame = {
+    title: report.title,
+    subtitle: t('generated', { date: format.moment(report.generatedAt) }),
+    onShare: () => shareReport(report),
+  };
+  const freshness = <Freshness query={query} />;
+  if (!market) return <Viewer {...frame} file={report} banner={freshness} />;
+  return (
+    <Viewer {...frame}>
+      {freshness}
+      <Worksheet report={report} />
+    </Viewer>
+  );
+};
+
+export default Report;

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import { reportWarnings } from '../../hooks/useReports';
+import { Callout, Card, DetailRow, Menu, MenuRow, Text } from '../ui';
+
+const Worksheet = ({ report }) => {
+  const { t } = useTranslation('reports');
+  const format = useFormat();
+  const { rows, totalKg, omitted, omittedCount } = report;
+  const weight = (kilograms) => (kilograms === null ? '—' : `${format.number(kilograms)} kg`);
+  return (
+    <>
+      <Card title={weight(totalKg)} subtitle={t('total')}>
+        {rows.map(({ category, material, weightKg }) => (
+          <DetailRow
+            key={category}
+            label={category === 'unclassified' ? material : `${category} · ${material}`}
+            value={weight(weightKg)}
+          />
+        ))}
+      </Card>
+      <Text color="secondary">{t('worksheet')}</Text>
+      {reportWarnings(report).map(({ name, ...warning }) => (
+        <Callout key={name} {...warning} />
+      ))}
+      {omitted.length > 0 && (
+        <Menu>
+          {omitted.map(({ skuId, code, note }) => (
+            <MenuRow
+              key={code}
+              title={code}
+              subtitle={note}
+              onPress={skuId ? () => router.push(`/sku/${skuId}`) : undefined}
+            />
+          ))}
+        </Menu>
+      )}
+      {omittedCount > omitted.length && <Text color="secondary">{t('restInFile')}</Text>}
+    </>
+  );
+};
+
+export default Worksheet;

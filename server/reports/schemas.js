@@ -1,0 +1,30 @@
+import {
+  arrayOf,
+  flag,
+  instant,
+  integer,
+  nullable,
+  number,
+  object,
+  oneOf,
+  text,
+} from '../platform/schemas.js';
+
+export const reportSchema = object({
+  id: text,
+  workspaceId: text,
+  kind: oneOf(['baseline_pdf', 'epr_csv']),
+  market: nullable(text),
+  title: text,
+  generatedAt: instant,
+  fileKey: text,
+  fileName: text,
+  mime: text,
+  bytes: integer,
+  year: integer,
+  partial: { ...flag, description: 'Some volumes were imported before the year had ended' },
+  rows: arrayOf(object({ category: text, material: text, weightKg: number })),
+  totalKg: nullable(number),
+  omittedCount: { ...integer, description: 'SKUs that lack a volume or a weight' },
+  omitted: arrayOf(object({ skuId: nullable(text), code: text, note: text })),
+});
