@@ -43,5 +43,5 @@ export function useEvidencePack(ids) {
     gcTime: 0,
     select: (skus) => summarise(skus, today),
   });
-  return { query, share: () => shareEvidencePack(query.data, today) };
+  return { query, share: (language) => shareEvidencePack(query.data, today, language) };
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
-import { filterFor, narrow, NO_FILTER, search } from '../services/portfolio/search';
+import { filterFor, narrow, NO_FILTER, search, searchListed } from '../services/portfolio/search';
 import { useToday } from './useNextStep';
 import { usePortfolio } from './usePortfolio';
 
@@ -25,11 +25,14 @@ export function usePortfolioSearch() {
   const entries = query.data?.entries;
   const settledText = useDeferredValue(text);
   const filtered = useMemo(() => narrow(entries ?? [], filter, today), [entries, filter, today]);
-  const found = useMemo(() => search(filtered, settledText), [filtered, settledText]);
+  const { skus: found, unmatched = [] } = useMemo(() => {
+    const skus = search(filtered, settledText);
+    return (skus.length === 0 && searchListed(filtered, settledText)) || { skus };
+  }, [filtered, settledText]);
 
   const clear = () => {
     setText('');
     setFilter(NO_FILTER);
   };
-  return { query, today, found, text, setText, filter, setFilter, clear };
+  return { query, today, found, unmatched, text, setText, filter, setFilter, clear };
 }

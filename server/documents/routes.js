@@ -4,8 +4,18 @@ import {
   MAX_SIZED_SKUS,
 } from '@packaging-tracker/rules/documents/limits';
 import { MAX_LABEL_LENGTH } from '@packaging-tracker/rules/labels/parse';
+import { LANGUAGES } from '@packaging-tracker/rules/languages';
 import { sendDownload } from '../http/download.js';
-import { arrayOf, id, idParams, integer, listOf, object, textUpTo } from '../platform/schemas.js';
+import {
+  arrayOf,
+  id,
+  idParams,
+  integer,
+  listOf,
+  object,
+  oneOf,
+  textUpTo,
+} from '../platform/schemas.js';
 import { skuDetailSchema, skuSchema } from '../portfolio/schemas.js';
 import { evidencePack } from './evidence/pack.js';
 import { PDF } from './inspect-file.js';
@@ -62,10 +72,10 @@ export default async function routes(app, context) {
 
   const pack = {
     summary: "A ZIP of some SKUs' current documents, with an index, checksums and a manifest",
-    querystring: object({ sku: ids(MAX_PACK_SKUS) }, ['sku']),
+    querystring: object({ sku: ids(MAX_PACK_SKUS), language: oneOf(LANGUAGES) }, ['sku']),
   };
   app.get('/evidence-pack', { schema: pack, compress: false }, async ({ caller, query }, reply) => {
-    const { stream, ...file } = await evidencePack(context, query.sku, caller);
+    const { stream, ...file } = await evidencePack(context, query, caller);
     return sendDownload(reply, stream, { mime: 'application/zip', ...file });
   });
 }

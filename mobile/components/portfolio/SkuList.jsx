@@ -9,7 +9,7 @@ import { activeFilters } from '../../services/portfolio/search';
 import { Hero, LastSynced, List, Notice, QueryView, Screen } from '../common';
 import KeepFilter from '../offline/KeepFilter';
 import KeepProgress from '../offline/KeepProgress';
-import { Button, IconButton, Row, SearchField } from '../ui';
+import { Button, Callout, IconButton, Row, SearchField } from '../ui';
 import ActiveFilters from './ActiveFilters';
 import FilterSheet from './FilterSheet';
 import SelectionBar from './SelectionBar';
@@ -17,7 +17,8 @@ import SkuRow from './SkuRow';
 
 const SkuList = ({ openId, onOpen }) => {
   const { t } = useTranslation('portfolio');
-  const { query, today, found, text, setText, filter, setFilter, clear } = usePortfolioSearch();
+  const { query, today, found, unmatched, text, setText, filter, setFilter, clear } =
+    usePortfolioSearch();
   const selection = useSelection();
   const [filtering, setFiltering] = useState(false);
   const list = useRef(null);
@@ -89,6 +90,13 @@ const SkuList = ({ openId, onOpen }) => {
         header={
           <>
             <ActiveFilters filter={filter} onChange={setFilter} />
+            {selection.ids && !text && <Callout message={t('listed.tip')} />}
+            {unmatched.length > 0 && (
+              <Callout
+                tone="warning"
+                message={t('listed.unmatched', { codes: unmatched.join(', ') })}
+              />
+            )}
             <KeepFilter filter={filter} entries={query.data?.entries} today={today} />
             <KeepProgress quiet />
             <LastSynced query={query} />

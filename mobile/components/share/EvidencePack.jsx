@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEvidencePack } from '../../hooks/useEvidencePack';
@@ -5,11 +6,13 @@ import { useFormat } from '../../hooks/useFormat';
 import { useOnline } from '../../hooks/useOnline';
 import { Hero, List, Notice, QueryView, Screen } from '../common';
 import { Button, Callout, Card, Text } from '../ui';
+import IndexLanguage from './IndexLanguage';
 import PackEntry from './PackEntry';
 
 /** Shows what a pack will hold and lack before it goes. */
 const EvidencePack = ({ ids }) => {
-  const { t } = useTranslation('pack');
+  const { t, i18n } = useTranslation('pack');
+  const [language, setLanguage] = useState(i18n.language);
   const format = useFormat();
   const online = useOnline();
   const { query, share } = useEvidencePack(ids);
@@ -26,6 +29,7 @@ const EvidencePack = ({ ids }) => {
       >
         <Text color="secondary">{t('contents')}</Text>
       </Card>
+      <IndexLanguage value={language} onChange={setLanguage} />
       {leftOut > 0 && <Callout tone="warning" message={t('leftOut', { count: leftOut })} />}
       {pack.lackingCount > 0 && (
         <Callout tone="warning" message={t('lacking', { count: pack.lackingCount })} />
@@ -53,11 +57,12 @@ const EvidencePack = ({ ids }) => {
         <Hero back title={t('title')} subtitle={t('portfolio:count', { count: ids.length })} />
       }
       footer={
-        pack?.skus.length > 0 && <Button icon="share-variant" title={t('share')} onPress={share} />
+        pack?.skus.length > 0 && (
+          <Button icon="share-variant" title={t('share')} onPress={() => share(language)} />
+        )
       }
     >
       <List
-        tabIndex={0}
         data={pack?.skus}
         header={summary}
         empty={empty}

@@ -14,5 +14,6 @@ export const documents = {
 export const downloadRoutes = {
   file: (fileKey) => `/files/${fileKey}`,
   readablePassport: (documentId) => `/documents/${documentId}/readable`,
-  evidencePack: (skuIds) => `/evidence-pack?${skuIds.map((id) => `sku=${id}`).join('&')}`,
+  evidencePack: (skuIds, language) =>
+    `/evidence-pack?language=${language}&${skuIds.map((id) => `sku=${id}`).join('&')}`,
 };

@@ -31,6 +31,28 @@ export function search(entries, text) {
   return skus;
 }
 
+/**
+ * Reads `text` as a list of whole codes or GTINs, such as one pasted from a letter. Gives
+ * `{ skus, unmatched }`, or null if it is no such list.
+ */
+export function searchListed(entries, text) {
+  // A code may hold a space, so spaces separate only where nothing else does.
+  const typed = text.split(/[,;\n\t]/.test(text) ? /[,;\n\t]/ : ' ').map((item) => item.trim());
+  const items = [...new Set(typed)].filter(Boolean);
+  if (items.length < 2) return null;
+
+  const codes = new Map(items.map((item) => [fold(item), item]));
+  const gtins = new Map(items.map((item) => [item.padStart(14, '0'), item]));
+  const matched = new Set();
+  const skus = [];
+  for (const { sku, code } of entries) {
+    const hits = [codes.get(code), ...sku.gtins.map((gtin) => gtins.get(gtin))].filter(Boolean);
+    for (const item of hits) matched.add(item);
+    if (hits.length > 0) skus.push(sku);
+  }
+  return skus.length > 0 ? { skus, unmatched: items.filter((item) => !matched.has(item)) } : null;
+}
+
 /** Within grades, DoC states and markets any value may match; every flag must. */
 export const NO_FILTER = { grades: [], docStates: [], markets: [], flags: [] };
 

@@ -1,4 +1,4 @@
-import { filterFor, inListOrder, narrow, NO_FILTER, search, toEntry } from './search';
+import { filterFor, inListOrder, narrow, NO_FILTER, search, searchListed, toEntry } from './search';
 
 const entries = (...skus) =>
   skus.map((sku) => toEntry({ name: '', gtins: [], markets: [], ...sku })).sort(inListOrder);
@@ -19,6 +19,21 @@ it.each([
 it('finds a SKU by the digits under its barcode', () => {
   const list = entries({ code: 'A', gtins: ['09521234010012'] }, { code: 'B' });
   expect(codes(list, '9521234010012')).toEqual(['A']);
+});
+
+it('finds a pasted list of whole codes and GTINs, and names those that match nothing', () => {
+  const list = entries(
+    { code: 'A-1' },
+    { code: 'A-10' },
+    { code: 'B 2', gtins: ['09521234010012'] },
+  );
+  const listed = (text) => {
+    const { skus, unmatched } = searchListed(list, text);
+    return [skus.map(({ code }) => code), unmatched];
+  };
+  expect(listed('a-1, B 2; A-3,')).toEqual([['A-1', 'B 2'], ['A-3']]);
+  expect(listed('A-10 9521234010012')).toEqual([['A-10', 'B 2'], []]);
+  expect(searchListed(list, 'red jar')).toBeNull();
 });
 
 it('lists NR, then gaps, then codes in counting order; an exact code jumps the queue', () => {

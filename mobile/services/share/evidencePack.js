@@ -15,11 +15,14 @@ async function verifyZip(path) {
   if (!ZIP_END_MARK.every((byte, index) => tail[index] === byte)) throw new FileError('damaged');
 }
 
-export const shareEvidencePack = ({ skus, bytes }, today) =>
+export const shareEvidencePack = ({ skus, bytes }, today, language) =>
   runShare(async (run) => {
     const codes = skus.map(({ code }) => code);
     const fileName = evidencePackFileName(codes, today);
-    const route = downloadRoutes.evidencePack(skus.map(({ id }) => id));
+    const route = downloadRoutes.evidencePack(
+      skus.map(({ id }) => id),
+      language,
+    );
     await makeRoom(run.cache, bytes);
     await deliverFresh(run, route, { fileName, mime: 'application/zip', bytes }, verifyZip);
   });

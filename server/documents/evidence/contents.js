@@ -1,5 +1,5 @@
 import { skuFolderName, uniqueNames } from '@packaging-tracker/rules/documents/file-names';
-import { isExpiredDoc } from '@packaging-tracker/rules/documents/sharing';
+import { isExpiredDoc, sharedFileName } from '@packaging-tracker/rules/documents/sharing';
 import { missingEvidence } from '@packaging-tracker/rules/documents/shelf';
 
 export const OWN_FILES = {
@@ -14,10 +14,9 @@ function entriesOf(sku, folder, today) {
   return sku.documents
     .filter((document) => document.status === 'current')
     .map((document) => {
-      const expired = isExpiredDoc(document, sku, today);
-      const [, stem, extension] = /^(.*)(\.\w+)$/.exec(document.fileName);
+      const [, stem, extension] = /^(.*)(\.\w+)$/.exec(sharedFileName(document, sku, today));
       return {
-        path: `${folder}/${unique(expired ? `${stem}_EXPIRED` : stem, extension)}`,
+        path: `${folder}/${unique(stem, extension)}`,
         skuCode: sku.code,
         kind: document.kind,
         title: document.title,
@@ -25,7 +24,7 @@ function entriesOf(sku, folder, today) {
         version: document.version,
         language: document.language,
         issuedOn: document.issuedOn,
-        expired,
+        expired: isExpiredDoc(document, sku, today),
         partRetired: Boolean(document.partKey) && document.componentIds.length === 0,
         bytes: document.bytes,
         sha256: document.sha256,

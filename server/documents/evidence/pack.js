@@ -1,5 +1,6 @@
 import { evidencePackFileName } from '@packaging-tracker/rules/documents/file-names';
 import { notFound } from '../../platform/errors.js';
+import { translator } from '../../platform/i18n.js';
 import { renderPdfInWorker } from '../../platform/pdf/worker.js';
 import { skuDetails } from '../offline.js';
 import { sha256Of, streamArchive } from './archive.js';
@@ -9,8 +10,10 @@ import { describeIndex, missingList } from './index-pdf.js';
 /**
  * The current documents of some SKUs as a ZIP: `{ fileName, stream, bytes }`. The records are read
  * in one snapshot and files never change, so an import during the download cannot mix versions.
+ * `language` is the index's, for a recipient who reads another than the sender.
  */
-export async function evidencePack(context, skuIds, caller) {
+export async function evidencePack(context, { sku: skuIds, language }, sender) {
+  const caller = language ? { ...sender, language, t: translator(language) } : sender;
   const { workspace } = caller;
   const details = await skuDetails(context, skuIds, caller);
   if (details.length < new Set(skuIds).size) throw notFound();

@@ -67,6 +67,8 @@ describeOnBoth('the evidence pack', (engine) => {
       await pdfText(files.get('index.pdf')),
       /has expired for: A\..*no current file.*EXPIRED/,
     );
+    const french = await user.get(`${packPath(await user.all('/skus'))}&language=fr`);
+    assert.match(String((await unzip(french.body)).get('MISSING.txt')), /^Documents manquants/);
   });
 
   test('codes and titles cannot escape their folder or overwrite one another', async () => {
