@@ -124,7 +124,8 @@ TEA-2,Tea pouch,NR,FR,issued,Film,,,,`);
     const next = page.getByTestId('next-deadline');
     await next.getByText('12 Aug 2028 at the earliest').waitFor();
     assert.match(await next.innerText(), /164\s+days left[^]*Binds: [^]*3 more on this day/);
-    await next.click();
+    await next.getByRole('link', { name: /^Art/ }).waitFor();
+    await button(next, 'See all dates').click();
     for (const { date, title } of await user.all('/deadlines')) {
       if (date === '2028-08-12') await see(page, title);
     }

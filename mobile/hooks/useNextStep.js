@@ -6,7 +6,8 @@ import { useWorkspacePages, useWorkspaceQuery } from './useServerData';
 
 export const useNextStep = (options) => useWorkspaceQuery(['next-step'], steps.next, options);
 
-export const useActionPlan = () => useWorkspacePages(['action-plan'], steps.plan);
+export const useActionPlan = (ruleId) =>
+  useWorkspacePages(['action-plan', ruleId], (cursor) => steps.plan(ruleId, cursor));
 
 export const useStepSkus = (stepId) =>
   useWorkspacePages(['step-skus', stepId], (cursor) => steps.skus(stepId, cursor));

@@ -8,6 +8,7 @@ export function createWording(language, t) {
   const dates = new Intl.DateTimeFormat(locale, { dateStyle: 'long', timeZone: 'UTC' });
   const lists = new Intl.ListFormat(locale);
   const regions = new Intl.DisplayNames(locale, { type: 'region' });
+  const collator = new Intl.Collator(locale);
   const date = (day) => dates.format(new Date(day));
   const field = (name) => (KNOWN_FIELDS.includes(name) ? t(`fields.${name}`) : name);
   return {
@@ -16,7 +17,8 @@ export function createWording(language, t) {
       date,
       day: (instant) => date(brusselsDate(instant)),
       list: (items) => lists.format(items),
-      countries: (codes) => lists.format(codes.map((code) => regions.of(code))),
+      countries: (codes) =>
+        lists.format(codes.map((code) => regions.of(code)).sort(collator.compare)),
       field,
       fields: (names) => lists.format(names.map(field)),
     },

@@ -36,20 +36,17 @@ const inView = ({ db, config }, { workspace: { id }, language }, read) =>
 /** `caller` needs only `workspace`, which must be up to date, and `language`. */
 export const nextStep = (context, caller) =>
   inView(context, caller, async (view) => {
-    const [step = null] = await storedSteps(view, null, 1);
+    const [step = null] = await storedSteps(view, { limit: 1 });
     return {
       workspaceId: view.workspace.id,
       ...describeNextStep({ counts: view.counts, step }, view),
     };
   });
 
-export const actionPlanPage = (context, caller, { cursor, limit }) =>
+export const actionPlanPage = (context, caller, { cursor, limit, rule }) =>
   inView(context, caller, async (view) => {
-    const steps = await storedSteps(
-      view,
-      decodeCursor(cursor, ['string', 'string', 'string']),
-      limit + 1,
-    );
+    const place = decodeCursor(cursor, ['string', 'string', 'string']);
+    const steps = await storedSteps(view, { place, limit: limit + 1, rule });
     const { items, nextCursor } = pageOf(steps, limit, (step) => [
       step.ruleId,
       step.rank,

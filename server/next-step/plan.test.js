@@ -43,6 +43,10 @@ describeOnBoth('the action plan', (engine) => {
       ],
     );
     assert.equal((await admin.get('/next-step')).body.id, steps[0].id);
+    assert.deepEqual(
+      await admin.all('/action-plan?limit=2&rule=missing-substance-declaration'),
+      steps.slice(2, 5),
+    );
 
     const heldBack = await admin.all(
       `/action-plan/skus?limit=1&step=${encodeURIComponent(steps[5].id)}`,

@@ -1,6 +1,7 @@
+import { RULES } from '@packaging-tracker/rules/next-step/ruleset';
 import { LRUCache } from 'lru-cache';
 import { wholeList } from '../platform/paging.js';
-import { listOf, object, pageQuery, text, textUpTo } from '../platform/schemas.js';
+import { listOf, object, oneOf, pageQuery, text, textUpTo } from '../platform/schemas.js';
 import { deadlinesIn } from './deadlines.js';
 import { actionPlanPage, nextStep, stepSkus } from './plan.js';
 import { deadlineSchema, nextStepSchema, stepSchema } from './schemas.js';
@@ -17,8 +18,8 @@ export default function routes(app, context) {
   });
 
   const plan = {
-    summary: 'Every step, in order',
-    querystring: pageQuery(50, 500),
+    summary: "Every step, or one rule's, in order",
+    querystring: pageQuery(50, 500, { rule: oneOf(RULES.map(({ id }) => id)) }),
     response: { 200: listOf(stepSchema) },
   };
   app.get('/action-plan', { schema: plan }, ({ caller, query }) =>

@@ -75,8 +75,8 @@ function deadlineRuleSteps({ dueDeadlines }, ruleId, [, subject], limit) {
 
 const READERS = { [PART_RULE.id]: partRuleSteps, [DEADLINE_RULE.id]: deadlineRuleSteps };
 
-/** Up to `limit` steps in order, after the place `[ruleId, rank, subject]` if one is given. */
-export async function storedSteps(view, place, limit) {
+/** Up to `limit` steps in order: of one `rule` or all, after any `place` (`[ruleId, rank, subject]`). */
+export async function storedSteps(view, { place, limit, rule }) {
   const [afterRuleId, ...within] = place ?? [];
   const first = Math.max(
     0,
@@ -85,7 +85,7 @@ export async function storedSteps(view, place, limit) {
   const steps = [];
   for (const { id } of RULES.slice(first)) {
     if (steps.length >= limit) break;
-    if (view.counts[id] === 0) continue;
+    if (view.counts[id] === 0 || (rule && id !== rule)) continue;
     const read = READERS[id] ?? skuRuleSteps;
     steps.push(
       ...(await read(view, id, id === afterRuleId ? within : ['', ''], limit - steps.length)),

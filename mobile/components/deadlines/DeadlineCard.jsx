@@ -8,7 +8,6 @@ import ArticleChip from '../articles/ArticleChip';
 import { Card, Chip, Column, Icon, Row, Text } from '../ui';
 
 const useStyles = makeStyles(({ radius, space, colors }) => ({
-  top: { alignItems: 'flex-start' },
   countdown: {
     minWidth: 72,
     minHeight: 64,
@@ -40,32 +39,29 @@ const Countdown = ({ days }) => {
   );
 };
 
-const DeadlineCard = ({ deadline, today, children, ...props }) => {
+const DeadlineCard = ({ deadline, today, note, children, ...props }) => {
   const { t } = useTranslation('deadlines');
-  const styles = useStyles();
   const format = useFormat();
   const { date, title, article, binds, conditional } = deadline;
   return (
     <Card {...props}>
-      <Row gap="md" style={styles.top}>
+      <Row gap="md">
         <Countdown days={daysBetween(today, date)} />
-        <Column gap="xs" grow>
-          <Text variant="strong" color="brand">
+        <Column grow>
+          <Text variant="label" color="brand">
             {conditional ? t('earliest', { date: format.day(date) }) : format.day(date)}
           </Text>
-          <Text variant="label">{title}</Text>
-          <Text color="secondary">{t('binds', { binds })}</Text>
-          <Row gap="xs" wrap>
-            {/* A card that is itself a button can hold no link. */}
-            {props.onPress ? (
-              <Chip icon="scale-balance" label={t('common:article', { article })} />
-            ) : (
-              <ArticleChip article={article} />
-            )}
-            {children}
-          </Row>
         </Column>
       </Row>
+      <Column gap="xs">
+        <Text variant="label">{title}</Text>
+        <Text color="secondary">{t('binds', { binds })}</Text>
+        <Row gap="xs" wrap>
+          <ArticleChip article={article} />
+          {note ? <Chip label={note} /> : null}
+        </Row>
+      </Column>
+      {children}
     </Card>
   );
 };

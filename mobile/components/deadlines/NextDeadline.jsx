@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeadlines } from '../../hooks/useDeadlines';
 import { useToday } from '../../hooks/useNextStep';
 import { QueryView } from '../common';
-import { Chip, Icon } from '../ui';
+import { Button } from '../ui';
 import DeadlineCard from './DeadlineCard';
 
 const NextDeadline = () => {
@@ -22,12 +22,16 @@ const NextDeadline = () => {
     <DeadlineCard
       testID="next-deadline"
       title={t('next')}
-      right={<Icon name="chevron-right" />}
       deadline={next}
       today={today}
-      onPress={() => router.push('/deadlines')}
+      note={sameDay > 0 && t('sameDay', { count: sameDay })}
     >
-      {sameDay > 0 && <Chip tone="info" label={t('sameDay', { count: sameDay })} />}
+      <Button
+        variant="secondary"
+        size="small"
+        title={t('all')}
+        onPress={() => router.push('/deadlines')}
+      />
     </DeadlineCard>
   );
 };

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { reloadAssessment, useReloadOnReturn } from '../../hooks/useFreshWorkspace';
 import { useNextStep } from '../../hooks/useNextStep';
+import { useOnline } from '../../hooks/useOnline';
 import { useWorkspace, useWorkspaces } from '../../hooks/useWorkspace';
-import AssistantButton, { ASSISTANT_BUTTON_SIZE } from '../assistant/AssistantButton';
+import AssistantButton from '../assistant/AssistantButton';
 import { Hero, LastSynced, QueryView, Screen } from '../common';
 import NextDeadline from '../deadlines/NextDeadline';
 import Bell from '../notifications/Bell';
@@ -24,16 +24,28 @@ const Home = () => {
     dataUpdatedAt: Math.min(levels.dataUpdatedAt, nextStep.dataUpdatedAt || Infinity),
     error: levels.error ?? nextStep.error,
   };
+  const doubtful = !useOnline() || Boolean(synced.error);
 
   const hero = (
-    <Hero form="sheet" alignStart title={workspace.name} subtitle={t('appName')} right={<Bell />}>
+    <Hero
+      form="sheet"
+      alignStart
+      title={workspace.name}
+      subtitle={t('appName')}
+      right={
+        <>
+          <AssistantButton />
+          <Bell />
+        </>
+      }
+    >
       <Level workspace={workspace} />
     </Hero>
   );
 
   return (
-    <Screen header={hero} scrollHeader onRefresh={reloadAssessment} floating={<AssistantButton />}>
-      <LastSynced query={synced} />
+    <Screen header={hero} scrollHeader onRefresh={reloadAssessment}>
+      {doubtful && <LastSynced query={synced} />}
       <QueryView query={nextStep} rows={2}>
         {(step) => (
           <>
@@ -43,7 +55,7 @@ const Home = () => {
           </>
         )}
       </QueryView>
-      <View style={{ height: ASSISTANT_BUTTON_SIZE }} />
+      {!doubtful && <LastSynced query={synced} />}
     </Screen>
   );
 };

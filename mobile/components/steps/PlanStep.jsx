@@ -26,6 +26,7 @@ const AffectedSkus = ({ step: { id, title, skus, skuCount } }) => {
   );
 };
 
+/** `position` is the step's place in the whole plan, or null where only some steps are listed. */
 const PlanStep = ({ step, position }) => {
   const { t } = useTranslation('steps');
   return (
@@ -33,9 +34,11 @@ const PlanStep = ({ step, position }) => {
       <Row gap="md">
         <StepIcon ruleId={step.ruleId} />
         <Column gap={null} grow>
-          <Text variant="tag" color="brand">
-            {position === 1 ? t('next') : t('plan.position', { position })}
-          </Text>
+          {position && (
+            <Text variant="tag" color="brand">
+              {position === 1 ? t('next') : t('plan.position', { position })}
+            </Text>
+          )}
           <Text variant="label" role="heading">
             {step.title}
           </Text>

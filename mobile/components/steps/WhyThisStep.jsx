@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useNextStep } from '../../hooks/useNextStep';
 import { Hero, LastSynced, QueryView, Screen } from '../common';
-import { Button, Callout, Card, Chip, Column, Row, Text } from '../ui';
+import { Button, Callout, Card, Chip, Column, Icon, Row, Text } from '../ui';
 import StepIcon from './StepIcon';
 
 const Rule = ({ rule: { ruleId, label, count, won }, position, stepTitle }) => {
   const { t } = useTranslation('steps');
   const counted = ruleId === 'upcoming-deadline' ? 'why.deadlines' : 'why.skus';
+  const openSteps = () => router.push({ pathname: '/action-plan', params: { rule: ruleId } });
   return (
-    <Card selected={won} testID={`rule-${ruleId}`}>
+    <Card selected={won} testID={`rule-${ruleId}`} onPress={count > 0 ? openSteps : undefined}>
       <Row gap="md">
         <StepIcon ruleId={ruleId} />
         <Column gap="xs" grow>
@@ -23,6 +24,7 @@ const Rule = ({ rule: { ruleId, label, count, won }, position, stepTitle }) => {
             {won && <Chip tone="info" icon="flag-checkered" label={t('why.won')} />}
           </Row>
         </Column>
+        {count > 0 && <Icon name="chevron-right" />}
       </Row>
       {won && (
         <Column gap="xs">
