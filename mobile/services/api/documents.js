@@ -15,5 +15,5 @@ export const downloadRoutes = {
   file: (fileKey) => `/files/${fileKey}`,
   readablePassport: (documentId) => `/documents/${documentId}/readable`,
   evidencePack: (skuIds, language) =>
-    `/evidence-pack?language=${language}&${skuIds.map((id) => `sku=${id}`).join('&')}`,
+    `/evidence-pack?${skuIds.map((id) => `sku=${id}`).join('&')}&language=${language}`,
 };
