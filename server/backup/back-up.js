@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { createWriteStream, existsSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { open, rename, rm } from 'node:fs/promises';
 import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import yazl from 'yazl';
@@ -80,15 +80,14 @@ async function fill(zip, { db, files, clock }, { despiteDamage, signal }) {
 export async function backUp(context, file, { despiteDamage = false } = {}) {
   if (existsSync(file)) throw new InputError(`${file} exists already. Give the backup a new name.`);
   const partial = `${file}.${process.pid}.partial`;
+  const output = (await open(partial, 'w', 0o600)).createWriteStream({ flush: true });
   const zip = new yazl.ZipFile();
   const failure = new AbortController();
   const { signal } = failure;
   const stopBoth = (error) => failure.abort(error);
   const [result] = await Promise.all([
     fill(zip, context, { despiteDamage, signal }).catch(stopBoth),
-    pipeline(zip.outputStream, createWriteStream(partial, { mode: 0o600, flush: true }), {
-      signal,
-    }).catch(stopBoth),
+    pipeline(zip.outputStream, output, { signal }).catch(stopBoth),
   ]);
   if (signal.aborted) {
     await rm(partial, { force: true });

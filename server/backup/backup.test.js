@@ -1,22 +1,23 @@
 import assert from 'node:assert/strict';
-import { createHash } from 'node:crypto';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import { createBucket, needsS3 } from '../testing/bucket.js';
 import { signedIn } from '../testing/client.js';
 import { runCommand, spawnServer } from '../testing/command.js';
 import { addDocuments, skuByCode } from '../testing/documents.js';
+import { sha256Of, startBystander, workspaceUnderLoad } from '../testing/load.js';
 import { needsPostgres } from '../testing/needs.js';
 import { cap, newSupplier, skuWith } from '../testing/requests.js';
 import { useServer } from '../testing/server.js';
-import { createStorage } from '../testing/storage.js';
+import { createStorage, describeOnBoth, storageFor } from '../testing/storage.js';
 import { fileWith } from '../testing/table-files.js';
+import { backUp } from './back-up.js';
 
 async function repliesTo(user) {
   const sku = await skuByCode(user, 'S1');
   const { body: file } = await user.get(`/files/${sku.documents[0].fileKey}`);
-  assert.equal(createHash('sha256').update(file).digest('hex'), sku.documents[0].sha256);
+  assert.equal(sha256Of(file), sku.documents[0].sha256);
   const history = await user.all(`/skus/${sku.id}/history`);
   const { ruleId, affectedCount } = (await user.get('/next-step')).body;
   return { sku, history, ruleId, affectedCount, skus: await user.all('/skus') };
@@ -86,6 +87,41 @@ describe('backup and restore', { concurrency: true }, () => {
     assert.equal(code, 1);
     assert.match(stderr, /does not match its checksum/);
     assert.deepEqual(await readdir(env.DATA_DIR), []);
+  });
+});
+
+describeOnBoth('a backup of a server at work', (engine) => {
+  it('holds one moment, with all its files, or is not made', async (test) => {
+    const source = await startBystander({ engine });
+    test.after(source.close);
+    const { admin, writes, assertKept } = await workspaceUnderLoad(source);
+    for (const write of Object.values(writes)) await write(source.url);
+    const { DATA_DIR: folder } = await storageFor(test);
+    const file = path.join(folder, 'backup.zip');
+    let isRunning = true;
+    const running = backUp(source.context, file).finally(() => (isRunning = false));
+    while (isRunning)
+      await Promise.all([writes.sku(source.url), writes.document(source.url, 2000)]);
+    await running;
+    await assertKept(source.url);
+
+    const storage = await createStorage();
+    assert.equal((await runCommand(['restore', file], storage)).code, 0);
+    const copy = await startBystander(storage);
+    test.after(() => copy.close().then(storage.remove));
+    const user = await signedIn(copy.url, admin);
+    const [{ skuCount }] = await user.all('/workspaces');
+    assert.equal((await user.all('/skus')).length, skuCount);
+    const { documents } = await skuByCode(user, 'S1');
+    for (const { fileKey } of documents)
+      assert.equal(sha256Of((await user.get(`/files/${fileKey}`)).body), fileKey);
+
+    const [{ fileKey }] = documents;
+    await writeFile(path.join(source.env.DATA_DIR, 'files', fileKey.slice(0, 2), fileKey), 'rot');
+    await assert.rejects(backUp(source.context, `${file}.2`), /missing or damaged/);
+    assert.deepEqual(await readdir(folder), ['backup.zip']);
+    const partial = await backUp(source.context, `${file}.2`, { despiteDamage: true });
+    assert.deepEqual(partial.damaged, [fileKey]);
   });
 });
 

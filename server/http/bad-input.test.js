@@ -3,19 +3,14 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { createKey } from '../backoffice/keys.js';
 import { SKU_COLUMNS } from '../imports/sku-columns.js';
-import { encodeCursor } from '../platform/paging.js';
 import { keyFor, uploadForm } from '../testing/backoffice.js';
 import { call } from '../testing/client.js';
 import { furnishedWorkspace } from '../testing/every-route.js';
+import { ODD_TEXT } from '../testing/odd-values.js';
 import { useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
 
 const SAMPLING = { seed: 202540, numRuns: 40 };
-const ODD_TEXT = [
-  ...['', ' ', '\0', '\ud800', '😀', "'%_\\", '__proto__', 'constructor', 'x'.repeat(300), '-1'],
-  ...['2027-02-30', '2090-12-31T23:59:60Z', '9999-12-31T23:59:59-23:59', '2090-01-01T00:00:00+02'],
-  ...[['a', 'b', 'c'], [1, 1, 1], ['a', 2 ** 40, 'c'], [null], {}].map(encodeCursor),
-];
 const ODD_NUMBERS = [-1, 0, 1, 1.5, 2 ** 31, 2 ** 53, 1e308];
 const junk = fc.constantFrom(
   null,
@@ -84,6 +79,8 @@ describeOnBoth('generated bad input', (engine) => {
 
   test('never gets a 500 from any route in the OpenAPI document', async () => {
     const { admin, ids } = await furnishedWorkspace(server);
+    const { answerUrl } = (await admin.get(`/supplier-requests/${ids.requestId}`)).body;
+    ids.token = answerUrl.split('/').at(-1);
     const [operator, website] = [
       await createKey(server.context, null),
       await keyFor(server, admin),

@@ -14,7 +14,7 @@ function refusalFor(error, request) {
 }
 
 /** PostgreSQL cannot store or compare the NUL character, and no honest text holds one. */
-function checkValue(value, depth = 0) {
+function checkValue(value, depth = 1) {
   if (typeof value === 'string' && value.includes('\0')) throw badInput('NUL character');
   if (value === null || typeof value !== 'object' || ArrayBuffer.isView(value)) return;
   if (depth > MOST_NESTING) throw badInput(`nested more than ${MOST_NESTING} deep`);

@@ -18,7 +18,7 @@ export function fileWith(content) {
 export const csvFile = (...lines) => fileWith(`${lines.join('\n')}\n`);
 
 /** The bytes of a workbook with one sheet, from the XML inside its `<worksheet>`. */
-export function workbookWith(sheetXml, workbookProperties = '') {
+export function workbookWith(sheetXml, workbookProperties = '', moreParts = {}) {
   const relation = (id, type) => `<Relationship Id="${id}" Type="x/${type}" Target="${id}.xml"/>`;
   const parts = {
     'xl/_rels/workbook.xml.rels': `<Relationships>${relation('sheet', 'worksheet')}${relation('styles', 'styles')}</Relationships>`,
@@ -26,6 +26,7 @@ export function workbookWith(sheetXml, workbookProperties = '') {
     'xl/styles.xml':
       '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
     'xl/sheet.xml': `<worksheet>${sheetXml}</worksheet>`,
+    ...moreParts,
   };
   const zip = new yazl.ZipFile();
   for (const [name, xml] of Object.entries(parts)) zip.addBuffer(Buffer.from(xml), name);

@@ -1,8 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 
 // Longer than any request may take, or any command waits for a lock.
 const ABANDONED_AFTER_MS = 3_600_000;
@@ -27,7 +25,7 @@ export async function spool(folder, source, keep) {
   }
   try {
     const chunks = source instanceof Uint8Array ? [source] : source;
-    await pipeline(measure(chunks), createWriteStream(temporary, { mode: 0o600, flush: true }));
+    await writeFile(temporary, measure(chunks), { mode: 0o600, flush: true });
     const sha256 = hash.digest('hex');
     const stored = { fileKey: sha256, sha256, bytes };
     await keep(temporary, stored);
