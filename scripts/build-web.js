@@ -16,7 +16,7 @@ const BASE_URL = '/app';
 const SOURCES = ['mobile', 'rules', 'package-lock.json', 'scripts/build-web.js'];
 const NOT_SOURCE = /^(node_modules|testing|ios|android|\..*|.*\.test\.jsx?)$/;
 
-// The app calls no host but its own server, so what these libraries load at run time ships with it.
+// Only our own server is ever contacted, so what these libraries load at run time ships with it.
 const PDFJS_FILES = [
   'legacy/build/pdf.min.mjs',
   'legacy/build/pdf.worker.min.mjs',

@@ -7,7 +7,7 @@ const PROGRESS_EVERY_MS = 1000;
 export const defineTableImport = (program, usage, description) =>
   defineCommand(program, usage, description)
     .requiredOption(...WORKSPACE_OPTION)
-    .option('--map <file>', "a JSON file from our column names to the file's")
+    .option('--map <file>', 'JSON that gives your heading for each of our columns')
     .option('--sheet <name>', 'the sheet to read, in a workbook with several')
     .option('--encoding <name>', "a CSV file's encoding, such as windows-1250");
 
