@@ -10,12 +10,12 @@ export function standInServer(routes) {
   const calls = [];
   http.defaults.adapter = async (config) => {
     const route = `${config.method.toUpperCase()} ${config.url}`;
-    if (route === 'GET /health') return { status: 200, data: {} };
+    if (route === 'GET /health' && !routes[route]) return { config, status: 200, data: {} };
     const body = config.data && JSON.parse(config.data);
     const request = { route, body, params: config.params, headers: config.headers };
     calls.push(request);
     const reply = await routes[route](request);
-    return reply.status ? reply : { status: 200, data: reply };
+    return { config, ...(reply.status ? reply : { status: 200, data: reply }) };
   };
   return calls;
 }

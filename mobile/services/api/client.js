@@ -1,7 +1,6 @@
-import { i18n } from '../../localization';
 import { useSessionStore } from '../../stores/session';
 import { ApiError } from './errors';
-import { send } from './transport';
+import { http, send } from './transport';
 
 let session = null;
 
@@ -13,39 +12,33 @@ export function bindSession(next) {
 
 const activeWorkspace = () => useSessionStore.getState().workspaceId;
 
-/**
- * Runs `call(headers)` as the signed-in user, and once more with a fresh token if it throws an
- * error whose `status` is 401. Downloads, which don't go through axios, use this directly.
- */
-export async function authorized(call, workspaceId = activeWorkspace()) {
+http.interceptors.request.use(async (config) => {
+  if (!config.tokens) return config;
+  config.accessToken = await config.tokens.access(config.rejectedToken);
+  config.headers.set('Authorization', `Bearer ${config.accessToken}`);
+  return config;
+});
+
+// A call that meets a 401 is made once more, with a fresh token.
+http.interceptors.response.use((response) => {
+  const { accessToken, rejectedToken } = response.config;
+  if (response.status !== 401 || !accessToken || rejectedToken) return response;
+  return http.request({ ...response.config, rejectedToken: accessToken });
+});
+
+async function request(method, url, data, { workspaceId = activeWorkspace(), ...options } = {}) {
   if (!session) throw new ApiError();
   const { tokens, onRemoved } = session;
-  const attempt = (token) =>
-    call({
-      Authorization: `Bearer ${token}`,
-      'Accept-Language': i18n.language,
-      ...(workspaceId && { 'X-Workspace-Id': workspaceId }),
-    });
-
+  const headers = { ...options.headers, ...(workspaceId && { 'X-Workspace-Id': workspaceId }) };
   try {
-    const token = await tokens.access();
-    const result = await attempt(token).catch(async (error) => {
-      if (error.status !== 401) throw error;
-      return attempt(await tokens.access(token));
-    });
+    const body = await send({ ...options, method, url, data, headers, tokens });
     if (tokens.isClosed()) throw new ApiError();
-    return result;
+    return body;
   } catch (error) {
     if (error.code === 'not_a_member' && !tokens.isClosed()) await onRemoved(workspaceId);
     throw error;
   }
 }
-
-const request = (method, url, data, { workspaceId, headers, ...options } = {}) =>
-  authorized(
-    (identity) => send({ ...options, method, url, data, headers: { ...headers, ...identity } }),
-    workspaceId,
-  );
 
 /** Each gives the reply's body or throws an ApiError. Options are axios's, plus `workspaceId`. */
 export const api = {

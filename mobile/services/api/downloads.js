@@ -1,23 +1,11 @@
-import { serverUrl } from '../../config/server';
-import { FileError } from '../device/fileError';
 import { files } from '../device/files';
-import { authorized } from './client';
-import { ApiError } from './errors';
-import { probeServer } from './transport';
+import { api } from './client';
+import { http } from './transport';
 
 const STALL_MS = 30_000;
 
-async function refusalIn(path, status) {
-  const body = await files
-    .readText(path)
-    .then(JSON.parse)
-    .catch(() => null);
-  // A reply that isn't the server's own JSON came from something on the way, such as a proxy.
-  return typeof body?.code === 'string' ? new ApiError({ ...body, status }) : new ApiError();
-}
-
 /** One attempt. A large file may take any time, so only silence counts as a timeout. */
-async function transfer(route, path, { headers, signals, onProgress }) {
+async function transfer(url, path, { headers, signals, onProgress }) {
   const controller = new AbortController();
   const stop = () => controller.abort();
   let stall = setTimeout(stop, STALL_MS);
@@ -30,21 +18,23 @@ async function transfer(route, path, { headers, signals, onProgress }) {
   if (signals.some((signal) => signal.aborted)) stop();
   try {
     const options = { headers, signal: controller.signal, onProgress: handleProgress };
-    return await files.download(serverUrl + route, path, options);
-  } catch (error) {
-    if (error instanceof FileError) throw error;
-    probeServer();
-    throw new ApiError();
+    return await files.download(url, path, options);
   } finally {
     clearTimeout(stall);
     for (const signal of signals) signal.removeEventListener('abort', stop);
   }
 }
 
+/** An axios adapter that puts the body in a file. Only a refusal's is read back. */
+const savingAt = (path, options) => async (config) => {
+  await files.remove(path);
+  const headers = config.headers.toJSON();
+  const status = await transfer(http.getUri(config), path, { ...options, headers });
+  if (status === 200) return { config, status, data: {} };
+  if (status < 400) throw new Error(`A download ended with status ${status}`);
+  return { config, status, data: await files.readText(path) };
+};
+
 /** Saves a route's reply at `path`. Any of `signals` stops it. The caller removes what is left. */
 export const download = (route, path, { workspaceId, ...options }) =>
-  authorized(async (headers) => {
-    await files.remove(path);
-    const status = await transfer(route, path, { ...options, headers });
-    if (status !== 200) throw await refusalIn(path, status);
-  }, workspaceId);
+  api.get(route, { workspaceId, timeout: 0, adapter: savingAt(path, options) });

@@ -22,7 +22,7 @@ export class ApiError extends Error {
   }
 }
 
+export const isExplained = (error) => error instanceof ApiError || error instanceof FileError;
+
 export const messageOf = (error) =>
-  error instanceof ApiError || error instanceof FileError
-    ? error.message
-    : i18n.t('errors.unexpected');
+  isExplained(error) ? error.message : i18n.t('errors.unexpected');

@@ -3,7 +3,7 @@ import { create, isCancel } from 'axios';
 import { serverUrl, serverUrlIsSafe } from '../../config/server';
 import { i18n } from '../../localization';
 import { useConnectionStore } from '../../stores/connection';
-import { ApiError } from './errors';
+import { ApiError, isExplained } from './errors';
 
 const TIMEOUT_MS = 20_000;
 const PROBE_MS = 5_000;
@@ -15,7 +15,7 @@ const isJson = ({ data }) => typeof data === 'object' && data !== null;
 let probing = false;
 
 /** One failed call may be a slow route, so /health decides whether the server is away. */
-export async function probeServer() {
+async function probeServer() {
   if (probing) return;
   probing = true;
   const serverAnswers = await http.get('/health', { timeout: PROBE_MS }).then(isJson, () => false);
@@ -39,11 +39,15 @@ function unreachable() {
  * so a reply counts as the server's only when it is the JSON that the server sends.
  */
 export async function send(config) {
+  // A stalled link is noticed long before the timeout, except by calls that set their own.
+  const doubt = config.timeout === undefined && setTimeout(probeServer, PROBE_MS);
   let response;
   try {
     response = await http.request({ ...config, validateStatus: null });
   } catch (error) {
-    throw error instanceof ApiError || isCancel(error) ? error : unreachable();
+    throw isExplained(error) || isCancel(error) ? error : unreachable();
+  } finally {
+    clearTimeout(doubt);
   }
   const { status, data } = response;
   const succeeded = status >= 200 && status < 300;
