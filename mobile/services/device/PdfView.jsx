@@ -5,6 +5,7 @@ import Pdf from 'react-native-pdf';
 import { MAX_ZOOM, stepZoom } from './zoom';
 
 const FIT_WIDTH = 0;
+const UNSEEN = 0.001;
 
 /**
  * A PDF's pages. `onError` gets "password" or "unreadable". The ref has `goToPage(page)` and
@@ -19,8 +20,11 @@ const PdfView = ({ ref, uri, password, firstPage, background, onLoad, onPage, on
   useImperativeHandle(ref, () => ({
     goToPage: (page) => pdf.current.setPage(page),
     zoom(direction) {
-      seen.current.scale = stepZoom(seen.current.scale, direction);
-      setAsked({ ...seen.current });
+      const scale = stepZoom(seen.current.scale, direction);
+      // After a pinch the prop may already hold this value, and an unchanged prop does nothing.
+      const stuck = scale === asked.scale && scale !== seen.current.scale;
+      seen.current.scale = scale;
+      setAsked({ page: seen.current.page, scale: stuck ? scale + UNSEEN : scale });
     },
   }));
 
