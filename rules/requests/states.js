@@ -2,9 +2,9 @@ import { brusselsDate, daysBetween } from '../calendar.js';
 
 const DAY_MS = 86_400_000;
 
-export const DAYS_TO_ANSWER = 14;
-export const LATE_ANSWER_DAYS = 30;
-export const REMINDER_DAYS = [7, 12];
+const DAYS_TO_ANSWER = 14;
+const LATE_ANSWER_DAYS = 30;
+const REMINDER_DAYS = [7, 12];
 
 /** state → event → next state. An event that a row lacks is refused in that state. */
 const TRANSITIONS = {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { readdir } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { it } from 'node:test';
 import { call, signedIn } from '../testing/client.js';
 import { runCommand, spawnServer } from '../testing/command.js';
@@ -33,8 +34,17 @@ it('the demo prints sign-ins that work, and has work for each rule', async (t) =
   }
   assert.deepEqual(sizes, [[120], [120], [120], [0], [120, 0]]);
 
-  await call(demo.url, 'POST', '/sandbox/clock', { body: { now: '2029-12-15T10:00:00Z' } });
   const [{ id }] = await (await signIn(demo.url, DEMO_USERS[0].email)).all('/workspaces');
+  const requests = await (
+    await signIn(demo.url, DEMO_USERS[0].email, id)
+  ).all('/supplier-requests');
+  assert.deepEqual(
+    requests.map(({ state, answer }) => answer?.review.status ?? state),
+    ['opened', 'pending', 'accepted', 'cancelled', 'expired'],
+  );
+  assert.match(demo.output(), /Open http:\/\/localhost:\d+\/app\//);
+
+  await call(demo.url, 'POST', '/sandbox/clock', { body: { now: '2029-12-15T10:00:00Z' } });
   const admin = await signIn(demo.url, DEMO_USERS[0].email, id);
   assert.ok((await admin.all('/skus')).find(({ code }) => code === 'SKU-1042').hasGaps);
   assert.equal(new Set((await admin.all('/action-plan')).map(({ ruleId }) => ruleId)).size, 5);
@@ -43,7 +53,7 @@ it('the demo prints sign-ins that work, and has work for each rule', async (t) =
   assert.deepEqual(await readdir(env.DATA_DIR), []);
 });
 
-it('the demo is filled once, apart from the data that serve uses', async (t) => {
+it('the demo is filled once a version, apart from the data that serve uses', async (t) => {
   const env = await scratchSettings(t);
   const first = await startDemo(t, env);
   assert.match(first.output(), /Importing its SKUs/);
@@ -55,4 +65,8 @@ it('the demo is filled once, apart from the data that serve uses', async (t) => 
     1,
   );
   assert.deepEqual((await runCommand(['workspace', 'list', '--json'], { env })).json.items, []);
+
+  await second.stop();
+  await writeFile(path.join(env.DATA_DIR, 'demo', 'recipe'), 'an earlier one');
+  assert.match((await startDemo(t, env)).output(), /demo-previous[^]*Importing its SKUs/);
 });
