@@ -94,7 +94,7 @@ describeInBrowser(
       assert.equal((await admin.all('/supplier-requests')).length, 1);
     });
 
-    it('changes the contact, asks for everything they owe, and cancels one part', async () => {
+    it('changes the contact, asks for everything they owe, and cancels a part, then the rest', async () => {
       const { admin } = await workspaceWithCap(server, { supplier: { name: 'Silent Ltd' } });
       const other = newSupplier({ name: 'Würfel GmbH' });
       const parts = ['Lid', 'Tray', 'Sleeve'].map((name) =>
@@ -121,7 +121,11 @@ describeInBrowser(
       await screenshots(page, 'requests-list');
       await page.getByRole('tab', { name: 'Open', exact: true }).click();
       await shown(page, 'Tray · W-T').waitFor({ state: 'hidden' });
-      await see(page, 'Lid · W-L');
+      await shown(page, 'Lid · W-L').click();
+      await button(page, 'Cancel all 2 in this mail').click();
+      await button(page.getByRole('dialog'), 'Cancel all 2 in this mail').click();
+      await button(page, 'Ask again').waitFor();
+      assert.deepEqual(await admin.all('/supplier-requests?state=open'), []);
     });
 
     it('reads and searches offline, and says why it cannot send', async () => {
@@ -159,7 +163,7 @@ describeInBrowser(
       assert.ok(await button(page, 'Send request').isDisabled());
     });
 
-    it('finds a request beyond the first page on the server, and offline says that it cannot', async () => {
+    it('finds a request beyond the first page on the server, and offline', async () => {
       const { admin, supplier, supplierId, ask } = await workspaceWithCap(server, {
         part: { name: 'Pump' },
       });
@@ -172,14 +176,22 @@ describeInBrowser(
         lids.map((lid) => skuWith(lid.partCode, [lid])),
       );
       await admin.post('/supplier-requests/batch', { supplierId });
-      const page = await open(admin, { path: 'requests' });
+      let wholeCopy;
+      const page = await open(admin, {
+        path: 'requests',
+        prepare(device) {
+          wholeCopy = device.waitForResponse(/supplier-requests\?limit=500/);
+        },
+      });
+      await (await wholeCopy).finished();
       await page.getByRole('searchbox').fill('pump');
       await see(page, 'Pump · C-28');
 
       await page.context().setOffline(true);
-      await page.getByRole('searchbox').fill('L-119');
-      await see(page, 'Only the requests stored on this device were searched.');
-      await see(page, 'Lid · L-119');
+      await page.getByRole('searchbox').fill('pump c-28');
+      await see(page, 'Offline');
+      await shown(page, 'Pump · C-28').click();
+      await see(page, 'Timeline');
     });
 
     it('lets a viewer read, but neither send, cancel nor see the link', async () => {

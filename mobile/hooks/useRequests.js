@@ -1,21 +1,16 @@
 import { brusselsDate, daysBetween } from '@packaging-tracker/rules/calendar';
-import { searchTextOf } from '@packaging-tracker/rules/requests/search';
-import { isOpen, stateAt } from '@packaging-tracker/rules/requests/states';
+import { isOpen } from '@packaging-tracker/rules/requests/states';
 import { may } from '@packaging-tracker/rules/roles';
-import { searchWordsOf } from '@packaging-tracker/rules/search';
-import { useEffect, useState } from 'react';
 
 import { requests } from '../services/api/requests';
 import { queryClient } from '../services/queries';
 import { workspaceKey } from '../services/scope';
 import { useToday } from './useNextStep';
 import { useNow } from './useNow';
-import { useOnline } from './useOnline';
-import { useServerAction, useWorkspacePages, useWorkspaceQuery } from './useServerData';
+import { useServerAction, useWorkspaceQuery } from './useServerData';
 import { useWorkspace } from './useWorkspace';
 
 const DAY_MS = 86_400_000;
-const TYPING_PAUSE_MS = 300;
 const FIRST_DELIVERY_POLL_MS = 2_000;
 const OPEN_POLL_MS = 15_000;
 
@@ -30,51 +25,9 @@ export function useServerNow() {
   return now + daysBetween(brusselsDate(now), useToday()) * DAY_MS;
 }
 
-function useSettled(value) {
-  const [settled, setSettled] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(setSettled, TYPING_PAUSE_MS, value);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return settled;
-}
-
-function matching(items, { state, search }, now) {
-  const words = searchWordsOf(search);
-  const inState = (current) => !state || (state === 'open' ? isOpen(current) : current === state);
-  return items?.filter(
-    (request) =>
-      inState(stateAt(request, now)) && words.every((word) => searchTextOf(request).includes(word)),
-  );
-}
-
-/**
- * The requests in a `state` that match `search`. The device narrows the stored list itself, and
- * asks the server only when that list has more pages. `partial` says that it could not.
- */
-export function useRequestList({ state, search }) {
-  const now = useServerNow();
-  const online = useOnline();
-  const all = useWorkspacePages(['requests', 'list'], (cursor) => requests.page({ cursor }));
-  const settled = useSettled(search.trim());
-  const needsServer = Boolean(all.hasNextPage && (state || settled));
-  const found = useWorkspacePages(
-    ['requests', 'list', state, settled],
-    (cursor) => requests.page({ cursor, state: state ?? undefined, search: settled }),
-    { enabled: needsServer, persist: !settled },
-  );
-  if (needsServer && (online || found.data)) return found;
-  return {
-    ...all,
-    data: matching(all.data, { state, search: all.hasNextPage ? settled : search }, now),
-    hasNextPage: all.hasNextPage && !needsServer,
-    partial: needsServer,
-  };
-}
-
 /** The newest copy in any list that is loaded, so that a request opens at once, and offline. */
 function listedCopy(id) {
-  const copies = [['requests', 'list'], ['sku'], ['kept-sku']]
+  const copies = [['requests', 'list'], ['all-requests'], ['sku'], ['kept-sku']]
     .flatMap((key) => queryClient.getQueryCache().findAll({ queryKey: workspaceKey(...key) }))
     .map(({ state: { data, dataUpdatedAt } }) => {
       const listed = data?.pages?.flatMap(({ items }) => items) ?? (data?.sku ?? data)?.requests;

@@ -42,7 +42,7 @@ const Review = ({ fields, answer: { review, flags, entries } }) => {
 const Answer = ({ request: { fields, answer } }) => {
   const { t } = useTranslation('requests');
   const format = useFormat();
-  const { respondent, entries, flags, comment, files } = answer;
+  const { respondent, entries, flags, comment, files, partCount } = answer;
   const who = [respondent.name, respondent.jobTitle, respondent.email].filter(Boolean).join(', ');
   return (
     <>
@@ -52,6 +52,7 @@ const Answer = ({ request: { fields, answer } }) => {
         title={t('answer.title')}
         subtitle={t('answer.from', { who })}
       >
+        {partCount > 1 && <Text color="secondary">{t('answer.range', { total: partCount })}</Text>}
         {fields.map((field) => (
           <AnsweredField
             key={field}

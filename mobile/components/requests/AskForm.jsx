@@ -63,11 +63,12 @@ const AskForm = ({ header, part, supplierId: initialSupplierId }) => {
   const allowLeaving = useDiscardGuard(formik.values.message.trim() !== '');
 
   function leave(requests) {
-    const [{ id, supplierName: supplier }] = requests;
+    const [{ id, supplierName: supplier, delivery }] = requests;
     const count = requests.length;
     if (count > 1) toast.success(t('form.sentSeveral', { supplier, count }));
     allowLeaving();
-    router.replace(count > 1 ? '/requests' : requestRoute(id));
+    // With no mail, the next thing to do is to share the link, which any of the requests shows.
+    router.replace(count > 1 && delivery !== 'not_configured' ? '/requests' : requestRoute(id));
   }
 
   const { supplierId } = formik.values;

@@ -19,13 +19,15 @@ const LOOKS = {
   flagged: { tone: 'danger', icon: 'alert-outline' },
   failed: { tone: 'danger', icon: 'email-alert-outline' },
   not_configured: { tone: 'warning', icon: 'email-off-outline' },
+  gapClosed: { tone: 'success', icon: 'check' },
   referred: { tone: 'warning', icon: 'account-arrow-right-outline' },
 };
 
-function marksOf({ answer, delivery, timeline }, open) {
+function marksOf({ answer, delivery, timeline, gapOpen }, open) {
   if (answer)
     return [answer.late && 'late', answer.review.status, answer.flags.length > 0 && 'flagged'];
   if (!open) return [];
+  if (!gapOpen) return ['gapClosed'];
   return [
     ['failed', 'not_configured'].includes(delivery) && delivery,
     timeline.some(({ kind }) => kind === 'referred') && 'referred',

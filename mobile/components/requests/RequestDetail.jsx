@@ -12,7 +12,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRequest, useServerNow } from '../../hooks/useRequests';
 import { routeFor } from '../../utils/targets';
 import { Hero, LastSynced, QueryView, Screen } from '../common';
-import { Button, Card, Column, DetailRow, Text } from '../ui';
+import { Button, Callout, Card, Column, DetailRow, Text } from '../ui';
 import Answer from './Answer';
 import AnswerLink from './AnswerLink';
 import AskButton from './AskButton';
@@ -35,6 +35,9 @@ const Facts = ({ request, outlook }) => {
       <DetailRow label={t('detail.askedFor')} value={fields.map(fieldNames.title).join(', ')} />
       <DetailRow label={t('detail.due')} value={format.day(dueAt)} />
       <DetailRow label={t('delivery.label')} value={t(`delivery.${delivery}`)} />
+      {request.othersOpenInMail > 0 && (
+        <DetailRow label={t('detail.othersOpen')} value={format.number(request.othersOpenInMail)} />
+      )}
       {message ? (
         <Column gap={null}>
           <Text color="secondary">{t('detail.message')}</Text>
@@ -66,7 +69,8 @@ const Request = ({ request }) => {
   return (
     <>
       <RequestChips request={request} />
-      {waiting && <DeliveryProblems request={request} />}
+      {open && !gapOpen && <Callout message={t('detail.gapClosed')} />}
+      {waiting && gapOpen && <DeliveryProblems request={request} />}
       {answer && <Answer request={request} />}
       <Facts request={request} outlook={outlook} />
       {!open && gapOpen && (
@@ -78,7 +82,7 @@ const Request = ({ request }) => {
         />
       )}
       {waiting && answerUrl && <AnswerLink url={answerUrl} />}
-      <Timeline events={request.timeline} />
+      <Timeline request={request} />
       {open && <CancelButton request={request} />}
     </>
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useReloadOnReturn } from '../../hooks/useFreshWorkspace';
-import { useRequestList } from '../../hooks/useRequests';
+import { useRequestList } from '../../hooks/useRequestList';
 import { reload } from '../../hooks/useServerData';
 import { routeFor } from '../../utils/targets';
 import { Hero, LastSynced, Notice, PagedList, Screen } from '../common';
@@ -24,6 +24,7 @@ const RequestList = () => {
 
   const segments = [
     ...['all', 'open'].map((value) => ({ value, label: t(`list.${value}`) })),
+    { value: 'review', label: t('marks.pending') },
     ...CLOSED_STATES.map((value) => ({ value, label: t(`states.${value}`) })),
   ];
   const empty =

@@ -28,10 +28,12 @@ const useStyles = makeStyles(({ colors, space }) => ({
   words: { marginTop: -space.xs },
 }));
 
-const Timeline = ({ events }) => {
+const Timeline = ({ request: { timeline: events, delivery } }) => {
   const { t } = useTranslation('requests');
   const styles = useStyles();
   const format = useFormat();
+  const keyOf = (kind) =>
+    kind === 'reminded' && delivery === 'not_configured' ? 'notReminded' : kind;
   return (
     <Card icon="timeline-clock-outline" title={t('timeline.title')}>
       <View role="list">
@@ -43,7 +45,7 @@ const Timeline = ({ events }) => {
           >
             <View style={styles.dot} />
             <Column gap={null} style={styles.words}>
-              <Text variant="strong">{t(`timeline.${kind}`, { by, ...contact })}</Text>
+              <Text variant="strong">{t(`timeline.${keyOf(kind)}`, { by, ...contact })}</Text>
               <Text variant="caption" color="secondary">
                 {format.moment(at)}
               </Text>
