@@ -114,6 +114,18 @@ const AskForm = ({ header, part, supplierId: initialSupplierId }) => {
             <OpenExisting id={existing.id} />
           </Callout>
         )}
+        {owed > (existing ? 0 : 1) && (
+          <Card>
+            <Text>{t('form.owes', { supplier: supplier?.name, count: owed })}</Text>
+            <Button
+              variant="secondary"
+              size="small"
+              icon="email-multiple-outline"
+              title={t('form.everything')}
+              {...submitting(true)}
+            />
+          </Card>
+        )}
         <TextField
           name="message"
           label={t('form.message')}
@@ -121,17 +133,6 @@ const AskForm = ({ header, part, supplierId: initialSupplierId }) => {
           limit={max}
           multiline
         />
-        {owed > (existing ? 0 : 1) && (
-          <Card>
-            <Text>{t('form.owes', { supplier: supplier?.name, count: owed })}</Text>
-            <Button
-              variant="secondary"
-              icon="email-multiple-outline"
-              title={t('form.everything')}
-              {...submitting(true)}
-            />
-          </Card>
-        )}
       </Screen>
     </FormikProvider>
   );

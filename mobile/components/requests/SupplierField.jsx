@@ -3,6 +3,7 @@ import { useField } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLargeText } from '../../hooks/useLayout';
 import { QueryView } from '../common';
 import { Callout, ChoiceCard, Column, Menu, MenuRow, SearchField, Sheet, Text } from '../ui';
 
@@ -41,6 +42,7 @@ const SupplierField = ({ supplier, suppliers }) => {
   const [{ value }, { touched, error }, { setValue }] = useField('supplierId');
   const [choosing, setChoosing] = useState(false);
   const [search, setSearch] = useState('');
+  const largeText = useLargeText();
   const choose = (id) => {
     setValue(id);
     setChoosing(false);
@@ -60,7 +62,7 @@ const SupplierField = ({ supplier, suppliers }) => {
           icon="truck-outline"
           title={supplier?.name ?? t('form.choose')}
           subtitle={supplier?.contactEmail}
-          right={supplier ? change : undefined}
+          right={supplier && !largeText ? change : undefined}
           onPress={() => setChoosing(true)}
         />
       </Menu>
