@@ -8,6 +8,7 @@ export const REQUEST_LIMITS = {
   nameLength: 120,
   emailLength: 254,
   fileBytes: 20 * MEGABYTE,
+  imagePixels: 120_000_000,
   filesPerSubmission: 10,
   filesPerLink: 50,
   bytesPerLink: 200 * MEGABYTE,

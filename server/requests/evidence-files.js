@@ -8,7 +8,6 @@ import { spool, spoolFolder } from '../platform/files/spool.js';
 import { newId } from '../platform/ids.js';
 
 const EXTENSIONS = { 'application/pdf': '.pdf', 'image/jpeg': '.jpg', 'image/png': '.png' };
-const MOST_PIXELS = 120_000_000;
 const NAME_LENGTH = 100;
 
 export const filesOfLink = (db, link) =>
@@ -20,29 +19,29 @@ export const filesOfLink = (db, link) =>
     .execute();
 
 /** Decodes the whole picture, since one that was cut short still has a good header. */
-async function isWholeImage(content) {
+async function imageError(content) {
   const { default: sharp } = await import('sharp');
-  const image = sharp(content, { failOn: 'error', limitInputPixels: MOST_PIXELS });
-  return image
-    .resize(8, 8)
-    .raw()
-    .toBuffer()
-    .then(
-      () => true,
-      () => false,
-    );
+  const image = sharp(content, { failOn: 'error', limitInputPixels: false });
+  try {
+    const { width, height } = await image.metadata();
+    if (width * height > REQUEST_LIMITS.imagePixels) return 'imageTooLarge';
+    await image.resize(8, 8).raw().toBuffer();
+    return null;
+  } catch {
+    return 'fileType';
+  }
 }
 
-/** The type of an evidence file, judged by its content, or null if it is of none that we take. */
-async function typeOf({ config }, content) {
+/** Judges an evidence file by its content. Gives its `mime`, or the `error` that refuses it. */
+async function inspect({ config }, content) {
   const { mime } = (await fileTypeFromBuffer(content)) ?? {};
   if (mime?.startsWith('image/'))
-    return mime in EXTENSIONS && (await isWholeImage(content)) ? mime : null;
+    return { mime, error: mime in EXTENSIONS ? await imageError(content) : 'fileType' };
   try {
     await spool(spoolFolder(config), content, (file) => inspectFile(file, { name: '' }));
-    return 'application/pdf';
+    return { mime: 'application/pdf' };
   } catch (error) {
-    if (error instanceof UnfitFile) return null;
+    if (error instanceof UnfitFile) return { error: 'fileType' };
     throw error;
   }
 }
@@ -57,8 +56,8 @@ const stemOf = (name) =>
 export async function keepEvidenceFile(context, link, { name, content }) {
   const refused = (error) => ({ error, file: oneLine(name).slice(0, NAME_LENGTH) });
   if (!content) return refused('fileTooLarge');
-  const mime = await typeOf(context, content);
-  if (!mime) return refused('fileType');
+  const { mime, error } = await inspect(context, content);
+  if (error) return refused(error);
 
   const held = await filesOfLink(context.db, link);
   const heldBytes = held.reduce((sum, { bytes }) => sum + bytes, content.length);

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { useReloadOnReturn } from '../../hooks/useFreshWorkspace';
 import { useRequestList } from '../../hooks/useRequestList';
@@ -11,6 +12,8 @@ import { Button, Callout, SearchField, Segments } from '../ui';
 import RequestCard from './RequestCard';
 
 const CLOSED_STATES = ['answered', 'expired', 'cancelled'];
+
+const oneRow = { flexGrow: 1, flexWrap: 'nowrap' };
 
 const reloadList = () => reload(['requests', 'list']);
 const renderRequest = ({ item }) => <RequestCard request={item} />;
@@ -71,7 +74,13 @@ const RequestList = () => {
         empty={empty}
         header={
           <>
-            <Segments options={segments} value={segment} onChange={setSegment} />
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              contentContainerStyle={oneRow}
+            >
+              <Segments options={segments} value={segment} onChange={setSegment} style={oneRow} />
+            </ScrollView>
             <LastSynced query={query} />
             {query.partial && <Callout tone="warning" message={t('list.partial')} />}
           </>

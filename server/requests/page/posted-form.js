@@ -11,7 +11,7 @@ export const MULTIPART_OPTIONS = {
   throwFileSizeLimit: false,
 };
 
-async function readParts(request) {
+async function readParts(request, keep) {
   const posted = { form: new URLSearchParams(), uploads: [], tooMany: false };
   for await (const part of request.parts()) {
     if (part.type === 'field') {
@@ -22,28 +22,31 @@ async function readParts(request) {
       part.file.resume();
     } else {
       const content = await part.toBuffer();
-      posted.uploads.push({ name: part.filename, content: part.file.truncated ? null : content });
+      const upload = { name: part.filename, content: part.file.truncated ? null : content };
+      posted.uploads.push(await keep(upload).catch((failure) => ({ failure })));
     }
   }
   return posted;
 }
 
 /**
- * Reads a posted form to its end, so that a refused file costs nothing that was typed. Gives
- * `{ form, uploads, tooMany }`, or null for a body that cannot be read.
+ * Reads a posted form to its end, so that a refused file costs nothing that was typed. Each file is
+ * stored as it arrives, so that only one is in memory. Gives `{ form, uploads, tooMany }`, or null
+ * for a body that cannot be read.
  */
-export async function readPostedForm(request) {
-  if (request.isMultipart()) return readParts(request).catch(() => null);
+export async function readPostedForm(context, link, request) {
+  const keep = (upload) => keepEvidenceFile(context, link, upload);
+  if (request.isMultipart()) return readParts(request, keep).catch(() => null);
   return typeof request.body === 'string'
     ? { form: new URLSearchParams(request.body), uploads: [] }
     : null;
 }
 
-/** Stores each fit file and adds it to the draft's evidence. Gives the problems with the others. */
-export async function keepUploads(context, link, { uploads, tooMany }, draft) {
+/** Adds the files that were stored to the draft's evidence. Gives the problems with the others. */
+export function addUploads({ uploads, tooMany }, draft) {
   const problems = tooMany ? [{ name: 'files', error: 'tooManyFiles' }] : [];
-  for (const upload of uploads) {
-    const { id, ...problem } = await keepEvidenceFile(context, link, upload);
+  for (const { id, failure, ...problem } of uploads) {
+    if (failure) throw failure;
     if (id) draft.fileIds.push(id);
     else problems.push({ name: 'files', ...problem });
   }

@@ -1,7 +1,7 @@
 import { outageOf } from '../../platform/errors.js';
 import { markOpened, recordAnswers, referElsewhere, saveDraft } from '../answering.js';
 import { findLink } from '../links.js';
-import { keepUploads, MOST_BYTES, readPostedForm } from './posted-form.js';
+import { addUploads, MOST_BYTES, readPostedForm } from './posted-form.js';
 import { draftFrom, inputNames, readDraft, readReferral, tickedIn } from './typed.js';
 import { loadVisit, showNotice, showVisit } from './visit.js';
 
@@ -49,7 +49,7 @@ async function saveOrSend(context, reply, visit, posted) {
   const { link, sheet, page, draft } = visit;
   const intent = posted.form.get('intent');
   const sending = intent !== 'save' && !LIST_BUTTONS.has(intent);
-  const fileProblems = await keepUploads(context, link, posted, draft);
+  const fileProblems = addUploads(posted, draft);
   await saveDraft(context.db, link, draft);
   await markOpened(context, link, visit.requests);
 
@@ -69,7 +69,7 @@ export async function takePost(context, reply, visit, request) {
   const unreadable = (status) => showNotice(reply.code(status), visit.wording, 'unreadable');
   if (Number(request.headers['content-length']) > MOST_BYTES) return unreadable(413);
   if (!visit.page) return refuseAsClosed(context, reply, visit);
-  const posted = await readPostedForm(request);
+  const posted = await readPostedForm(context, visit.link, request);
   if (!posted) return unreadable(400);
   if (posted.form.get('intent') === 'refer') return refer(context, reply, visit, posted.form);
 

@@ -7,7 +7,10 @@ import { excuseName, maxLengthOf, reasonName } from './typed.js';
 
 const FILE_LIMITS = {
   megabytes: REQUEST_LIMITS.fileBytes / 2 ** 20,
+  megapixels: REQUEST_LIMITS.imagePixels / 1e6,
   files: REQUEST_LIMITS.filesPerSubmission,
+  filesInAll: REQUEST_LIMITS.filesPerLink,
+  megabytesInAll: REQUEST_LIMITS.bytesPerLink / 2 ** 20,
 };
 
 /** Makes the form's inputs, each with what was typed and its error, and lists those errors. */
