@@ -16,6 +16,7 @@ const identity = ({ supplierId, partCode, name, material }) =>
  * retired }`.
  */
 export function pairComponents(incoming, stored) {
+  if (stored.length === 0) return { pairs: incoming.map((component) => [component]), retired: [] };
   const [sample = {}] = incoming;
   const comparable = (component) => ({
     name: component.name,
