@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
@@ -22,8 +22,7 @@ const POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
-const isBuilt = (file) =>
-  statSync(path.join(BROWSER_APP, file), { throwIfNoEntry: false })?.isFile();
+const isBuilt = (file) => existsSync(path.join(BROWSER_APP, file));
 
 export async function serveBrowserApp(app) {
   await app.register(fastifyStatic, { root: BROWSER_APP, serve: false, cacheControl: false });

@@ -34,6 +34,11 @@ describe('replies', () => {
     }
   });
 
+  it('are no 500 for an odd address in the browser app', async () => {
+    for (const path of [`${'x'.repeat(300)}.js`, 'index.html/a.js', 'assets/', 'assets/%5c..'])
+      assert.ok((await admin.get(`/app/${path}`)).status < 500, path);
+  });
+
   it('never serve an upload as a page', async () => {
     const website = holderOf(server, await keyFor(server, admin));
     const markup = '<html><script>document.title = 1</script></html>';

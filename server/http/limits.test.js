@@ -3,12 +3,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { before, describe, it } from 'node:test';
 import { crc32, deflateSync } from 'node:zlib';
+import { createKey } from '../backoffice/keys.js';
 import { SKU_COLUMNS } from '../imports/sku-columns.js';
 import { readTable } from '../imports/tables/read-table.js';
 import { hashSecret } from '../platform/ids.js';
 import { fillerPdf, holderOf, keyFor, uploadForm } from '../testing/backoffice.js';
 import { PASSWORD } from '../testing/client.js';
-import { postAnswer, skuWith, workspaceWithCap } from '../testing/requests.js';
+import { cap, newSupplier, postAnswer, skuWith, workspaceWithCap } from '../testing/requests.js';
 import { useServer } from '../testing/server.js';
 import { fileWith, workbookWith } from '../testing/table-files.js';
 
@@ -61,6 +62,42 @@ describe('the limit on', () => {
     await assertEdge(64 * 1024, (bytes) => admin.patch('/me', padded(bytes)), '64 KB');
     const nested = (depth) => (depth === 0 ? 1 : { inner: nested(depth - 1) });
     await assertEdge(32, (depth) => admin.patch('/me', nested(depth)));
+  });
+
+  it('an address with its headers', async () => {
+    assert.equal((await admin.get(`/me?pad=${letters(15 * 1024)}`)).status, 200);
+    assert.equal((await admin.get(`/me?pad=${letters(16 * 1024)}`)).status, 431);
+  });
+
+  it('names, and the title of a document', async () => {
+    await assertEdge(200, (length) =>
+      website.put('/members/named@example.com', {
+        role: 'viewer',
+        password: PASSWORD,
+        name: letters(length),
+      }),
+    );
+    const operator = holderOf(server, (await createKey(server.context, null)).key);
+    await assertEdge(200, (length) => operator.post('/workspaces', { name: letters(length) }));
+    const form = (title) => uploadForm({ sku_code: 'S1', kind: 'substance', title }, fillerPdf());
+    await assertEdge(200, (length) => website.post('/documents', form(letters(length))));
+  });
+
+  it('the parts in one mail, and a reason for rejecting', async () => {
+    const supplier = newSupplier();
+    const records = several(2001, (n) => skuWith(`S${n}`, [cap(supplier, { partCode: `C${n}` })]));
+    const buyer = await server.workspace(records);
+    const [{ id: supplierId }] = await buyer.all('/suppliers');
+    const { body } = await buyer.post('/supplier-requests/batch', { supplierId });
+    assert.deepEqual([body.items.length, body.remaining], [2000, 1]);
+
+    const { admin: asker, ask } = await workspaceWithCap(server);
+    const { id, answerUrl } = (await ask()).body;
+    await postAnswer(answerUrl, { heavy_metals: '12' });
+    const reviewer = holderOf(server, await keyFor(server, asker));
+    const reject = (length) =>
+      reviewer.post(`/supplier-requests/${id}/reject`, { reason: letters(length) });
+    assert.deepEqual([(await reject(1001)).status, (await reject(1000)).status], [400, 200]);
   });
 
   it('back-office rows', async () => {

@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
-import { chmod, mkdir, stat, writeFile } from 'node:fs/promises';
+import { chmod, chown, mkdir, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, it } from 'node:test';
 import { createBucket, needsS3 } from '../testing/bucket.js';
 import { runCommand } from '../testing/command.js';
-import { needsPostgres } from '../testing/needs.js';
+import { needsPostgres, skipWithout } from '../testing/needs.js';
 import { storageFor } from '../testing/storage.js';
 import { readConfig } from './config.js';
 import { openContext } from './context.js';
 import { InputError } from './errors.js';
+import { spoolFolder } from './files/spool.js';
 
 const naming = (fix) => (error) => {
   assert.ok(error instanceof InputError, error);
@@ -45,6 +46,15 @@ describe('a wrong setting is refused with its fix, and without its password', ()
     await chmod(shared, 0o1777);
     await assert.rejects(open({ DATA_DIR: shared }), naming(/all users share it.*Set DATA_DIR/));
     assert.equal((await stat(shared)).mode & 0o7777, 0o1777);
+  });
+
+  const asRoot = { skip: skipWithout(process.geteuid?.() === 0, 'root') };
+  it("root storing a file in the server's folder", asRoot, async (test) => {
+    const context = await open(await storageFor(test));
+    const put = () => context.files.put(Buffer.from('A document'));
+    await put();
+    await chown(spoolFolder(context.config), 65_534, 65_534);
+    await assert.rejects(put().finally(context.close), naming(/the user who owns DATA_DIR/));
   });
 
   it('a database that does not exist', needsPostgres(), async (test) => {
