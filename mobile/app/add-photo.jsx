@@ -1,10 +1,12 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import AddPhoto from '../components/photos/AddPhoto';
+import { usePhotos } from '../hooks/usePhotos';
 
 const AddPhotoRoute = () => {
   const { sku, code } = useLocalSearchParams();
-  return sku ? <AddPhoto skuId={sku} skuCode={code} /> : <Redirect href="/portfolio" />;
+  const { mayAdd } = usePhotos();
+  return sku && mayAdd ? <AddPhoto skuId={sku} skuCode={code} /> : <Redirect href="/portfolio" />;
 };
 
 export default AddPhotoRoute;

@@ -57,10 +57,18 @@ describeOnBoth('keeping SKUs offline', (engine) => {
   });
 });
 
-describeOnBoth('a passport as a PDF', (engine) => {
+describeOnBoth('a downloaded document', (engine) => {
   const server = useServer({ engine });
 
-  test('it reads as the app shows it, and names its original', async () => {
+  test('keeps the accents of its name, in a header that is plain ASCII', async () => {
+    const user = await server.workspace(SKUS);
+    await addDocuments(server, user, [{ sku_code: 'A-1', kind: 'substance', title: 'Étiquette' }]);
+    const [{ fileKey }] = (await skuByCode(user, 'A-1')).documents;
+    const { headers } = await user.get(`/files/${fileKey}`);
+    assert.match(headers.get('content-disposition'), /^[ -~]+_%C3%89tiquette_v1\.pdf$/);
+  });
+
+  test('of a passport reads as the app shows it, and names its original', async () => {
     const user = await server.workspace(SKUS);
     const content = JSON.stringify({
       netWeight: { value: 180, unit: 'GRM' },

@@ -33,7 +33,7 @@ const UploadedPhoto = ({ photo }) => {
           <Picture uri={uri} label={title} />
         </Tappable>
       }
-      note={`${photo.author} · ${format.moment(photo.takenAt ?? photo.createdAt)}`}
+      note={`${photo.author}\n${format.moment(photo.takenAt ?? photo.createdAt)}`}
       onDelete={mayDelete && online && !deletion.isPending ? handleDelete : null}
     />
   );

@@ -62,6 +62,8 @@ function createCache(folder, userId, workspaceId) {
     keeping: Promise.resolve(),
     /** By SKU id, the revision whose files the server couldn't deliver intact. */
     faulty: new Map(),
+    /** By SKU id, how many runs have broken off in its batch. */
+    setbacks: new Map(),
 
     save(changes) {
       store.setState(changes);

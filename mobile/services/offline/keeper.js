@@ -12,6 +12,8 @@ const REPORT_MS = 250;
 /** One file's fault mustn't hold up the rest, as a lost connection or a full disk does. */
 const isOwnFault = (error) => error.code === 'damaged' || error.status === 404;
 
+const setbacksOf = (cache, id) => cache.setbacks.get(id) ?? 0;
+
 async function holdBatch(cache, rows, signal, onHeld) {
   const revisions = new Map(rows.map(({ id, revision }) => [id, revision]));
   const fetchedAt = Date.now();
@@ -49,7 +51,9 @@ async function holdBatch(cache, rows, signal, onHeld) {
   await cache.save({ held: { ...cache.store.getState().held, ...arrived } });
   cache.store.setState({ pinned: [] });
   const failed = results.find(({ status }) => status === 'rejected');
-  if (failed) throw failed.reason;
+  if (!failed) return;
+  for (const { id } of rows) cache.setbacks.set(id, setbacksOf(cache, id) + 1);
+  throw failed.reason;
 }
 
 async function release(cache, wanted) {
@@ -66,6 +70,8 @@ async function catchUp(cache, { wanted, online, signal, isOutdated }) {
   const { held } = cache.store.getState();
   const behind = [...wanted.values()].filter(({ id, revision }) => held[id]?.revision !== revision);
   const due = behind.filter(({ id, revision }) => cache.faulty.get(id) !== revision);
+  // A file too large for a weak signal mustn't stand in front of all the others at every run.
+  due.sort((a, b) => setbacksOf(cache, a.id) - setbacksOf(cache, b.id));
   let done = wanted.size - behind.length;
   let reportedAt;
   function report(running) {

@@ -30,7 +30,6 @@ async function keep(ids = [...skus.keys()]) {
   const { signal } = new AbortController();
   await keepInStep(cache, {
     wanted,
-
     online: true,
     signal,
     isOutdated: () => false,
@@ -131,6 +130,18 @@ describe('keeping offline', () => {
     expect((await readDetail(cache, 'sku-119')).sku).toEqual(skus.get('sku-119'));
     const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     expect(JSON.stringify(stored)).not.toContain('File.pdf');
+  });
+
+  it('gets past a file that breaks off every time', async () => {
+    const [{ fileKey }] = publishSku('first', 1, 'too large for this signal');
+    for (let index = 0; index < 60; index += 1) publishSku(`sku-${index}`, 1, 'shared');
+    const { serve } = system;
+    system.serve = async (url, headers) => ({
+      ...(await serve(url, headers)),
+      ...(url.endsWith(fileKey) && { cutAt: 1 }),
+    });
+    await keep();
+    expect((await keep()).progress).toMatchObject({ done: 60, total: 61 });
   });
 
   it('fetches only what has changed, and drops the old version unless it was opened', async () => {

@@ -8,8 +8,9 @@ import { amendPhoto, dropPhoto, renewAttempts, usePhotoQueues } from './queue';
 
 const FIRST_WAIT_MS = 5_000;
 const LONGEST_WAIT_MS = 5 * 60_000;
-// On a weak signal a photo may take any time, so only silence counts as a timeout.
-const SILENCE_MS = 60_000;
+// On a weak signal a photo may take any time, so only silence counts as a timeout. Bytes that wait
+// in the network's buffers are silent too, so each attempt is given longer than the one before.
+const silenceMs = ({ attempts }) => Math.min(attempts + 1, 5) * 60_000;
 
 /** `upload` is `{ id, sent }` for the photo on its way, where `sent` runs from 0 to 1. */
 export const useUploadStore = create(() => ({ upload: null }));
@@ -39,7 +40,7 @@ async function upload(photo, controller) {
     // The last report can come after the reply.
     if (controller.signal.aborted) return;
     clearTimeout(silence);
-    silence = setTimeout(() => controller.abort(), SILENCE_MS);
+    silence = setTimeout(() => controller.abort(), silenceMs(photo));
     useUploadStore.setState({ upload: { id: photo.id, sent } });
   }
   onProgress(0);

@@ -70,6 +70,8 @@ it('gives a slow upload all the time it needs, and ends a silent one', async () 
   expect(await loadQueue('ana')).toMatchObject([{ state: 'pending', attempts: 0 }]);
   await pass(61);
   expect(await loadQueue('ana')).toMatchObject([{ state: 'failed', refusal: null }]);
+  await pass(100);
+  expect([photos.upload.mock.calls.length, lastUpload().signal.aborted]).toEqual([2, false]);
 });
 
 it('stops sending a photo that is deleted', async () => {

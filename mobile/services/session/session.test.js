@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
+import { confirm } from '../../stores/confirm';
 import { useSessionStore } from '../../stores/session';
 import { refusal, standInServer } from '../../testing/stand-in-server';
 import { api, bindSession } from '../api/client';
@@ -130,6 +131,12 @@ describe('the session ends', () => {
     await signOut();
     await signIn({ email: 'ana', password: 'secret' });
     expect(await storage.get(`${userScope()}unsent/photos`)).toBe('queued photo');
+  });
+
+  it('and takes an open question with it', async () => {
+    const question = confirm({ title: 'Delete this photo?' });
+    await signOut();
+    expect(await question).toBe(false);
   });
 
   it('when the secret is gone, as after restoring the app onto another phone', async () => {
