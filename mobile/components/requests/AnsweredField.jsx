@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFieldNames } from '../../hooks/useFieldNames';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLayout';
 import { makeStyles } from '../../styles';
 import { Callout, Chip, Column, DetailRow, Row, Text } from '../ui';
 
@@ -22,6 +23,7 @@ const Measure = ({ measure: { id, value, unit, belowLimit }, flag }) => {
   const { t } = useTranslation('requests');
   const styles = useStyles();
   const format = useFormat();
+  const stacked = useLargeText();
   const note = id === 'total_fluorine' ? 'fluorineNote' : belowLimit && 'belowLimitNote';
   return (
     <Column gap="xs">
@@ -33,7 +35,7 @@ const Measure = ({ measure: { id, value, unit, belowLimit }, flag }) => {
         })}
       />
       {note && (
-        <Text variant="caption" color="secondary" style={styles.note}>
+        <Text variant="caption" color="secondary" style={!stacked && styles.note}>
           {t(`answer.${note}`)}
         </Text>
       )}

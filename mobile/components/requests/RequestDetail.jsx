@@ -66,11 +66,14 @@ const Request = ({ request }) => {
   const outlook = open
     ? affectedCount > 0 && t('helps', { count: affectedCount })
     : waiting && t('detail.lateUntil', { date: format.day(lastAnswerAt(dueAt)) });
+  const link = waiting && answerUrl && <AnswerLink url={answerUrl} />;
+  const linkFirst = open && ['failed', 'not_configured'].includes(request.delivery);
   return (
     <>
       <RequestChips request={request} />
       {open && !gapOpen && <Callout message={t('detail.gapClosed')} />}
       {waiting && gapOpen && <DeliveryProblems request={request} />}
+      {linkFirst && link}
       {answer && <Answer request={request} />}
       <Facts request={request} outlook={outlook} />
       {!open && gapOpen && (
@@ -81,7 +84,7 @@ const Request = ({ request }) => {
           supplierId={supplierId}
         />
       )}
-      {waiting && answerUrl && <AnswerLink url={answerUrl} />}
+      {!linkFirst && link}
       <Timeline request={request} />
       {open && <CancelButton request={request} />}
     </>

@@ -6,6 +6,7 @@ import { ScrollView } from 'react-native';
 import { useReloadOnReturn } from '../../hooks/useFreshWorkspace';
 import { useRequestList } from '../../hooks/useRequestList';
 import { reload } from '../../hooks/useServerData';
+import { makeStyles } from '../../styles';
 import { routeFor } from '../../utils/targets';
 import { Hero, LastSynced, Notice, PagedList, Screen } from '../common';
 import { Button, Callout, SearchField, Segments } from '../ui';
@@ -13,13 +14,19 @@ import RequestCard from './RequestCard';
 
 const CLOSED_STATES = ['answered', 'expired', 'cancelled'];
 
-const oneRow = { flexGrow: 1, flexWrap: 'nowrap' };
+// The states scroll sideways on a narrow screen, right up to its edges.
+const useStyles = makeStyles(({ space }) => ({
+  strip: { marginHorizontal: -space.lg },
+  inset: { flexGrow: 1, paddingHorizontal: space.lg },
+  oneRow: { flexGrow: 1, flexWrap: 'nowrap' },
+}));
 
 const reloadList = () => reload(['requests', 'list']);
 const renderRequest = ({ item }) => <RequestCard request={item} />;
 
 const RequestList = () => {
   const { t } = useTranslation('requests');
+  const styles = useStyles();
   const [search, setSearch] = useState('');
   const [segment, setSegment] = useState('all');
   const query = useRequestList({ state: segment === 'all' ? null : segment, search });
@@ -77,9 +84,15 @@ const RequestList = () => {
             <ScrollView
               horizontal
               showsHorizontalScrollIndicator={false}
-              contentContainerStyle={oneRow}
+              style={styles.strip}
+              contentContainerStyle={styles.inset}
             >
-              <Segments options={segments} value={segment} onChange={setSegment} style={oneRow} />
+              <Segments
+                options={segments}
+                value={segment}
+                onChange={setSegment}
+                style={styles.oneRow}
+              />
             </ScrollView>
             <LastSynced query={query} />
             {query.partial && <Callout tone="warning" message={t('list.partial')} />}

@@ -6,7 +6,7 @@ const say = (what) => (byId('progress').textContent = form.dataset[what] ?? '');
 
 const ticks = [...form.querySelectorAll('.parts input')];
 const tickedHere = () => ticks.filter((tick) => tick.checked).length;
-const tickedElsewhere = form.dataset.ticked - tickedHere();
+const tickedElsewhere = form.dataset.ticked - ticks.filter((tick) => tick.defaultChecked).length;
 
 // Posts go one at a time and before the form's own, so that an older draft never overwrites a newer.
 let queue = Promise.resolve();
