@@ -25,12 +25,11 @@ const useStyles = makeStyles(({ colors, gradients }) => ({
 /**
  * A page: `header` (a Hero), scrolling children, and a `footer` pinned above the keyboard. With
  * `scroll={false}` the children fill the space, for a List or a camera. `scrollHeader` lets a tall
- * hero scroll away, and `floating` is drawn over the page.
+ * hero scroll away.
  */
 const Screen = ({
   header,
   footer,
-  floating,
   scroll = true,
   scrollHeader,
   onRefresh,
@@ -61,7 +60,6 @@ const Screen = ({
           <View style={styles.footerContent}>{footer}</View>
         </View>
       ) : null}
-      {floating}
     </KeyboardAvoidingView>
   );
 };

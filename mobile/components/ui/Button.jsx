@@ -19,7 +19,7 @@ const useStyles = makeStyles(({ colors, tones, radius, shadow, space }) => ({
   secondary: { backgroundColor: colors.card, borderWidth: 1.5, borderColor: colors.brand },
   quiet: { paddingHorizontal: space.md },
   destructive: { backgroundColor: tones.danger.fill },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));
 
 const Button = ({

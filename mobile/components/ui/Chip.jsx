@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.md,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });
 
 const Chip = ({ label, icon, tone = 'neutral', style }) => {

@@ -16,7 +16,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.brand, backgroundColor: colors.selected },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));
 
 /** A chip to tap: a checkbox when `selected` is given, otherwise a button. */
