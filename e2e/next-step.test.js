@@ -100,6 +100,12 @@ TEA-2,Tea pouch,NR,FR,issued,Film,,,,`);
     await screenshots(page, 'step-skus', ['phone']);
     await page.getByRole('button', { name: /^MORE-0/ }).click();
     await page.getByRole('heading', { name: 'Flask', exact: true }).waitFor();
+
+    await page.goto('./why');
+    await page.getByTestId('rule-component-gap').click();
+    await see(page, 'Level 3% → 97%');
+    await page.getByRole('checkbox', { name: 'Has gaps', checked: true }).click();
+    await see(page, 'Step 2');
   });
 
   it('takes a viewer to the part, since a viewer cannot ask about it', async () => {

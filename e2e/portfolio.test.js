@@ -118,13 +118,15 @@ describeInBrowser('the portfolio', ({ server, open }) => {
     await see(page, /^18 SKUs$/);
   });
 
-  it('keeps ticks across searches', async () => {
-    const page = await open(await server.workspace(SMALL_PORTFOLIO), { path: 'portfolio' });
-    await button(page, 'Select SKUs').click();
+  it('starts a selection from Reports, and keeps its ticks across searches', async () => {
+    const page = await open(await server.workspace(SMALL_PORTFOLIO), { path: 'reports' });
+    await page.getByRole('button', { name: /^Evidence pack/ }).click();
     await row(page, 'Coffee pouch').click();
     await page.getByRole('searchbox').fill('bottle');
     await button(page, 'Select all 2').click();
     await see(page, '3 selected');
+    await page.getByRole('searchbox').fill(`${SMALL_PORTFOLIO[0].code}, UNKNOWN-1`);
+    await see(page, 'No match for: UNKNOWN-1');
     await screenshots(page, 'selection', ['phone']);
   });
 });

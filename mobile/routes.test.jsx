@@ -40,6 +40,7 @@ const ADDRESSES = {
   '/evidence-pack': ({ sku }) => [`/evidence-pack?skus=${sku.id}`],
   '/lessons/[id]': ({ courses }) => [`/lessons/${courses[0].lessons[0].id}`],
   '/quiz/[id]': ({ courses }) => [`/quiz/${courses[0].id}`],
+  '/report': () => ['/report', '/report?market=DE'],
   '/requests/[id]': ({ request }) => [`/requests/${request.id}`],
   '/requests/new': ({ gaps }) => [`/requests/new?componentId=${gaps[1].id}`],
   '/sku/[id]': ({ sku, gaps }) => [

@@ -9,3 +9,9 @@ export function countEuMarkets(markets) {
   for (const market of markets) if (EU_MARKETS.has(market)) count += 1;
   return count;
 }
+
+/** Market codes, with `EU-27` in place of all the Member States. */
+export const marketsInShort = (markets) =>
+  countEuMarkets(markets) === EU_MARKETS.size
+    ? ['EU-27', ...markets.filter((market) => !isEuMarket(market))]
+    : markets;

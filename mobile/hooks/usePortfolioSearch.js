@@ -1,7 +1,8 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { filterFor, narrow, NO_FILTER, search, searchListed } from '../services/portfolio/search';
+import { useLinkParam } from './useLinkParam';
 import { useToday } from './useNextStep';
 import { usePortfolio } from './usePortfolio';
 
@@ -14,13 +15,15 @@ export function usePortfolioSearch() {
   const [text, setText] = useState('');
   const [filter, setFilter] = useState(() => filterFor(show));
 
-  useEffect(() => {
-    if (!show) return;
-    setText('');
-    setFilter(filterFor(show));
-    // Used up, so that following the same link again applies it again.
-    navigation.setParams({ show: undefined, sku: undefined });
-  }, [show, navigation]);
+  const showLinked = useCallback(
+    (name) => {
+      setText('');
+      setFilter(filterFor(name));
+      navigation.setParams({ sku: undefined });
+    },
+    [navigation],
+  );
+  useLinkParam('show', showLinked);
 
   const entries = query.data?.entries;
   const settledText = useDeferredValue(text);

@@ -12,5 +12,6 @@ export function useSelection() {
       }),
     [],
   );
-  return { ids, toggle, set: (next) => setIds(new Set(next)), stop: () => setIds(null) };
+  const start = useCallback(() => setIds(new Set()), []);
+  return { ids, start, toggle, set: (next) => setIds(new Set(next)), stop: () => setIds(null) };
 }

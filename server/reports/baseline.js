@@ -1,7 +1,7 @@
 import { DOC_STATES } from '@packaging-tracker/rules/doc-state';
 import { GRADES } from '@packaging-tracker/rules/grades';
 import { localeOf } from '@packaging-tracker/rules/languages';
-import { countEuMarkets, EU_MARKETS, isEuMarket } from '@packaging-tracker/rules/markets';
+import { marketsInShort } from '@packaging-tracker/rules/markets';
 import { standingOf } from '../accounts/workspaces.js';
 import { translator, wordingIn } from '../platform/i18n.js';
 import { renderPdfInWorker } from '../platform/pdf/worker.js';
@@ -78,18 +78,13 @@ function planBlocks({ card, plan }, { say }) {
   ];
 }
 
-const marketsOf = ({ markets }) =>
-  countEuMarkets(markets) === EU_MARKETS.size
-    ? ['EU-27', ...markets.filter((market) => !isEuMarket(market))]
-    : markets;
-
 function skuBlocks({ skus }, { t, say, grade, docState }) {
   const columns = [
     ['SKU', 14],
     [say('name'), 27],
     [t('documents:pack.markets'), 16],
     [say('grade'), 11],
-    ['DoC', 13],
+    [say('docColumn'), 13],
     [say('lacks'), 20],
   ];
   const docStates = Object.fromEntries(DOC_STATES.map((state) => [state, docState(state)]));
@@ -97,7 +92,7 @@ function skuBlocks({ skus }, { t, say, grade, docState }) {
   const rows = skus.map((sku) => [
     sku.code,
     sku.name,
-    marketsOf(sku).join(' '),
+    marketsInShort(sku.markets).join(' '),
     grade(sku.grade),
     docStates[sku.docState],
     [sku.lacksDeclaration && declaration, sku.hasGaps && componentData].filter(Boolean).join('\n'),

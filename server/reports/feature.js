@@ -6,6 +6,8 @@ import { reportSchema } from './schemas.js';
 function routes(app, context) {
   // Callers who ask while an edition is being made share that work.
   const pending = new Map();
+  // That work outlives a caller who hangs up, and must end before the database closes.
+  app.addHook('onClose', async () => void (await Promise.allSettled(pending.values())));
   const schema = { summary: 'The current reports', response: { 200: listOf(reportSchema) } };
   app.get('/reports', { schema }, async ({ caller }) => {
     const key = editionOf(caller);

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { reloadAssessment, useReloadOnReturn } from '../../hooks/useFreshWorkspace';
 import { useNextStep } from '../../hooks/useNextStep';
 import { useOnline } from '../../hooks/useOnline';
@@ -8,12 +6,12 @@ import AssistantButton from '../assistant/AssistantButton';
 import { Hero, LastSynced, QueryView, Screen } from '../common';
 import NextDeadline from '../deadlines/NextDeadline';
 import Bell from '../notifications/Bell';
+import UnsentNotice from '../photos/UnsentNotice';
 import Advisories from './Advisories';
 import Level from './Level';
 import NextStepCard from './NextStepCard';
 
 const Home = () => {
-  const { t } = useTranslation();
   const workspace = useWorkspace();
   const nextStep = useNextStep();
   const levels = useWorkspaces();
@@ -31,7 +29,6 @@ const Home = () => {
       form="sheet"
       alignStart
       title={workspace.name}
-      subtitle={t('appName')}
       right={
         <>
           <AssistantButton />
@@ -46,6 +43,7 @@ const Home = () => {
   return (
     <Screen header={hero} scrollHeader onRefresh={reloadAssessment}>
       {doubtful && <LastSynced query={synced} />}
+      <UnsentNotice />
       <QueryView query={nextStep} rows={2}>
         {(step) => (
           <>

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useReloadOnReturn } from '../../hooks/useFreshWorkspace';
+import { useLinkParam } from '../../hooks/useLinkParam';
 import { usePortfolioSearch } from '../../hooks/usePortfolioSearch';
 import { useSelection } from '../../hooks/useSelection';
 import { activeFilters } from '../../services/portfolio/search';
@@ -23,6 +24,7 @@ const SkuList = ({ openId, onOpen }) => {
   const [filtering, setFiltering] = useState(false);
   const list = useRef(null);
   useReloadOnReturn(query.refetch);
+  useLinkParam('select', selection.start);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -44,7 +46,7 @@ const SkuList = ({ openId, onOpen }) => {
               variant="hero"
               icon={selection.ids ? 'close' : 'checkbox-multiple-marked-outline'}
               label={t(selection.ids ? 'select.stop' : 'select.start')}
-              onPress={selection.ids ? selection.stop : () => selection.set([])}
+              onPress={selection.ids ? selection.stop : selection.start}
             />
           )}
           <IconButton
@@ -81,7 +83,9 @@ const SkuList = ({ openId, onOpen }) => {
     <Screen
       scroll={false}
       header={hero}
-      footer={selection.ids && <SelectionBar selection={selection} all={all} found={found} />}
+      footer={
+        selection.ids && all && <SelectionBar selection={selection} all={all} found={found} />
+      }
     >
       <List
         ref={list}

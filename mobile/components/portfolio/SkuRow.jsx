@@ -2,6 +2,7 @@ import { docStateOn } from '@packaging-tracker/rules/doc-state';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLargeText } from '../../hooks/useLayout';
 import { Card, Chip, Column, GradeChip, Icon, Row, Text } from '../ui';
 import DocChip from './DocChip';
 
@@ -16,6 +17,8 @@ function marketsIn({ markets }) {
 const SkuRow = ({ sku, today, open, ticked, onPress, onLongPress }) => {
   const { t } = useTranslation('portfolio');
   const selecting = ticked !== undefined;
+  const largeText = useLargeText();
+  const grade = <GradeChip grade={sku.grade} />;
   return (
     <Card
       testID="sku-row"
@@ -26,7 +29,7 @@ const SkuRow = ({ sku, today, open, ticked, onPress, onLongPress }) => {
       onLongPress={() => onLongPress(sku)}
     >
       <Row gap="md">
-        <GradeChip grade={sku.grade} />
+        {!largeText && grade}
         <Column gap={null} grow>
           <Text variant="label" numberOfLines={2}>
             {sku.name}
@@ -43,6 +46,7 @@ const SkuRow = ({ sku, today, open, ticked, onPress, onLongPress }) => {
         )}
       </Row>
       <Row gap="xs" wrap>
+        {largeText && grade}
         <DocChip state={docStateOn(sku, today)} />
         {sku.hasGaps && <Chip tone="warning" icon="alert-outline" label={t('hasGaps')} />}
         {!sku.grade && <Chip label={t('common:grade.none')} />}

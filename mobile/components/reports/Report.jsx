@@ -18,6 +18,7 @@ const Report = () => {
   if (!report) {
     return (
       <Viewer title={t('title')}>
+        <Freshness query={query} />
         <QueryView query={query}>
           {() => <Notice icon="file-question-outline" tone="neutral" title={t('gone')} />}
         </QueryView>

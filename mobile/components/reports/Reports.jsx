@@ -1,14 +1,30 @@
 import { fold, searchWordsOf } from '@packaging-tracker/rules/search';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useReports } from '../../hooks/useReports';
 import { Hero, List, Notice, QueryView, Screen } from '../common';
-import { SearchField } from '../ui';
+import { Menu, MenuRow, SearchField } from '../ui';
 import Freshness from './Freshness';
 import ReportCard from './ReportCard';
 
 const SEARCHABLE_FROM = 6;
+
+/** Someone answering an authority looks here first, though a pack starts from the portfolio. */
+const PackLink = () => {
+  const { t } = useTranslation('reports');
+  return (
+    <Menu>
+      <MenuRow
+        icon="folder-zip-outline"
+        title={t('pack:title')}
+        subtitle={t('choosePack')}
+        onPress={() => router.navigate({ pathname: '/portfolio', params: { select: 'pack' } })}
+      />
+    </Menu>
+  );
+};
 
 const Reports = () => {
   const { t } = useTranslation('reports');
@@ -31,7 +47,12 @@ const Reports = () => {
         data={found}
         keyExtractor={({ market }) => market ?? 'baseline'}
         renderItem={({ item }) => <ReportCard report={item} />}
-        header={<Freshness query={query} />}
+        header={
+          <>
+            {text === '' && <PackLink />}
+            <Freshness query={query} />
+          </>
+        }
         empty={
           <QueryView query={query}>
             {() => <Notice icon="magnify" tone="neutral" title={t('noMatch')} />}

@@ -12,6 +12,9 @@ const Worksheet = ({ report }) => {
   const weight = (kilograms) => (kilograms === null ? '—' : `${format.number(kilograms)} kg`);
   return (
     <>
+      {reportWarnings(report).map(({ name, ...warning }) => (
+        <Callout key={name} {...warning} />
+      ))}
       <Card title={weight(totalKg)} subtitle={t('total')}>
         {rows.map(({ category, material, weightKg }) => (
           <DetailRow
@@ -22,9 +25,6 @@ const Worksheet = ({ report }) => {
         ))}
       </Card>
       <Text color="secondary">{t('worksheet')}</Text>
-      {reportWarnings(report).map(({ name, ...warning }) => (
-        <Callout key={name} {...warning} />
-      ))}
       {omitted.length > 0 && (
         <Menu>
           {omitted.map(({ skuId, code, note }) => (

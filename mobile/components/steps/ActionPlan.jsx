@@ -1,29 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useActionPlan, useNextStep } from '../../hooks/useNextStep';
+import { useActionPlan } from '../../hooks/useNextStep';
 import { Hero, LastSynced, Notice, PagedList, Screen } from '../common';
-import { ChoiceChip, Row } from '../ui';
 import PlanStep from './PlanStep';
-
-/** Hundreds of steps for the website can stand before the first that the app can do. */
-const RuleFilter = ({ chosen }) => {
-  const trace = useNextStep().data?.trace ?? [];
-  const rules = trace.filter(({ ruleId, count }) => count > 0 || ruleId === chosen);
-  if (rules.length < 2) return null;
-  return (
-    <Row wrap>
-      {rules.map(({ ruleId, label }) => (
-        <ChoiceChip
-          key={ruleId}
-          title={label}
-          selected={ruleId === chosen}
-          onPress={() => router.setParams({ rule: ruleId === chosen ? undefined : ruleId })}
-        />
-      ))}
-    </Row>
-  );
-};
+import RuleFilter from './RuleFilter';
 
 const ActionPlan = () => {
   const { t } = useTranslation('steps');

@@ -1,4 +1,4 @@
-import { isEuMarket } from '../../markets.js';
+import { isEuMarket, marketsInShort } from '../../markets.js';
 import { thenMostEuMarkets } from '../priority.js';
 
 // More would fill the card, so they are given by their codes.
@@ -6,7 +6,9 @@ const MARKETS_NAMED = 5;
 
 function marketsOf(sku, format) {
   const markets = sku.markets.filter(isEuMarket);
-  return markets.length > MARKETS_NAMED ? markets.join(', ') : format.countries(markets);
+  return markets.length > MARKETS_NAMED
+    ? marketsInShort(markets).join(', ')
+    : format.countries(markets);
 }
 
 export default {

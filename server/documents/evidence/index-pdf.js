@@ -3,12 +3,13 @@ import { wordingIn } from '../../platform/i18n.js';
 function packWording({ language, t }) {
   const say = (key, values) => t(`documents:pack.${key}`, values);
   const { format } = wordingIn(language);
+  const kindName = (kind) => t(`documents:kinds.${kind}`);
   const absenceCells = ({ skuCode, kind, reason, parts }) => [
     skuCode,
-    t(`documents:kinds.${kind}`),
+    kindName(kind),
     say(`absence.${reason}`, { parts: format.list(parts) }),
   ];
-  return { say, format, absenceCells, kindName: (kind) => t(`documents:kinds.${kind}`) };
+  return { say, format, absenceCells, kindName };
 }
 
 const warning = (text) => ({ text, colour: 'warning', bold: true });
@@ -16,9 +17,11 @@ const warning = (text) => ({ text, colour: 'warning', bold: true });
 function entryCells(entry, { say, format, kindName }) {
   const kind = kindName(entry.kind);
   const scope = entry.partRetired ? 'retiredPart' : 'onePart';
+  // A supplier's paper about one part is filed with the dossier, but is not the dossier.
+  const isOfKind = entry.kind !== 'dossier' || !entry.component;
   const description = [
+    isOfKind && entry.title !== kind && kind,
     entry.title,
-    entry.title !== kind && !entry.component && `(${kind})`,
     entry.component && say(scope, { part: entry.component }),
     entry.expired && say('expired'),
   ]
