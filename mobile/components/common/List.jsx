@@ -1,5 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { Activity } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { space } from '../../styles';
 import { pageColumn, usePageScroll } from './usePageScroll';
@@ -15,18 +17,22 @@ const STAY_AT_OFFSET = { disabled: true };
 const List = ({ renderItem, header, empty, footer, onRefresh, ...props }) => {
   const { endGap, ...scrolling } = usePageScroll({ onRefresh });
   const block = (content) => (content ? <View style={styles.block}>{content}</View> : null);
+  // A browser gives a covered screen no size, and FlashList would mount every row to fill it.
+  const covered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <FlashList
-      keyExtractor={byId}
-      renderItem={(row) => block(renderItem(row))}
-      ListHeaderComponent={block(header)}
-      ListEmptyComponent={block(empty)}
-      ListFooterComponent={block(footer)}
-      contentContainerStyle={{ paddingTop: space.lg, paddingBottom: endGap }}
-      maintainVisibleContentPosition={STAY_AT_OFFSET}
-      {...scrolling}
-      {...props}
-    />
+    <Activity mode={covered ? 'hidden' : 'visible'}>
+      <FlashList
+        keyExtractor={byId}
+        renderItem={(row) => block(renderItem(row))}
+        ListHeaderComponent={block(header)}
+        ListEmptyComponent={block(empty)}
+        ListFooterComponent={block(footer)}
+        contentContainerStyle={{ paddingTop: space.lg, paddingBottom: endGap }}
+        maintainVisibleContentPosition={STAY_AT_OFFSET}
+        {...scrolling}
+        {...props}
+      />
+    </Activity>
   );
 };
 
