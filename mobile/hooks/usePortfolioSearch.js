@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
-import { filterFor, narrow, NO_FILTER, search, searchListed } from '../services/portfolio/search';
+import { filterFor, find, narrow, NO_FILTER } from '../services/portfolio/search';
 import { useLinkParam } from './useLinkParam';
 import { useToday } from './useNextStep';
 import { usePortfolio } from './usePortfolio';
@@ -28,10 +28,10 @@ export function usePortfolioSearch() {
   const entries = query.data?.entries;
   const settledText = useDeferredValue(text);
   const filtered = useMemo(() => narrow(entries ?? [], filter, today), [entries, filter, today]);
-  const { skus: found, unmatched = [] } = useMemo(() => {
-    const skus = search(filtered, settledText);
-    return (skus.length === 0 && searchListed(filtered, settledText)) || { skus };
-  }, [filtered, settledText]);
+  const { skus: found, unmatched } = useMemo(
+    () => find(filtered, settledText),
+    [filtered, settledText],
+  );
 
   const clear = () => {
     setText('');

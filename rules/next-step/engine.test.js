@@ -13,6 +13,7 @@ import {
   describeNextStep,
   MESSAGES,
 } from '../index.js';
+import { EU_MARKETS } from '../markets.js';
 import { RULES } from './ruleset.js';
 
 const today = '2027-06-15';
@@ -161,6 +162,12 @@ describe('the card', () => {
       { levelChange, skuCount, affectedCount },
       { levelChange: { from: 25, to: 50 }, skuCount: 3, affectedCount: 3 },
     );
+  });
+
+  it('names a few markets, and sums up many', () => {
+    const reasonFor = (markets) => card([sku('A', { grade: 'NR', markets })]).reason;
+    assert.match(reasonFor(['DE', 'FR', 'GB']), /markets: France and Germany\./);
+    assert.match(reasonFor([...EU_MARKETS, 'GB']), /markets: EU-27\./);
   });
 
   it('is all clear only when no advisory stands', () => {

@@ -45,13 +45,11 @@ const DeadlineCard = ({ deadline, today, note, children, ...props }) => {
   const { date, title, article, binds, conditional } = deadline;
   return (
     <Card {...props}>
-      <Row gap="md">
+      <Row gap="md" wrap>
         <Countdown days={daysBetween(today, date)} />
-        <Column grow>
-          <Text variant="label" color="brand">
-            {conditional ? t('earliest', { date: format.day(date) }) : format.day(date)}
-          </Text>
-        </Column>
+        <Text variant="label" color="brand" style={{ maxWidth: '100%' }}>
+          {conditional ? t('earliest', { date: format.day(date) }) : format.day(date)}
+        </Text>
       </Row>
       <Column gap="xs">
         <Text variant="label">{title}</Text>

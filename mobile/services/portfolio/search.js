@@ -1,6 +1,6 @@
 import { advisoryTest } from '@packaging-tracker/rules/advisories';
 import { docStateOn } from '@packaging-tracker/rules/doc-state';
-import { fold } from '@packaging-tracker/rules/search';
+import { fold, searchWordsOf } from '@packaging-tracker/rules/search';
 
 /** A SKU with what searching and sorting need, worked out once rather than at each keystroke. */
 export function toEntry(sku) {
@@ -22,9 +22,8 @@ export const inListOrder = (a, b) => (a.order < b.order ? -1 : 1);
 export function search(entries, text) {
   const wanted = fold(text).trim();
   let found = entries;
-  for (const word of wanted.split(/\s+/)) {
-    if (word) found = found.filter((entry) => entry.text.includes(word));
-  }
+  for (const word of searchWordsOf(text))
+    found = found.filter((entry) => entry.text.includes(word));
   const skus = found.map((entry) => entry.sku);
   const exact = wanted ? found.findIndex((entry) => entry.code === wanted) : -1;
   if (exact > 0) skus.unshift(...skus.splice(exact, 1));
@@ -35,7 +34,7 @@ export function search(entries, text) {
  * Reads `text` as a list of whole codes or GTINs, such as one pasted from a letter. Gives
  * `{ skus, unmatched }`, or null if it is no such list.
  */
-export function searchListed(entries, text) {
+function searchListed(entries, text) {
   // A code may hold a space, so spaces separate only where nothing else does.
   const typed = text.split(/[,;\n\t]/.test(text) ? /[,;\n\t]/ : ' ').map((item) => item.trim());
   const items = [...new Set(typed)].filter(Boolean);
@@ -51,6 +50,14 @@ export function searchListed(entries, text) {
     if (hits.length > 0) skus.push(sku);
   }
   return skus.length > 0 ? { skus, unmatched: items.filter((item) => !matched.has(item)) } : null;
+}
+
+/** What the search field finds: `{ skus, unmatched }`, the latter for a list of codes. */
+export function find(entries, text) {
+  const listed = searchListed(entries, text);
+  if (listed?.unmatched.length === 0) return listed;
+  const skus = search(entries, text);
+  return (skus.length === 0 && listed) || { skus, unmatched: [] };
 }
 
 /** Within grades, DoC states and markets any value may match; every flag must. */

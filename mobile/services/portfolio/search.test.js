@@ -1,4 +1,4 @@
-import { filterFor, inListOrder, narrow, NO_FILTER, search, searchListed, toEntry } from './search';
+import { filterFor, find, inListOrder, narrow, NO_FILTER, search, toEntry } from './search';
 
 const entries = (...skus) =>
   skus.map((sku) => toEntry({ name: '', gtins: [], markets: [], ...sku })).sort(inListOrder);
@@ -28,12 +28,13 @@ it('finds a pasted list of whole codes and GTINs, and names those that match not
     { code: 'B 2', gtins: ['09521234010012'] },
   );
   const listed = (text) => {
-    const { skus, unmatched } = searchListed(list, text);
+    const { skus, unmatched } = find(list, text);
     return [skus.map(({ code }) => code), unmatched];
   };
   expect(listed('a-1, B 2; A-3,')).toEqual([['A-1', 'B 2'], ['A-3']]);
   expect(listed('A-10 9521234010012')).toEqual([['A-10', 'B 2'], []]);
-  expect(searchListed(list, 'red jar')).toBeNull();
+  expect(listed('A-1 A-10')).toEqual([['A-1', 'A-10'], []]);
+  expect(listed('red jar')).toEqual([[], []]);
 });
 
 it('lists NR, then gaps, then codes in counting order; an exact code jumps the queue', () => {
