@@ -100,6 +100,11 @@ describe('the limit on', () => {
     assert.deepEqual([(await reject(1001)).status, (await reject(1000)).status], [400, 200]);
   });
 
+  it("a reminder's lead time", () =>
+    assertEdge(30 * 24 * 60, (leadMinutes) =>
+      admin.post('/reminders', { title: 'Renew', fireAt: '2090-01-01T00:00:00Z', leadMinutes }),
+    ));
+
   it('back-office rows', async () => {
     await assertEdge(10_000, (count) =>
       putSkus(several(count, (n) => ({ sku_code: n, sku_name: 'Jar' }))),
