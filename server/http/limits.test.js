@@ -244,7 +244,8 @@ describe('the limit on', () => {
       const post = await newLink();
       const picture = blankPng(11_000, 11_000);
       assert.ok(picture.length < MEGABYTE);
-      assert.equal((await post({}, { 'scan.png': picture })).status, 400);
+      const { status, body } = await post({}, { 'scan.png': picture });
+      assert.deepEqual([status, /120 megapixels/.test(body)], [400, true]);
       assert.equal((await post({}, { 'scan.png': blankPng(4960, 7016) })).status, 303);
     });
   });
