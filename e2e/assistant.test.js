@@ -27,10 +27,17 @@ describeInBrowser('the assistant', ({ server, open }) => {
     await see(page, 'This is not legal advice');
   });
 
-  it('holds back a long question, and gives a refused one back', async () => {
+  it('opens at the last question, holds back a long one, and gives a refused one back', async () => {
     const user = await server.workspace();
     for (let n = 0; n < 30; n += 1) await user.post('/assistant', { question: `Article ${n + 1}` });
     const page = await open(user, { path: 'assistant' });
+    await see(page, /^Article 30$/);
+    await page.waitForFunction(() => {
+      const log = document.querySelector('[role=log]');
+      const question = [...log.children[0].children].at(-2).getBoundingClientRect();
+      const { top, bottom } = log.getBoundingClientRect();
+      return question.top >= top && question.bottom <= bottom;
+    });
     await field(page).fill('a'.repeat(501));
     await see(page, '501 / 500');
     assert.ok(await button(page, 'Send').isDisabled());

@@ -5,6 +5,8 @@ import { scenesFor } from './scenes.js';
 /** Chromium's arguments for a camera that is refused until a scene grants it. */
 export const CAMERA = ['--use-fake-device-for-media-stream'];
 
+const LABEL_SIZE = 16;
+
 // All that a device needs to get past signing in.
 const ESSENTIAL = /^\/(app|auth|workspaces)(\/|$)/;
 
@@ -30,12 +32,17 @@ async function signIn(page, t, { email, password }) {
  * Gives the `faults`, and the `paths` that were inspected.
  */
 export async function sweep(browser, server, company, setup) {
-  const { state } = setup;
+  const { state, textScale = 1 } = setup;
   const { page, t, faults, inspect } = await openInspector(browser, server, setup);
   if (TROUBLES[state])
     await page.route(({ pathname }) => !ESSENTIAL.test(pathname), TROUBLES[state]);
   await page.goto('./');
   await inspect({ name: 'sign-in', form: true });
+  // Without this, large text could pass by not being large.
+  const label = page.getByText(t('account:signIn.email'), { exact: true });
+  const fontSize = await label.evaluate((node) => parseFloat(getComputedStyle(node).fontSize));
+  if (fontSize !== LABEL_SIZE * textScale) faults.push(`A label is ${fontSize} points high.`);
+
   if (!state) {
     await signIn(page, t, company.outsider);
     await inspect({ name: 'no-workspace' });

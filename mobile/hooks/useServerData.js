@@ -26,14 +26,11 @@ function scoped(currentScope, key, load, { persist = true, ...options } = {}) {
   };
 }
 
-/** The options of `useWorkspaceQuery`, for fetching ahead with `queryClient`. */
-export const workspaceQuery = (key, load, options) => scoped(workspaceScope, key, load, options);
-
 /** Data of the active workspace: the stored answer first, then the server's. */
 export function useWorkspaceQuery(key, load, options) {
   const workspaceId = useSessionStore((state) => state.workspaceId);
   const enabled = Boolean(workspaceId) && (options?.enabled ?? true);
-  return useQuery(workspaceQuery(key, load, { ...options, enabled }));
+  return useQuery(scoped(workspaceScope, key, load, { ...options, enabled }));
 }
 
 /** Data that belongs to the user, whichever workspace is active. */

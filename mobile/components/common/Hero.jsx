@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DetailPane, useLargeText } from '../../hooks/useLayout';
 import { makeStyles } from '../../styles';
 import { goBack } from '../navigation/goBack';
-import { Column, IconButton, Meter, Row, Text } from '../ui';
+import { Column, IconButton, Row, Text } from '../ui';
 import Gradient from './Gradient';
 
 const LONG_TITLE = 40;
@@ -38,26 +38,13 @@ const useStyles = makeStyles(({ colors, radius, shadow, size, space }) => ({
   },
 }));
 
-/**
- * Every screen's header. `form` is rounded, sheet (the page overlaps it) or progress (with
- * `progress={{ value, label }}`). `back` is true, or a function to call in place of going back.
- */
-const Hero = ({
-  form = 'rounded',
-  title,
-  subtitle,
-  back,
-  right,
-  progress,
-  alignStart,
-  children,
-}) => {
+/** Every screen's header. `form` is rounded, sheet (the page overlaps it) or progress. */
+const Hero = ({ form = 'rounded', title, subtitle, back, right, alignStart, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const pane = useContext(DetailPane);
-  const ownBack = typeof back === 'function' ? back : null;
-  const handleBack = ownBack ?? (back && !pane?.beside ? (pane?.onClose ?? goBack) : null);
+  const handleBack = back && !pane?.beside ? (pane?.onClose ?? goBack) : null;
   const large = useLargeText();
   const pinnedVariant = title?.length > LONG_TITLE ? 'label' : 'heading';
   return (
@@ -97,7 +84,6 @@ const Hero = ({
           </Column>
           {(right || !large || !handleBack) && <Row style={styles.slot}>{right}</Row>}
         </Row>
-        {progress && <Meter onHero {...progress} />}
         {children}
       </Column>
       {form === 'sheet' && <View style={styles.lip} />}

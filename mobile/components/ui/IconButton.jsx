@@ -6,7 +6,7 @@ import Tappable from './Tappable';
 import Text from './Text';
 
 const MAX_COUNT = 99;
-const ICON_COLORS = { plain: 'secondary', hero: 'onHero', filled: 'onBrand', danger: 'danger' };
+const ICON_COLORS = { plain: 'secondary', hero: 'onHero', filled: 'onBrand' };
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   base: {
