@@ -6,6 +6,8 @@ export const sameValue = (a, b) =>
     a.length === b.length &&
     a.every((entry) => b.includes(entry)));
 
+export const isEmpty = (object) => Object.keys(object).length === 0;
+
 /** The values after applying `incoming` to `before`: undefined keeps, and null clears. */
 export function mergeValues(defaults, before, incoming) {
   const values = {};

@@ -1,24 +1,36 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
 import { loadFeatures } from '../features.js';
 import { chunksOf, insertAll, upsertAll } from '../platform/db/helpers.js';
-import { sharedPartKey } from './pair-components.js';
+import { pairComponents, sharedPartKey } from './pair-components.js';
 import { suppliedByPart } from './part-values.js';
 import { planSku } from './plan-sku.js';
 import { skusByCode } from './sku-codes.js';
 import { componentsBySku, readSku } from './sku-rows.js';
 import { saveSuppliers } from './suppliers.js';
 
-async function startBatch(trx, skus, records) {
+/** A record may give only a part's supplier or only its code, and keep the other as stored. */
+const partKeysNamedBy = ({ components = [] }, stored) =>
+  pairComponents(components, stored).pairs.flatMap(
+    ([component, before]) =>
+      sharedPartKey({
+        supplierId: component.supplierId ?? before?.supplierId,
+        partCode: component.partCode ?? before?.partCode,
+      }) ?? [],
+  );
+
+async function startBatch(trx, skus, records, { keptSupplied }) {
   const stored = await componentsBySku(
     trx,
     Array.from(skus.values(), ({ id }) => id),
   );
+  const storedOf = ({ code }) => stored.get(skus.get(matchKey(code))?.id) ?? [];
   const partKeys = new Set([
     ...[...stored.values()].flat().map(({ partKey }) => partKey),
-    ...records.flatMap(({ components = [] }) => components.map(sharedPartKey).filter(Boolean)),
+    ...records.flatMap((record) => partKeysNamedBy(record, storedOf(record))),
   ]);
   return {
     stored,
+    keptSupplied,
     supplied: await suppliedByPart(trx, partKeys),
     skus: [],
     components: [],
@@ -43,8 +55,7 @@ async function writeBatch({ trx, now }, batch) {
 async function saveBatch(change, records, result, onChange) {
   const codes = records.map(({ code }) => code);
   const skus = await skusByCode(change.trx, change.workspaceId, codes);
-  const batch = await startBatch(change.trx, skus, records);
-  batch.keptSupplied = result.keptSupplied;
+  const batch = await startBatch(change.trx, skus, records, result);
   for (const record of records) {
     const row = skus.get(matchKey(record.code));
     if (row?.archivedAt) result.archivedCodes.push(row.code);
@@ -61,7 +72,8 @@ async function saveBatch(change, records, result, onChange) {
 /**
  * Adds and updates SKUs from checked records with distinct codes. A value that is undefined stays
  * as it is, and null clears it. A record is `{ code, components? }` with the values that plan-sku.js
- * lists, and a component has `supplier: { name, contactEmail?, language? }` in place of `supplierId`.
+ * and plan-components.js list, and a component has
+ * `supplier: { name, contactEmail?, language? }` in place of `supplierId`.
  * An archived SKU takes its new values and stays archived.
  *
  * `onChange` hears of each SKU that differs, and `onProgress(done, total)` of each batch.
