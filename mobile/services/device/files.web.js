@@ -1,5 +1,3 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
 import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
 
 import { FileError } from './fileError';
@@ -63,10 +61,13 @@ export const files = {
   },
 
   async sha256(path) {
-    const bytes = new Uint8Array(await (await readBlob(path)).arrayBuffer());
-    // Browsers withhold their own digest from pages on plain HTTP, such as a demo on a LAN.
-    const digest = crypto.subtle ? await crypto.subtle.digest('SHA-256', bytes) : sha256(bytes);
-    return bytesToHex(new Uint8Array(digest));
+    const digest = await crypto.subtle.digest(
+      'SHA-256',
+      await (await readBlob(path)).arrayBuffer(),
+    );
+    return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join(
+      '',
+    );
   },
 
   /** Asks the browser not to clear these files when it is short of space. It may decline. */
