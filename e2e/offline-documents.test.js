@@ -87,17 +87,20 @@ describeInBrowser(
       await button(page, 'Try again').waitFor();
       await screenshots(page, 'storage-interrupted', ['phone']);
 
+      // The app is closed for each change, since an open one may act on it before the restart.
+      await page.goto('about:blank');
       await page.unrouteAll();
       const fetched = [];
       page.on('request', (request) =>
         fetched.push(...(request.url().match(/(?<=\/files\/).*/) ?? [])),
       );
-      await page.reload();
+      await page.goto('./storage');
       await see(page, '2 SKUs are ready');
       assert.deepEqual(fetched, [firstKey]);
 
+      await page.goto('about:blank');
       await addDocuments(server, user, [SECOND]);
-      await Promise.all([page.waitForResponse('**/files/*'), page.reload()]);
+      await Promise.all([page.waitForResponse('**/files/*'), page.goto('./storage')]);
       await see(page, '2 SKUs are ready');
       assert.ok((await contents(page)).includes(fetched[1]));
 

@@ -41,25 +41,25 @@ function photoTests({ server, open }) {
     await page.getByRole('tab', { name: 'Documents', selected: true }).waitFor();
     await button(page, 'Back').click();
 
-    async function handTo(user, warning) {
+    async function signOutAfter(warning) {
       await openTab(page, 'More');
       await button(page, 'Sign out').click();
       await see(page.getByRole('dialog'), warning);
       await inDialog(page, 'Sign out').click();
       await button(page, 'Sign in').waitFor();
-      await page.unrouteAll();
-      await signIn(page, user);
     }
-    await handTo(ben, '1 photo isn’t uploaded yet');
+    await signOutAfter('1 photo isn’t uploaded yet');
+    await page.unrouteAll();
+    await signIn(page, ben);
     await button(page, 'Scan').click();
     await openTab(page, 'Photos');
     await see(page, 'No photos yet');
     assert.equal(await shown(page, 'Torn seal').count(), 0);
     await button(page, 'Back').click();
 
-    const arrival = page.waitForResponse(UPLOADS);
-    await handTo(ana, /^Everything saved for offline use/);
-    await arrival;
+    await signOutAfter(/^Everything saved for offline use/);
+    assert.deepEqual(await stored(), []);
+    await Promise.all([page.waitForResponse(UPLOADS), signIn(page, ana)]);
     const [photo, ...others] = await stored();
     assert.deepEqual([photo.caption, photo.authorId, others], ['Torn seal', ana.user.id, []]);
   });
