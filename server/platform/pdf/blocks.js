@@ -16,9 +16,9 @@ function drawAcross(pdf, cell, { inset = 0, after, ...options }) {
   pdf.y += after;
 }
 
-function heading(pdf, text, size, before) {
-  if (pdf.y > pdf.page.margins.top) pdf.y += before;
-  drawAcross(pdf, { text, size, bold: true, colour: 'accent' }, { after: 3, keep: 70 });
+function heading(pdf, { text }) {
+  if (pdf.y > pdf.page.margins.top) pdf.y += 10;
+  drawAcross(pdf, { text, size: 13, bold: true, colour: 'accent' }, { after: 3, keep: 70 });
 }
 
 function rows(pdf, { rows: entries }) {
@@ -66,8 +66,7 @@ export const BLOCKS = {
     drawAcross(pdf, { text, size: 19, bold: true }, { after: subtitle ? 2 : 10 });
     if (subtitle) drawAcross(pdf, { text: subtitle, size: 10.5, colour: 'muted' }, { after: 12 });
   },
-  heading: (pdf, { text }) => heading(pdf, text, 13, 10),
-  subheading: (pdf, { text }) => heading(pdf, text, 10.5, 6),
+  heading,
   paragraph: (pdf, { text, bold, colour }) =>
     drawAcross(pdf, { text, bold, colour, size: BODY_SIZE }, { after: 7 }),
   note: (pdf, { text, warning }) =>

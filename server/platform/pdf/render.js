@@ -24,7 +24,7 @@ function drawFooters(pdf, footer) {
  * The bytes of a PDF described as plain data, with its text already translated:
  * `{ title, language, createdAt, footer, blocks }`. A block is one of
  *
- *     { type: 'title', text, subtitle? }      { type: 'heading' | 'subheading', text }
+ *     { type: 'title', text, subtitle? }      { type: 'heading', text }
  *     { type: 'paragraph', text, bold?, colour? }      { type: 'note', text, warning? }
  *     { type: 'rows', rows: [{ label, value, depth? }] }      { type: 'pageBreak' }
  *     { type: 'table', columns: [{ title, width?, align? }], rows: [[cell]] }
