@@ -8,6 +8,7 @@ import { call } from '../testing/client.js';
 import { pdfSaying } from '../testing/documents.js';
 import {
   askedAboutRange,
+  newSupplier,
   openPage,
   postAnswer,
   useMailingServer,
@@ -190,6 +191,16 @@ describeOnBoth("the supplier's page", (engine) => {
     assert.deepEqual([state, answer], ['opened', null]);
     const { fileKey } = await server.context.files.put(draftFile);
     assert.equal((await admin.get(`/files/${fileKey}`)).status, 404);
+  });
+
+  test("a visitor can leave the supplier's language, and stays in the one chosen", async () => {
+    const { ask } = await workspaceWithCap(server, { supplier: newSupplier({ language: 'pl' }) });
+    const { answerUrl } = (await ask()).body;
+    assert.match((await openPage(answerUrl)).body, /<html lang="pl">[^]*"\?language=en"/);
+    const inEnglish = `${answerUrl}?language=en`;
+    assert.match((await openPage(inEnglish)).body, /action="\w+\?language=en[^]*Send answer/);
+    const { headers } = await postAnswer(inEnglish, { heavy_metals: '1' });
+    assert.match(headers.get('location'), /\?language=en&done=received$/);
   });
 
   test('an empty or anonymous answer is not taken', async () => {

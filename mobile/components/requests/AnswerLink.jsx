@@ -1,5 +1,5 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
 import { shareLink } from '../../services/device/linkSharing';
 import { toast } from '../../stores/toast';
@@ -34,7 +34,7 @@ const AnswerLink = ({ url }) => {
           icon="open-in-new"
           title={t('link.open')}
           style={grow}
-          onPress={() => openURL(url)}
+          onPress={() => Linking.openURL(url)}
         />
       </Row>
     </Card>

@@ -1,5 +1,6 @@
 import multipart from '@fastify/multipart';
-import { integer, object, text } from '../../platform/schemas.js';
+import { LANGUAGES } from '@packaging-tracker/rules/languages';
+import { integer, object, oneOf, text } from '../../platform/schemas.js';
 import { markOpened } from '../answering.js';
 import { findLink } from '../links.js';
 import { wordingFor } from '../wording.js';
@@ -13,7 +14,7 @@ const optionsFor = (summary) => ({
   schema: {
     summary,
     params: object({ token: text }, ['token']),
-    querystring: object({ page: integer, done: text }),
+    querystring: object({ page: integer, done: text, language: oneOf(LANGUAGES) }),
   },
 });
 
@@ -29,11 +30,13 @@ export default async function pageRoutes(app, context) {
 
   const withVisit = (handle) => async (request, reply) => {
     const link = await findLink(context.db, 'token', request.params.token);
-    const wording = wordingFor(link ?? { language: request.caller.language });
+    const { page, language = link?.language ?? request.caller.language } = request.query;
+    const wording = wordingFor({ ...link, language });
     const wait = await secondsToWait(request, link);
     if (wait) return showNotice(reply.code(429).header('retry-after', wait), wording, 'tooMany');
     if (!link) return showNotice(reply.code(404), wording, 'unknown');
-    return handle(await loadVisit(context, link, request.query.page), request, reply);
+    const reader = { wording, page, browserLanguage: request.caller.language };
+    return handle(await loadVisit(context, link, reader), request, reply);
   };
 
   app.get(

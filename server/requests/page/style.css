@@ -89,6 +89,7 @@ a {
   color: var(--green);
 }
 header .link {
+  padding: 0 10px;
   color: inherit;
 }
 .card {

@@ -3,6 +3,7 @@ import { markOpened, recordAnswers, referElsewhere, saveDraft } from '../answeri
 import { findLink } from '../links.js';
 import { addUploads, MOST_BYTES, readPostedForm } from './posted-form.js';
 import { draftFrom, inputNames, readDraft, readReferral, tickedIn } from './typed.js';
+import { addressOf } from './view.js';
 import { loadVisit, showNotice, showVisit } from './visit.js';
 
 /** Buttons that save the draft and stay at the list of parts, with the pages that each turns. */
@@ -13,7 +14,7 @@ const LIST_BUTTONS = new Map([
   ['previous', -1],
 ]);
 
-const goOn = (reply, { link }, query) => reply.redirect(`${link.token}?${query}`, 303);
+const goOn = (reply, visit, query) => reply.redirect(addressOf(visit, query), 303);
 
 async function refer(context, reply, visit, form) {
   const { texts, contact, problems } = readReferral(form);
@@ -39,8 +40,9 @@ function showProblems(context, reply, visit, problems) {
   return showVisit(context, reply.code(400), { ...visit, page }, { problems: on(page) });
 }
 
-async function refuseAsClosed(context, reply, { link }) {
-  const visit = await loadVisit(context, await findLink(context.db, 'id', link.id));
+async function refuseAsClosed(context, reply, { link, wording, browserLanguage }) {
+  const current = await findLink(context.db, 'id', link.id);
+  const visit = await loadVisit(context, current, { wording, browserLanguage });
   const problems = [{ name: 'part', error: 'partsClosed' }];
   return showVisit(context, reply.code(409), visit, { problems });
 }

@@ -89,7 +89,17 @@ function questionView(wording, question, sheet, input) {
   };
 }
 
-/** Everything that the form's template prints. Addresses are relative, to work behind any proxy. */
+/** Relative, to work behind any proxy. It keeps the language that the visitor chose. */
+export const addressOf = ({ link, wording: { language } }, query) =>
+  `${link.token}?${language === link.language ? '' : `language=${language}&`}${query}`;
+
+/** For a colleague who does not read the supplier's language. Each is named in its own words. */
+const otherLanguages = ({ link, wording, browserLanguage }) =>
+  [...new Set([link.language, browserLanguage, 'en'])]
+    .filter((code) => code !== wording.language)
+    .map((code) => ({ code, name: new Intl.DisplayNames(code, { type: 'language' }).of(code) }));
+
+/** Everything that the form's template prints. */
 export function formView(visit) {
   const { wording, link, sheet, page, draft, files, problems, notices, now, sendsMail } = visit;
   const { t, day } = wording;
@@ -110,7 +120,8 @@ export function formView(visit) {
       ...notices,
       ...(late ? [t('page.late', { date: day(dueAt), lastDate: day(lastAnswerAt(dueAt)) })] : []),
     ],
-    action: `${link.token}?page=${page.number}`,
+    action: addressOf(visit, `page=${page.number}`),
+    languages: otherLanguages(visit),
     startAction: `${link.token}/start`,
     ...partsView(visit),
     questions: page.questions.map((question) => questionView(wording, question, sheet, input)),

@@ -1,12 +1,15 @@
 import { filesOfLink } from '../evidence-files.js';
 import { requestsOfLink } from '../rows.js';
-import { wordingFor } from '../wording.js';
 import { sendPage } from './render.js';
 import { planSheet } from './sheet.js';
 import { formView } from './view.js';
 
 /** All that is behind a link, as one page of the form sees it. */
-export async function loadVisit({ db, clock, config }, link, pageNumber = 1) {
+export async function loadVisit(
+  { db, clock, config },
+  link,
+  { wording, browserLanguage, page = 1 },
+) {
   const [requests, now] = [await requestsOfLink(db, link.id), clock.instant()];
   const sheet = planSheet(requests, now);
   return {
@@ -14,9 +17,10 @@ export async function loadVisit({ db, clock, config }, link, pageNumber = 1) {
     requests,
     now,
     sheet,
-    page: sheet.pages[pageNumber - 1] ?? sheet.pages[0],
+    page: sheet.pages[page - 1] ?? sheet.pages[0],
     draft: JSON.parse(link.draft) ?? { texts: { email: link.contactEmail } },
-    wording: wordingFor(link),
+    wording,
+    browserLanguage,
     sendsMail: Boolean(config.smtpUrl),
   };
 }
