@@ -32,6 +32,8 @@ export function loadPdfEngine() {
 
 export const DOCUMENT_OPTIONS = {
   isEvalSupported: false,
+  // The viewer otherwise sizes every page as soon as the first is drawn, which delays showing it.
+  disableAutoFetch: true,
   cMapUrl: asset('cmaps/'),
   iccUrl: asset('iccs/'),
   standardFontDataUrl: asset('standard_fonts/'),
