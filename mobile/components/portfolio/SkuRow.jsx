@@ -18,6 +18,7 @@ const SkuRow = ({ sku, today, open, ticked, onPress, onLongPress }) => {
   const { t } = useTranslation('portfolio');
   const selecting = ticked !== undefined;
   const largeText = useLargeText();
+  const lines = largeText ? undefined : 2;
   const grade = <GradeChip grade={sku.grade} />;
   return (
     <Card
@@ -31,10 +32,10 @@ const SkuRow = ({ sku, today, open, ticked, onPress, onLongPress }) => {
       <Row gap="md">
         {!largeText && grade}
         <Column gap={null} grow>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={lines}>
             {sku.name}
           </Text>
-          <Text color="secondary" numberOfLines={2}>
+          <Text color="secondary" numberOfLines={lines}>
             {[sku.code, marketsIn(sku)].filter(Boolean).join(' · ')}
           </Text>
         </Column>
