@@ -41,10 +41,10 @@ const ADDRESSES = {
   '/lessons/[id]': ({ courses }) => [`/lessons/${courses[0].lessons[0].id}`],
   '/quiz/[id]': ({ courses }) => [`/quiz/${courses[0].id}`],
   '/report': () => ['/report', '/report?market=DE'],
-  '/requests/[id]': ({ request }) => [`/requests/${request.id}`],
-  '/requests/new': ({ gaps }) => [`/requests/new?componentId=${gaps[1].id}`],
-  '/sku/[id]': ({ sku, gaps }) => [
-    `/sku/${gaps[0].skuId}?tab=photos`,
+  '/requests/[id]': ({ requests }) => requests.map(({ id }) => `/requests/${id}`),
+  '/requests/new': ({ gap }) => [`/requests/new?componentId=${gap.id}`],
+  '/sku/[id]': ({ sku, gapped }) => [
+    `/sku/${gapped.id}?tab=photos`,
     `/sku/${sku.id}`,
     `/sku/${sku.id}?tab=history`,
   ],
@@ -92,25 +92,17 @@ async function findRecords() {
   const rows = await api.getAll('/skus');
   const detail = ({ id }) => api.get(`/skus/${id}`);
   const sku = await detail(rows.find(({ code }) => code === 'SKU-1042'));
-  const withGaps = await Promise.all(
-    rows
-      .filter((row) => row.hasGaps)
-      .slice(0, 9)
-      .map(detail),
-  );
-  const parts = withGaps.flatMap(({ id, components }) =>
-    components.map((part) => ({ ...part, skuId: id })),
-  );
-  const askable = parts.filter((part) => part.supplierId && part.missingFields.length > 0);
-  const gaps = [askable[0], askable.find((part) => part.supplierId !== askable[0].supplierId)];
-  const { id: componentId, supplierId } = gaps[0];
+  const gapped = await detail(rows.find(({ hasGaps }) => hasGaps));
+  const requests = await api.getAll('/supplier-requests');
   const fireAt = new Date(Date.now() + 3_600_000);
   await api.post('/reminders', { title: 'Chase the cap', fireAt, skuId: sku.id });
   await api.post('/assistant', { question: 'Which article covers substance restrictions?' });
   return {
     sku,
-    gaps,
-    request: await api.post('/supplier-requests', { componentId, supplierId }),
+    gapped,
+    gap: gapped.components.find(({ missingFields }) => missingFields.length > 0),
+    // One in each state.
+    requests: [...new Map(requests.map((request) => [request.state, request])).values()],
     courses: await api.getAll('/courses'),
     step: (await api.get('/action-plan')).items[0],
   };
