@@ -1,73 +1,34 @@
 import assert from 'node:assert/strict';
-import { it } from 'node:test';
-import axe from 'axe-core';
-import { declaration, JAR, openDocument, stock } from './support/documents.js';
-import { button, describeInBrowser, openTab, see, signIn } from './support/index.js';
-import { SMALL_PORTFOLIO } from './support/records.js';
+import { readdirSync } from 'node:fs';
+import { after, before, describe, it } from 'node:test';
+import { skipWithout } from '../server/testing/needs.js';
+import { useServer } from '../server/testing/server.js';
+import { addCompany } from './screens/company.js';
+import { CAMERA, sweep } from './screens/sweep.js';
+import { chromiumPath, launchChromium } from './support/chromium.js';
 
-async function assertAccessible(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() =>
-    window.axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21aa'] }),
-  );
-  const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  assert.deepEqual(found, []);
-}
+// The hardest case for layout. `npm run screens` takes every other size, language and state.
+const HARDEST = { language: 'de', textScale: 2, widths: [360], schemes: ['light', 'dark'] };
 
-describeInBrowser('accessibility', ({ server, open }) => {
-  for (const colorScheme of ['light', 'dark']) {
-    it(`finds no WCAG AA fault on the main screens, in ${colorScheme}`, async () => {
-      const page = await open(null, { colorScheme });
-      const check = async (text) => {
-        await see(page, text);
-        await assertAccessible(page);
-      };
-      await check('Sign in');
-      await signIn(page, await server.workspace(SMALL_PORTFOLIO));
-      await check('Why this step?');
-      await openTab(page, 'More');
-      await check('Sign out');
-      await openTab(page, 'Portfolio');
-      await check('Coffee pouch');
-      await button(page, 'Filters').click();
-      await check('Needs attention');
-      await button(page, 'Close').click();
-      await page.getByRole('button', { name: /Vinegar bottle/ }).click();
-      await check('Components');
-      for (const [path, text] of [
-        ['why', 'Comes first'],
-        ['action-plan', 'Step 2'],
-        ['deadlines', 'days left'],
-      ]) {
-        await page.goto(path);
-        await check(text);
-      }
-    });
+const routes = readdirSync(new URL('../mobile/app', import.meta.url), { recursive: true })
+  .filter((file) => file.endsWith('.jsx') && !/_layout|\+not-found/.test(file))
+  .map((file) => file.replace(/\(\w+\)\/|\/?index\b|\.jsx$/g, ''));
 
-    it(`finds none in scanning, reading and sharing, in ${colorScheme}`, async () => {
-      const { user, sku } = await stock(server, [
-        declaration('Draft'),
-        { sku_code: JAR.code, kind: 'dossier' },
-      ]);
-      const page = await open(user, { path: `sku/${sku.id}`, colorScheme });
-      const check = async (text) => {
-        await see(page, text);
-        await assertAccessible(page);
-      };
-      await check('Keep offline');
-      await openDocument(page, 'Draft');
-      await check('Page 1 of 1');
-      await button(page, 'Share').click();
-      await check('Share a draft?');
-      for (const [path, text] of [
-        [`sku/${sku.id}?tab=history`, 'Added to the portfolio'],
-        [`evidence-pack?skus=${sku.id}`, 'Share the pack'],
-        ['storage', 'Opened earlier'],
-        ['scan', 'SKU code or barcode'],
-      ]) {
-        await page.goto(path);
-        await check(text);
-      }
-    });
-  }
+const skip = skipWithout(chromiumPath, 'Chromium on the PATH or at CHROMIUM_PATH');
+
+describe('every screen, on a small phone with large German text', { skip }, () => {
+  const server = useServer();
+  let browser;
+  before(async () => (browser = await launchChromium(CAMERA)));
+  after(() => browser.close());
+
+  it('is in the sweep, and has no fault of layout or access', async () => {
+    const { faults, paths } = await sweep(browser, server, await addCompany(server), HARDEST);
+    assert.equal(faults.length, 0, faults.join('\n'));
+
+    const visited = (route) =>
+      paths.some((path) => new RegExp(`^${route.replace(/\[\w+\]/g, '[^/]+')}$`).test(path));
+    const missed = routes.filter((route) => !visited(route));
+    assert.deepEqual(missed, [], `Add a scene to e2e/screens/scenes.js for: ${missed}`);
+  });
 });

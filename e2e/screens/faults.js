@@ -62,7 +62,13 @@ async function measureLayout() {
       .some((each) => getComputedStyle(each).position === 'absolute');
     const inline = getComputedStyle(node).display === 'inline';
     const holders = placed || inline ? [] : upTo('X').filter(drawn).map(box);
-    if (holders.some((holder) => spillsSideways(box(node), holder))) report('overflows', node);
+    // A negative margin reaches into its holder's padding on purpose.
+    const { marginLeft, marginRight } = getComputedStyle(node);
+    const reach = (margin) => Math.max(-parseFloat(margin), 0);
+    const left = box(node).left + reach(marginLeft);
+    const right = box(node).right - reach(marginRight);
+    if (holders.some((holder) => spillsSideways({ left, right }, holder)))
+      report('overflows', node);
     const pinned = !scrollers.some((scroller) => scroller.contains(node));
     if (pinned && spillsDown(box(node), screen)) report('off the screen', node);
   }
