@@ -22,6 +22,18 @@ async function choosePhoto(page, t) {
   await button(page, t('photos:save')).click({ trial: true });
 }
 
+const addRefusedPhoto = (sku) => async (page, t) => {
+  const refusal = { status: 409, json: { code: 'full', message: 'There is no room for it.' } };
+  await page.route('**/skus/*/photos', (route) => route.fulfill(refusal));
+  await page.goto(`./add-photo?sku=${sku.id}&code=${sku.code}`);
+  await choosePhoto(page, t);
+  await button(page, t('photos:save')).click();
+  await button(page, t('photos:save')).waitFor({ state: 'detached' });
+  await page.goto('./unsent-photos');
+  await page.getByText(refusal.json.message).waitFor();
+  await page.unroute('**/skus/*/photos');
+};
+
 const answerQuiz = (count) => async (page, t) => {
   for (let left = count - 1; left >= 0; left -= 1) {
     await page.getByRole('radio').first().click();
@@ -78,6 +90,8 @@ export function scenesFor({ sku, answered, sent, reminder, step, course }) {
     ['deadlines', 'deadlines'],
     ['notifications', 'notifications'],
     ['reports', 'reports'],
+    ['report', 'report', pdf],
+    ['worksheet', 'report?market=DE'],
 
     ['portfolio', 'portfolio'],
     ['filters', null, press('portfolio:filter.title'), dialog],
@@ -99,6 +113,7 @@ export function scenesFor({ sku, answered, sent, reminder, step, course }) {
     ['photo-chosen', null, choosePhoto],
     ['photo-saved', null, press('photos:save'), see('photos:uploaded')],
     ['viewer-photo', null, openPhoto, (page, t) => button(page, t('viewer:zoomIn')).waitFor()],
+    ['unsent-photos', null, addRefusedPhoto(sku)],
     ['viewer', document('dossier'), pdf],
     ['go-to-page', null, pressText(/1.*3/), dialog],
     ['viewer-expired', document('doc'), pdf],
@@ -108,6 +123,7 @@ export function scenesFor({ sku, answered, sent, reminder, step, course }) {
     ['viewer-passport', document('dpp'), see('viewer:passport.outline')],
     ['share-passport', null, press('viewer:share'), see('share:passport.title')],
     ['evidence-pack', `evidence-pack?skus=${sku.id}`],
+    ['pack-language', null, (page, t) => pressText(t('pack:language.title'))(page), dialog],
     ['storage', 'storage'],
 
     ['requests', 'requests'],
