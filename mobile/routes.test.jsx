@@ -20,7 +20,7 @@ jest.mock('expo-camera', () => ({
 }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
-const PATIENTLY = { timeout: 60_000, interval: 20 };
+const PATIENTLY = { timeout: 60_000, interval: 50 };
 // From react-native-modal, in development only.
 const HARMLESS = /^InteractionManager has been deprecated/;
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
@@ -62,18 +62,32 @@ let records;
 
 const resize = (size) => act(() => Dimensions.set({ window: size, screen: size }));
 
+// Testing Library's queries take several times as long on a tree of this size.
+const wordsIn = (tree) =>
+  [tree]
+    .flat()
+    .flatMap((node) =>
+      typeof node === 'string'
+        ? [node]
+        : [
+            node.props.accessibilityLabel ?? node.props['aria-label'],
+            ...wordsIn(node.children ?? []),
+          ],
+    );
+
 /** Waits until all is loaded, and then holds the screen to a phone's rules. */
 async function expectSound() {
-  await waitFor(() => {
-    expect(server.isBusy() || queryClient.isFetching() > 0).toBe(false);
-    expect(screen.queryByLabelText(i18n.t('loading'))).toBeNull();
+  const tree = await waitFor(() => {
+    if (server.isBusy() || queryClient.isFetching() > 0) throw new Error('Still fetching');
+    const drawn = screen.toJSON();
+    if (wordsIn(drawn).includes(i18n.t('loading'))) throw new Error('Still loading');
+    return drawn;
   }, PATIENTLY);
-  const tree = screen.toJSON();
   const failures = ['failed.title', 'offline.title', 'errors.unexpected'].map((key) => i18n.t(key));
   expect([
     ...complaints.splice(0).filter((complaint) => !HARMLESS.test(complaint)),
     ...nativeFaults(tree),
-    ...failures.filter((text) => screen.queryByText(text)),
+    ...wordsIn(tree).filter((words) => failures.includes(words)),
   ]).toEqual([]);
 }
 
