@@ -7,8 +7,32 @@ import { addCompany } from './screens/company.js';
 import { CAMERA, sweep } from './screens/sweep.js';
 import { chromiumPath, launchChromium } from './support/chromium.js';
 
+const MAIN_SCENES = [
+  'sign-in',
+  'home',
+  'why',
+  'action-plan',
+  'deadlines',
+  'portfolio',
+  'filters',
+  'scanner',
+  'sku',
+  'sku-history',
+  'viewer',
+  'share-question',
+  'evidence-pack',
+  'storage',
+  'more',
+];
+
 // The hardest case for layout. `npm run screens` takes every other size, language and state.
-const HARDEST = { language: 'de', textScale: 2, widths: [360], schemes: ['light', 'dark'] };
+const HARDEST = {
+  language: 'de',
+  textScale: 2,
+  widths: [360],
+  schemes: ['light', 'dark'],
+  inEveryScheme: (scene) => MAIN_SCENES.includes(scene),
+};
 
 const routes = readdirSync(new URL('../mobile/app', import.meta.url), { recursive: true })
   .filter((file) => file.endsWith('.jsx') && !/_layout|\+not-found/.test(file))

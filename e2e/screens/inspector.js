@@ -35,6 +35,7 @@ const heightOutOfSight = () =>
  */
 export async function openInspector(browser, server, setup) {
   const { language, textScale = 1, widths, schemes = ['light'], state, folder } = setup;
+  const { inEveryScheme = () => true } = setup;
   const t = translator(language);
   const faults = [];
   const narrowest = { width: widths[0], height: HEIGHTS[widths[0]] };
@@ -71,7 +72,7 @@ export async function openInspector(browser, server, setup) {
     for (const width of widths.toReversed()) {
       await page.setViewportSize({ width, height: HEIGHTS[width] });
       await check(name, schemes[0], layoutFaults, axeFaults);
-      for (const colorScheme of schemes.slice(1)) {
+      for (const colorScheme of inEveryScheme(name) ? schemes.slice(1) : []) {
         await page.emulateMedia({ colorScheme });
         await check(name, colorScheme, contrastFaults);
         await page.emulateMedia({ colorScheme: schemes[0] });
