@@ -44,10 +44,11 @@ function searchListed(entries, text) {
   const gtins = new Map(items.map((item) => [item.padStart(14, '0'), item]));
   const matched = new Set();
   const skus = [];
-  for (const { sku, code } of entries) {
-    const hits = [codes.get(code), ...sku.gtins.map((gtin) => gtins.get(gtin))].filter(Boolean);
-    for (const item of hits) matched.add(item);
-    if (hits.length > 0) skus.push(sku);
+  const isListed = ({ sku, code }) => codes.has(code) || sku.gtins.some(gtins.has, gtins);
+  for (const { sku, code } of entries.filter(isListed)) {
+    matched.add(codes.get(code));
+    for (const gtin of sku.gtins) matched.add(gtins.get(gtin));
+    skus.push(sku);
   }
   return skus.length > 0 ? { skus, unmatched: items.filter((item) => !matched.has(item)) } : null;
 }
