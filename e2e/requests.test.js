@@ -9,7 +9,7 @@ import {
   skuWith,
   workspaceWithCap,
 } from '../server/testing/requests.js';
-import { button, describeInBrowser, screenshots, see, shown } from './support/index.js';
+import { button, describeInBrowser, openTab, screenshots, see, shown } from './support/index.js';
 
 const inbox = await startMailServer();
 after(() => inbox.close());
@@ -142,7 +142,10 @@ describeInBrowser(
       await postAnswer((await ask()).body.answerUrl, inputs);
       const page = await open(admin, { path: `sku/${(await skuByCode(admin, 'S1')).id}` });
       await see(page, 'Supplier requests');
-      await page.goto('./requests');
+      await button(page, 'Back').click();
+      await openTab(page, 'More');
+      await page.getByRole('button', { name: /^Requests/ }).click();
+      await page.getByRole('searchbox', { name: 'Search part or supplier' }).waitFor();
       await see(page, 'Article 5 flag');
       await page.context().setOffline(true);
 

@@ -67,17 +67,18 @@ async function present({ db, config }, rows, caller) {
       at,
       contact,
     }));
-    presented.push({
-      ...shown,
-      ...link,
-      delivery: deliveryOf(config, status),
-      deliveryError: error,
-      affectedCount: review === 'accepted' ? helpedCount : skuCountOf(request.partKey),
-      gapOpen: skuCountOf(request.partKey) > 0,
-      answerUrl: seesLink(caller, link.authorId) ? answerUrl(config, token) : null,
-      answer: request.answer && (await presentAnswer(db, request)),
-      timeline: [...request.timeline, ...referred].sort((a, b) => a.at.localeCompare(b.at)),
-    });
+    // A second spread here would take V8's slow path, on the list's every row.
+    presented.push(
+      Object.assign(shown, link, {
+        delivery: deliveryOf(config, status),
+        deliveryError: error,
+        affectedCount: review === 'accepted' ? helpedCount : skuCountOf(request.partKey),
+        gapOpen: skuCountOf(request.partKey) > 0,
+        answerUrl: seesLink(caller, link.authorId) ? answerUrl(config, token) : null,
+        answer: request.answer && (await presentAnswer(db, request)),
+        timeline: [...request.timeline, ...referred].sort((a, b) => a.at.localeCompare(b.at)),
+      }),
+    );
   }
   return presented;
 }
