@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
 import { guardFormula } from '../imports/tables/formula-guard.js';
 import { translator, wordingIn } from '../platform/i18n.js';
@@ -63,7 +64,11 @@ function eprReport(market, sheet, setting) {
 }
 
 /** A report for each market's sheet, in the order of their titles, each with its file's `content`. */
-export const eprReports = ({ sheets, workspace }, language) =>
-  Array.from(sheets, ([market, sheet]) => eprReport(market, sheet, { workspace, language })).sort(
-    (a, b) => a.title.localeCompare(b.title, language),
-  );
+export async function eprReports({ sheets, workspace }, language) {
+  const reports = [];
+  for (const [market, sheet] of sheets) {
+    await letOthersRun();
+    reports.push(eprReport(market, sheet, { workspace, language }));
+  }
+  return reports.sort((a, b) => a.title.localeCompare(b.title, language));
+}

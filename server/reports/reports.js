@@ -17,7 +17,7 @@ async function makeEdition(context, caller) {
   const facts = await reportFacts(context, caller);
   const { workspace, generatedAt } = facts;
   const edition = editionOf({ workspace, language });
-  const made = [await baselineReport(facts, language), ...eprReports(facts, language)];
+  const made = [await baselineReport(facts, language), ...(await eprReports(facts, language))];
   const rows = [];
   for (const [position, { content, ...report }] of made.entries()) {
     const { fileKey, bytes } = await context.files.put(content);
