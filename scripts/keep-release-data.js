@@ -25,10 +25,15 @@ const DERIVED =
   /^(findings|citations|summary|title|body|fileName|answerUrl|revision|syncToken|complian.*)$/;
 
 async function repliesTo(admin) {
-  const details = (await admin.all('/skus')).flatMap(({ id }) => [`/skus/${id}`, `/skus/${id}/history`]);
+  const details = (await admin.all('/skus')).flatMap(({ id }) => [
+    `/skus/${id}`,
+    `/skus/${id}/history`,
+  ]);
   const replies = {};
   for (const route of [...LISTS, ...details]) replies[route] = (await admin.get(route)).body;
-  return JSON.parse(JSON.stringify(replies, (name, value) => (DERIVED.test(name) ? undefined : value)));
+  return JSON.parse(
+    JSON.stringify(replies, (name, value) => (DERIVED.test(name) ? undefined : value)),
+  );
 }
 
 async function assertNoTableIsEmpty(db) {
@@ -62,7 +67,10 @@ try {
     await cp(path.join(env.DATA_DIR, name), path.join(folder, 'data', name), { recursive: true });
   const filepath = path.join(folder, 'expected.json');
   const style = await prettier.resolveConfig(filepath);
-  await writeFile(filepath, await prettier.format(JSON.stringify(expected), { ...style, filepath }));
+  await writeFile(
+    filepath,
+    await prettier.format(JSON.stringify(expected), { ...style, filepath }),
+  );
   console.log(`Wrote ${path.relative(root, folder)}.`);
 } finally {
   await server.close();

@@ -22,13 +22,13 @@ const env = {
 export const expo = (cwd, ...args) =>
   assert.ok(node([cli, ...args], { cwd, env, stdio: ['ignore', 2, 2] }), `expo ${args[0]} failed`);
 
-/** Exports both Hermes bundles as release builds ship them, and gives `{ ios, android }` in MB. */
+/** Exports both Hermes bundles at their largest, with debug tables, and gives `{ ios, android }` in MB. */
 export function bundleSizes() {
   // Expo exports only to a folder inside the project.
   const output = path.join(mobile, '.expo/native-bundles');
   const platforms = ['--platform', 'ios', '--platform', 'android'];
   try {
-    expo(mobile, 'export', ...platforms, '--source-maps', '--output-dir', output);
+    expo(mobile, 'export', ...platforms, '--output-dir', output);
     const { fileMetadata } = JSON.parse(fs.readFileSync(path.join(output, 'metadata.json')));
     const megabytes = ({ bundle }) => fs.statSync(path.join(output, bundle)).size / 1e6;
     return { ios: megabytes(fileMetadata.ios), android: megabytes(fileMetadata.android) };
