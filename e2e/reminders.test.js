@@ -70,14 +70,21 @@ describeInBrowser('reminders', ({ server, open }) => {
     assert.deepEqual(await user.all('/reminders'), []);
   });
 
-  it('keeps the input of a save that failed', async () => {
+  it('keeps the input of a save that failed, and saves it once', async () => {
     const { page, user } = await openReminders('granted');
     const refusal = { status: 409, json: { code: 'too_many_reminders', message: 'No room left.' } };
     await page.route(`${server.url}/reminders`, (route) => route.fulfill(refusal), { times: 1 });
     await button(page, 'Save reminder').click();
     await see(page, 'No room left.');
+
+    const replyIsLost = (route) => route.fetch().then(() => route.fulfill({ status: 504 }));
+    await page.route(`${server.url}/reminders`, replyIsLost, { times: 1 });
+    const lost = page.waitForResponse((response) => response.status() === 504);
+    await button(page, 'Save reminder').click();
+    await lost;
     await save(page);
-    assert.equal((await user.all('/reminders'))[0].title, 'Call the mill');
+    const titles = (await user.all('/reminders')).map(({ title }) => title);
+    assert.deepEqual(titles, ['Call the mill']);
   });
 
   it('no longer rings after sign-out', async () => {

@@ -1,5 +1,6 @@
 import { ringTimes } from '@packaging-tracker/rules/reminders';
-import { useEffect } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { reminders } from '../services/api/reminders';
@@ -24,11 +25,15 @@ const replaceStored = (id, ...replacement) =>
       .sort((a, b) => Date.parse(a.fireAt) - Date.parse(b.fireAt)),
   );
 
-export const useSaveReminder = () =>
-  useServerAction(reminders.save, {
-    reloads: [KEY],
-    onSuccess: (saved) => replaceStored(saved.id, saved),
-  });
+/** Changes `reminder`, or adds one under an id of its own, so that saving again makes no second. */
+export function useSaveReminder(reminder) {
+  const [newId] = useState(randomUUID);
+  return useServerAction(
+    (fields) =>
+      reminder ? reminders.change(reminder.id, fields) : reminders.add({ id: newId, ...fields }),
+    { reloads: [KEY], onSuccess: (saved) => replaceStored(saved.id, saved) },
+  );
+}
 
 export const useDeleteReminder = () =>
   useServerAction(reminders.remove, {

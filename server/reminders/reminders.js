@@ -61,10 +61,27 @@ const inTurn = (context, userId, work) =>
 export const listReminders = ({ db }, userId) =>
   remindersOf(db, userId).orderBy('fireAt').orderBy('reminders.id').execute();
 
-export const createReminder = (outer, userId, input) =>
+async function replace(context, before, input) {
+  const { db } = context;
+  const { id, userId } = before;
+  const row = await checked(context, userId, input, before);
+  await db.updateTable('reminders').set(row).where('id', '=', id).execute();
+  return requireReminder(db, userId, id);
+}
+
+/** A caller that names the `id` can send again after a lost reply, and still has one reminder. */
+export const createReminder = (outer, userId, { id = newId(), ...input }) =>
   inTurn(outer, userId, async (context) => {
     const { db } = context;
-    const row = { id: newId(), userId, ...(await checked(context, userId, input)) };
+    const before = await db
+      .selectFrom('reminders')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (before && before.userId !== userId) throw notFound();
+    if (before) return replace(context, before, input);
+
+    const row = { id, userId, ...(await checked(context, userId, input)) };
     const { held } = await db
       .selectFrom('reminders')
       .select(({ fn }) => fn.countAll().as('held'))
@@ -72,16 +89,13 @@ export const createReminder = (outer, userId, input) =>
       .executeTakeFirst();
     if (Number(held) >= REMINDER_LIMITS.perUser) throw refuse('too_many_reminders', 409);
     await db.insertInto('reminders').values(row).execute();
-    return requireReminder(db, userId, row.id);
+    return { ...(await requireReminder(db, userId, id)), created: true };
   });
 
 export const changeReminder = (outer, userId, id, changes) =>
   inTurn(outer, userId, async (context) => {
-    const { db } = context;
-    const before = await requireReminder(db, userId, id);
-    const row = await checked(context, userId, { ...before, ...changes }, before);
-    await db.updateTable('reminders').set(row).where('id', '=', id).execute();
-    return requireReminder(db, userId, id);
+    const before = await requireReminder(context.db, userId, id);
+    return replace(context, before, { ...before, ...changes });
   });
 
 export async function deleteReminder({ db }, userId, id) {

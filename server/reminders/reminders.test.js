@@ -36,6 +36,16 @@ describeOnBoth('reminders', (engine) => {
     assert.deepEqual(await user.all('/reminders'), [changed.body]);
   });
 
+  it('are not doubled by a second save after a lost reply', async () => {
+    const [user, stranger] = [await server.workspace(), await server.workspace()];
+    const id = `mine-${user.workspaceId}`;
+    assert.equal((await user.post('/reminders', draft({ id }))).status, 201);
+    const again = await user.post('/reminders', draft({ id, title: 'Call the printer' }));
+    assert.deepEqual([again.status, again.body.title], [200, 'Call the printer']);
+    assert.equal((await stranger.post('/reminders', draft({ id }))).status, 404);
+    assert.deepEqual(await user.all('/reminders'), [again.body]);
+  });
+
   it('refuse bad input, and store nothing', async () => {
     const user = await server.workspace(TRAY);
     const stranger = await server.workspace(TRAY);

@@ -45,12 +45,14 @@ export default function routes(app, context) {
   app.post(
     '/reminders',
     signedIn({
-      summary: 'Sets a reminder',
-      body: object(fields, ['title', 'fireAt']),
-      response: { 201: reminder },
+      summary: 'Sets a reminder. The same `id` again replaces it',
+      body: object({ id, ...fields }, ['title', 'fireAt']),
+      response: { 200: reminder, 201: reminder },
     }),
-    async ({ caller, body }, reply) =>
-      reply.code(201).send(await createReminder(context, caller.user.id, body)),
+    async ({ caller, body }, reply) => {
+      const { created, ...saved } = await createReminder(context, caller.user.id, body);
+      return reply.code(created ? 201 : 200).send(saved);
+    },
   );
 
   app.patch(

@@ -20,7 +20,7 @@ import WhenFields from './WhenFields';
 const ReminderForm = ({ reminder }) => {
   const { t } = useTranslation('reminders');
   const online = useOnline();
-  const save = useSaveReminder();
+  const save = useSaveReminder(reminder);
   const remove = useDeleteReminder();
   const scroller = useRef(null);
   const form = useFormik({

@@ -41,7 +41,6 @@ export const schemaFor = (t, reminder) =>
   });
 
 export const fieldsOf = (values, reminder) => ({
-  id: reminder?.id,
   title: values.title.trim(),
   fireAt: keepsTime(values, reminder) ? undefined : fireAtOf(values).toISOString(),
   leadMinutes: values.leadMinutes,

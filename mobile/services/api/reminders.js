@@ -2,7 +2,7 @@ import { api } from './client';
 
 export const reminders = {
   list: () => api.getAll('/reminders'),
-  save: ({ id, ...fields }) =>
-    id ? api.patch(`/reminders/${id}`, fields) : api.post('/reminders', fields),
+  add: (reminder) => api.post('/reminders', reminder),
+  change: (id, fields) => api.patch(`/reminders/${id}`, fields),
   remove: (id) => api.delete(`/reminders/${id}`),
 };
