@@ -105,3 +105,9 @@ export function postAnswer(url, inputs, files = {}) {
   }
   return call(url, 'POST', '', { body });
 }
+
+/** The values of the ticked boxes of that name, in a page. */
+export const ticked = (html, name) =>
+  [...html.matchAll(new RegExp(`name="${name}" value="([^"]*)" checked`, 'g'))].map(
+    (match) => match[1],
+  );
