@@ -39,7 +39,7 @@ describeInBrowser('reports', ({ server, open }) => {
       const [baseline] = await user.all('/reports');
       const { name, bytes } = await receive(page, button(page, 'Share'));
       assert.equal(name, 'EPR_DE_2026.csv');
-      assert.match(String(bytes), /Total,300\.000/);
+      assert.match(String(bytes), /Glass,300\.000/);
 
       while (!String(await filesOnDevice(page)).includes(baseline.fileKey));
       await page.context().setOffline(true);

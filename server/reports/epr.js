@@ -3,42 +3,36 @@ import { stringify } from 'csv-stringify/sync';
 import { guardFormula } from '../imports/tables/formula-guard.js';
 import { translator, wordingIn } from '../platform/i18n.js';
 
-const OMISSIONS_LISTED = 20;
+const OMISSIONS_LISTED = 100;
 const COLUMNS = [
-  ...['market', 'year', 'period', 'material_category', 'material', 'weight_kg', 'sku_code'],
-  ...['company', 'generated_on'],
+  ...['market', 'year', 'material_category', 'material', 'weight_kg'],
+  ...['period', 'company', 'generated_on'],
 ];
 
-function csvOf({ market, year, partial, rows, totalKg }, omitted, { workspace, language }) {
+// No row of totals: whoever adds up the weights would count it twice.
+function csvOf({ market, year, partial, rows, omittedCount }, { workspace, language }) {
   const t = translator(language);
   const [decimal, delimiter] = language === 'en' ? ['.', ','] : [',', ';'];
-  const kilograms = (weight) => weight?.toFixed(3).replace('.', decimal);
-  const lines = [
-    ...rows.map(({ category, material, weightKg }) => [
-      category,
-      material,
-      kilograms(weightKg),
-      '',
-    ]),
-    ['total', t('reports:total'), kilograms(totalKg), ''],
-    ...omitted.map(({ code, note }) => ['omitted', note, '', guardFormula(code)]),
-  ];
-  const before = [market, year, partial ? 'partial_year' : 'full_year'];
-  const after = [guardFormula(workspace.name), workspace.assessedOn];
-  const table = [COLUMNS, ...lines.map((line) => [...before, ...line, ...after])];
+  const lines = rows.map(({ category, material, weightKg }) => [
+    category,
+    material,
+    weightKg.toFixed(3).replace('.', decimal),
+  ]);
+  if (omittedCount > 0) {
+    lines.push(['omitted', t('reports:omitted.count', { number: omittedCount }), '']);
+  }
+  const period = partial ? 'partial_year' : 'full_year';
+  const about = [period, guardFormula(workspace.name), workspace.assessedOn];
+  const table = [COLUMNS, ...lines.map((line) => [market, year, ...line, ...about])];
   return Buffer.from(stringify(table, { bom: true, delimiter, record_delimiter: 'windows' }));
 }
 
 function eprReport(market, sheet, setting) {
   const t = translator(setting.language);
-  const { year, partial } = sheet;
+  const { year, partial, omitted } = sheet;
   const weights = [...sheet.grams]
     .sort(([a], [b]) => (a ?? Infinity) - (b ?? Infinity))
     .map(([number, grams]) => [String(number ?? 'unclassified'), Math.round(grams)]);
-  const omitted = sheet.omitted.map(({ lacks, ...sku }) => ({
-    ...sku,
-    note: t(`reports:omitted.${lacks}`),
-  }));
   // With nothing counted, a total of 0 would say that nothing was sold.
   const unknown = weights.length === 0 && omitted.length > 0;
   const country = wordingIn(setting.language).format.countries([market]);
@@ -58,9 +52,11 @@ function eprReport(market, sheet, setting) {
     })),
     totalKg: unknown ? null : weights.reduce((sum, [, grams]) => sum + grams, 0) / 1000,
     omittedCount: omitted.length,
-    omitted: omitted.slice(0, OMISSIONS_LISTED),
+    omitted: omitted
+      .slice(0, OMISSIONS_LISTED)
+      .map(({ lacks, ...sku }) => ({ ...sku, note: t(`reports:omitted.${lacks}`) })),
   };
-  return { ...report, content: csvOf(report, omitted, setting) };
+  return { ...report, content: csvOf(report, setting) };
 }
 
 /** A report for each market's sheet, in the order of their titles, each with its file's `content`. */

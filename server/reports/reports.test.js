@@ -17,6 +17,7 @@ import { csvFile } from '../testing/table-files.js';
 
 const example = (name) => fileURLToPath(new URL(`../../examples/${name}.csv`, import.meta.url));
 const rowsOf = (bytes) => parse(bytes, { bom: true, columns: true });
+const ONE_OMITTED = 'omitted SKUs that lack a weight or a volume: 1';
 const JAR = { name: 'Jar', materialCategory: 1, weightG: 150 };
 
 describeOnBoth('reports', (engine) => {
@@ -36,26 +37,21 @@ describeOnBoth('reports', (engine) => {
     const rows = rowsOf((await admin.get(`/files/${fileKey}`)).body);
     return [
       fileName,
-      ...rows.map((row) => `${row.material_category} ${row.weight_kg}${row.sku_code}`),
+      ...rows.map((row) => `${row.material_category} ${row.weight_kg || row.material}`),
     ];
   }
 
   it("count a supplier's weight only while it is accepted", async () => {
     const part = { materialCategory: 12, quantity: 2, missingFields: ['weight'] };
-    const admin = await server.workspace([skuWith('=A', [cap(newSupplier(), part), JAR])]);
-    await loadVolumes(admin, '=A,DE,2026,1000');
-    const [{ id: componentId, supplierId }] = (await skuByCode(admin, '=A')).components;
+    const admin = await server.workspace([skuWith('A', [cap(newSupplier(), part), JAR])]);
+    await loadVolumes(admin, 'A,DE,2026,1000');
+    const [{ id: componentId, supplierId }] = (await skuByCode(admin, 'A')).components;
     const { body: request } = await admin.post('/supplier-requests', { componentId, supplierId });
     await postAnswer(request.answerUrl, { 'weight-1': '2,4' });
-    const without = ['EPR_DE_2026_incomplete.csv', '1 150.000', 'total 150.000', "omitted '=A"];
+    const without = ['EPR_DE_2026_incomplete.csv', '1 150.000', ONE_OMITTED];
     assert.deepEqual(await sheetOf(admin, 'DE'), without);
     await acceptAnswer(server.context, request.id);
-    assert.deepEqual(await sheetOf(admin, 'DE'), [
-      'EPR_DE_2026.csv',
-      '1 150.000',
-      '12 4.800',
-      'total 154.800',
-    ]);
+    assert.deepEqual(await sheetOf(admin, 'DE'), ['EPR_DE_2026.csv', '1 150.000', '12 4.800']);
     await rejectAnswer(server.context, request.id, { reason: 'Wrong part' });
     assert.deepEqual(await sheetOf(admin, 'DE'), without);
   });
@@ -69,12 +65,12 @@ describeOnBoth('reports', (engine) => {
     const admin = await server.workspace(records);
     await loadVolumes(admin, 'SOLD,DE,2026,10', 'SOLD,DE,2025,7');
     await setArchived(server.context, admin.workspaceId, ['SOLD', 'GONE'], true);
-    assert.deepEqual(await sheetOf(admin, 'DE'), ['EPR_DE_2026.csv', '1 1.500', 'total 1.500']);
-    assert.deepEqual(await sheetOf(admin, 'FR'), [
-      'EPR_FR_2026_incomplete.csv',
-      'total ',
-      'omitted NEW',
-    ]);
+    assert.deepEqual(await sheetOf(admin, 'DE'), ['EPR_DE_2026.csv', '1 1.500']);
+    assert.deepEqual(await sheetOf(admin, 'FR'), ['EPR_FR_2026_incomplete.csv', ONE_OMITTED]);
+    const { totalKg, omitted } = (await admin.all('/reports')).find(
+      ({ market }) => market === 'FR',
+    );
+    assert.deepEqual([totalKg, omitted.map(({ code }) => code)], [null, ['NEW']]);
   });
 
   it('call a year partial until its volumes are imported after its end', async () => {
@@ -125,7 +121,7 @@ describeOnBoth('reports', (engine) => {
       }
     }
     const rows = (await Promise.all(sheets.map(bytesOf))).flatMap(rowsOf);
-    const weighed = rows.filter((row) => !['omitted', 'total'].includes(row.material_category));
+    const weighed = rows.filter((row) => row.material_category !== 'omitted');
     assert.equal(weighed.length, Object.keys(expected).length);
     for (const { market, material_category, weight_kg } of weighed) {
       assert.ok(Math.abs(expected[`${market} ${material_category}`] - weight_kg) < 0.001);
@@ -135,7 +131,7 @@ describeOnBoth('reports', (engine) => {
   });
 
   it("match a separate calculation for a retailer's file, in German", needsSamples(), async () => {
-    const admin = await server.workspace();
+    const admin = await server.workspace([], '=Shop');
     const sample = (name) => `${samplesDir}/portfolio/${name}`;
     const [file, mapFile] = [sample('packagings-mousquetaires.csv'), sample('map.json')];
     await server.command([
@@ -165,7 +161,7 @@ describeOnBoth('reports', (engine) => {
     const [, sheet] = (await admin.get('/reports', { 'accept-language': 'de' })).body.items;
     const csv = String((await admin.get(`/files/${sheet.fileKey}`)).body);
     const [, kilograms] = csv.match(
-      /^\uFEFFmarket;.*\r\nFR;2026;full_year;unclassified;Nicht zugeordnet;(\d+,\d{3})/,
+      /^\uFEFFmarket;.*\r\nFR;2026;unclassified;Nicht zugeordnet;(\d+,\d{3});full_year;'=Shop;/,
     );
     assert.ok(Math.abs(kilograms.replace(',', '.') - grams * 5) < 0.001);
   });

@@ -37,7 +37,9 @@ const Worksheet = ({ report }) => {
           ))}
         </Menu>
       )}
-      {omittedCount > omitted.length && <Text color="secondary">{t('restInFile')}</Text>}
+      {omittedCount > omitted.length && (
+        <Text color="secondary">{t('firstShown', { number: omitted.length })}</Text>
+      )}
     </>
   );
 };
