@@ -29,7 +29,7 @@ async function scanPages(bytes) {
 }
 
 it("every code on the demo's label sheet opens the SKU that it stands under", async (t) => {
-  const { context, close } = await openDemo({ memory: true });
+  const { context, close } = await openDemo({ memory: true, onStep() {} });
   t.after(close);
   const sheet = await readFile(labelSheetPath(context.config));
   const { workspaceId: id } = await context.db.selectFrom('skus').selectAll().executeTakeFirst();
