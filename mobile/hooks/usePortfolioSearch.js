@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { filterFor, find, narrow, NO_FILTER } from '../services/portfolio/search';
 import { useLinkParam } from './useLinkParam';
@@ -15,27 +15,27 @@ export function usePortfolioSearch() {
   const [text, setText] = useState('');
   const [filter, setFilter] = useState(() => filterFor(show));
 
+  // The search field starts afresh under each new key.
+  const [fieldKey, setFieldKey] = useState(0);
+  const startOver = useCallback((next) => {
+    setText('');
+    setFieldKey((key) => key + 1);
+    setFilter(next);
+  }, []);
+
   const showLinked = useCallback(
     (name) => {
-      setText('');
-      setFilter(filterFor(name));
+      startOver(filterFor(name));
       navigation.setParams({ sku: undefined });
     },
-    [navigation],
+    [startOver, navigation],
   );
   useLinkParam('show', showLinked);
 
   const entries = query.data?.entries;
-  const settledText = useDeferredValue(text);
   const filtered = useMemo(() => narrow(entries ?? [], filter, today), [entries, filter, today]);
-  const { skus: found, unmatched } = useMemo(
-    () => find(filtered, settledText),
-    [filtered, settledText],
-  );
+  const { skus: found, unmatched } = useMemo(() => find(filtered, text), [filtered, text]);
 
-  const clear = () => {
-    setText('');
-    setFilter(NO_FILTER);
-  };
-  return { query, today, found, unmatched, text, setText, filter, setFilter, clear };
+  const clear = () => startOver(NO_FILTER);
+  return { query, today, found, unmatched, text, setText, fieldKey, filter, setFilter, clear };
 }

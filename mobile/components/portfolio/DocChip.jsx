@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../ui';
@@ -14,4 +15,4 @@ const DocChip = ({ state }) => {
   return <Chip label={t(`doc.${state}`)} {...LOOKS[state]} />;
 };
 
-export default DocChip;
+export default memo(DocChip);

@@ -6,7 +6,8 @@ import { NO_FILTER, toggleFilter } from '../../services/portfolio/search';
 import { Button, ChoiceChip, Column, Row, Sheet, Text } from '../ui';
 import { useFilterLabel } from './useFilterLabel';
 
-const FilterSheet = ({ filter, markets, count, onChange, ...props }) => {
+// Apart from the sheet, so that nothing is labelled or sorted while that is closed.
+const Choices = ({ filter, markets, onChange }) => {
   const { t, i18n } = useTranslation('portfolio');
   const labelOf = useFilterLabel();
   const byName = (a, b) =>
@@ -18,6 +19,27 @@ const FilterSheet = ({ filter, markets, count, onChange, ...props }) => {
     markets: [...markets].sort(byName),
   };
 
+  return Object.entries(groups)
+    .filter(([, values]) => values.length > 0)
+    .map(([group, values]) => (
+      <Column key={group} gap="sm">
+        <Text variant="label">{t(`filter.${group}`)}</Text>
+        <Row wrap>
+          {values.map((value) => (
+            <ChoiceChip
+              key={value}
+              title={labelOf(group, value)}
+              selected={filter[group].includes(value)}
+              onPress={() => onChange(toggleFilter(filter, group, value))}
+            />
+          ))}
+        </Row>
+      </Column>
+    ));
+};
+
+const FilterSheet = ({ filter, markets, count, onChange, ...props }) => {
+  const { t } = useTranslation('portfolio');
   const footer = (
     <Row>
       <Button variant="quiet" title={t('filter.clear')} onPress={() => onChange(NO_FILTER)} />
@@ -27,23 +49,7 @@ const FilterSheet = ({ filter, markets, count, onChange, ...props }) => {
 
   return (
     <Sheet title={t('filter.title')} footer={footer} {...props}>
-      {Object.entries(groups)
-        .filter(([, values]) => values.length > 0)
-        .map(([group, values]) => (
-          <Column key={group} gap="sm">
-            <Text variant="label">{t(`filter.${group}`)}</Text>
-            <Row wrap>
-              {values.map((value) => (
-                <ChoiceChip
-                  key={value}
-                  title={labelOf(group, value)}
-                  selected={filter[group].includes(value)}
-                  onPress={() => onChange(toggleFilter(filter, group, value))}
-                />
-              ))}
-            </Row>
-          </Column>
-        ))}
+      <Choices filter={filter} markets={markets} onChange={onChange} />
     </Sheet>
   );
 };

@@ -10,15 +10,16 @@ import { activeFilters } from '../../services/portfolio/search';
 import { Hero, LastSynced, List, Notice, QueryView, Screen } from '../common';
 import KeepFilter from '../offline/KeepFilter';
 import KeepProgress from '../offline/KeepProgress';
-import { Button, Callout, IconButton, Row, SearchField } from '../ui';
+import { Button, Callout, IconButton, Row } from '../ui';
 import ActiveFilters from './ActiveFilters';
 import FilterSheet from './FilterSheet';
 import SelectionBar from './SelectionBar';
 import SkuRow from './SkuRow';
+import SkuSearch from './SkuSearch';
 
 const SkuList = ({ openId, onOpen }) => {
   const { t } = useTranslation('portfolio');
-  const { query, today, found, unmatched, text, setText, filter, setFilter, clear } =
+  const { query, today, found, unmatched, text, setText, fieldKey, filter, setFilter, clear } =
     usePortfolioSearch();
   const selection = useSelection();
   const [filtering, setFiltering] = useState(false);
@@ -59,7 +60,7 @@ const SkuList = ({ openId, onOpen }) => {
       }
     >
       <Row>
-        <SearchField label={t('search')} value={text} onChangeText={setText} style={{ flex: 1 }} />
+        <SkuSearch key={fieldKey} onSearch={setText} />
         <IconButton
           variant="hero"
           icon="tune-variant"

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space, useTheme } from '../../styles';
@@ -33,4 +34,5 @@ const Chip = ({ label, icon, tone = 'neutral', style }) => {
   );
 };
 
-export default Chip;
+// A recycled list row mostly keeps its chips.
+export default memo(Chip);

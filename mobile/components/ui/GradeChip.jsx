@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -33,4 +34,4 @@ const GradeChip = ({ grade, size = sizes.touch }) => {
   );
 };
 
-export default GradeChip;
+export default memo(GradeChip);

@@ -41,10 +41,13 @@ function searchListed(entries, text) {
   if (items.length < 2) return null;
 
   const codes = new Map(items.map((item) => [fold(item), item]));
-  const gtins = new Map(items.map((item) => [item.padStart(14, '0'), item]));
+  const gtins = new Map(
+    items.filter((item) => /^\d{8,}$/.test(item)).map((item) => [item.padStart(14, '0'), item]),
+  );
   const matched = new Set();
   const skus = [];
-  const isListed = ({ sku, code }) => codes.has(code) || sku.gtins.some(gtins.has, gtins);
+  const isListed = ({ sku, code }) =>
+    codes.has(code) || (gtins.size > 0 && sku.gtins.some(gtins.has, gtins));
   for (const { sku, code } of entries.filter(isListed)) {
     matched.add(codes.get(code));
     for (const gtin of sku.gtins) matched.add(gtins.get(gtin));
