@@ -18,11 +18,12 @@ export const defineTableImport = (program, usage, description) =>
 
 async function readMap(path) {
   const { readInputFile } = await import('../imports/tables/read-table.js');
-  const { decodeText } = await import('../imports/tables/csv.js');
-  const { text } = decodeText(await readInputFile(path));
+  const { decodeText } = await import('../imports/tables/text.js');
+  const bytes = await readInputFile(path);
   try {
-    return JSON.parse(text);
+    return JSON.parse(decodeText(bytes).text);
   } catch (error) {
+    if (error instanceof InputError) throw new InputError(`Save the map ${path} as UTF-8.`);
     throw new InputError(`The map ${path} is not valid JSON: ${error.message}`);
   }
 }

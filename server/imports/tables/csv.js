@@ -1,27 +1,11 @@
-import { isUtf8 } from 'node:buffer';
 import { CsvError, parse } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
 import { isFilled } from './cells.js';
 import { unguardFormula } from './formula-guard.js';
 import { TABLE_LIMITS } from './limits.js';
 import { counted, figure, ImportError, quoted } from './problems.js';
+import { decodeText } from './text.js';
 
 const SEPARATORS = [',', ';', '\t'];
-// Each further code page makes the guess worse for short files, so the others need --encoding.
-const detectEncodings = ['utf-8', 'utf-16', 'utf-16-le', 'cp1252', 'cp1250'];
-
-/** Gives `{ text, encoding }` for the bytes of a text file. */
-export function decodeText(bytes, chosenEncoding) {
-  const encoding =
-    chosenEncoding ?? (isUtf8(bytes) ? 'UTF-8' : detect(bytes, { detectEncodings }).encoding);
-  if (!iconv.encodingExists(encoding)) {
-    throw new ImportError(
-      'The file is not text in a known encoding. Save it as XLSX or "CSV UTF-8", or pass an --encoding such as windows-1252.',
-    );
-  }
-  return { text: iconv.decode(bytes, encoding), encoding };
-}
 
 const split = (text, delimiter, options) =>
   parse(text, {
@@ -66,27 +50,11 @@ function readRows(text, separator) {
   }
 }
 
-// What Western text never holds, such as "S³oik" for "Słoik" or "Áóðêàí" for "Буркан".
-const GARBLED_WORD = /\p{L}[¥³¹¿¾Ÿ]\p{Ll}|[£¯¼ÈÐðþìù]\p{Ll}|[áéíø][èì]|õ(?!e)|[À-ÿ]{4}/u;
-
-// The bytes do not say which code page they are in, so the guess is shown for a person to check.
-function encodingNotice(text, encoding) {
-  const readAt = (at) =>
-    `as ${encoding.toLowerCase()}, as in ${quoted(text.slice(Math.max(0, at - 12), at + 12))}`;
-  const garbledAt = text.search(GARBLED_WORD);
-  if (garbledAt >= 0) {
-    throw new ImportError(
-      `The file does not name its encoding, and is garbled when read ${readAt(garbledAt)}. Save it as XLSX or "CSV UTF-8", or pass --encoding windows-1250 (Central European), windows-1251 (Cyrillic), windows-1252 (Western), windows-1253 (Greek) or windows-1257 (Baltic).`,
-    );
-  }
-  return `Read the text ${readAt(text.search(/[^\p{ASCII}]/u))}. If accents look wrong, import again with --encoding, or save the file as "CSV UTF-8".`;
-}
-
 /** One reading of the text for each separator; the one that shows a header is the right one. */
 export function csvSheets(bytes, chosenEncoding) {
-  const { text, encoding } = decodeText(bytes, chosenEncoding);
+  const { text, guessedEncoding } = decodeText(bytes, chosenEncoding);
   const top = text.slice(0, TABLE_LIMITS.rowCharacters);
-  const notice = !chosenEncoding && !/^utf/i.test(encoding) && encodingNotice(text, encoding);
+  const notice = guessedEncoding && `Read the text as ${guessedEncoding}.`;
   return SEPARATORS.map((separator) => ({
     separator,
     notice,
