@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
-import { buffer } from 'node:stream/consumers';
+import { once } from 'node:events';
+import { buffer, text } from 'node:stream/consumers';
 import { it } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { createWorkspace } from '../accounts/workspaces.js';
+import { spawnCommand } from '../testing/command.js';
 import { useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
 import { fileWith } from '../testing/table-files.js';
@@ -70,5 +72,12 @@ describeOnBoth('exporting SKUs', (engine) => {
     const { workspaceId } = await server.workspace([lapsed]);
     const { stdout } = await server.command(['export', 'skus', '--workspace', workspaceId]);
     assert.equal(stdout.split('\n')[1], `007,'=Jar,,,issued,2020-01-02${','.repeat(14)}`);
+  });
+
+  it('ends quietly when its reader stops early', async () => {
+    const { workspaceId } = await server.workspace([{ code: 'A', name: 'Jar' }]);
+    const child = spawnCommand(['export', 'skus', '--workspace', workspaceId], { env: server.env });
+    child.stdout.destroy();
+    assert.deepEqual(await Promise.all([text(child.stderr), once(child, 'exit')]), ['', [0, null]]);
   });
 });

@@ -7,6 +7,8 @@ export default (program) =>
       const { exportSkus } = await import('../../imports/export-skus.js');
       const { text } = await import('node:stream/consumers');
       const asJson = async (csv) => printResult(options, { csv: await text(csv) });
+      // A reader such as `head` may stop early, and that is no failure.
+      process.stdout.once('error', ({ code }) => code === 'EPIPE' && process.exit());
       await withContext((context) =>
         exportSkus(context, options.workspace, options.json ? asJson : process.stdout),
       );
