@@ -17,7 +17,7 @@ const Finding = ({ step, first }) => {
       >
         <Row gap="md">
           <StepIcon ruleId={step.ruleId} size={36} />
-          <Text variant="strong" style={{ flex: 1 }}>
+          <Text variant="strong" style={{ flex: 1, minWidth: 0 }}>
             {step.title}
           </Text>
           <Icon name={expanded ? 'chevron-up' : 'chevron-down'} />
