@@ -5,6 +5,7 @@ import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import zlib from 'node:zlib';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const mobile = path.join(root, 'mobile');
@@ -94,6 +95,16 @@ async function writeServiceWorker(folder) {
   });
 }
 
+// Done once here, so that the server does not compress megabytes for every new device.
+function compressLargeFiles(folder) {
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 };
+  for (const name of fs.readdirSync(folder, { recursive: true })) {
+    const file = path.join(folder, name);
+    if (!/\.(m?js|ttf|wasm)$/.test(name) || fs.statSync(file).size < 100_000) continue;
+    fs.writeFileSync(`${file}.br`, zlib.brotliCompressSync(fs.readFileSync(file), { params }));
+  }
+}
+
 const hash = hashSources();
 const current = fs.existsSync(output) && fs.existsSync(stamp) && fs.readFileSync(stamp, 'utf8');
 if (current !== hash) {
@@ -104,6 +115,7 @@ if (current !== hash) {
   console.error('Adding the files for offline use.');
   copyRuntimeFiles(staging);
   await writeServiceWorker(staging);
+  compressLargeFiles(staging);
   fs.rmSync(output, { recursive: true, force: true });
   fs.mkdirSync(path.dirname(output), { recursive: true });
   fs.renameSync(staging, output);

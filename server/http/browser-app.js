@@ -25,7 +25,12 @@ const POLICY = [
 const isBuilt = (file) => existsSync(path.join(BROWSER_APP, file));
 
 export async function serveBrowserApp(app) {
-  await app.register(fastifyStatic, { root: BROWSER_APP, serve: false, cacheControl: false });
+  await app.register(fastifyStatic, {
+    root: BROWSER_APP,
+    serve: false,
+    cacheControl: false,
+    preCompressed: true,
+  });
   const options = { schema: { hide: true }, config: { access: 'public' } };
   for (const url of ['/', '/app'])
     app.get(url, options, (request, reply) => reply.redirect('/app/'));
