@@ -16,7 +16,12 @@ const part = (component, part_code, missing_fields) => ({
 });
 const jar = { sku_code: 'JAR', sku_name: 'Crème fraîche', grade: 'A', markets: 'DE, FR' };
 const ROWS = [
-  { ...jar, doc_state: 'issued', doc_valid_until: '2029-01-31', ...part('Cap', 'C-28', 'heavy_metals') },
+  {
+    ...jar,
+    doc_state: 'issued',
+    doc_valid_until: '2029-01-31',
+    ...part('Cap', 'C-28', 'heavy_metals'),
+  },
   { sku_code: 'JAR', ...part('Seal', 'S-1', 'heavy_metals') },
   { sku_code: 'TUB', sku_name: 'Żurek', grade: 'NR', markets: 'PL', gtin: '2000000000008' },
 ];

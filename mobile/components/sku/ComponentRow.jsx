@@ -40,7 +40,9 @@ const ComponentRow = ({ sku, component, linked, ...props }) => {
     >
       <Column gap={null}>
         <Row wrap spread>
-          <Text variant="label" style={styles.name}>{name}</Text>
+          <Text variant="label" style={styles.name}>
+            {name}
+          </Text>
           {hasGap && <Chip tone="warning" icon="alert-outline" label={t('sku.gap')} />}
         </Row>
         {lines.filter(Boolean).map((line, index) => (

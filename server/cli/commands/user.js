@@ -26,7 +26,7 @@ export default (program) => {
   defineCommand(
     program,
     'user add <email>',
-    "Add or change a membership. For a new user, type the password at the prompt or pipe it in",
+    'Add or change a membership. For a new user, type the password at the prompt or pipe it in',
   )
     .requiredOption(...WORKSPACE_OPTION)
     .requiredOption('--role <role>', 'viewer, member or admin')
