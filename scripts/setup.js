@@ -1,0 +1,3 @@
+import { getReady } from './run.js';
+
+getReady();
