@@ -12,7 +12,6 @@ import {
 import { button, describeInBrowser, openTab, screenshots, see, shown } from './support/index.js';
 
 const inbox = await startMailServer();
-after(() => inbox.close());
 
 async function formPath(admin) {
   const { id, components } = await skuByCode(admin, 'S1');
@@ -22,6 +21,8 @@ async function formPath(admin) {
 describeInBrowser(
   'supplier requests',
   ({ server, open }) => {
+    after(() => inbox.close());
+
     it('goes from asking, by mail and answer, to a higher level and a new next step', async () => {
       const part = { missingFields: ['heavy_metals', 'pfas', 'recycled_content'] };
       const { admin, address } = await workspaceWithCap(server, { skus: 2, part });

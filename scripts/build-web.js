@@ -3,6 +3,7 @@ import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import zlib from 'node:zlib';
@@ -47,9 +48,11 @@ function hashSources() {
 }
 
 function exportApp(folder) {
+  // Metro would leave one of two cores idle.
+  const workers = ['--max-workers', String(availableParallelism())];
   const { status } = spawnSync(
     process.execPath,
-    [resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', folder],
+    [resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', folder, ...workers],
     {
       cwd: mobile,
       // Progress goes to standard error, which keeps `npm pack --json` readable.

@@ -1,16 +1,33 @@
 // `npm test` runs every stage; `npm test -- server app` runs those two.
-import { readdirSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { getReady, node, npm, root } from './run.js';
 
+const testsIn = (folder) =>
+  readdirSync(path.join(root, folder), { recursive: true })
+    .filter((file) => file.endsWith('.test.js'))
+    .sort()
+    .map((file) => pathToFileURL(path.join(root, folder, file)));
+
+// Loading the server takes longer than many files' tests, so each process runs a share of them.
 function nodeTests(folders, concurrency) {
-  const files = folders.flatMap((folder) =>
-    readdirSync(path.join(root, folder), { recursive: true })
-      .filter((file) => file.endsWith('.test.js'))
-      .map((file) => path.join(folder, file)),
-  );
-  return node(['--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`, ...files]);
+  const scratch = mkdtempSync(path.join(tmpdir(), 'tracker-tests-'));
+  const imports = folders.flatMap(testsIn).map((url) => `import ${JSON.stringify(url)};\n`);
+  const shares = Array.from({ length: concurrency * 2 }, (_, share) => {
+    const file = path.join(scratch, `share-${share}.mjs`);
+    writeFileSync(file, imports.filter((_, n) => n % (concurrency * 2) === share).join(''));
+    return file;
+  });
+  const passed = node([
+    '--test',
+    '--test-reporter=spec',
+    `--test-concurrency=${concurrency}`,
+    ...shares,
+  ]);
+  rmSync(scratch, { recursive: true });
+  return passed;
 }
 
 const cores = availableParallelism();
