@@ -12,6 +12,8 @@ const styles = StyleSheet.create({
 
 const byId = (item) => item.id;
 const STAY_AT_OFFSET = { disabled: true };
+// As on a phone. A browser's default is twice that, and a fast scroll redraws all of it at once.
+const DRAWN_AHEAD = 250;
 
 /** A long list of cards, for a `Screen` with `scroll={false}`. Other props go to FlashList. */
 const List = ({ renderItem, header, empty, footer, onRefresh, ...props }) => {
@@ -23,6 +25,7 @@ const List = ({ renderItem, header, empty, footer, onRefresh, ...props }) => {
     <Activity mode={covered ? 'hidden' : 'visible'}>
       <FlashList
         keyExtractor={byId}
+        drawDistance={DRAWN_AHEAD}
         renderItem={(row) => block(renderItem(row))}
         ListHeaderComponent={block(header)}
         ListEmptyComponent={block(empty)}
