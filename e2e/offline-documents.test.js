@@ -28,6 +28,8 @@ import {
 const FIRST = declaration('First issue', '2027-01-10');
 const SECOND = declaration('Second issue', '2027-05-02');
 const TRAY_DOSSIER = { sku_code: TRAY.code, kind: 'dossier', says: 'Tray drawings' };
+// In full, because its start is also part of "1 of 2 SKUs are ready offline".
+const BOTH_READY = '2 SKUs are ready to use with no signal.';
 
 const contents = async (page) =>
   (await filesOnDevice(page))
@@ -55,7 +57,7 @@ describeInBrowser(
       const { user } = await stock(server, [FIRST, TRAY_DOSSIER]);
       const online = await open(user, { path: 'storage', serviceWorkers: 'allow' });
       await keepWorkspace(online);
-      await see(online, '2 SKUs are ready to use with no signal.');
+      await see(online, BOTH_READY);
       await screenshots(online, 'storage');
       await appInstalled(online);
 
@@ -95,13 +97,13 @@ describeInBrowser(
         fetched.push(...(request.url().match(/(?<=\/files\/).*/) ?? [])),
       );
       await page.goto('./storage');
-      await see(page, '2 SKUs are ready');
+      await see(page, BOTH_READY);
       assert.deepEqual(fetched, [firstKey]);
 
       await page.goto('about:blank');
       await addDocuments(server, user, [SECOND]);
       await Promise.all([page.waitForResponse('**/files/*'), page.goto('./storage')]);
-      await see(page, '2 SKUs are ready');
+      await see(page, BOTH_READY);
       assert.ok((await contents(page)).includes(fetched[1]));
 
       await button(page, 'Back').click();
@@ -117,7 +119,7 @@ describeInBrowser(
       await inDialog(page, 'Download').click();
       await openTab(page, 'More');
       await page.getByRole('button', { name: 'Offline storage' }).click();
-      await see(page, '1 SKU is ready');
+      await see(page, '1 SKU is ready to use with no signal.');
       assert.equal((await contents(page)).length, 1);
 
       await page.getByRole('button', { name: /^Stop keeping offline: DoC missing/ }).click();
