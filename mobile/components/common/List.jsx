@@ -4,6 +4,7 @@ import { Activity } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { space } from '../../styles';
+import ListCell from './ListCell';
 import { pageColumn, usePageScroll } from './usePageScroll';
 
 const styles = StyleSheet.create({
@@ -27,6 +28,7 @@ const List = ({ renderItem, header, empty, footer, onRefresh, ...props }) => {
         keyExtractor={byId}
         drawDistance={DRAWN_AHEAD}
         renderItem={(row) => block(renderItem(row))}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={block(header)}
         ListEmptyComponent={block(empty)}
         ListFooterComponent={block(footer)}
