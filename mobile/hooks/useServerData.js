@@ -40,6 +40,8 @@ export function useUserQuery(key, load, options) {
   return useQuery(scoped(userScope, key, load, { ...options, enabled }));
 }
 
+const JOIN_RUNNING = { cancelRefetch: false };
+
 const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
 
 function usePages(currentScope, key, loadPage, options) {
@@ -51,7 +53,12 @@ function usePages(currentScope, key, loadPage, options) {
       ...options,
     }),
   );
-  const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
+  async function loadMore() {
+    if (!query.hasNextPage) return;
+    // A reload finishes first: cancelling it would leave the earlier pages stale.
+    if (query.isRefetching) await query.refetch(JOIN_RUNNING);
+    await query.fetchNextPage(JOIN_RUNNING);
+  }
   return { ...query, loadMore };
 }
 
