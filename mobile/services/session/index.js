@@ -84,8 +84,11 @@ export async function signIn({ email, password }) {
   const { user, accessToken, refreshToken } = await accounts.signIn({ email, password, deviceId });
   if (!refreshToken) throw new ApiError();
   await saveRefreshToken(user.id, refreshToken);
+  const session = { user, workspaceId: null };
+  // Stored before it shows, in case the app is closed at once. On a full disk it lasts until then.
+  await storage.set(SESSION, session).catch(() => {});
   begin(user, accessToken);
-  await remember({ status: 'signedIn', user, workspaceId: null, endedByServer: false });
+  setState({ ...session, status: 'signedIn', endedByServer: false });
 }
 
 export const signOut = () => end({ endedByServer: false });

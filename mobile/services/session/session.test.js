@@ -47,6 +47,31 @@ beforeEach(async () => {
   await chooseWorkspace('w1');
 });
 
+describe('a sign-in', () => {
+  beforeEach(signOut);
+  afterEach(() => storage.set.mockRestore());
+
+  it('is stored before it shows, so that closing the app then keeps it', async () => {
+    const { set } = storage;
+    const statusOnceStored = [];
+    jest.spyOn(storage, 'set').mockImplementation(async (key, value) => {
+      await set(key, value);
+      if (value.user) statusOnceStored.push(status());
+    });
+    await signIn({ email: 'ana', password: 'secret' });
+    expect(statusOnceStored).toEqual(['signedOut']);
+    await relaunch();
+    expect(status()).toBe('signedIn');
+  });
+
+  it('works on a full disk', async () => {
+    jest.spyOn(storage, 'set').mockRejectedValue(new Error('The disk is full'));
+    await signIn({ email: 'ana', password: 'secret' });
+    expect(status()).toBe('signedIn');
+    expect(await api.get('/data')).toEqual({ ok: true });
+  });
+});
+
 describe('tokens', () => {
   it('are never in plain storage, and the keychain is readable after first unlock', async () => {
     expect(await everythingStored()).not.toMatch(/access-|refresh-|secret/);
