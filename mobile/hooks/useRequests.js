@@ -1,4 +1,4 @@
-import { brusselsDate, daysBetween } from '@packaging-tracker/rules/calendar';
+import { movedTo } from '@packaging-tracker/rules/calendar';
 import { isOpen } from '@packaging-tracker/rules/requests/states';
 import { may } from '@packaging-tracker/rules/roles';
 
@@ -10,7 +10,6 @@ import { useNow } from './useNow';
 import { useServerAction, useWorkspaceQuery } from './useServerData';
 import { useWorkspace } from './useWorkspace';
 
-const DAY_MS = 86_400_000;
 const FIRST_DELIVERY_POLL_MS = 2_000;
 const OPEN_POLL_MS = 15_000;
 
@@ -20,10 +19,7 @@ export const REQUEST_RELOADS = [['requests'], ['sku'], ['next-step'], ['action-p
 export const useMayAsk = () => may(useWorkspace().role, 'askSupplier');
 
 /** The phone's time of day on the server's date, so that a wrong date on the phone expires nothing. */
-export function useServerNow() {
-  const now = useNow();
-  return now + daysBetween(brusselsDate(now), useToday()) * DAY_MS;
-}
+export const useServerNow = () => movedTo(useToday(), useNow());
 
 /** The newest copy in any list that is loaded, so that a request opens at once, and offline. */
 function listedCopy(id) {
