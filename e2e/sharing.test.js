@@ -13,7 +13,7 @@ import {
   stock,
   TRAY,
 } from './support/documents.js';
-import { button, describeInBrowser, screenshots, see } from './support/index.js';
+import { button, describeInBrowser, openTab, screenshots, see } from './support/index.js';
 
 const FIRST = declaration('First issue', '2027-01-10');
 const SECOND = declaration('Second issue', '2027-05-02');
@@ -121,7 +121,10 @@ describeInBrowser('sharing', ({ server, open }) => {
 
   it('sends one pack for a selection, after showing what it lacks', async () => {
     const { user } = await stock(server, [FIRST, SECOND, DOSSIER]);
-    const page = await open(user, { path: 'portfolio' });
+    const page = await open(user);
+    // The card brings the server's date, which names the pack.
+    await page.getByTestId('next-step').waitFor();
+    await openTab(page, 'Portfolio');
     await button(page, 'Select SKUs').click();
     await button(page, 'Select all 2').click();
     await screenshots(page, 'selection', ['small', 'phone']);
