@@ -9,8 +9,9 @@ export const SIZES = {
 const PATIENCE_MS = 30_000;
 
 /**
- * A page in a browser profile of its own, like a separate phone. `problems` collects uncaught
- * errors, breaches of the content security policy, and calls to any host but the server.
+ * A page in a browser profile of its own, like a separate phone. `problems` collects errors,
+ * also those that the error screen catches, breaches of the content security policy, and calls to
+ * any host but the server.
  */
 export async function openDevice(browser, url, { size = 'phone', problems = [], ...options } = {}) {
   const context = await browser.newContext({
@@ -26,7 +27,7 @@ export async function openDevice(browser, url, { size = 'phone', problems = [], 
   context.setDefaultTimeout(PATIENCE_MS);
   context.on('weberror', (error) => problems.push(error.error().stack));
   context.on('console', (message) => {
-    if (/Content Security Policy/.test(message.text())) problems.push(message.text());
+    if (/^\w*Error: |Content Security Policy/.test(message.text())) problems.push(message.text());
   });
   context.on('request', (request) => {
     const address = request.url();

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { Activity } from 'react';
+import { Activity, useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { space } from '../../styles';
@@ -16,15 +16,29 @@ const STAY_AT_OFFSET = { disabled: true };
 // As on a phone. A browser's default is twice that, and a fast scroll redraws all of it at once.
 const DRAWN_AHEAD = 250;
 
+/**
+ * A hidden FlashList crashes if its data shrinks, and recovers only in an effect once it shows.
+ * Until then it keeps the rows that it had.
+ */
+function useRowsHeldWhile(hidden, data) {
+  const [rows, setRows] = useState(data);
+  const [recovered, setRecovered] = useState(true);
+  useEffect(() => setRecovered(!hidden), [hidden]);
+  if (!hidden && recovered && rows !== data) setRows(data);
+  return rows;
+}
+
 /** A long list of cards, for a `Screen` with `scroll={false}`. Other props go to FlashList. */
-const List = ({ renderItem, header, empty, footer, onRefresh, ...props }) => {
+const List = ({ data, renderItem, header, empty, footer, onRefresh, ...props }) => {
   const { endGap, ...scrolling } = usePageScroll({ onRefresh });
   const block = (content) => (content ? <View style={styles.block}>{content}</View> : null);
   // A browser gives a covered screen no size, and FlashList would mount every row to fill it.
   const covered = !useIsFocused() && Platform.OS === 'web';
+  const rows = useRowsHeldWhile(covered, data);
   return (
     <Activity mode={covered ? 'hidden' : 'visible'}>
       <FlashList
+        data={rows}
         keyExtractor={byId}
         drawDistance={DRAWN_AHEAD}
         renderItem={(row) => block(renderItem(row))}
