@@ -3,6 +3,10 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { layersRule } from './scripts/eslint-layers.js';
+
+const serverFolder = fileURLToPath(new URL('server', import.meta.url));
 
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
@@ -70,13 +74,10 @@ export default defineConfig([
     },
   },
   {
-    files: ['server/platform/**'],
-    ignores: ['**/*.test.js'],
-    rules: forbid({
-      regex:
-        '^(\\.\\./)+(academy|accounts|assistant|backoffice|cli|documents|imports|next-step|notifications|photos|portfolio|reminders|reports|requests)/',
-      message: 'The platform knows no feature.',
-    }),
+    files: ['server/**'],
+    ignores: ['**/*.test.js', 'server/testing/**'],
+    plugins: { server: { rules: { layers: layersRule(serverFolder) } } },
+    rules: { 'server/layers': 'error' },
   },
   {
     files: ['{mobile,rules}/**/*.{js,jsx}'],

@@ -1,4 +1,4 @@
-import { partFindings, partRank, skuFinding, talliesOn } from './assess-sku.js';
+import { partFindings, partRank, skuFinding, countersOn } from './assess-sku.js';
 import { byRank } from './priority.js';
 import { DEADLINE_RULE, PART_RULE, SKU_RULES } from './ruleset.js';
 import { deadlineStep, partStep, SKUS_NAMED, skuStep } from './steps.js';
@@ -16,9 +16,9 @@ function skuSteps(rule, { skus, today }) {
 function partSteps({ skus, partProgress = {}, today }) {
   const findingsByPart = new Map();
   for (const sku of skus) {
-    for (const { subject, rank, lifts } of partFindings(sku, today)) {
+    for (const { subject, rank, newlyCompliant } of partFindings(sku, today)) {
       if (!findingsByPart.has(subject)) findingsByPart.set(subject, []);
-      findingsByPart.get(subject).push({ rank, lifts, sku });
+      findingsByPart.get(subject).push({ rank, newlyCompliant, sku });
     }
   }
   return Array.from(findingsByPart, ([subject, findings]) => {
@@ -27,7 +27,7 @@ function partSteps({ skus, partProgress = {}, today }) {
       subject,
       firstRank: findings[0].rank,
       skuCount: findings.length,
-      lifts: findings.reduce((sum, finding) => sum + finding.lifts, 0),
+      newlyCompliant: findings.reduce((sum, finding) => sum + finding.newlyCompliant, 0),
       progress: partProgress[subject] ?? null,
       skus: findings.slice(0, SKUS_NAMED).map((finding) => finding.sku),
     };
@@ -64,15 +64,15 @@ export const actionPlan = (portfolio) => [
 
 /** The portfolio's counts and its first step (null when no rule hits), as `{ counts, step }`. */
 export function assessPortfolio(portfolio) {
-  const tallies = talliesOn(portfolio.today);
-  const totals = tallies.map(() => 0);
+  const counters = countersOn(portfolio.today);
+  const totals = counters.map(() => 0);
   for (const sku of portfolio.skus) {
-    for (let index = 0; index < tallies.length; index += 1) {
-      if (tallies[index].test(sku)) totals[index] += 1;
+    for (let index = 0; index < counters.length; index += 1) {
+      if (counters[index].test(sku)) totals[index] += 1;
     }
   }
   const deadlines = deadlineSteps(portfolio);
-  const counts = Object.fromEntries(tallies.map(({ id }, index) => [id, totals[index]]));
+  const counts = Object.fromEntries(counters.map(({ id }, index) => [id, totals[index]]));
   counts[DEADLINE_RULE.id] = deadlines.length;
 
   const skuRule = SKU_RULES.find((rule) => counts[rule.id] > 0);

@@ -8,7 +8,7 @@ const isCompliant = (sku, today) =>
   docStateOn(sku, today) === 'issued' && !sku.components.some(PART_RULE.isGap);
 
 /** Everything that is counted over a portfolio, as `{ id, test(sku) }`. */
-export const talliesOn = (today) => [
+export const countersOn = (today) => [
   { id: 'skus', test: () => true },
   { id: 'compliant', test: (sku) => isCompliant(sku, today) },
   ...SKU_RULES.map((rule) => ({ id: rule.id, test: (sku) => rule.hits(sku, today) })),
@@ -20,7 +20,7 @@ export const skuFinding = (rule, sku, today) => ({
   ruleId: rule.id,
   subject: sku.id,
   rank: rankOf(rule.priority(sku, today), sku.code),
-  lifts: rule.liftsLevel?.(sku) ? 1 : 0,
+  newlyCompliant: rule.makesCompliant?.(sku) ? 1 : 0,
 });
 
 /** One finding for each distinct part with a gap, ranked among the SKUs that share the part. */
@@ -33,12 +33,17 @@ export function partFindings(sku, today) {
       rankOf(0, sku.code, part.name, part.partCode ?? '', part.material ?? ''),
     );
   }
-  const lifts = ranks.size === 1 && docStateOn(sku, today) === 'issued' ? 1 : 0;
-  return Array.from(ranks, ([subject, rank]) => ({ ruleId: PART_RULE.id, subject, rank, lifts }));
+  const newlyCompliant = ranks.size === 1 && docStateOn(sku, today) === 'issued' ? 1 : 0;
+  return Array.from(ranks, ([subject, rank]) => ({
+    ruleId: PART_RULE.id,
+    subject,
+    rank,
+    newlyCompliant,
+  }));
 }
 
 /**
- * What the rules find on one SKU, in rule order. `lifts` is 1 where mending that finding alone
+ * What the rules find on one SKU, in rule order. `newlyCompliant` is 1 where mending that finding alone
  * would make the SKU count towards the compliance level.
  */
 export const findingsOf = (sku, today) => [

@@ -3,8 +3,11 @@ import { instantOn } from '../calendar.js';
 import { complianceLevel } from '../level.js';
 import { DEADLINE_RULE, ruleById, RULES, RULES_VERSION } from './ruleset.js';
 
-function levelChange({ lifts }, { compliant, skus }) {
-  const [from, to] = [complianceLevel(compliant, skus), complianceLevel(compliant + lifts, skus)];
+function levelChange({ newlyCompliant }, { compliant, skus }) {
+  const [from, to] = [
+    complianceLevel(compliant, skus),
+    complianceLevel(compliant + newlyCompliant, skus),
+  ];
   return from === to ? null : { from, to };
 }
 

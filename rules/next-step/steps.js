@@ -3,20 +3,20 @@ import { DEADLINE_RULE, PART_RULE } from './ruleset.js';
 /** How many of its SKUs a step names; `skuCount` has the total. */
 export const SKUS_NAMED = 3;
 
-export const skuStep = ({ ruleId, subject, lifts }, sku) => ({
+export const skuStep = ({ ruleId, subject, newlyCompliant }, sku) => ({
   ruleId,
   subject,
-  lifts,
+  newlyCompliant,
   sku,
   skus: [sku],
   skuCount: 1,
 });
 
 /** `sku` is the one through which the step is told: the part's first, or the one being looked at. */
-export const partStep = ({ subject, lifts, skus, skuCount, progress }, sku) => ({
+export const partStep = ({ subject, newlyCompliant, skus, skuCount, progress }, sku) => ({
   ruleId: PART_RULE.id,
   subject,
-  lifts,
+  newlyCompliant,
   sku,
   skus,
   skuCount,
@@ -27,7 +27,7 @@ export const partStep = ({ subject, lifts, skus, skuCount, progress }, sku) => (
 export const deadlineStep = (deadline) => ({
   ruleId: DEADLINE_RULE.id,
   subject: deadline.id,
-  lifts: 0,
+  newlyCompliant: 0,
   skus: [],
   skuCount: 0,
   deadline,

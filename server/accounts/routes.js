@@ -12,12 +12,12 @@ import {
   text,
   textUpTo,
 } from '../platform/schemas.js';
-import { upToDate } from '../portfolio/change.js';
+import { upToDate } from '../core/change.js';
 import { PASSWORD_LENGTH } from './passwords.js';
 import { endSession, refreshSession } from './sessions.js';
 import { signIn } from './sign-in.js';
 import { updatePreferences } from './users.js';
-import { standingOf, workspacesOf } from './workspaces.js';
+import { levelOf, workspacesOf } from '../core/workspaces.js';
 
 const user = object({
   id: text,
@@ -107,7 +107,7 @@ export default function routes(app, context) {
     async ({ caller }) => {
       const items = [];
       for (const row of await workspacesOf(context.db, caller.user.id)) {
-        items.push({ ...row, ...standingOf(await upToDate(context, row)) });
+        items.push({ ...row, ...levelOf(await upToDate(context, row)) });
       }
       return wholeList(items);
     },

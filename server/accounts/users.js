@@ -4,7 +4,7 @@ import { InputError } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { forgetUses, spend } from '../platform/rate-limit.js';
 import { checkPassword, hashPassword } from './passwords.js';
-import { requireWorkspace, workspacesOf } from './workspaces.js';
+import { requireWorkspace, workspacesOf } from '../core/workspaces.js';
 
 export const emailKey = (email) => email.trim().toLowerCase();
 

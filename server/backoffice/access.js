@@ -1,5 +1,5 @@
-import { requireWorkspace } from '../accounts/workspaces.js';
-import { bearerToken } from '../http/guard.js';
+import { requireWorkspace } from '../core/workspaces.js';
+import { bearerToken } from '../platform/bearer-token.js';
 import { InputError } from '../platform/errors.js';
 import { findLiveKey } from './keys.js';
 

@@ -1,6 +1,6 @@
 import { MAX_PDF_BYTES } from '@packaging-tracker/rules/documents/limits';
 import { importDocuments } from '../documents/import-documents.js';
-import { MEGABYTE } from '../imports/tables/limits.js';
+import { MEGABYTE } from '../platform/tables/limits.js';
 import { InputError, tooLarge } from '../platform/errors.js';
 import { spool, spoolFolder } from '../platform/files/spool.js';
 

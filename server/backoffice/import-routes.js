@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart';
 import { importSkus } from '../imports/import-skus.js';
 import { importVolumes } from '../imports/import-volumes.js';
-import { MEGABYTE } from '../imports/tables/limits.js';
+import { MEGABYTE } from '../platform/tables/limits.js';
 import { anyObject, arrayOf, flag, integer, object, text } from '../platform/schemas.js';
 import { importUpload, UPLOAD_LIMITS } from './document-upload.js';
 

@@ -1,4 +1,4 @@
-import { createWorkspace, requireWorkspace } from '../accounts/workspaces.js';
+import { createWorkspace, requireWorkspace } from '../core/workspaces.js';
 import { InputError } from '../platform/errors.js';
 import { hashSecret, newId, newSecret } from '../platform/ids.js';
 

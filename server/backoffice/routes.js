@@ -4,7 +4,7 @@ import { nextStep } from '../next-step/plan.js';
 import { nextStepSchema } from '../next-step/schemas.js';
 import { notFound } from '../platform/errors.js';
 import { flag, idParams, noContent, object, oneOf, text } from '../platform/schemas.js';
-import { upToDate } from '../portfolio/change.js';
+import { upToDate } from '../core/change.js';
 import { acceptAnswer, rejectAnswer } from '../requests/review.js';
 import { requestSchema } from '../requests/schemas.js';
 import { operatorKey, workspaceKey } from './access.js';

@@ -1,5 +1,4 @@
 import { readConfig } from '../platform/config.js';
-import { openContext } from '../platform/context.js';
 import { InputError, outageOf, Refusal } from '../platform/errors.js';
 
 const GROUPS = {
@@ -32,7 +31,8 @@ export const commandConfig = () => ({ ...readConfig(), lockWaitMs: 600_000 });
 
 /** Runs `work(context)` on the configured data, and closes it again. */
 export async function withContext(work) {
-  const context = await openContext(commandConfig());
+  const { openTracker } = await import('../open-tracker.js');
+  const context = await openTracker(commandConfig());
   try {
     return await work(context);
   } finally {

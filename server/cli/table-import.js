@@ -17,8 +17,8 @@ export const defineTableImport = (program, usage, description) =>
     .hook('preAction', collectGarbageSooner);
 
 async function readMap(path) {
-  const { readInputFile } = await import('../imports/tables/read-table.js');
-  const { decodeText } = await import('../imports/tables/text.js');
+  const { readInputFile } = await import('../platform/tables/read-table.js');
+  const { decodeText } = await import('../platform/tables/text.js');
   const bytes = await readInputFile(path);
   try {
     return JSON.parse(decodeText(bytes).text);

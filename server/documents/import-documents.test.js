@@ -4,7 +4,7 @@ import { truncate } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 import { MAX_PDF_BYTES } from '@packaging-tracker/rules/documents/limits';
-import { changePortfolio } from '../portfolio/change.js';
+import { changePortfolio } from '../core/change.js';
 import { addDocuments, pdfSaying, skuByCode, withDocumentsTable } from '../testing/documents.js';
 import { needsSamples, samplesDir } from '../testing/needs.js';
 import { useServer } from '../testing/server.js';

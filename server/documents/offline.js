@@ -1,7 +1,7 @@
 import { OFFLINE_STATUSES } from '@packaging-tracker/rules/documents/shelf';
 import { inSnapshot } from '../platform/db/helpers.js';
-import { detailSkus } from '../portfolio/sku-detail.js';
-import { liveSkus } from '../portfolio/sku-rows.js';
+import { detailSkus } from '../core/skus/detail.js';
+import { liveSkus } from '../core/skus/queries.js';
 
 /**
  * Many SKUs in full, as they all stood at one moment, by code. Ids that are not the workspace's

@@ -5,7 +5,7 @@ import {
 } from '@packaging-tracker/rules/documents/limits';
 import { MAX_LABEL_LENGTH } from '@packaging-tracker/rules/labels/parse';
 import { LANGUAGES } from '@packaging-tracker/rules/languages';
-import { sendDownload } from '../http/download.js';
+import { sendDownload } from '../platform/download.js';
 import {
   arrayOf,
   id,
@@ -16,10 +16,10 @@ import {
   oneOf,
   textUpTo,
 } from '../platform/schemas.js';
-import { skuDetailSchema, skuSchema } from '../portfolio/schemas.js';
+import { skuDetailSchema, skuSchema } from '../core/skus/schemas.js';
 import { evidencePack } from './evidence/pack.js';
 import { PDF } from './inspect-file.js';
-import { lookUpLabel } from './lookup.js';
+import { lookUpLabel } from '../core/skus/lookup.js';
 import { offlineSize, skuDetails } from './offline.js';
 import { readablePassport } from './readable-passport.js';
 
@@ -41,7 +41,7 @@ export default async function routes(app, context) {
   const details = {
     summary: 'Many SKUs in full, to keep offline. Unknown ids are left out',
     body: object({ ids: ids(MAX_DETAIL_SKUS) }, ['ids']),
-    response: { 200: listOf(await skuDetailSchema()) },
+    response: { 200: listOf(skuDetailSchema(context)) },
   };
   app.post('/skus/details', { schema: details }, async ({ caller, body }) =>
     onePage(await skuDetails(context, body.ids, caller)),

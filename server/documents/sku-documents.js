@@ -14,8 +14,7 @@ import {
   text,
   arrayOf,
 } from '../platform/schemas.js';
-import { skusByCode } from '../portfolio/sku-codes.js';
-import { componentsBySku } from '../portfolio/sku-rows.js';
+import { componentsBySku, skusByCode } from '../core/skus/queries.js';
 import { documentsBySku } from './queries.js';
 
 const schema = object({

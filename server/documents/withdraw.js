@@ -1,5 +1,5 @@
 import { InputError } from '../platform/errors.js';
-import { changePortfolio } from '../portfolio/change.js';
+import { changePortfolio } from '../core/change.js';
 import { documentsBySku } from './queries.js';
 import { recordInHistory, restate, storeStatuses } from './statuses.js';
 

@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
-import { loadFeatures } from '../features.js';
+import backofficeRoutes from '../backoffice/routes.js';
 import { installSandbox } from '../sandbox/routes.js';
 import { serveBrowserApp } from './browser-app.js';
 import { installErrorReplies } from './error-replies.js';
@@ -13,7 +13,6 @@ import { setSecurityHeaders } from './security-headers.js';
 
 /** The whole API on a context. It neither listens nor starts the timed work. */
 export async function buildServer(context) {
-  const features = await loadFeatures();
   const app = Fastify({
     trustProxy: context.config.trustProxy,
     bodyLimit: 64 * 1024,
@@ -40,11 +39,11 @@ export async function buildServer(context) {
   installGuard(app, context);
 
   serveHealth(app, context);
-  serveFiles(app, context, features);
+  serveFiles(app, context);
   await serveBrowserApp(app);
   // Each in its own scope, so that a feature's body parsers and hooks reach no other.
-  for (const { routes } of features)
-    if (routes) await app.register(async (scope) => routes(scope, context));
-  context.jobs.register(features.flatMap((feature) => feature.jobs ?? []));
+  for (const routes of [...context.hooks.routes, backofficeRoutes])
+    await app.register(async (scope) => routes(scope, context));
+  context.jobs.register(context.hooks.jobs);
   return app;
 }

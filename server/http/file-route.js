@@ -1,12 +1,11 @@
 import { notFound } from '../platform/errors.js';
 import { object, text } from '../platform/schemas.js';
-import { sendDownload } from './download.js';
+import { sendDownload } from '../platform/download.js';
 
 /** Knowing a key grants nothing: some feature must hold the file for this caller. */
-export function serveFiles(app, context, features) {
-  const finders = (name) => features.map((feature) => feature[name]).filter(Boolean);
-  const forUser = finders('findUserFile');
-  const forMember = [...finders('findFile'), ...forUser];
+export function serveFiles(app, context) {
+  const forUser = context.hooks.findUserFile;
+  const forMember = [...context.hooks.findFile, ...forUser];
   const options = {
     schema: { summary: 'The bytes of a file', params: object({ fileKey: text }, ['fileKey']) },
     config: { access: 'user-or-workspace' },

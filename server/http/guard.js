@@ -1,11 +1,9 @@
 import { may } from '@packaging-tracker/rules/roles';
 import { findCaller } from '../accounts/callers.js';
+import { bearerToken } from '../platform/bearer-token.js';
 import { forbidden, Refusal } from '../platform/errors.js';
 import { pickLanguage, translator } from '../platform/i18n.js';
-import { upToDate } from '../portfolio/change.js';
-
-export const bearerToken = (request) =>
-  /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+import { upToDate } from '../core/change.js';
 
 const unauthorized = () => new Refusal(401, 'common:errors.unauthorized');
 

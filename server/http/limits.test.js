@@ -5,7 +5,7 @@ import { before, describe, it } from 'node:test';
 import { crc32, deflateSync } from 'node:zlib';
 import { createKey } from '../backoffice/keys.js';
 import { SKU_COLUMNS } from '../imports/sku-columns.js';
-import { readTable } from '../imports/tables/read-table.js';
+import { readTable } from '../platform/tables/read-table.js';
 import { hashSecret } from '../platform/ids.js';
 import { fillerPdf, holderOf, keyFor, uploadForm } from '../testing/backoffice.js';
 import { PASSWORD } from '../testing/client.js';

@@ -1,10 +1,11 @@
 import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify';
-import { requireWorkspace } from '../accounts/workspaces.js';
+import { requireWorkspace } from '../core/workspaces.js';
 import { inSnapshot } from '../platform/db/helpers.js';
-import { componentsBySku, liveSkus, readSku } from '../portfolio/sku-rows.js';
+import { componentsBySku, readSku, skuPages } from '../core/skus/queries.js';
+import { allSuppliers } from '../core/suppliers.js';
 import { COMPONENT_LEVEL, SKU_COLUMNS, SKU_LEVEL, SUPPLIER_LEVEL } from './sku-columns.js';
-import { guardFormula } from './tables/formula-guard.js';
+import { guardFormula } from '../platform/tables/formula-guard.js';
 
 const PAGE = 1000;
 
@@ -28,24 +29,10 @@ function componentCells(component, supplier) {
 }
 
 async function* rowsOf(db, workspaceId) {
-  const suppliers = await db
-    .selectFrom('suppliers')
-    .selectAll()
-    .where('workspaceId', '=', workspaceId)
-    .execute();
+  const suppliers = await allSuppliers(db, workspaceId);
   const supplierById = new Map(suppliers.map((supplier) => [supplier.id, supplier]));
-  const pageAfter = (codeKey) =>
-    liveSkus(db, workspaceId)
-      .where('codeKey', '>', codeKey)
-      .orderBy('codeKey')
-      .limit(PAGE)
-      .execute();
-
-  for (
-    let skus = await pageAfter('');
-    skus.length > 0;
-    skus = await pageAfter(skus.at(-1).codeKey)
-  ) {
+  for await (const page of skuPages(db, workspaceId, PAGE)) {
+    const skus = page.filter(({ archivedAt }) => !archivedAt);
     const components = await componentsBySku(
       db,
       skus.map(({ id }) => id),

@@ -4,7 +4,7 @@ import { buffer, text } from 'node:stream/consumers';
 import { it } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
-import { createWorkspace } from '../accounts/workspaces.js';
+import { createWorkspace } from '../core/workspaces.js';
 import { spawnCommand } from '../testing/command.js';
 import { useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';

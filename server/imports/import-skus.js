@@ -1,12 +1,12 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
-import { requireWorkspace } from '../accounts/workspaces.js';
-import { changePortfolio } from '../portfolio/change.js';
-import { saveSkus } from '../portfolio/save-skus.js';
-import { skusByCode } from '../portfolio/sku-codes.js';
+import { requireWorkspace } from '../core/workspaces.js';
+import { changePortfolio } from '../core/change.js';
+import { saveSkus } from '../core/skus/save.js';
+import { skusByCode } from '../core/skus/queries.js';
 import { SKU_COLUMNS } from './sku-columns.js';
 import { idleColumns, skuRecords } from './sku-records.js';
 import { noticesOf } from './sku-report.js';
-import { readTable } from './tables/read-table.js';
+import { readTable } from '../platform/tables/read-table.js';
 
 async function checkNames(db, workspaceId, records, problems) {
   const nameless = records.filter((record) => record.name == null && !record.hasRefusedName);
@@ -37,7 +37,7 @@ async function readRecords({ db }, workspaceId, source) {
   return { records, ignoredColumns: [...table.ignoredColumns, ...idle], notices: table.notices };
 }
 
-class Rehearsal extends Error {
+class DryRunFinished extends Error {
   constructor(saved) {
     super('a dry run is rolled back');
     this.saved = saved;
@@ -56,10 +56,10 @@ export async function importSkus(context, workspaceId, source, { dryRun, ...obse
   const { records, ignoredColumns, notices } = await readRecords(context, workspaceId, source);
   const saved = await changePortfolio(context, workspaceId, async (change) => {
     const result = await saveSkus(change, records, observers);
-    if (dryRun) throw new Rehearsal(result);
+    if (dryRun) throw new DryRunFinished(result);
     return result;
   }).catch((error) => {
-    if (error instanceof Rehearsal) return error.saved;
+    if (error instanceof DryRunFinished) return error.saved;
     throw error;
   });
   const { created, updated, unchanged } = saved;

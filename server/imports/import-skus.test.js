@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { it } from 'node:test';
-import { changePortfolio } from '../portfolio/change.js';
-import { supplyPartFields, withdrawPartFields } from '../portfolio/part-values.js';
+import { changePortfolio } from '../core/change.js';
+import { supplyPartFields, withdrawPartFields } from '../core/parts/values.js';
 import { needsSamples, samplesDir } from '../testing/needs.js';
 import { useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';

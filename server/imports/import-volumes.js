@@ -1,12 +1,12 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
-import { requireWorkspace } from '../accounts/workspaces.js';
+import { requireWorkspace } from '../core/workspaces.js';
 import { chunksOf } from '../platform/db/helpers.js';
-import { changePortfolio } from '../portfolio/change.js';
-import { skusByCode } from '../portfolio/sku-codes.js';
+import { changePortfolio } from '../core/change.js';
+import { skusByCode } from '../core/skus/queries.js';
 import { market } from './product-cells.js';
-import { code } from './tables/cells.js';
-import { wholeNumber } from './tables/numbers.js';
-import { readTable } from './tables/read-table.js';
+import { code } from '../platform/tables/cells.js';
+import { wholeNumber } from '../platform/tables/numbers.js';
+import { readTable } from '../platform/tables/read-table.js';
 
 const VOLUME_COLUMNS = {
   sku_code: { read: code(), required: true },

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { requireWorkspace } from '../accounts/workspaces.js';
+import { requireWorkspace } from '../core/workspaces.js';
 import { useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
 import { csvFile } from '../testing/table-files.js';

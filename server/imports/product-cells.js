@@ -1,7 +1,7 @@
 import { KNOWN_FIELDS } from '@packaging-tracker/rules/fields';
 import { toGtin14 } from '@packaging-tracker/rules/gtin';
 import { string } from 'yup';
-import { Invalid, lostDigits, text, wordKey } from './tables/cells.js';
+import { Invalid, lostDigits, text, wordKey } from '../platform/tables/cells.js';
 
 const regionNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
 const EU_SPELLINGS = { EL: 'GR', UK: 'GB' };

@@ -1,9 +1,9 @@
 import { DOC_STATES } from '@packaging-tracker/rules/doc-state';
 import { GRADES } from '@packaging-tracker/rules/grades';
 import { email, gtin, market, missingField } from './product-cells.js';
-import { code, language, list, oneOf, text, yesOrNo } from './tables/cells.js';
-import { date } from './tables/dates.js';
-import { decimal, percentage, wholeNumber } from './tables/numbers.js';
+import { code, language, list, oneOf, text, yesOrNo } from '../platform/tables/cells.js';
+import { date } from '../platform/tables/dates.js';
+import { decimal, percentage, wholeNumber } from '../platform/tables/numbers.js';
 
 // Each column names the `field` that it fills, on the SKU, the component or the supplier.
 export const SKU_LEVEL = {

@@ -1,8 +1,8 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
-import { sameValue } from '../portfolio/merge-values.js';
+import { sameValue } from '../core/skus/merge-values.js';
 import { COMPONENT_LEVEL, SKU_LEVEL, SUPPLIER_LEVEL } from './sku-columns.js';
 import { shown } from './sku-report.js';
-import { quoted } from './tables/problems.js';
+import { quoted } from '../platform/tables/problems.js';
 
 const MOST_COMPONENTS = 500;
 

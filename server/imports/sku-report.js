@@ -1,5 +1,5 @@
 import { SKU_LEVEL } from './sku-columns.js';
-import { figure } from './tables/problems.js';
+import { figure } from '../platform/tables/problems.js';
 
 const NAMED = 20;
 const COLUMN_OF = Object.fromEntries(

@@ -1,4 +1,3 @@
-import { loadFeatures } from '../features.js';
 import { isQueued } from './outbox.js';
 import { handOver, isPermanent } from './transport.js';
 
@@ -86,8 +85,8 @@ async function deliver(context, due) {
       .returning('id')
       .executeTakeFirst();
     if (!saved || outcome.status !== 'failed') return;
-    for (const feature of await loadFeatures())
-      await feature.mailFailed?.({ ...context, db: trx }, mail.id);
+    for (const mailFailed of context.hooks.mailFailed)
+      await mailFailed({ ...context, db: trx }, mail.id);
   });
   return unreachable;
 }

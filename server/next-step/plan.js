@@ -1,23 +1,23 @@
 import { describeNextStep, describeStep } from '@packaging-tracker/rules';
-import { findingsOf, talliesOn } from '@packaging-tracker/rules/next-step/assess-sku';
+import { findingsOf, countersOn } from '@packaging-tracker/rules/next-step/assess-sku';
 import { DEADLINE_RULE, PART_RULE } from '@packaging-tracker/rules/next-step/ruleset';
 import { partStep, skuStep } from '@packaging-tracker/rules/next-step/steps';
-import { requireWorkspace } from '../accounts/workspaces.js';
+import { requireWorkspace } from '../core/workspaces.js';
 import { inSnapshot } from '../platform/db/helpers.js';
 import { wordingIn } from '../platform/i18n.js';
 import { decodeCursor, pageOf } from '../platform/paging.js';
-import { deadlinesIn } from './deadlines.js';
-import { loadPartSteps, loadSkuFacts } from './facts.js';
-import { skusHeldBy, storedSteps, withPartFacts } from './stored-steps.js';
+import { deadlinesIn } from '../core/deadlines.js';
+import { loadPartSteps, loadSkusToAssess } from '../core/findings/queries.js';
+import { skusHeldBy, storedSteps, withProgressAndSkus } from '../core/findings/stored-steps.js';
 
 /** Gives `read` the workspace's counts and findings as of one moment, and the wording for them. */
-const inView = ({ db, config }, { workspace: { id }, language }, read) =>
+const withFindings = ({ db, config }, { workspace: { id }, language }, read) =>
   inSnapshot(db, async (snapshot) => {
     const workspace = await requireWorkspace(snapshot, id);
     const today = workspace.assessedOn;
     const dueDeadlines = DEADLINE_RULE.due(deadlinesIn(language), today);
     const counts = {
-      ...Object.fromEntries(talliesOn(today).map((tally) => [tally.id, 0])),
+      ...Object.fromEntries(countersOn(today).map((counter) => [counter.id, 0])),
       ...JSON.parse(workspace.counts),
       [DEADLINE_RULE.id]: dueDeadlines.length,
     };
@@ -35,7 +35,7 @@ const inView = ({ db, config }, { workspace: { id }, language }, read) =>
 
 /** `caller` needs only `workspace`, which must be up to date, and `language`. */
 export const nextStep = (context, caller) =>
-  inView(context, caller, async (view) => {
+  withFindings(context, caller, async (view) => {
     const [step = null] = await storedSteps(view, { limit: 1 });
     return {
       workspaceId: view.workspace.id,
@@ -44,7 +44,7 @@ export const nextStep = (context, caller) =>
   });
 
 export const actionPlanPage = (context, caller, { cursor, limit, rule }) =>
-  inView(context, caller, async (view) => {
+  withFindings(context, caller, async (view) => {
     const place = decodeCursor(cursor, ['string', 'string', 'string']);
     const steps = await storedSteps(view, { place, limit: limit + 1, rule });
     const { items, nextCursor } = pageOf(steps, limit, (step) => [
@@ -72,15 +72,15 @@ export async function stepSkus({ db }, workspaceId, { step, cursor, limit }) {
 
 /** Each SKU's own steps, by SKU id. */
 export const stepsBySku = (context, skus, caller) =>
-  inView(context, caller, async (view) => {
-    const facts = await loadSkuFacts(
+  withFindings(context, caller, async (view) => {
+    const facts = await loadSkusToAssess(
       view.db,
       skus.map(({ id }) => id),
     );
     const partKeys = new Set(
       facts.flatMap((sku) => sku.components.filter(PART_RULE.isGap).map((part) => part.partKey)),
     );
-    const stored = await withPartFacts(view.db, [
+    const stored = await withProgressAndSkus(view.db, [
       ...(await loadPartSteps(view.db, partKeys)).values(),
     ]);
     const parts = new Map(stored.map((part) => [part.subject, part]));

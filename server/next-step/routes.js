@@ -2,7 +2,7 @@ import { RULES } from '@packaging-tracker/rules/next-step/ruleset';
 import { LRUCache } from 'lru-cache';
 import { wholeList } from '../platform/paging.js';
 import { listOf, object, oneOf, pageQuery, text, textUpTo } from '../platform/schemas.js';
-import { deadlinesIn } from './deadlines.js';
+import { deadlinesIn } from '../core/deadlines.js';
 import { actionPlanPage, nextStep, stepSkus } from './plan.js';
 import { deadlineSchema, nextStepSchema, stepSchema } from './schemas.js';
 

@@ -1,6 +1,6 @@
 import { daysBetween } from '@packaging-tracker/rules/calendar';
 import { deadlinesFrom } from '@packaging-tracker/rules/deadlines';
-import { DEADLINES } from '../content/deadlines.js';
+import { DEADLINES } from '../core/deadlines.js';
 import { notifyUsers } from './notify.js';
 
 const NOTICE_DAYS = [7, 30];

@@ -1,4 +1,4 @@
-import { deadlinesIn } from '../next-step/deadlines.js';
+import { deadlinesIn } from '../core/deadlines.js';
 import { inSnapshot } from '../platform/db/helpers.js';
 import { notFound } from '../platform/errors.js';
 import { wordingIn } from '../platform/i18n.js';

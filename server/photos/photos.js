@@ -2,19 +2,15 @@ import { PHOTO_LIMITS } from '@packaging-tracker/rules/photos';
 import { may } from '@packaging-tracker/rules/roles';
 import { forbidden, notFound } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
-import { changePortfolio } from '../portfolio/change.js';
+import { changePortfolio } from '../core/change.js';
+import { findSku } from '../core/skus/queries.js';
 import { normalisePhoto } from './normalise.js';
 import { findPhoto } from './queries.js';
 import { refuse } from './refuse.js';
 
 /** The photo if this same upload has arrived before. Refuses a new one that can't be added. */
 async function earlierArrival(db, { id, workspaceId, skuId, authorId }) {
-  await db
-    .selectFrom('skus')
-    .select('id')
-    .where('id', '=', skuId)
-    .where('workspaceId', '=', workspaceId)
-    .executeTakeFirstOrThrow(notFound);
+  if ((await findSku(db, skuId))?.workspaceId !== workspaceId) throw notFound();
   const earlier = await findPhoto(db, id);
   if (earlier?.skuId === skuId && earlier.authorId === authorId) return earlier;
   if (earlier) throw refuse('id_in_use', 409);

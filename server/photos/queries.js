@@ -1,25 +1,30 @@
 import { photoFileName } from '@packaging-tracker/rules/documents/file-names';
+import { findSku } from '../core/skus/queries.js';
 
 const photoRows = (db) =>
   db
     .selectFrom('photos')
     .innerJoin('users', 'users.id', 'photos.authorId')
-    .innerJoin('skus', 'skus.id', 'photos.skuId')
     .selectAll('photos')
-    .select(['users.displayName as author', 'skus.code as skuCode']);
+    .select('users.displayName as author');
 
-const present = (row) =>
-  row && {
-    ...row,
-    state: 'uploaded',
-    mime: 'image/jpeg',
-    fileName: photoFileName(row.skuCode, row.id),
-  };
+const present = (row, sku) => ({
+  ...row,
+  skuCode: sku.code,
+  state: 'uploaded',
+  mime: 'image/jpeg',
+  fileName: photoFileName(sku.code, row.id),
+});
 
-export const findPhoto = async (db, id) =>
-  present(await photoRows(db).where('photos.id', '=', id).executeTakeFirst());
+async function firstOf(db, query) {
+  const row = await query.limit(1).executeTakeFirst();
+  return row && present(row, await findSku(db, row.skuId));
+}
+
+export const findPhoto = (db, id) => firstOf(db, photoRows(db).where('photos.id', '=', id));
 
 export async function photosBySku({ db }, skus) {
+  const byId = new Map(skus.map((sku) => [sku.id, sku]));
   const lists = new Map(skus.map(({ id }) => [id, []]));
   if (lists.size === 0) return lists;
   const rows = await photoRows(db)
@@ -27,15 +32,12 @@ export async function photosBySku({ db }, skus) {
     .orderBy('photos.createdAt', 'desc')
     .orderBy('photos.id', 'desc')
     .execute();
-  for (const row of rows) lists.get(row.skuId).push(present(row));
+  for (const row of rows) lists.get(row.skuId).push(present(row, byId.get(row.skuId)));
   return lists;
 }
 
-export const findPhotoFile = async ({ db }, fileKey, { workspace }) =>
-  present(
-    await photoRows(db)
-      .where('photos.workspaceId', '=', workspace.id)
-      .where('fileKey', '=', fileKey)
-      .limit(1)
-      .executeTakeFirst(),
+export const findPhotoFile = ({ db }, fileKey, { workspace }) =>
+  firstOf(
+    db,
+    photoRows(db).where('photos.workspaceId', '=', workspace.id).where('fileKey', '=', fileKey),
   );

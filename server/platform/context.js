@@ -43,8 +43,8 @@ export async function openStorage(config, { clock = createClock(), logTo, before
   return context;
 }
 
-/** `{ config, clock, log, db, files, jobs, close }`, on a database that is up to date. */
-export async function openContext(config, options) {
+/** `{ config, clock, log, db, files, jobs, hooks, close }`, on a database that is up to date. */
+export async function openContext(config, { hooks, ...options } = {}) {
   const context = await openStorage(config, {
     ...options,
     beforeStoring: (fileKey) => enterInLedger(context.db, fileKey),
@@ -55,5 +55,5 @@ export async function openContext(config, options) {
     await context.close();
     throw error;
   }
-  return context;
+  return Object.assign(context, { hooks });
 }

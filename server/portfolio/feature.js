@@ -1,5 +1,5 @@
-import { allWorkspaces } from '../accounts/workspaces.js';
-import { upToDate } from './change.js';
+import { allWorkspaces } from '../core/workspaces.js';
+import { upToDate } from '../core/change.js';
 import routes from './routes.js';
 
 async function catchUpWorkspaces(context) {

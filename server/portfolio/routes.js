@@ -9,11 +9,11 @@ import {
   text,
   textUpTo,
 } from '../platform/schemas.js';
-import { skuHistory } from './history.js';
-import { skuDetailSchema, skuSchema, supplierSchema } from './schemas.js';
-import { skuDetail } from './sku-detail.js';
-import { listSuppliers } from './suppliers.js';
-import { syncSkus } from './sync.js';
+import { skuHistory } from '../core/history.js';
+import { skuDetailSchema, skuSchema, supplierSchema } from '../core/skus/schemas.js';
+import { skuDetail } from '../core/skus/detail.js';
+import { listSuppliers } from '../core/suppliers.js';
+import { syncSkus } from '../core/skus/sync.js';
 
 export default async function routes(app, context) {
   const sync = {
@@ -28,7 +28,7 @@ export default async function routes(app, context) {
   const detail = {
     summary: 'One SKU in full',
     params: idParams,
-    response: { 200: await skuDetailSchema() },
+    response: { 200: skuDetailSchema(context) },
   };
   app.get('/skus/:id', { schema: detail }, ({ caller, params }) =>
     skuDetail(context, params.id, caller),

@@ -1,29 +1,39 @@
 import { fireAtProblem, REMINDER_LIMITS } from '@packaging-tracker/rules/reminders';
-import { DEADLINES } from '../content/deadlines.js';
+import { DEADLINES } from '../core/deadlines.js';
+import { skusById } from '../core/skus/queries.js';
+import { workspacesOf } from '../core/workspaces.js';
 import { notFound, Refusal } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 
 const refuse = (code, status = 400) =>
   new Refusal(status, `reminders:errors.${code}`, { values: REMINDER_LIMITS });
 
-const workspaceIdsOf = (db, userId) =>
-  db.selectFrom('memberships').select('workspaceId').where('userId', '=', userId);
+/** Those of these SKUs that are in one of the user's workspaces, by id. */
+async function visibleSkus(db, userId, skuIds) {
+  const workspaceIds = (await workspacesOf(db, userId)).map(({ id }) => id);
+  const skus = await skusById(db, skuIds);
+  return new Map([...skus].filter(([, sku]) => workspaceIds.includes(sku.workspaceId)));
+}
 
-/** A reminder outlives its owner's membership, but then no longer names the SKU. */
 const remindersOf = (db, userId) =>
   db
     .selectFrom('reminders')
-    .leftJoin('skus', (join) =>
-      join
-        .onRef('skus.id', '=', 'reminders.skuId')
-        .on('skus.workspaceId', 'in', workspaceIdsOf(db, userId)),
-    )
-    .select(['reminders.id', 'userId', 'title', 'fireAt', 'leadMinutes', 'deadlineId'])
-    .select(['skus.id as skuId', 'skus.code as skuCode', 'skus.workspaceId'])
+    .select(['id', 'userId', 'title', 'fireAt', 'leadMinutes', 'deadlineId', 'skuId'])
     .where('userId', '=', userId);
 
-const requireReminder = (db, userId, id) =>
-  remindersOf(db, userId).where('reminders.id', '=', id).executeTakeFirstOrThrow(notFound);
+/** A reminder outlives its owner's membership, but then no longer names the SKU. */
+async function withSkus(db, userId, reminders) {
+  const skus = await visibleSkus(db, userId, reminders.map(({ skuId }) => skuId).filter(Boolean));
+  return reminders.map((reminder) => {
+    const { id = null, code = null, workspaceId = null } = skus.get(reminder.skuId) ?? {};
+    return { ...reminder, skuId: id, skuCode: code, workspaceId };
+  });
+}
+
+async function requireReminder(db, userId, id) {
+  const row = await remindersOf(db, userId).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+  return (await withSkus(db, userId, [row]))[0];
+}
 
 /** The columns for `input`. A time that `before` already had may be in the past. */
 async function checked({ db, clock }, userId, input, before) {
@@ -36,14 +46,7 @@ async function checked({ db, clock }, userId, input, before) {
 
   if (skuId && deadlineId) throw refuse('one_link');
   if (deadlineId && !DEADLINES.some(({ id }) => id === deadlineId)) throw notFound();
-  if (skuId) {
-    await db
-      .selectFrom('skus')
-      .select('id')
-      .where('id', '=', skuId)
-      .where('workspaceId', 'in', workspaceIdsOf(db, userId))
-      .executeTakeFirstOrThrow(notFound);
-  }
+  if (skuId && !(await visibleSkus(db, userId, [skuId])).has(skuId)) throw notFound();
   return { title, fireAt: new Date(input.fireAt).toISOString(), leadMinutes, skuId, deadlineId };
 }
 
@@ -58,8 +61,8 @@ const inTurn = (context, userId, work) =>
     return work({ ...context, db });
   });
 
-export const listReminders = ({ db }, userId) =>
-  remindersOf(db, userId).orderBy('fireAt').orderBy('reminders.id').execute();
+export const listReminders = async ({ db }, userId) =>
+  withSkus(db, userId, await remindersOf(db, userId).orderBy('fireAt').orderBy('id').execute());
 
 async function replace(context, before, input) {
   const { db } = context;

@@ -2,7 +2,7 @@ import { DOC_STATES } from '@packaging-tracker/rules/doc-state';
 import { GRADES } from '@packaging-tracker/rules/grades';
 import { localeOf } from '@packaging-tracker/rules/languages';
 import { marketsInShort } from '@packaging-tracker/rules/markets';
-import { standingOf } from '../accounts/workspaces.js';
+import { levelOf } from '../core/workspaces.js';
 import { translator, wordingIn } from '../platform/i18n.js';
 import { renderPdfInWorker } from '../platform/pdf/worker.js';
 
@@ -47,7 +47,7 @@ function chart(skus, title, field, values, wording) {
 
 function summaryBlocks({ workspace, skus, card }, wording) {
   const { t, say, number, percent } = wording;
-  const { skuCount: all, compliantCount: compliant, complianceLevel } = standingOf(workspace);
+  const { skuCount: all, compliantCount: compliant, complianceLevel } = levelOf(workspace);
   const level = complianceLevel === null ? '—' : percent(complianceLevel / 100);
   return [
     { type: 'note', text: say('caveat') },

@@ -1,6 +1,6 @@
 import { groupBy } from '../platform/db/helpers.js';
-import { suppliedByPart, weightInForce } from '../portfolio/part-values.js';
-import { componentsBySku } from '../portfolio/sku-rows.js';
+import { suppliedByPart, weightInForce } from '../core/parts/values.js';
+import { componentsBySku } from '../core/skus/queries.js';
 
 /**
  * Adds up packaging weight by market, for the market's latest finished year with volumes, or else

@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
-import { guardFormula } from '../imports/tables/formula-guard.js';
+import { guardFormula } from '../platform/tables/formula-guard.js';
 import { translator, wordingIn } from '../platform/i18n.js';
 
 const OMISSIONS_LISTED = 100;

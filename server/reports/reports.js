@@ -1,7 +1,7 @@
 import { insertAll } from '../platform/db/helpers.js';
 import { baselineReport } from './baseline.js';
 import { eprReports } from './epr.js';
-import { reportFacts } from './facts.js';
+import { loadReportData } from './report-data.js';
 
 const KEPT_MS = 24 * 3_600_000;
 
@@ -14,10 +14,10 @@ const reportsOf = (db, { workspace }) =>
 
 async function makeEdition(context, caller) {
   const { language } = caller;
-  const facts = await reportFacts(context, caller);
-  const { workspace, generatedAt } = facts;
+  const data = await loadReportData(context, caller);
+  const { workspace, generatedAt } = data;
   const edition = editionOf({ workspace, language });
-  const made = [await baselineReport(facts, language), ...(await eprReports(facts, language))];
+  const made = [await baselineReport(data, language), ...(await eprReports(data, language))];
   const rows = [];
   for (const [position, { content, ...report }] of made.entries()) {
     const { fileKey, bytes } = await context.files.put(content);

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { parse } from 'csv-parse/sync';
 import { importSkus } from '../imports/import-skus.js';
 import { importVolumes } from '../imports/import-volumes.js';
-import { setArchived } from '../portfolio/archive.js';
+import { setArchived } from '../core/skus/archive.js';
 import { acceptAnswer, rejectAnswer } from '../requests/review.js';
 import { needsSamples, samplesDir } from '../testing/needs.js';
 import { cap, newSupplier, postAnswer, skuWith, useMailingServer } from '../testing/requests.js';

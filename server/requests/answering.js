@@ -2,7 +2,7 @@ import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { takesAnswer } from '@packaging-tracker/rules/requests/states';
 import { sendSoon } from '../mail/outbox.js';
 import { newId } from '../platform/ids.js';
-import { changePortfolio } from '../portfolio/change.js';
+import { changePortfolio } from '../core/change.js';
 import { filesOfLink, markFilesSent } from './evidence-files.js';
 import { flagsOf } from './flags.js';
 import { receiptLetter } from './letters.js';

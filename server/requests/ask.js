@@ -4,9 +4,10 @@ import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { searchTextOf } from '@packaging-tracker/rules/requests/search';
 import { dueAtFor, nextReminderAt } from '@packaging-tracker/rules/requests/states';
 import { sendSoon } from '../mail/outbox.js';
-import { notFound, Refusal } from '../platform/errors.js';
+import { requireSupplier } from '../core/suppliers.js';
+import { Refusal } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
-import { changePortfolio } from '../portfolio/change.js';
+import { changePortfolio } from '../core/change.js';
 import { loadSkuCounts, owedPartKeys, partsWithGaps, requirePart } from './gaps.js';
 import { requestLetter } from './letters.js';
 import { answerUrl, findLink, mailSupplier } from './links.js';
@@ -16,17 +17,6 @@ import { wordingFor } from './wording.js';
 
 const refusal = (status, name, more) => new Refusal(status, `requests:errors.${name}`, more);
 const alreadyOpen = (requestId) => refusal(409, 'already_open', { details: { requestId } });
-
-async function requireSupplier(db, workspaceId, id) {
-  const supplier = await db
-    .selectFrom('suppliers')
-    .selectAll()
-    .where('id', '=', id)
-    .where('workspaceId', '=', workspaceId)
-    .executeTakeFirst();
-  if (!supplier) throw notFound();
-  return supplier;
-}
 
 const openRequestsFor = (db, partKey) =>
   db

@@ -1,7 +1,7 @@
 import { isOpen } from '@packaging-tracker/rules/requests/states';
 import { sendSoon } from '../mail/outbox.js';
 import { notFound, Refusal } from '../platform/errors.js';
-import { changePortfolio } from '../portfolio/change.js';
+import { changePortfolio } from '../core/change.js';
 import { cancellationLetter } from './letters.js';
 import { findLink, mailSupplier } from './links.js';
 import { advance, findRequest, recordOnParts, requestsOfLink, saveRequests } from './rows.js';

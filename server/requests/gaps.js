@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { loadPartSteps } from '../next-step/facts.js';
+import { loadPartSteps } from '../core/findings/queries.js';
 import { groupBy, selectAll } from '../platform/db/helpers.js';
 import { notFound } from '../platform/errors.js';
 import { stateIsOpen } from './rows.js';

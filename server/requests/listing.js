@@ -1,6 +1,6 @@
 import { unsuppliedFields } from '@packaging-tracker/rules/requests/answer';
 import { oneLine } from '../mail/letter.js';
-import { changePortfolio } from '../portfolio/change.js';
+import { changePortfolio } from '../core/change.js';
 import { describeFlag } from './flags.js';
 import { listRequests } from './present.js';
 

@@ -1,7 +1,7 @@
 import { isOpen, nextReminderAt } from '@packaging-tracker/rules/requests/states';
 import { discardMail, sendSoon } from '../mail/outbox.js';
 import { groupBy } from '../platform/db/helpers.js';
-import { changePortfolio } from '../portfolio/change.js';
+import { changePortfolio } from '../core/change.js';
 import { stillNeeded } from './gaps.js';
 import { reminderLetter } from './letters.js';
 import {

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { readConfig } from '../platform/config.js';
-import { openContext } from '../platform/context.js';
+import { openTracker } from '../open-tracker.js';
 import { outageOf } from '../platform/errors.js';
-import { changePortfolio } from '../portfolio/change.js';
+import { changePortfolio } from '../core/change.js';
 import { fillerPdf, holderOf, keyFor, uploadForm } from './backoffice.js';
 import { call } from './client.js';
 import { skuByCode } from './documents.js';
@@ -125,7 +125,7 @@ export async function killUnderLoad(victim, writes, trigger) {
 
 /** Gives `isLocked()`: whether another process is in the middle of changing the workspace. */
 export async function watchLock(env, workspaceId) {
-  const probe = await openContext({ ...readConfig(env), lockWaitMs: 1 });
+  const probe = await openTracker({ ...readConfig(env), lockWaitMs: 1 });
   const isLocked = () =>
     changePortfolio(probe, workspaceId, () => false).catch((error) => {
       if (outageOf(error)?.code !== 'busy') throw error;

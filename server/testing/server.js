@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { after, before } from 'node:test';
 import { addMember } from '../accounts/users.js';
-import { createWorkspace } from '../accounts/workspaces.js';
+import { createWorkspace } from '../core/workspaces.js';
 import { listen } from '../http/listen.js';
 import { createClock } from '../platform/clock.js';
 import { readConfig } from '../platform/config.js';
-import { openContext } from '../platform/context.js';
-import { changePortfolio } from '../portfolio/change.js';
-import { saveSkus } from '../portfolio/save-skus.js';
+import { openTracker } from '../open-tracker.js';
+import { changePortfolio } from '../core/change.js';
+import { saveSkus } from '../core/skus/save.js';
 import { call, PASSWORD, signedIn, verbs } from './client.js';
 import { runCommand } from './command.js';
 import { createStorage } from './storage.js';
@@ -30,7 +30,7 @@ export async function startServer({
   const settings = { LOG_LEVEL: 'error', ...storage.env, ...env };
   const clock = createClock();
   if (now) clock.set(now);
-  const context = await openContext({ ...readConfig(settings), sandbox }, { clock, logTo });
+  const context = await openTracker({ ...readConfig(settings), sandbox }, { clock, logTo });
   const { app, url, close } = await listen(context);
   const anyone = verbs((...request) => call(url, ...request));
 

@@ -18,7 +18,7 @@ export default {
     const date = lapsedOn(sku, today);
     return thenMostEuMarkets(date ? asNumber(date) : AFTER_EVERY_DATE, sku);
   },
-  liftsLevel: (sku) => sku.components.every((part) => part.missingFields.length === 0),
+  makesCompliant: (sku) => sku.components.every((part) => part.missingFields.length === 0),
   explain({ sku }, { today, format }) {
     const date = lapsedOn(sku, today);
     return {

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { splitRef } from '@packaging-tracker/rules/articles';
-import { decodeText } from '../../imports/tables/text.js';
+import { decodeText } from '../../platform/tables/text.js';
 import { InputError } from '../../platform/errors.js';
 import { parseLaw } from './parse-law.js';
 import { replaceLaw } from './stored-law.js';

@@ -1,5 +1,4 @@
 import { readConfig } from '../../platform/config.js';
-import { openContext } from '../../platform/context.js';
 import { claimDataForServing } from '../../sandbox/claim-data.js';
 import { serveUntilStopped, withAddressOptions } from '../serving.js';
 
@@ -11,7 +10,8 @@ export default (program) =>
   )
     .option('--sandbox', 'allow a moved clock, forced faults and fake receipts')
     .action(async ({ host, port, sandbox = false }) => {
-      const context = await openContext({ ...readConfig(), sandbox });
+      const { openTracker } = await import('../../open-tracker.js');
+      const context = await openTracker({ ...readConfig(), sandbox });
       try {
         await context.files.check();
         await claimDataForServing(context, host);

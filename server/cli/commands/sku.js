@@ -4,7 +4,7 @@ function defineSwitch(program, verb, outcome, description) {
   defineCommand(program, `sku ${verb} <codes...>`, description)
     .requiredOption(...WORKSPACE_OPTION)
     .action(async (codes, options) => {
-      const { setArchived } = await import('../../portfolio/archive.js');
+      const { setArchived } = await import('../../core/skus/archive.js');
       const count = await withContext((context) =>
         setArchived(context, options.workspace, codes, verb === 'archive'),
       );

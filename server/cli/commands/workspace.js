@@ -1,4 +1,4 @@
-import { allWorkspaces, createWorkspace } from '../../accounts/workspaces.js';
+import { allWorkspaces, createWorkspace } from '../../core/workspaces.js';
 import { defineCommand, printResult, withContext } from '../run.js';
 
 export default (program) => {

@@ -1,0 +1,158 @@
+import { setImmediate } from 'node:timers/promises';
+import { RULES_VERSION } from '@packaging-tracker/rules';
+import { addDays, instantOn } from '@packaging-tracker/rules/calendar';
+import { validUntilRangeAffected } from '@packaging-tracker/rules/next-step/assess-sku';
+import { noSuchWorkspace } from './workspaces.js';
+import { createFindingsWriter } from './findings/writer.js';
+import { chunksOf, insertAll } from '../platform/db/helpers.js';
+import { newId } from '../platform/ids.js';
+
+/** One all-or-nothing change to a workspace, made while holding its lock. */
+class Change {
+  #touched = new Set();
+  #events = [];
+  #changed = false;
+  #findings;
+  #wakeAt;
+
+  constructor(context, trx, workspace) {
+    /** The context with the transaction as its `db`. Use no other inside a change. */
+    this.context = { ...context, db: trx };
+    this.trx = trx;
+    this.workspace = workspace;
+    this.workspaceId = workspace.id;
+    this.revision = workspace.revision + 1;
+    this.now = context.clock.instant();
+    this.today = context.clock.today();
+    this.#wakeAt = workspace.wakeAt;
+    this.#findings = createFindingsWriter(this);
+  }
+
+  /** These SKUs changed: they are reassessed, and phones fetch them at their next sync. */
+  touch(skuIds) {
+    for (const id of skuIds) this.#touched.add(id);
+  }
+
+  /** Something changed that is on no SKU, such as a supplier. Raises the revision. */
+  touchWorkspace() {
+    this.#changed = true;
+  }
+
+  /** Adds to the history of a SKU (by id), or of every SKU that uses a part (by `partKey`). */
+  record(subject, kind, detail = {}, at = this.now) {
+    const { workspaceId } = this;
+    this.#events.push({
+      id: newId(),
+      workspaceId,
+      subject,
+      kind,
+      detail: JSON.stringify(detail),
+      at,
+    });
+  }
+
+  /** Where the asking about a part stands: `{ stage, requestId, supplierId, dueAt }` or null. */
+  setPartProgress(partKey, progress) {
+    this.#changed = true;
+    this.#findings.setProgress(partKey, progress);
+  }
+
+  /** From this instant on, nobody reads the workspace before the features' `catchUp` has run. */
+  wakeAt(instant) {
+    if (this.#wakeAt === null || instant < this.#wakeAt) this.#wakeAt = instant;
+  }
+
+  /** Writes out what was touched and recorded so far. Long changes call it to bound their memory. */
+  async flush() {
+    this.#changed ||= this.#touched.size > 0 || this.#events.length > 0;
+    for (const ids of chunksOf(this.#touched)) await this.#findings.reassess(ids);
+    this.#touched.clear();
+    await insertAll(this.trx, 'events', this.#events.splice(0));
+    // SQLite never yields to the event loop, so a long change would hold up every read.
+    await setImmediate();
+  }
+
+  async #followCalendar() {
+    const { assessedOn, rulesVersion } = this.workspace;
+    let skus = this.trx
+      .selectFrom('skus')
+      .select(['id', 'docState', 'docValidUntil'])
+      .where('workspaceId', '=', this.workspaceId);
+    const rebuilding = rulesVersion !== RULES_VERSION;
+    if (rebuilding) await this.#findings.forgetAll();
+    else if (assessedOn === this.today) return;
+    else {
+      const [from, to] = validUntilRangeAffected(assessedOn, this.today);
+      skus = skus.where('docValidUntil', '>=', from).where('docValidUntil', '<=', to);
+    }
+    this.#changed = true;
+    for (const chunk of chunksOf(await skus.execute())) {
+      await this.#findings.reassess(
+        chunk.map(({ id }) => id),
+        { onlyIfDifferent: !rebuilding },
+      );
+      for (const { id, docState, docValidUntil: validUntil } of chunk) {
+        if (docState !== 'issued' || !(validUntil >= assessedOn && validUntil < this.today))
+          continue;
+        this.record(id, 'doc_lapsed', { validUntil }, instantOn(addDays(validUntil, 1)));
+      }
+    }
+  }
+
+  async catchUp() {
+    await this.#followCalendar();
+    if (this.#wakeAt === null || this.#wakeAt > this.now) return;
+    this.#wakeAt = null;
+    for (const catchUp of this.context.hooks.catchUp) await catchUp(this);
+  }
+
+  async finish() {
+    await this.flush();
+    const counts = await this.#findings.finish();
+    if (!this.#changed && this.#wakeAt === this.workspace.wakeAt) return;
+    const state = {
+      revision: this.revision,
+      counts: JSON.stringify(counts),
+      assessedOn: this.today,
+      rulesVersion: RULES_VERSION,
+      wakeAt: this.#wakeAt,
+    };
+    await this.trx
+      .updateTable('workspaces')
+      .set(state)
+      .where('id', '=', this.workspaceId)
+      .execute();
+    Object.assign(this.workspace, state);
+  }
+}
+
+/**
+ * The one way to change a workspace's data. Runs `work(change)` in a transaction, under the
+ * workspace's lock and after whatever fell due, then stores the findings and history with it.
+ * Revisions are therefore committed in order, which sync relies on.
+ */
+export const changePortfolio = (context, workspaceId, work) =>
+  context.db.transaction().execute(async (trx) => {
+    const workspace = await trx
+      .updateTable('workspaces')
+      .set((column) => ({ revision: column.ref('revision') }))
+      .where('id', '=', workspaceId)
+      .returningAll()
+      .executeTakeFirst();
+    if (!workspace) throw noSuchWorkspace(workspaceId);
+    const change = new Change(context, trx, workspace);
+    await change.catchUp();
+    const result = await work(change);
+    await change.finish();
+    return result;
+  });
+
+/** The workspace's row, after any lapse or other timed work that is due. Usually free. */
+export function upToDate(context, workspace) {
+  const { clock } = context;
+  const current =
+    workspace.assessedOn === clock.today() &&
+    workspace.rulesVersion === RULES_VERSION &&
+    (workspace.wakeAt === null || workspace.wakeAt > clock.instant());
+  return current ? workspace : changePortfolio(context, workspace.id, (change) => change.workspace);
+}

@@ -1,0 +1,95 @@
+import { partRank } from '@packaging-tracker/rules/next-step/assess-sku';
+import { chunksOf, upsertAll } from '../../platform/db/helpers.js';
+import { findingsIn, loadPartProgress, loadPartSteps } from './queries.js';
+
+const lower = (a, b) => (a === undefined || b < a ? b : a);
+
+/** Keeps one step for each part with a gap, at a cost that ignores how many SKUs share the part. */
+export function createPartStepsWriter(trx, workspaceId) {
+  const shifts = new Map();
+  const progressChanges = new Map();
+
+  function shiftOf(partKey) {
+    if (!shifts.has(partKey)) shifts.set(partKey, { skuCount: 0, newlyCompliant: 0 });
+    return shifts.get(partKey);
+  }
+
+  const counter =
+    (sign, lowest) =>
+    ({ subject, rank, newlyCompliant }) => {
+      const shift = shiftOf(subject);
+      shift.skuCount += sign;
+      shift.newlyCompliant += sign * newlyCompliant;
+      shift[lowest] = lower(shift[lowest], rank);
+    };
+
+  async function firstRankOf(subject, { lowestAdded, lowestRemoved }, before) {
+    const lowest = lower(before?.firstRank, lowestAdded);
+    if (lowestRemoved === undefined || lowestRemoved > lowest) return lowest;
+    return (await findingsIn(trx, subject).limit(1).executeTakeFirst()).rank;
+  }
+
+  async function writeProgress() {
+    for (const entries of chunksOf(progressChanges)) {
+      await trx
+        .deleteFrom('partProgress')
+        .where(
+          'partKey',
+          'in',
+          entries.map(([partKey]) => partKey),
+        )
+        .execute();
+      const rows = entries
+        .filter(([, progress]) => progress)
+        .map(([partKey, { stage, requestId, supplierId, dueAt = null }]) => ({
+          partKey,
+          stage,
+          requestId,
+          supplierId,
+          dueAt,
+        }));
+      await upsertAll(trx, 'partProgress', rows, ['partKey']);
+    }
+  }
+
+  async function writeSteps(partKeys) {
+    const stored = await loadPartSteps(trx, partKeys);
+    const progress = await loadPartProgress(trx, partKeys);
+    const rows = [];
+    const closed = [];
+    for (const subject of partKeys) {
+      const [shift, before] = [shifts.get(subject), stored.get(subject)];
+      const skuCount = (before?.skuCount ?? 0) + shift.skuCount;
+      if (skuCount === 0) {
+        closed.push(subject);
+        continue;
+      }
+      const firstRank = await firstRankOf(subject, shift, before);
+      const rank = partRank({ skuCount, firstRank, progress: progress.get(subject) });
+      rows.push({
+        subject,
+        workspaceId,
+        skuCount,
+        newlyCompliant: (before?.newlyCompliant ?? 0) + shift.newlyCompliant,
+        firstRank,
+        rank,
+      });
+    }
+    if (closed.length > 0)
+      await trx.deleteFrom('partSteps').where('subject', 'in', closed).execute();
+    await upsertAll(trx, 'partSteps', rows, ['subject']);
+  }
+
+  return {
+    add: counter(1, 'lowestAdded'),
+    remove: counter(-1, 'lowestRemoved'),
+    setProgress(partKey, progress) {
+      progressChanges.set(partKey, progress);
+      shiftOf(partKey);
+    },
+    async write() {
+      await writeProgress();
+      for (const partKeys of chunksOf(shifts.keys())) await writeSteps(partKeys);
+    },
+  };
+}

@@ -1,0 +1,37 @@
+/**
+ * What a feature's `feature.js` may hold, and how the core and the entrances use it:
+ *
+ * - `routes(app, context)`: its HTTP routes. `http/guard.js` says how each is protected.
+ * - `jobs`: timed work, as `platform/jobs.js` describes.
+ * - `catchUp(change)`: a workspace's work that fell due, done before anyone reads the workspace.
+ *   It must call `change.wakeAt` again for whatever it still has ahead.
+ * - `suppliedPartsUsed(change, [{ skuId, partKey }])`: called after each batch of saved SKUs, with
+ *   the added or changed components whose part has an accepted answer.
+ * - `mailFailed(context, mailId)`: a mail was given up on, in that same transaction.
+ * - `skuSection`: `{ name, schema, load(context, skus, caller) }`, a list in the SKU's detail.
+ *   `load` gives a Map from SKU id to that list.
+ * - `findFile(context, fileKey, caller)`: `{ mime, fileName, bytes }` if the file is one that the
+ *   feature holds for `caller.workspace`. `findUserFile` is the same for `caller.user`.
+ */
+const HOOKS = [
+  'routes',
+  'jobs',
+  'catchUp',
+  'suppliedPartsUsed',
+  'mailFailed',
+  'skuSection',
+  'findFile',
+  'findUserFile',
+];
+
+/** For each hook, the list of what the features give for it. Takes the features by name. */
+export function collectHooks(features) {
+  const hooks = Object.fromEntries(HOOKS.map((hook) => [hook, []]));
+  for (const [name, feature] of Object.entries(features)) {
+    for (const [hook, given] of Object.entries(feature)) {
+      if (!HOOKS.includes(hook)) throw new Error(`The feature ${name} has no such hook: ${hook}`);
+      hooks[hook].push(...[given].flat());
+    }
+  }
+  return hooks;
+}

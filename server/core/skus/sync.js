@@ -1,0 +1,48 @@
+import { Refusal } from '../../platform/errors.js';
+import { decodeCursor, encodeCursor, pageOf } from '../../platform/paging.js';
+import { presentSku } from './queries.js';
+
+function revisionIn(token, workspace) {
+  const [epoch, revision] = decodeCursor(token, ['string', 'integer']);
+  if (epoch !== workspace.syncEpoch || revision > workspace.revision) {
+    throw new Refusal(410, 'common:errors.sync_afresh');
+  }
+  return revision;
+}
+
+/**
+ * SKUs in the order in which they last changed. One that changes while a phone is paging moves to
+ * the end, so none is missed; and `workspace` was read before the rows, so its revision is safe to
+ * resume from.
+ */
+export async function syncSkus({ db }, workspace, { since, cursor, limit }) {
+  const sinceRevision = since ? revisionIn(since, workspace) : 0;
+  const place = decodeCursor(cursor, ['string', 'integer', 'string']);
+  if (place) revisionIn(cursor, { ...workspace, revision: Infinity });
+  const rows = await db
+    .selectFrom('skus')
+    .selectAll()
+    .where('workspaceId', '=', workspace.id)
+    .where(({ eb, refTuple, tuple }) =>
+      place
+        ? eb(refTuple('revision', 'id'), '>', tuple(place[1], place[2]))
+        : eb('revision', '>', sinceRevision),
+    )
+    .orderBy('revision')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  const { items, nextCursor } = pageOf(rows, limit, (row) => [
+    workspace.syncEpoch,
+    row.revision,
+    row.id,
+  ]);
+  return {
+    items: items
+      .filter((row) => !row.archivedAt)
+      .map((row) => presentSku(row, workspace.assessedOn)),
+    removed: items.filter((row) => row.archivedAt).map((row) => row.id),
+    nextCursor,
+    syncToken: nextCursor ? undefined : encodeCursor([workspace.syncEpoch, workspace.revision]),
+  };
+}
