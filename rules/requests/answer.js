@@ -1,4 +1,4 @@
-import { fieldDefinition, MEASURES } from './fields.js';
+import { fieldDefinition, MEASURES } from '../fields.js';
 import { parseMeasurement } from './measurement.js';
 
 /** What a supplier may say in place of a value. Each needs a reason. */

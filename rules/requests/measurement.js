@@ -1,4 +1,4 @@
-import { MEASURES } from './fields.js';
+import { MEASURES } from '../fields.js';
 
 const NOT_DETECTED =
   /^(?:below (?:the )?(?:detection limit|limit of detection)(?: of)?|not detected|n\.? ?[dn]\.?|bdl|< ?(?:lod|loq|dl))[ :=,]*/;

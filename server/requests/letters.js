@@ -1,5 +1,5 @@
 import { unansweredFields } from '@packaging-tracker/rules/requests/answer';
-import { fieldDefinition } from '@packaging-tracker/rules/requests/fields';
+import { fieldDefinition } from '@packaging-tracker/rules/fields';
 import { renderLetter } from '../mail/letter.js';
 import { groupBy } from '../platform/db/helpers.js';
 

@@ -1,4 +1,4 @@
-import { isKnownField } from '@packaging-tracker/rules/requests/fields';
+import { isKnownField } from '@packaging-tracker/rules/fields';
 import { translator, wordingIn } from '../platform/i18n.js';
 
 /** The words of the mail and the page. `t` knows the link's buyer, author and supplier. */

@@ -1,5 +1,4 @@
-import { KNOWN_FIELDS } from '@packaging-tracker/rules/fields';
-import { fieldDefinition, isKnownField } from '@packaging-tracker/rules/requests/fields';
+import { fieldDefinition, isKnownField, KNOWN_FIELDS } from '@packaging-tracker/rules/fields';
 import { takesAnswer } from '@packaging-tracker/rules/requests/states';
 
 // Estimated bytes of markup. With the frame, the styles and the script, a page stays under 50 KB.

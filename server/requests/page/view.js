@@ -1,5 +1,5 @@
 import { EXCUSES } from '@packaging-tracker/rules/requests/answer';
-import { fieldDefinition, isKnownField, MEASURES } from '@packaging-tracker/rules/requests/fields';
+import { fieldDefinition, isKnownField, MEASURES } from '@packaging-tracker/rules/fields';
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { lastAnswerAt, stateAt } from '@packaging-tracker/rules/requests/states';
 import { partsView } from './parts-view.js';
