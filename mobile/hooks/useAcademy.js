@@ -2,14 +2,15 @@ import { useEffect } from 'react';
 
 import { loadCourses, markLessonRead } from '../services/academy/readMarks';
 import { academy } from '../services/api/academy';
+import { keys } from '../services/keys';
 import { reload, useUserQuery } from './useServerData';
 
-export const ACADEMY_KEYS = [['courses'], ['progress'], ['certificates']];
+export const ACADEMY_KEYS = [keys.courses, keys.progress, keys.certificates];
 
-export const reloadAcademy = () => reload(...ACADEMY_KEYS, ['offer']);
+export const reloadAcademy = () => reload(...ACADEMY_KEYS, keys.offer);
 
 /** One stored answer holds every owned lesson, which is what makes them readable offline. */
-export const useCourses = (select) => useUserQuery(['courses'], loadCourses, { select });
+export const useCourses = (select) => useUserQuery(keys.courses, loadCourses, { select });
 
 /** `data` is null when there is no such course. */
 export const useCourse = (courseId) =>
@@ -31,6 +32,6 @@ export function useLesson(lessonId) {
   return query;
 }
 
-export const useProgress = () => useUserQuery(['progress'], academy.progress);
+export const useProgress = () => useUserQuery(keys.progress, academy.progress);
 
-export const useCertificates = () => useUserQuery(['certificates'], academy.certificates);
+export const useCertificates = () => useUserQuery(keys.certificates, academy.certificates);

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { assistant } from '../services/api/assistant';
+import { keys } from '../services/keys';
 import { useUserQuery } from './useServerData';
 
 export function useArticle(ref) {
   const { i18n } = useTranslation();
-  return useUserQuery(['article', ref, i18n.language], () => assistant.article(ref));
+  return useUserQuery(keys.article(ref, i18n.language), () => assistant.article(ref));
 }

@@ -3,17 +3,18 @@ import { useState } from 'react';
 
 import { requests } from '../services/api/requests';
 import { suppliers } from '../services/api/suppliers';
+import { keys } from '../services/keys';
 import { rememberRequest, REQUEST_RELOADS } from './useRequests';
 import { useServerAction, useWorkspaceQuery } from './useServerData';
 import { useSku } from './useSku';
 
 const ALWAYS_FRESH = { persist: false, staleTime: 0, gcTime: 0 };
 
-export const useSuppliers = () => useWorkspaceQuery(['suppliers'], suppliers.list);
+export const useSuppliers = () => useWorkspaceQuery(keys.suppliers, suppliers.list);
 
 /** How many of a supplier's parts have a gap that nobody has asked about. */
 export const useOwedCount = (id) =>
-  useWorkspaceQuery(['requests', 'owed', id], () => suppliers.owed(id), {
+  useWorkspaceQuery(keys.owedBySupplier(id), () => suppliers.owed(id), {
     ...ALWAYS_FRESH,
     enabled: Boolean(id),
   }).data?.partCount ?? 0;
@@ -21,7 +22,7 @@ export const useOwedCount = (id) =>
 /** What a request about this component would ask. Offline, the stored SKU stands in. */
 export function usePartToAsk(componentId, skuId) {
   const query = useWorkspaceQuery(
-    ['requests', 'preview', componentId],
+    keys.requestPreview(componentId),
     () => requests.preview(componentId),
     ALWAYS_FRESH,
   );

@@ -1,9 +1,8 @@
 import { assistant } from '../services/api/assistant';
+import { keys } from '../services/keys';
 import { queryClient } from '../services/queries';
 import { userKey } from '../services/scope';
 import { useServerAction, useUserPages } from './useServerData';
-
-const CHAT = ['assistant'];
 
 function withExchange(chat, { question, ...answer }) {
   const [newest, ...older] = chat.pages;
@@ -13,14 +12,14 @@ function withExchange(chat, { question, ...answer }) {
 
 /** The chat, newest first, and its two writes. An answer shows without waiting for a reload. */
 export function useAssistant() {
-  const key = userKey(...CHAT);
+  const key = userKey(...keys.assistant);
   const update = (change) => queryClient.setQueryData(key, (chat) => chat && change(chat));
   return {
-    chat: useUserPages(CHAT, assistant.chatPage),
+    chat: useUserPages(keys.assistant, assistant.chatPage),
     ask: useServerAction(assistant.ask, {
-      reloads: [CHAT],
+      reloads: [keys.assistant],
       onSuccess: (answer) => update((chat) => withExchange(chat, answer)),
     }),
-    clear: useServerAction(assistant.clear, { reloads: [CHAT] }),
+    clear: useServerAction(assistant.clear, { reloads: [keys.assistant] }),
   };
 }

@@ -1,4 +1,5 @@
 import { deadlines } from '../services/api/deadlines';
+import { keys } from '../services/keys';
 import { useWorkspaceQuery } from './useServerData';
 
-export const useDeadlines = () => useWorkspaceQuery(['deadlines'], deadlines.list);
+export const useDeadlines = () => useWorkspaceQuery(keys.deadlines, deadlines.list);

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { documents } from '../services/api/documents';
+import { keys } from '../services/keys';
 import { shareDocument } from '../services/share/documents';
 import { useToday } from './useNextStep';
 import { useWorkspacePages } from './useServerData';
@@ -16,6 +17,6 @@ export function useShareDocument({ data: sku, dataUpdatedAt: confirmedAt }) {
 
 /** Its key is under the SKU's, so that whatever reloads the SKU reloads its history too. */
 export const useHistory = (skuId) =>
-  useWorkspacePages(['sku', skuId, 'history'], (cursor) => documents.history(skuId, cursor), {
+  useWorkspacePages(keys.skuHistory(skuId), (cursor) => documents.history(skuId, cursor), {
     staleTime: 0,
   });

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 
 import { i18n } from '../localization';
 import { documents } from '../services/api/documents';
+import { keys } from '../services/keys';
 import { shareEvidencePack } from '../services/share/evidencePack';
 import { toast } from '../stores/toast';
 import { useToday } from './useNextStep';
@@ -37,7 +38,7 @@ function summarise(skus, today) {
 /** What a pack of these SKUs would hold and lack. It is never shown from an earlier visit. */
 export function useEvidencePack(ids) {
   const today = useToday();
-  const query = useWorkspaceQuery(['evidence-pack', ids], () => documents.skuDetails(ids), {
+  const query = useWorkspaceQuery(keys.evidencePack(ids), () => documents.skuDetails(ids), {
     persist: false,
     staleTime: 0,
     gcTime: 0,

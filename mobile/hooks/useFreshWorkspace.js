@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
+import { FOLLOWS_PORTFOLIO, keys } from '../services/keys';
 import { isOnline } from '../stores/connection';
 import { useNextStep, useToday } from './useNextStep';
 import { usePortfolio } from './usePortfolio';
@@ -10,7 +11,7 @@ import { reload } from './useServerData';
 const POLL_MS = 60_000;
 
 /** The level, the card and the list are reloaded together, so that they tell one story. */
-export const reloadAssessment = () => reload(['workspaces'], ['next-step'], ['portfolio']);
+export const reloadAssessment = () => reload(keys.workspaces, keys.nextStep, keys.portfolio);
 
 /** Tabs stay mounted, so coming back to one would not otherwise load anything. */
 export function useReloadOnReturn(load) {
@@ -38,17 +39,7 @@ export function useFreshWorkspace() {
   const portfolio = usePortfolio({ enabled: isFetched });
 
   useOnChange(useToday(), reloadAssessment);
-  useOnChange(portfolio.data?.syncToken, () =>
-    reload(
-      ['workspaces'],
-      ['next-step'],
-      ['action-plan'],
-      ['step-skus'],
-      ['sku'],
-      ['requests'],
-      ['reports'],
-    ),
-  );
+  useOnChange(portfolio.data?.syncToken, () => reload(...FOLLOWS_PORTFOLIO));
 
   useEffect(() => {
     const timer = setInterval(() => {

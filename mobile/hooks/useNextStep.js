@@ -1,16 +1,17 @@
 import { addDays, brusselsDate, daysBetween } from '@packaging-tracker/rules/calendar';
 
 import { steps } from '../services/api/steps';
+import { keys } from '../services/keys';
 import { useNow } from './useNow';
 import { useWorkspacePages, useWorkspaceQuery } from './useServerData';
 
-export const useNextStep = (options) => useWorkspaceQuery(['next-step'], steps.next, options);
+export const useNextStep = (options) => useWorkspaceQuery(keys.nextStep, steps.next, options);
 
 export const useActionPlan = (ruleId) =>
-  useWorkspacePages(['action-plan', ruleId], (cursor) => steps.plan(ruleId, cursor));
+  useWorkspacePages(keys.actionPlan(ruleId), (cursor) => steps.plan(ruleId, cursor));
 
 export const useStepSkus = (stepId) =>
-  useWorkspacePages(['step-skus', stepId], (cursor) => steps.skus(stepId, cursor));
+  useWorkspacePages(keys.stepSkus(stepId), (cursor) => steps.skus(stepId, cursor));
 
 /**
  * Today in Brussels, as the server would say it: its last date plus the midnights since. A phone

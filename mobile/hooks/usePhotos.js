@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 
 import { photos } from '../services/api/photos';
 import { files } from '../services/device/files';
+import { keys } from '../services/keys';
 import { dropWhere, usePhotoQueues } from '../services/photos/queue';
 import { startSending, useUploadStore } from '../services/photos/sender';
 import { useUser } from './useAccount';
@@ -53,7 +54,7 @@ export function useDeletePhoto({ id, skuId }) {
     await dropWhere(userId, (photo) => photo.id === id);
     await photos.remove(id);
   }
-  return useServerAction(remove, { reloads: [['sku', skuId]] });
+  return useServerAction(remove, { reloads: [keys.sku(skuId)] });
 }
 
 export function useUnsentUri({ path }) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { buyCourse, loadOffer, restoreCourses } from '../services/academy/purchases';
+import { keys } from '../services/keys';
 import { toast } from '../stores/toast';
 import { useCourses } from './useAcademy';
 import { messageOf, reload, useServerAction, useUserQuery } from './useServerData';
@@ -11,7 +12,7 @@ const productIdsOf = (courses) => courses.flatMap(({ productId }) => productId ?
 export function useOffer() {
   const productIds = useCourses(productIdsOf).data;
   const options = { persist: false, enabled: Boolean(productIds) };
-  return useUserQuery(['offer'], () => loadOffer(productIds), options);
+  return useUserQuery(keys.offer, () => loadOffer(productIds), options);
 }
 
 export function useBuy(offer, productId) {
@@ -19,7 +20,7 @@ export function useBuy(offer, productId) {
   return useServerAction(() => buyCourse(offer, productId), {
     async onSuccess(bought) {
       if (!bought) return toast.info(t('buy.cancelled'));
-      await reload(['courses']);
+      await reload(keys.courses);
       return toast.success(t('buy.unlocked'));
     },
   });
@@ -28,7 +29,7 @@ export function useBuy(offer, productId) {
 export function useRestore(offer) {
   const { t } = useTranslation('academy');
   return useServerAction(() => restoreCourses(offer), {
-    reloads: [['courses']],
+    reloads: [keys.courses],
     onSuccess: (count) =>
       count > 0 ? toast.success(t('restore.done', { count })) : toast.info(t('restore.none')),
     onError: (error) => toast.error(messageOf(error)),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { push } from '../services/device/push';
+import { keys } from '../services/keys';
 import { chooseWorkspace } from '../services/session';
 import { useLockStore } from '../stores/lock';
 import { usePermissionStore } from '../stores/notificationPermission';
@@ -77,7 +78,7 @@ function useTargetOpening() {
     } else {
       openTarget(null);
       // The news is that something changed, so what is cached about it is out of date.
-      reload([]);
+      reload(keys.everything);
       if (target.notificationId) markRead(target.notificationId);
       const route = routeFor(target);
       if (route) router.push(route);

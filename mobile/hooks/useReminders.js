@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { reminders } from '../services/api/reminders';
 import { push } from '../services/device/push';
+import { keys } from '../services/keys';
 import { queryClient } from '../services/queries';
 import { userKey } from '../services/scope';
 import { toast } from '../stores/toast';
@@ -12,13 +13,11 @@ import { useFormat } from './useFormat';
 import { usePermission } from './usePush';
 import { useServerAction, useUserQuery } from './useServerData';
 
-const KEY = ['reminders'];
-
-export const useReminders = () => useUserQuery(KEY, reminders.list);
+export const useReminders = () => useUserQuery(keys.reminders, reminders.list);
 
 /** The device's schedule follows the stored list, which must change even if its reload fails. */
 const replaceStored = (id, ...replacement) =>
-  queryClient.setQueryData(userKey(...KEY), (list) =>
+  queryClient.setQueryData(userKey(...keys.reminders), (list) =>
     list
       ?.filter((reminder) => reminder.id !== id)
       .concat(replacement)
@@ -31,13 +30,13 @@ export function useSaveReminder(reminder) {
   return useServerAction(
     (fields) =>
       reminder ? reminders.change(reminder.id, fields) : reminders.add({ id: newId, ...fields }),
-    { reloads: [KEY], onSuccess: (saved) => replaceStored(saved.id, saved) },
+    { reloads: [keys.reminders], onSuccess: (saved) => replaceStored(saved.id, saved) },
   );
 }
 
 export const useDeleteReminder = () =>
   useServerAction(reminders.remove, {
-    reloads: [KEY],
+    reloads: [keys.reminders],
     onSuccess: (reply, id) => replaceStored(id),
   });
 

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { reports } from '../services/api/reports';
+import { keys } from '../services/keys';
 import { obtainFile } from '../services/offline/content';
 import { useCache } from './useFiles';
 import { useOnline } from './useOnline';
@@ -14,7 +15,7 @@ async function keepFiles(cache, files) {
 
 /** The reports, checked anew at each visit. Their files are fetched too, to be read offline. */
 export function useReports() {
-  const query = useWorkspaceQuery(['reports'], () => reports.list(), { staleTime: 0 });
+  const query = useWorkspaceQuery(keys.reports, () => reports.list(), { staleTime: 0 });
   const cache = useCache();
   const current = useOnline() && query.isSuccess && !query.isFetching && query.data;
   useEffect(() => {

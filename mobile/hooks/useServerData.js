@@ -69,10 +69,10 @@ export const useWorkspacePages = (key, loadPage, options) =>
 /** The same for a list that belongs to the user. */
 export const useUserPages = (key, loadPage, options) => usePages(userScope, key, loadPage, options);
 
-/** Reloads every query, of the user or the workspace, whose key starts with one of `keys`. */
-export const reload = (...keys) =>
+/** Reloads every query, of the user or the workspace, whose key starts with one of `starts`. */
+export const reload = (...starts) =>
   Promise.all(
-    keys
+    starts
       .flatMap((key) => [userKey(...key), workspaceKey(...key)])
       .map((queryKey) => queryClient.invalidateQueries({ queryKey })),
   );

@@ -1,8 +1,9 @@
+import { keys } from '../services/keys';
 import { loadWorkspaces } from '../services/session';
 import { useSessionStore } from '../stores/session';
 import { useUserQuery } from './useServerData';
 
-export const useWorkspaces = () => useUserQuery(['workspaces'], loadWorkspaces);
+export const useWorkspaces = () => useUserQuery(keys.workspaces, loadWorkspaces);
 
 /** The active workspace, with the user's `role` in it. Routes render only once there is one. */
 export function useWorkspace() {

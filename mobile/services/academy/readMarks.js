@@ -1,5 +1,6 @@
 import { academy } from '../api/academy';
 import { storage } from '../device/storage';
+import { keys } from '../keys';
 import { queryClient } from '../queries';
 import { userKey, userScope } from '../scope';
 
@@ -33,7 +34,7 @@ export async function loadCourses() {
 
 export async function markLessonRead(lessonId) {
   const key = unsentKey();
-  const queryKey = userKey('courses');
+  const queryKey = userKey(...keys.courses);
   await storage.set(key, [...(await unsent(key)), lessonId]);
   const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
   if (!data) return;

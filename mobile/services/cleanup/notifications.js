@@ -1,5 +1,6 @@
 import { openTarget } from '../../stores/pendingTarget';
 import { push } from '../device/push';
+import { keys } from '../keys';
 import { queryClient } from '../queries';
 import { userKey } from '../scope';
 
@@ -7,8 +8,8 @@ export default {
   async wipe({ workspaceId }) {
     if (workspaceId) {
       // Both lists span the user's workspaces, and the server now leaves this one out of them.
-      for (const list of ['notifications', 'reminders']) {
-        queryClient.invalidateQueries({ queryKey: userKey(list), refetchType: 'all' });
+      for (const list of [keys.notifications, keys.reminders]) {
+        queryClient.invalidateQueries({ queryKey: userKey(...list), refetchType: 'all' });
       }
       return;
     }

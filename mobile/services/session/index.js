@@ -13,6 +13,7 @@ import {
   saveRefreshToken,
 } from '../api/tokens';
 import { storage } from '../device/storage';
+import { keys } from '../keys';
 import { queryClient } from '../queries';
 import { userKey, userScope } from '../scope';
 import { wipe } from './wipe';
@@ -112,7 +113,7 @@ async function forgetWorkspace(workspaceId) {
 }
 
 async function leaveRemovedWorkspace(workspaceId) {
-  const queryKey = userKey('workspaces');
+  const queryKey = userKey(...keys.workspaces);
   queryClient.setQueryData(queryKey, (all) => all?.filter(({ id }) => id !== workspaceId));
   await forgetWorkspace(workspaceId);
   queryClient.invalidateQueries({ queryKey });

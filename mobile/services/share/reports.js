@@ -3,6 +3,7 @@ import { formatsFor } from '../../localization/formats';
 import { shareDialog } from '../../stores/share';
 import { ApiError } from '../api/errors';
 import { reports } from '../api/reports';
+import { keys } from '../keys';
 import { queryClient } from '../queries';
 import { workspaceKey } from '../scope';
 import { checkWithServer, deliverFile, runShare } from './deliver';
@@ -27,7 +28,7 @@ export const reportWarnings = ({ partial, omittedCount }) =>
 /** Shares the report as the server has it now. The device's copy goes only after a question. */
 export const shareReport = (shown) =>
   runShare(async (run) => {
-    const key = workspaceKey('reports');
+    const key = workspaceKey(...keys.reports);
     const current = await checkWithServer(run, { title: t('checking') }, (signal) =>
       reports.list({ signal, timeout: CHECK_MS }),
     );
