@@ -4,8 +4,12 @@ export const ROLES = ['viewer', 'member', 'admin'];
 const LEAST_ROLE = {
   askSupplier: 'member',
   uploadPhoto: 'member',
+  useWebsite: 'member',
   deleteAnyPhoto: 'admin',
   seeAnyAnswerLink: 'admin',
+  editRecords: 'admin',
+  override: 'admin',
+  managePeople: 'admin',
 };
 
 export const may = (role, action) =>

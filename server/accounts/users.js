@@ -4,6 +4,7 @@ import { InputError } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { forgetUses, spend } from '../platform/rate-limit.js';
 import { checkPassword, hashPassword } from './passwords.js';
+import { changePortfolio } from '../core/change.js';
 import { requireWorkspace, workspacesOf } from '../core/workspaces.js';
 
 export const emailKey = (email) => email.trim().toLowerCase();
@@ -114,14 +115,19 @@ export async function addMember(context, member) {
 }
 
 /** Gives whether there was such a member. Each request checks membership, so it holds at once. */
-export async function removeMember({ db }, { workspaceId, email }) {
-  const removed = await db
-    .deleteFrom('memberships')
-    .where('workspaceId', '=', workspaceId)
-    .where('userId', 'in', db.selectFrom('users').select('id').where('email', '=', emailKey(email)))
-    .returning('userId')
-    .execute();
-  return removed.length > 0;
+export async function removeMember(context, { workspaceId, email }) {
+  const user = await findUser(context.db, email);
+  if (!user) return false;
+  return changePortfolio(context, workspaceId, async (change) => {
+    const removed = await change.trx
+      .deleteFrom('memberships')
+      .where('workspaceId', '=', workspaceId)
+      .where('userId', '=', user.id)
+      .returning('userId')
+      .executeTakeFirst();
+    if (removed) for (const left of context.hooks.memberLeft) await left(change, presentUser(user));
+    return Boolean(removed);
+  });
 }
 
 export async function listMembers({ db }, workspaceId) {

@@ -8,6 +8,11 @@
  * - `suppliedPartsUsed(change, [{ skuId, partKey }])`: called after each batch of saved SKUs, with
  *   the added or changed components whose part has an accepted answer.
  * - `mailFailed(context, mailId)`: a mail was given up on, in that same transaction.
+ * - `memberLeft(change, user)`: `{ id, email, displayName }` can no longer act in this workspace:
+ *   they were removed, made a viewer, or deleted their account. The membership has changed already.
+ * - `accountErased(change, user)`: called for every workspace, after `memberLeft`. Erase the copies
+ *   of their name and address. Their row in `users` stays, with `deletedAt` and neither. Rows with
+ *   their id in a column named `userId` are their own, and are deleted without this hook.
  * - `skuSection`: `{ name, schema, load(context, skus, caller) }`, a list in the SKU's detail.
  *   `load` gives a Map from SKU id to that list.
  * - `findFile(context, fileKey, caller)`: `{ mime, fileName, bytes }` if the file is one that the
@@ -19,6 +24,8 @@ const HOOKS = [
   'catchUp',
   'suppliedPartsUsed',
   'mailFailed',
+  'memberLeft',
+  'accountErased',
   'skuSection',
   'findFile',
   'findUserFile',
