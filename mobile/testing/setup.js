@@ -1,10 +1,8 @@
 process.env.EXPO_PUBLIC_SERVER_URL = 'https://tracker.example';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
+// As in the app's bundles, which leave it out.
+jest.mock('react-native-reanimated', () => ({}));
+jest.mock('../hooks/useReducedMotion', () => ({ useReducedMotion: () => true }));
 jest.mock('@react-native-async-storage/async-storage', () => require('./fakeAsyncStorage'));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),

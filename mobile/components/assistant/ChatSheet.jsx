@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAssistant } from '../../hooks/useAssistant';
@@ -10,7 +10,7 @@ import { confirm } from '../../stores/confirm';
 import { toast } from '../../stores/toast';
 import { makeStyles } from '../../styles';
 import { goBack, useDiscardGuard } from '../navigation';
-import { IconButton, IconTile, Row, Text } from '../ui';
+import { IconButton, IconTile, KeyboardSpace, Row, Text } from '../ui';
 import Composer from './Composer';
 import Conversation from './Conversation';
 
@@ -62,7 +62,7 @@ const ChatSheet = () => {
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardSpace style={styles.screen}>
       <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={goBack} />
       <View style={[styles.sheet, { paddingBottom: bottom }]}>
         <Row style={styles.header}>
@@ -95,7 +95,7 @@ const ChatSheet = () => {
           failure={ask.error && messageOf(ask.error)}
         />
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardSpace>
   );
 };
 

@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomClearance } from '../../hooks/useLayout';
 import { makeStyles, space } from '../../styles';
+import { KeyboardSpace } from '../ui';
 import { pageColumn, usePageScroll } from './usePageScroll';
 
 const useStyles = makeStyles(({ colors, gradients }) => ({
@@ -44,7 +45,7 @@ const Screen = ({
   // Under a list, the keyboard covers the footer, which would otherwise leave the list no room.
   const aboveKeyboard = scroll || !footer;
   return (
-    <KeyboardAvoidingView behavior="padding" enabled={aboveKeyboard} style={styles.screen}>
+    <KeyboardSpace enabled={aboveKeyboard} style={styles.screen}>
       {!scrollHeader && header}
       {scroll ? (
         <ScrollView ref={scrollRef} contentContainerStyle={styles.grow} {...scrolling}>
@@ -60,7 +61,7 @@ const Screen = ({
           <View style={styles.footerContent}>{footer}</View>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardSpace>
   );
 };
 

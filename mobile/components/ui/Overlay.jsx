@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useLockStore } from '../../stores/lock';
 import { useTheme } from '../../styles';
+import KeyboardSpace from './KeyboardSpace';
 
 const ORIENTATIONS = ['portrait', 'landscape'];
 // On iOS, onModalHide comes while the native modal is still there and nothing else can be presented.
@@ -46,9 +47,7 @@ const Overlay = ({ visible, label, onClose, onHidden, style, children, ...props 
       {...props}
     >
       {/* The library's own avoidKeyboard does nothing on Android. */}
-      <KeyboardAvoidingView behavior="padding" style={[styles.aboveKeyboard, style]}>
-        {children}
-      </KeyboardAvoidingView>
+      <KeyboardSpace style={[styles.aboveKeyboard, style]}>{children}</KeyboardSpace>
     </Modal>
   );
 };

@@ -11,6 +11,7 @@ export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as IconTile } from './IconTile';
 export { default as Input } from './Input';
+export { default as KeyboardSpace } from './KeyboardSpace';
 export { default as LinkChip } from './LinkChip';
 export { default as Meter } from './Meter';
 export { default as SearchField } from './SearchField';
