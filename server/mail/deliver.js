@@ -1,105 +1,96 @@
-import { isQueued } from './outbox.js';
-import { handOver, isPermanent } from './transport.js';
+import { claimMails, LEASE_MS, leaseEnd, MOST_CONNECTIONS } from './claim.js';
+import { faultOf, isSenderFault } from './faults.js';
+import { discardMail, onlyIfSent } from './outbox.js';
+import { forgetPause, lockQueue, LONGEST_WAIT_MS, pauseQueue } from './pause.js';
+import { tellAdmins } from './tell-admins.js';
+import { handOver } from './transport.js';
 
 const FIRST_WAIT_MS = 1000;
-const LONGEST_WAIT_MS = 15 * 60_000;
 /** About three days of trying. */
 const MOST_ATTEMPTS = 300;
-const LEASE_MS = 12_000;
-const AT_ONCE = 4;
-
-// Leases run on real time: moving the sandbox's clock must not free a mail that is being sent.
-const leaseEnd = () => new Date(Date.now() + LEASE_MS).toISOString();
+/** About a quarter of an hour, which outlasts a mail server's restart. */
+const ATTEMPTS_BEFORE_TELLING = 11;
 
 const waitAfter = (attempts) =>
   Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** (attempts - 1)) * (0.8 + Math.random() * 0.2);
-
-const isFree = (is) =>
-  is('leasedUntil', 'is', null).or('leasedUntil', '<', new Date().toISOString());
 
 /** This attempt at a mail. A later one, by any server, raises `attempts` and so takes it over. */
 const updateAttempt = (db, { id, attempts }, values) =>
   db.updateTable('mails').set(values).where('id', '=', id).where('attempts', '=', attempts);
 
-const dueMails = ({ db, clock }, after) =>
-  db
-    .selectFrom('mails')
-    .select(['id', 'attempts'])
-    .where(isQueued)
-    .where(isFree)
-    .where('id', '>', after)
-    // A retry further off than any wait means that the clock was set back.
-    .where((is) =>
-      is('retryAt', '<=', clock.instant()).or('retryAt', '>', clock.instant(LONGEST_WAIT_MS)),
-    )
-    .orderBy('id')
-    .limit(AT_ONCE)
-    .execute();
-
-const claim = (db, due) =>
-  updateAttempt(db, due, { attempts: due.attempts + 1, leasedUntil: leaseEnd() })
-    .where(isQueued)
-    .where(isFree)
-    .returningAll()
-    .executeTakeFirst();
-
+/** Gives what to store of the attempt, and its `fault` if it failed. */
 async function tryToSend({ config, clock, log }, mail) {
   try {
-    return { status: await handOver(config, mail), message: null, error: null };
+    const status = await handOver(config, mail);
+    const offeredAt = status === 'sent' ? clock.instant() : null;
+    return { status, message: null, error: null, offeredAt };
   } catch (failure) {
-    log.warn(
-      { mailId: mail.id, code: failure.code, smtpCode: failure.responseCode },
+    const fault = faultOf(failure);
+    log[isSenderFault(fault) ? 'error' : 'warn'](
+      { mailId: mail.id, fault, code: failure.code, smtpCode: failure.responseCode },
       'a mail was not sent',
     );
     // A spam filter's refusal may quote the link that it objects to.
     const error = (failure.response ?? failure.message)
-      .replace(/\S*\/answer\/\S*|\0/g, '…')
+      .replace(/\S*(?:\/answer\/|\/manage\/)\S*|\0/g, '…')
       .slice(0, 300);
-    return isPermanent(failure) || mail.attempts >= MOST_ATTEMPTS
-      ? { status: 'failed', message: null, error }
-      : {
-          retryAt: clock.instant(waitAfter(mail.attempts)),
-          error,
-          unreachable: !failure.responseCode,
-        };
+    const givenUp =
+      fault === 'refused' || (mail.attempts >= MOST_ATTEMPTS && !isSenderFault(fault));
+    return {
+      fault,
+      error,
+      offeredAt: failure.responseCode ? clock.instant() : null,
+      ...(givenUp
+        ? { status: 'failed', message: null }
+        : { retryAt: clock.instant(waitAfter(mail.attempts)) }),
+    };
   }
 }
 
-/** Gives true if the mail server could not be reached at all. */
-async function deliver(context, due) {
+async function storeAttempt(context, mail, { fault, ...outcome }) {
+  // Claiming takes this lock before a mail's, so the same order here rules out a deadlock.
+  await lockQueue(context.db);
+  const saved = await updateAttempt(context.db, mail, { ...outcome, leasedUntil: null })
+    .returning('id')
+    .executeTakeFirst();
+  if (!saved) return;
+  if (!fault) return forgetPause(context);
+  await discardMail(context, onlyIfSent(mail.id));
+  if (isSenderFault(fault)) await pauseQueue(context);
+  if (isSenderFault(fault) || (fault === 'unreachable' && mail.attempts >= ATTEMPTS_BEFORE_TELLING))
+    await tellAdmins(context, fault);
+  if (outcome.status === 'failed')
+    for (const mailFailed of context.hooks.mailFailed) await mailFailed(context, mail.id);
+}
+
+/** Gives the attempt's fault, if it had one. */
+async function deliver(context, mail) {
   const { db, log } = context;
-  const mail = await claim(db, due);
-  if (!mail) return false;
   const renewal = setInterval(() => {
     updateAttempt(db, mail, { leasedUntil: leaseEnd() })
       .where('leasedUntil', 'is not', null)
       .execute()
       .catch((err) => log.warn({ err }, "a mail's lease was not renewed"));
   }, LEASE_MS / 3);
-  const { unreachable = false, ...outcome } = await tryToSend(context, mail).finally(() =>
-    clearInterval(renewal),
-  );
-
-  await db.transaction().execute(async (trx) => {
-    const saved = await updateAttempt(trx, mail, { ...outcome, leasedUntil: null })
-      .returning('id')
-      .executeTakeFirst();
-    if (!saved || outcome.status !== 'failed') return;
-    for (const mailFailed of context.hooks.mailFailed)
-      await mailFailed({ ...context, db: trx }, mail.id);
-  });
-  return unreachable;
+  const outcome = await tryToSend(context, mail).finally(() => clearInterval(renewal));
+  await db.transaction().execute((trx) => storeAttempt({ ...context, db: trx }, mail, outcome));
+  return outcome.fault;
 }
 
-/** Tries each mail that is due once. Safe on any number of servers at a time. */
+/**
+ * Tries each mail that is due once, as far as the rate allows; it never waits for more room.
+ * Safe on any number of servers at a time.
+ */
 export async function deliverDueMail(context) {
-  let due = await dueMails(context, '');
-  while (due.length > 0) {
-    const results = await Promise.allSettled(due.map((mail) => deliver(context, mail)));
+  const dueBy = context.clock.instant();
+  // One mail goes alone first, so that a wrong password is offered only once.
+  let mails = await claimMails(context, dueBy, 1);
+  while (mails.length > 0) {
+    const results = await Promise.allSettled(mails.map((mail) => deliver(context, mail)));
     const failure = results.find(({ status }) => status === 'rejected');
     if (failure) throw failure.reason;
     // The rest would each wait out the same timeout, and hold up a shutdown meanwhile.
-    if (results.every(({ value: unreachable }) => unreachable)) return;
-    due = await dueMails(context, due.at(-1).id);
+    if (results.every(({ value: fault }) => fault === 'unreachable')) return;
+    mails = await claimMails(context, dueBy, MOST_CONNECTIONS);
   }
 }

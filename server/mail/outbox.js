@@ -2,22 +2,29 @@ import { sql } from 'kysely';
 import { newId } from '../platform/ids.js';
 
 export const MAIL_JOB = 'mail';
-export const DELIVERIES = ['queued', 'sent', 'failed', 'not_configured'];
+export const DELIVERIES = ['queued', 'sent', 'failed', 'not_configured', 'withdrawn'];
 
 // Written out, so that both databases see that the partial index applies.
 export const isQueued = sql`"status" = 'queued'`;
 
 /**
  * Queues `{ to, replyTo, subject, text, html }` in the caller's transaction, and gives its id.
- * Call `sendSoon` after the commit.
+ * Call `sendSoon` after the commit. An `urgent` mail, which a person is waiting for, goes ahead of
+ * the others. The admins of `workspaceId` are told if it is held up.
  */
-export async function queueMail({ db, clock }, message, { topic = null } = {}) {
+export async function queueMail(
+  { db, clock },
+  message,
+  { topic = null, workspaceId = null, urgent } = {},
+) {
   const [id, now] = [newId(), clock.instant()];
   await db
     .insertInto('mails')
     .values({
       id,
       topic,
+      workspaceId,
+      rank: urgent ? 0 : 1,
       message: JSON.stringify(message),
       status: 'queued',
       attempts: 0,
@@ -33,6 +40,29 @@ export const sendSoon = ({ jobs }) => jobs.nudge(MAIL_JOB);
 /** Takes back the mail on this topic that has not left yet. */
 export const discardMail = ({ db }, topic) =>
   db.deleteFrom('mails').where(isQueued).where('topic', '=', topic).execute();
+
+/** The topic of a mail that is dropped unless the attempt now being made at another succeeds. */
+export const onlyIfSent = (mailId) => `if-sent/${mailId}`;
+
+/**
+ * Gives a queued mail the letter that `write()` makes, or withdraws it if that is null. Says how
+ * far the mail had got: `unsent`, `leaving` while an attempt is under way, or `left`.
+ */
+export async function reviseMail({ db }, id, write) {
+  const update = (values) => db.updateTable('mails').set(values).where('id', '=', id);
+  // Locks the mail, so that no attempt starts or ends before this change is committed.
+  const { status, message, leasedUntil } = await update((column) => ({ rank: column.ref('rank') }))
+    .returning(['status', 'message', 'leasedUntil'])
+    .executeTakeFirstOrThrow();
+  if (status !== 'queued') return status === 'failed' ? 'unsent' : 'left';
+  const letter = write();
+  await update(
+    letter
+      ? { message: JSON.stringify({ ...JSON.parse(message), ...letter }) }
+      : { status: 'withdrawn', message: null },
+  ).execute();
+  return leasedUntil ? 'leaving' : 'unsent';
+}
 
 /** What to tell a user of a stored status. With no mail server, nothing is really waiting. */
 export const deliveryOf = ({ smtpUrl }, status) =>

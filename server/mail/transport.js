@@ -1,5 +1,6 @@
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { domainToASCII } from 'node:url';
 import nodemailer from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
 import { isLoopback } from '../platform/config.js';
@@ -11,12 +12,13 @@ export const mailFolder = (config) => path.join(config.dataDir, 'mail');
 
 function compose({ mailFrom, publicUrl }, mail) {
   const from = mailFrom ?? `Packaging Compliance Tracker <no-reply@${new URL(publicUrl).hostname}>`;
+  const domain = addressparser(from)[0].address.split('@').at(-1);
   return {
     ...JSON.parse(mail.message),
     ...TEXT_ONLY,
     from,
     // The same on every attempt, so that an inbox can drop a copy sent after a crash.
-    messageId: `<${mail.id}@${addressparser(from)[0].address.split('@').at(-1)}>`,
+    messageId: `<${mail.id}@${domainToASCII(domain) || domain}>`,
     headers: { 'Auto-Submitted': 'auto-generated' },
   };
 }
@@ -53,7 +55,3 @@ export async function handOver(config, mail) {
     .sendMail(compose(config, mail));
   return 'sent';
 }
-
-/** Whether the server refused this very mail. A refused sign-in is ours to mend, so it is retried. */
-export const isPermanent = ({ code, responseCode }) =>
-  ['EENVELOPE', 'EMESSAGE'].includes(code) && !(responseCode < 500) && responseCode !== 530;

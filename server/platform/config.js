@@ -41,6 +41,13 @@ function sender(env) {
   return value;
 }
 
+function mailRate(env) {
+  const value = env.MAIL_PER_MINUTE?.trim() || '30';
+  if (!/^[1-9]\d*$/.test(value))
+    throw new InputError('MAIL_PER_MINUTE must be a whole number above zero, such as 30.');
+  return Number(value);
+}
+
 /** Reads and checks the settings. Nothing else reads the environment. */
 export function readConfig(env = process.env) {
   const web = ['https:', 'http:'];
@@ -67,6 +74,7 @@ export function readConfig(env = process.env) {
       'smtps://user:password@mail.example.com',
     ),
     mailFrom: sender(env),
+    mailPerMinute: mailRate(env),
     publicUrl:
       address(env, 'PUBLIC_URL', web, 'https://tracker.example.com')?.replace(/\/+$/, '') ?? null,
     websiteUrl: address(env, 'WEBSITE_URL', web, 'https://compliance.example.com'),

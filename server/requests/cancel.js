@@ -1,11 +1,28 @@
 import { isOpen } from '@packaging-tracker/rules/requests/states';
-import { sendSoon } from '../mail/outbox.js';
+import { onlyIfSent, reviseMail, sendSoon } from '../mail/outbox.js';
 import { notFound, Refusal } from '../platform/errors.js';
 import { changePortfolio } from '../core/change.js';
-import { cancellationLetter } from './letters.js';
-import { findLink, mailSupplier } from './links.js';
+import { cancellationLetter, requestLetter } from './letters.js';
+import { answerUrl, findLink, mailSupplier } from './links.js';
 import { advance, findRequest, recordOnParts, requestsOfLink, saveRequests } from './rows.js';
 import { wordingFor } from './wording.js';
+
+/**
+ * A request that has not left yet is rewritten for the parts that stand, or taken back. The
+ * cancellation goes only to a supplier who may have seen the request.
+ */
+async function tellSupplier(context, link, { cancelled, standing, linkWasUsed }) {
+  const wording = wordingFor(link);
+  const invitation = { url: answerUrl(context.config, link.token), message: link.message };
+  const othersStand = standing.length > 0;
+  const progress = await reviseMail(context, link.mailId, () =>
+    othersStand ? requestLetter(wording, standing, invitation) : null,
+  );
+  if (progress === 'unsent' && !linkWasUsed) return;
+  await mailSupplier(context, link, cancellationLetter(wording, cancelled, { othersStand }), {
+    topic: progress === 'leaving' && !linkWasUsed ? onlyIfSent(link.mailId) : null,
+  });
+}
 
 /** With `wholeMail`, also cancels the other open requests that went out in the same mail. */
 export async function cancelRequest(context, { workspace, user }, id, { wholeMail } = {}) {
@@ -21,12 +38,11 @@ export async function cancelRequest(context, { workspace, user }, id, { wholeMai
     );
     await saveRequests(change, link, cancelled);
     recordOnParts(change, link, 'request_cancelled', cancelled);
-    const othersStand = open.length > cancelled.length;
-    await mailSupplier(
-      change.context,
-      link,
-      cancellationLetter(wordingFor(link), cancelled, { othersStand }),
-    );
+    await tellSupplier(change.context, link, {
+      cancelled,
+      standing: wholeMail ? [] : open.filter((one) => one.id !== id),
+      linkWasUsed: open.some(({ state }) => state === 'opened'),
+    });
   });
   sendSoon(context);
 }

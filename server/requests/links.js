@@ -28,7 +28,7 @@ export const answerUrl = ({ publicUrl }, token) => `${publicUrl}/answer/${token}
 export const reminderTopic = (link) => `reminder/${link.id}`;
 
 /** Queues a letter to the link's contact, or to `to`. Replies go to the author. */
-export const mailSupplier = (context, link, letter, { to = link.contactEmail, topic } = {}) =>
+export const mailSupplier = (context, link, letter, { to = link.contactEmail, ...options } = {}) =>
   queueMail(
     context,
     {
@@ -36,7 +36,7 @@ export const mailSupplier = (context, link, letter, { to = link.contactEmail, to
       to: { name: '', address: to },
       replyTo: { name: link.authorName.replace(/\s+/g, ' '), address: link.authorEmail },
     },
-    { topic },
+    { ...options, workspaceId: link.workspaceId },
   );
 
 /** One notification to the author, however many of the link's requests it concerns. */

@@ -4,24 +4,45 @@ import { SMTPServer } from 'smtp-server';
 
 /**
  * A real SMTP server on loopback. `mails` are the parsed messages, each with its envelope's
- * `recipients`. Set `refusal` to a function from an address to a reply code, to refuse mail.
+ * `recipients`. Set `refusal` to a function from a recipient to a reply code, to refuse mail, or
+ * `replies` to a whole refusal by command: `{ AUTH, MAIL, RCPT, DATA }`. With a `password`, it
+ * takes mail only after STARTTLS and signing in, and counts the `logins`.
  */
-export async function startMailServer({ port = 0, ...options } = {}) {
+export async function startMailServer({ port = 0, password, ...options } = {}) {
   const arrivals = new EventEmitter();
-  const inbox = { mails: [], refusal: () => null };
+  const inbox = { mails: [], refusal: () => null, replies: {}, logins: 0, mostConnections: 0 };
+  const refusalOf = (reply) =>
+    reply ? Object.assign(new Error(reply.slice(4)), { responseCode: parseInt(reply) }) : null;
+  let connections = 0;
   const server = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: password ? [] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     ...options,
+    onAuth(given, { secure }, done) {
+      inbox.logins += 1;
+      const isRight = secure && given.password === password;
+      const reply = isRight ? inbox.replies.AUTH : '535 5.7.8 Username and Password not accepted';
+      done(refusalOf(reply), { user: given.username });
+    },
+    onMailFrom(sender, session, done) {
+      if (!inbox.replies.MAIL) connections += 1;
+      inbox.mostConnections = Math.max(inbox.mostConnections, connections);
+      done(refusalOf(inbox.replies.MAIL));
+    },
     onRcptTo({ address }, session, done) {
-      const responseCode = inbox.refusal(address);
-      done(responseCode ? Object.assign(new Error('Mailbox unavailable'), { responseCode }) : null);
+      const code = inbox.refusal(address);
+      const refusal = refusalOf(code ? `${code} Mailbox unavailable` : inbox.replies.RCPT);
+      if (refusal) connections -= 1;
+      done(refusal);
     },
     async onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
-      inbox.mails.push({ ...(await simpleParser(stream)), recipients });
-      done();
+      const mail = { ...(await simpleParser(stream)), recipients };
+      await inbox.beforeReply?.();
+      connections -= 1;
+      if (!inbox.replies.DATA) inbox.mails.push(mail);
+      done(refusalOf(inbox.replies.DATA));
       arrivals.emit('mail');
     },
   });
@@ -30,7 +51,7 @@ export async function startMailServer({ port = 0, ...options } = {}) {
   await new Promise((resolve) => server.listen(port, '127.0.0.1', resolve));
 
   inbox.port = server.server.address().port;
-  inbox.url = `smtp://127.0.0.1:${inbox.port}`;
+  inbox.url = `smtp://${password ? `app:${encodeURIComponent(password)}@` : ''}127.0.0.1:${inbox.port}`;
   inbox.to = (address) => inbox.mails.filter(({ recipients }) => recipients.includes(address));
   /** Waits for the `count`th mail to an address. */
   inbox.mailTo = async (address, count = 1) => {

@@ -27,7 +27,7 @@ export async function startServer({
   logTo,
 } = {}) {
   const storage = await createStorage(engine);
-  const settings = { LOG_LEVEL: 'error', ...storage.env, ...env };
+  const settings = { LOG_LEVEL: 'error', MAIL_PER_MINUTE: '100000', ...storage.env, ...env };
   const clock = createClock();
   if (now) clock.set(now);
   const context = await openTracker({ ...readConfig(settings), sandbox }, { clock, logTo });
