@@ -1,16 +1,11 @@
-import { KNOWN_FIELDS } from '@packaging-tracker/rules/fields';
+import { fieldNames } from '@packaging-tracker/rules/field-names';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from './useFormat';
 
-/** Missing fields in words: one as a `title`, or several as a `list` within a sentence. */
+/** The rules' `fieldNames` in the user's language, and several as a `list` within a sentence. */
 export function useFieldNames() {
-  const { t } = useTranslation();
+  const names = fieldNames(useTranslation('rules').t);
   const format = useFormat();
-  const nameIn = (namespace) => (field) =>
-    KNOWN_FIELDS.includes(field) ? t(`${namespace}:fields.${field}`) : field;
-  return {
-    title: nameIn('requests'),
-    list: (fields) => format.list(fields.map(nameIn('portfolio'))),
-  };
+  return { ...names, list: (fields) => format.list(fields.map(names.name)) };
 }

@@ -8,10 +8,11 @@ import { workspaceKey } from '../services/scope';
 
 /** A JSON file on the device, as sections in the user's language. */
 export function usePassport(path) {
-  const { language } = useTranslation().i18n;
+  const { t, i18n } = useTranslation('rules');
+  const { language } = i18n;
   return useQuery({
     queryKey: workspaceKey(...keys.passport(path, language)),
-    queryFn: async () => readPassport(await files.readText(path), language),
+    queryFn: async () => readPassport(await files.readText(path), { language, t }),
     staleTime: Infinity,
     gcTime: 0,
     retry: false,

@@ -1,18 +1,10 @@
 import { localeOf } from '@packaging-tracker/rules/languages';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { de } from 'date-fns/locale/de';
-import { enGB } from 'date-fns/locale/en-GB';
-import { es } from 'date-fns/locale/es';
-import { fr } from 'date-fns/locale/fr';
-import { it } from 'date-fns/locale/it';
-import { nl } from 'date-fns/locale/nl';
-import { pl } from 'date-fns/locale/pl';
-import { pt } from 'date-fns/locale/pt';
 
 import countries from './countries.json';
+import { DATE_LOCALES } from './dateLocales';
 import { i18n } from './index';
 
-const DATE_LOCALES = { en: enGB, de, fr, es, it, nl, pl, pt };
 const MINUTE = 60_000;
 
 function buildFormats(language) {

@@ -1,14 +1,14 @@
-import { LANGUAGES } from '@packaging-tracker/rules/languages';
+import { LANGUAGES, MESSAGES } from '@packaging-tracker/rules/languages';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 const files = require.context('./languages', true, /\.json$/);
 
-const resources = {};
+const resources = Object.fromEntries(LANGUAGES.map((code) => [code, { rules: MESSAGES[code] }]));
 for (const file of files.keys()) {
   const [, language, feature] = file.match(/([^/]+)\/([^/]+)\.json$/);
-  (resources[language] ??= {})[feature] = files(file);
+  resources[language][feature] = files(file);
 }
 
 export const deviceLanguage = () =>

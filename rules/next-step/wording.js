@@ -1,5 +1,5 @@
 import { brusselsDate } from '../calendar.js';
-import { KNOWN_FIELDS } from '../fields.js';
+import { fieldNames } from '../field-names.js';
 import { localeOf } from '../languages.js';
 
 /** How values read in one language. `t` looks up `MESSAGES`, as i18next's does. */
@@ -10,17 +10,18 @@ export function createWording(language, t) {
   const regions = new Intl.DisplayNames(locale, { type: 'region' });
   const collator = new Intl.Collator(locale);
   const date = (day) => dates.format(new Date(day));
-  const field = (name) => (KNOWN_FIELDS.includes(name) ? t(`fields.${name}`) : name);
+  const names = fieldNames(t);
   return {
     t,
+    fieldNames: names,
     format: {
       date,
       day: (instant) => date(brusselsDate(instant)),
       list: (items) => lists.format(items),
       countries: (codes) =>
         lists.format(codes.map((code) => regions.of(code)).sort(collator.compare)),
-      field,
-      fields: (names) => lists.format(names.map(field)),
+      field: names.name,
+      fields: (fields) => lists.format(fields.map(names.name)),
     },
   };
 }

@@ -32,9 +32,9 @@ function divideAnyJson(data, wording) {
  * all plain text in the given language. A row with no value heads the deeper rows that follow,
  * and one with no label is an item of a list.
  */
-export function readPassport(text, language) {
+export function readPassport(text, { language, t }) {
   const data = parsePassport(text);
-  const wording = passportWording(language);
+  const wording = passportWording({ language, t });
   const standard = STANDARDS.find((layout) => layout.fits(data));
   const layout = standard ?? ANY_JSON;
   const [title, parts] = standard

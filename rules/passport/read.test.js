@@ -3,10 +3,20 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { needsSamples, samplesDir } from '../../server/testing/needs.js';
 import fc from 'fast-check';
+import { createInstance } from 'i18next';
+import { MESSAGES } from '../languages.js';
 import { MAX_PASSPORT_DEPTH, MAX_PASSPORT_VALUES } from './parse.js';
 import { readPassport } from './read.js';
 
-const read = (data) => readPassport(JSON.stringify(data), 'en');
+const t = await createInstance().init({
+  showSupportNotice: false,
+  lng: 'en',
+  resources: { en: { translation: MESSAGES.en } },
+  interpolation: { escapeValue: false },
+});
+const english = { language: 'en', t };
+
+const read = (data) => readPassport(JSON.stringify(data), english);
 const lines = ({ sections }) =>
   sections.flatMap(({ title, rows }) => [
     `# ${title}`,
@@ -48,7 +58,7 @@ test('a Catena-X substance shows its concentration with its unit', () => {
 
 test('any other JSON is an outline, with long numbers intact', () => {
   const json = '\ufeff{"pallet_no":340123450000000018,"tags":["a","b"],"parts":[{"g":1},{"g":2}]}';
-  assert.deepEqual(lines(readPassport(json, 'en')), [
+  assert.deepEqual(lines(readPassport(json, english)), [
     ...['# Overview', 'Pallet no: 340123450000000018', 'Tags: a; b'],
     ...['# Parts', 'Entry 1', ' G: 1', 'Entry 2', ' G: 2'],
   ]);
@@ -56,7 +66,7 @@ test('any other JSON is an outline, with long numbers intact', () => {
 
 test('what is not JSON, too deep or too large is refused', () => {
   const nested = (depth) => `${'['.repeat(depth)}1${']'.repeat(depth)}`;
-  assert.equal(readPassport(nested(MAX_PASSPORT_DEPTH), 'en').sections.length, 1);
+  assert.equal(readPassport(nested(MAX_PASSPORT_DEPTH), english).sections.length, 1);
   for (const [text, code] of [
     ['{"name":', 'not-json'],
     ['42', 'not-json'],
@@ -64,7 +74,7 @@ test('what is not JSON, too deep or too large is refused', () => {
     [nested(100000), 'too-deep'],
     [JSON.stringify(Array(MAX_PASSPORT_VALUES + 1).fill(0)), 'too-large'],
   ]) {
-    assert.throws(() => readPassport(text, 'en'), { code });
+    assert.throws(() => readPassport(text, english), { code });
   }
 });
 
@@ -95,7 +105,7 @@ test('whatever stands in a known field, every row is plain text', () => {
 
 test('the standards’ own samples are recognised', needsSamples(), () => {
   for (const name of readdirSync(`${samplesDir}/dpp`)) {
-    const passport = readPassport(readFileSync(`${samplesDir}/dpp/${name}`, 'utf8'), 'en');
+    const passport = readPassport(readFileSync(`${samplesDir}/dpp/${name}`, 'utf8'), english);
     assert.equal(passport.layout, name.startsWith('untp') ? 'untp' : 'catena-x');
     assert.ok(passport.title && passport.sections.length >= 8, name);
   }

@@ -1,4 +1,3 @@
-import { LABELS } from './labels/index.js';
 import { unitSymbol } from './units.js';
 
 const MAX_TEXT_LENGTH = 2000;
@@ -14,13 +13,12 @@ function spellOut(key) {
   return words ? words[0].toUpperCase() + words.slice(1) : key;
 }
 
-/** How a passport's keys and values read in one language. */
-export function passportWording(language) {
-  const own = LABELS[language] ?? LABELS.en;
-  const decimalMark = new Intl.NumberFormat(LABELS[language] ? language : 'en').format(0.5)[1];
-  const fields = new Map(Object.entries({ ...LABELS.en.fields, ...own.fields }));
-  const phrase = (key, values = {}) =>
-    (own.phrases[key] ?? LABELS.en.phrases[key]).replace(/{{(\w+)}}/g, (_, name) => values[name]);
+/** How a passport's keys and values read in one language. `t` looks up `MESSAGES`. */
+export function passportWording({ language, t }) {
+  const decimalMark = new Intl.NumberFormat(language).format(0.5)[1];
+  // A passport's keys are anyone's text, so they are never handed to `t`.
+  const fields = new Map(Object.entries(t('passport.fields', { returnObjects: true })));
+  const phrase = (key, values) => t(`passport.phrases.${key}`, values);
   const shorten = (text) =>
     text.length > MAX_TEXT_LENGTH
       ? phrase('shortened', { text: text.slice(0, MAX_TEXT_LENGTH) })
@@ -41,6 +39,6 @@ export function passportWording(language) {
     text,
     measure,
     label: (key) => fields.get(key) ?? shorten(spellOut(key)),
-    section: (key) => own.sections[key] ?? LABELS.en.sections[key],
+    section: (key) => t(`passport.sections.${key}`),
   };
 }

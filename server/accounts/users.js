@@ -1,5 +1,5 @@
 import { ROLES } from '@packaging-tracker/rules/roles';
-import { string } from 'yup';
+import { isEmailAddress } from '../platform/email-address.js';
 import { InputError } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { forgetUses, spend } from '../platform/rate-limit.js';
@@ -29,7 +29,7 @@ async function requireUser(db, email) {
 const given = (password) => (typeof password === 'function' ? password() : password);
 
 function checkMember({ email, role, name }) {
-  if (!string().required().email().max(254).isValidSync(emailKey(email))) {
+  if (!isEmailAddress(emailKey(email))) {
     throw new InputError(`"${email}" is not an email address.`);
   }
   if (!ROLES.includes(role)) throw new InputError(`The role must be one of ${ROLES.join(', ')}.`);

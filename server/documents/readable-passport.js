@@ -15,7 +15,8 @@ export async function readablePassport({ db, files }, id, { workspace, language,
   if (!document) throw notFound();
   if (document.mime !== JSON_FILE) throw new Refusal(400, 'documents:errors.not_a_json_passport');
 
-  const passport = readPassport(await text(await files.read(document.fileKey)), language);
+  const json = await text(await files.read(document.fileKey));
+  const passport = readPassport(json, { language, t: wordingIn(language).t });
   const fileName = documentFileName(document.skuCode, document);
   const title = t('documents:kinds.dpp');
   const date = wordingIn(language).format.date(document.issuedOn);

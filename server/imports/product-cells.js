@@ -1,6 +1,6 @@
 import { KNOWN_FIELDS } from '@packaging-tracker/rules/fields';
 import { toGtin14 } from '@packaging-tracker/rules/gtin';
-import { string } from 'yup';
+import { isPublicEmailAddress } from '../platform/email-address.js';
 import { Invalid, lostDigits, text, wordKey } from '../platform/tables/cells.js';
 
 const regionNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
@@ -50,9 +50,7 @@ const ownWording = text(200);
 
 export const missingField = (cell) => knownFields.get(wordKey(cell)) ?? ownWording(cell);
 
-const emailSchema = string().strict().email().max(254).matches(/@.+\./);
-
 export const email = (cell) =>
-  emailSchema.isValidSync(cell)
+  isPublicEmailAddress(cell)
     ? cell
     : new Invalid('is not an email address. Expected one address, such as name@company.example.');

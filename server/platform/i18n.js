@@ -1,6 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { LANGUAGES } from '@packaging-tracker/rules/languages';
-import { MESSAGES } from '@packaging-tracker/rules/next-step/messages';
+import { LANGUAGES, MESSAGES } from '@packaging-tracker/rules/languages';
 import { createWording } from '@packaging-tracker/rules/next-step/wording';
 import acceptLanguage from 'accept-language-parser';
 import i18next from 'i18next';
@@ -19,7 +18,7 @@ function namespacesOf(language) {
 
 const i18n = i18next.createInstance();
 i18n.init({
-  resources: Object.fromEntries(readdirSync(LOCALES).map((code) => [code, namespacesOf(code)])),
+  resources: Object.fromEntries(LANGUAGES.map((code) => [code, namespacesOf(code)])),
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,

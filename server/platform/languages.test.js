@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { describe, it } from 'node:test';
-import { LANGUAGES } from '@packaging-tracker/rules/languages';
-import { MESSAGES } from '@packaging-tracker/rules/next-step/messages';
-import { LABELS } from '@packaging-tracker/rules/passport/labels/index';
+import { KNOWN_FIELDS, MEASURES } from '@packaging-tracker/rules/fields';
+import { LANGUAGES, MESSAGES } from '@packaging-tracker/rules/languages';
 
 const inFolder = (folder) => (language) => {
   const base = new URL(`../../${folder}/${language}/`, import.meta.url);
@@ -16,7 +15,6 @@ const CATALOGUES = {
   app: inFolder('mobile/localization/languages'),
   server: inFolder('server/locales'),
   rules: (language) => MESSAGES[language],
-  passports: (language) => LABELS[language],
 };
 
 const flatten = (node, path = '') =>
@@ -41,3 +39,10 @@ for (const [name, read] of Object.entries(CATALOGUES)) {
     }
   });
 }
+
+describe('the table of fields', () => {
+  it('has wording for each field and measure, and for no other', () => {
+    assert.deepEqual(Object.keys(MESSAGES.en.fields), KNOWN_FIELDS);
+    assert.deepEqual(Object.keys(MESSAGES.en.measures), Object.keys(MEASURES));
+  });
+});

@@ -1,4 +1,3 @@
-import { isKnownField } from '@packaging-tracker/rules/fields';
 import { translator, wordingIn } from '../platform/i18n.js';
 
 /** The words of the mail and the page. `t` knows the link's buyer, author and supplier. */
@@ -11,19 +10,20 @@ export function wordingFor(link) {
     supplier: link.supplierName,
   };
   const t = (key, values) => translator(language)(`requests:${key}`, { ...names, ...values });
-  const { day, fields } = wordingIn(language).format;
+  const { format, fieldNames } = wordingIn(language);
   const partLabel = ({ partName: part, partCode: code }) =>
     code ? t('partWithCode', { part, code }) : part;
   return {
     t,
     language,
-    day,
+    day: format.day,
     partLabel,
-    fieldList: fields,
-    fieldLabel: (field) => (isKnownField(field) ? t(`fields.${field}`) : field),
+    fieldList: format.fields,
+    fieldLabel: fieldNames.title,
+    fieldHint: fieldNames.hint,
     /** With `part`, for a measure of which each part has its own. */
     measureLabel(id, part) {
-      const label = t(`measures.${id}`);
+      const label = fieldNames.measure(id);
       return part ? t('page.forPart', { label, part: partLabel(part) }) : label;
     },
   };

@@ -1,6 +1,6 @@
+import { LANGUAGE_NAMES } from '@packaging-tracker/rules/languages';
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGE_NAMES } from '../settings/languageNames';
 import { Card, Chip, Column, IconTile, Meter, Row, Text } from '../ui';
 
 const LOOKS = {

@@ -1,4 +1,4 @@
-import { KNOWN_FIELDS } from '@packaging-tracker/rules/fields';
+import { fieldNames } from '@packaging-tracker/rules/field-names';
 
 const LOOKS = {
   sku_created: ['plus', 'success'],
@@ -53,7 +53,7 @@ const aboutDocument = ({ kind, title, version, language, component, draft }, t) 
 ];
 
 function aboutRequest({ part, supplier, fields }, t, format) {
-  const name = (field) => (KNOWN_FIELDS.includes(field) ? t(`portfolio:fields.${field}`) : field);
+  const { name } = fieldNames((key) => t(`rules:${key}`));
   return [
     `${part} · ${supplier}`,
     fields.length > 0 && t('asked', { fields: format.list(fields.map(name)) }),

@@ -24,11 +24,12 @@ const Measure = ({ measure: { id, value, unit, belowLimit }, flag }) => {
   const styles = useStyles();
   const format = useFormat();
   const stacked = useLargeText();
+  const fieldNames = useFieldNames();
   const note = id === 'total_fluorine' ? 'fluorineNote' : belowLimit && 'belowLimitNote';
   return (
     <Column gap="xs">
       <DetailRow
-        label={t(`measures.${id}`)}
+        label={fieldNames.measureUnderField(id)}
         value={t(belowLimit ? 'answer.belowLimit' : 'answer.amount', {
           value: format.exact(value),
           unit,

@@ -1,10 +1,9 @@
-import { LANGUAGES } from '@packaging-tracker/rules/languages';
+import { LANGUAGE_NAMES, LANGUAGES } from '@packaging-tracker/rules/languages';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../hooks/useSettings';
 import { Hero, Screen } from '../common';
 import { ChoiceCard, Column } from '../ui';
-import { LANGUAGE_NAMES } from './languageNames';
 
 const Language = () => {
   const { t, i18n } = useTranslation('settings');

@@ -1,3 +1,4 @@
+import { LANGUAGE_NAMES } from '@packaging-tracker/rules/languages';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,6 @@ import { useWorkspace, useWorkspaces } from '../../hooks/useWorkspace';
 import { Hero, Screen } from '../common';
 import PermissionBanner from '../notifications/PermissionBanner';
 import { Menu, MenuRow, SwitchRow } from '../ui';
-import { LANGUAGE_NAMES } from './languageNames';
 
 const Settings = () => {
   const { t, i18n } = useTranslation('settings');

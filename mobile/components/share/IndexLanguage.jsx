@@ -1,8 +1,7 @@
-import { LANGUAGES } from '@packaging-tracker/rules/languages';
+import { LANGUAGE_NAMES, LANGUAGES } from '@packaging-tracker/rules/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGE_NAMES } from '../settings/languageNames';
 import { ChoiceCard, Column, Menu, MenuRow, Sheet, Text } from '../ui';
 
 /** An authority is owed its answer in a language that it understands, which may not be the app's. */

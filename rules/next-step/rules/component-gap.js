@@ -33,31 +33,4 @@ export default {
       target: progress ? ['request', progress.requestId] : ['component', component.id],
     };
   },
-  messages: {
-    label: 'Open component gap',
-    ask: {
-      title: 'Ask {{supplier}} about {{part}}',
-      reason: 'This part of {{name}} ({{code}}) is missing: {{fields}}.',
-      action: 'Ask supplier',
-    },
-    find: {
-      title: 'Get the missing data for {{part}}',
-      reason:
-        'This part of {{name}} ({{code}}) has no supplier on file, and is missing: {{fields}}.',
-      action: 'Choose a supplier to ask',
-    },
-    waiting: {
-      title: 'Waiting for {{supplier}} until {{date}}',
-      reason: 'You asked about {{part}} in {{name}} ({{code}}). Still missing: {{fields}}.',
-      action: 'Open the request',
-    },
-    review: {
-      title: 'Review the answer from {{supplier}}',
-      reason:
-        'The answer about {{part}} in {{name}} ({{code}}) has arrived. The gap stays open until it is accepted.',
-      action: 'Read the answer',
-    },
-    shared_one: 'The part holds back {{count, number}} SKU.',
-    shared_other: 'The part holds back {{count, number}} SKUs, and one answer serves them all.',
-  },
 };

@@ -27,13 +27,4 @@ export default {
       dueOn: date,
     };
   },
-  messages: {
-    label: 'Expired Declaration of Conformity',
-    title: 'Renew the Declaration of Conformity for {{code}}',
-    reason:
-      'Your own review date for {{name}} passed on {{date}}. The law sets no expiry, but the declaration must be kept current.',
-    reasonUndated:
-      'Your company has marked the declaration for {{name}} as expired. The law sets no expiry, but the declaration must be kept current.',
-    action: 'Open {{code}}',
-  },
 };

@@ -28,16 +28,4 @@ export default {
       dueOn: '2026-08-12',
     };
   },
-  messages: {
-    label: 'Missing Article 5 declaration',
-    title: 'Add a substance declaration for {{code}}',
-    reason:
-      '{{name}} has no substance declaration. Its technical file must show that it meets Article 5.',
-    reasonParts:
-      '{{name}} has substance declarations for only some of its parts. Its technical file still needs evidence for: {{parts}}.',
-    foodContact: 'The pack touches food, so the evidence must cover heavy metals and PFAS.',
-    noFoodContact: 'The evidence must cover heavy metals.',
-    unknownContact: 'The evidence must cover heavy metals, and PFAS too if the pack touches food.',
-    action: 'Open {{code}}',
-  },
 };

@@ -21,11 +21,4 @@ export default {
     dueOn: '2030-01-01',
     dueConditional: true,
   }),
-  messages: {
-    label: 'Not recyclable in an EU market',
-    title: 'Plan a recyclable pack for {{code}}',
-    reason:
-      '{{name}} is graded not recyclable. Its EU markets: {{markets}}. The grade is indicative until the EU publishes its method; unless exempt, such packs are barred from 2030 at the earliest.',
-    action: 'Open {{code}}',
-  },
 };

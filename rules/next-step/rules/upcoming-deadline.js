@@ -16,12 +16,4 @@ export default {
     onWebsite: false,
     target: ['deadline', deadline.id],
   }),
-  messages: {
-    label: 'Deadline within 30 days',
-    title: 'Coming up: {{title}}',
-    reason: 'The date is {{date}}. It binds: {{binds}}.',
-    reasonConditional:
-      'The date is {{date}} at the earliest: it moves if the EU act that it depends on is late. It binds: {{binds}}.',
-    action: 'See the deadline',
-  },
 };

@@ -1,9 +1,10 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { LANGUAGES } from '@packaging-tracker/rules/languages';
+import { fold } from '@packaging-tracker/rules/search';
 import { onceEach } from '../../platform/once-each.js';
 import { writtenIn } from '../summaries.js';
 import { vocabularyOf } from './vocabulary.js';
-import { fold, wordsOf } from './words.js';
+import { wordsOf } from './words.js';
 
 const openingOf = (word) => word.slice(0, 5);
 

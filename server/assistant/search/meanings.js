@@ -1,5 +1,6 @@
+import { fold } from '@packaging-tracker/rules/search';
 import { conceptsOf, vocabularyOf } from './vocabulary.js';
-import { fold, stemOf, wordsOf } from './words.js';
+import { stemOf, wordsOf } from './words.js';
 
 const COMPOUNDING = new Set(['de', 'nl']);
 const SHORTEST_PIECE = 4;

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { fold } from '@packaging-tracker/rules/search';
 import { onceEach } from '../../platform/once-each.js';
-import { fold, stemOf, wordsOf } from './words.js';
+import { stemOf, wordsOf } from './words.js';
 
 const require = createRequire(import.meta.url);
 const GROUPS = ['subjects', 'aspects', 'things', 'cues', 'general', 'outside'];

@@ -5,19 +5,11 @@ import { stemmer as de } from '@orama/stemmers/german';
 import { stemmer as it } from '@orama/stemmers/italian';
 import { stemmer as pt } from '@orama/stemmers/portuguese';
 import { stemmer as es } from '@orama/stemmers/spanish';
+import { fold } from '@packaging-tracker/rules/search';
 
 // The library has no Polish stemmer. Dropping the inflection is enough to match a short question.
 const POLISH_ENDING =
   /(?<=.{3})(owaniach|owaniami|owaniem|owania|owaniu|owanie|ujemy|owac|owan|osciach|oscia|osci|osc|iami|iach|ami|ach|ego|emu|ych|ymi|ich|imi|iem|owi|amy|imy|ym|im|ej|om|ow|em|ia|ie|iu|ii|ac|ic|yc|[aeiouy])$/;
-
-/** Without accents, which people often leave out on a phone. */
-export const fold = (word) =>
-  word
-    .normalize('NFD')
-    .replace(/\p{M}/gu, '')
-    .replaceAll('ß', 'ss')
-    .replaceAll('ł', 'l')
-    .replaceAll('œ', 'oe');
 
 const STEMMERS = {
   en,

@@ -1,7 +1,7 @@
 import { readFieldAnswer } from '@packaging-tracker/rules/requests/answer';
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
-import { string } from 'yup';
 import { oneLine } from '../../mail/letter.js';
+import { isPublicEmailAddress } from '../../platform/email-address.js';
 import { cleanText } from '../text.js';
 
 const { answerLength, nameLength, emailLength } = REQUEST_LIMITS;
@@ -17,8 +17,6 @@ export const maxLengthOf = (name) => MAX_LENGTHS[name] ?? answerLength;
 
 export const excuseName = (question) => `${question.key}-excuse`;
 export const reasonName = (question) => `${question.key}-reason`;
-
-const emailAddress = string().required().email().matches(/@.+\./);
 
 const textsOf = (form, names) =>
   Object.fromEntries(
@@ -68,7 +66,7 @@ function personProblems(texts, nameInput, emailInput) {
       .filter((name) => texts[name].length > maxLengthOf(name))
       .map((name) => ({ name, error: 'tooLong', max: maxLengthOf(name) })),
     !texts[nameInput] && { name: nameInput, error: 'nameNeeded' },
-    !emailAddress.isValidSync(texts[emailInput]) && { name: emailInput, error: 'emailNeeded' },
+    !isPublicEmailAddress(texts[emailInput]) && { name: emailInput, error: 'emailNeeded' },
   ].filter(Boolean);
 }
 

@@ -1,5 +1,5 @@
 import { EXCUSES } from '@packaging-tracker/rules/requests/answer';
-import { fieldDefinition, isKnownField, MEASURES } from '@packaging-tracker/rules/fields';
+import { fieldDefinition, MEASURES } from '@packaging-tracker/rules/fields';
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { lastAnswerAt, stateAt } from '@packaging-tracker/rules/requests/states';
 import { partsView } from './parts-view.js';
@@ -65,7 +65,7 @@ function questionView(wording, question, sheet, input) {
     hint: [
       count < sheet.waiting.length && t('page.neededFor', { count }),
       perPart && question.inputs.length < count && t('page.boxesElsewhere'),
-      isKnownField(question.field) && t(`page.hints.${question.field}`),
+      wording.fieldHint(question.field),
     ]
       .filter(Boolean)
       .join(' '),
