@@ -2,7 +2,8 @@ import { fileTypeFromBuffer } from 'file-type';
 import { Piscina } from 'piscina';
 import { refuse } from './refuse.js';
 
-const ACCEPTED = /^image\/(jpeg|hei[cf](-sequence)?)$/;
+// A phone can't paint behind a transparent picture, so it sends that as WebP.
+const ACCEPTED = /^image\/(jpeg|webp|hei[cf](-sequence)?)$/;
 let pool;
 
 /** An upright JPEG of limited size with no metadata. The bytes decide the type, not their label. */
@@ -16,7 +17,7 @@ export async function normalisePhoto(bytes) {
     maxThreads: 1,
     idleTimeout: 30_000,
   });
-  const { jpeg, problem } = await pool.run({ bytes, isJpeg: type.mime === 'image/jpeg' });
+  const { jpeg, problem } = await pool.run({ bytes, isHeic: type.mime.startsWith('image/hei') });
   if (problem) throw refuse(problem, problem === 'too_many_pixels' ? 413 : 400);
   return Buffer.from(jpeg);
 }

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { it } from 'node:test';
 import sharp from 'sharp';
+import { removeMember } from '../accounts/users.js';
+import { setArchived } from '../core/skus/archive.js';
 import { useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
 
@@ -49,6 +51,58 @@ describeOnBoth('photos', (engine) => {
     assert.equal((await image.metadata()).format, 'jpeg');
     const [red, , blue] = await image.raw().toBuffer();
     assert.ok(red > 200 && blue < 50);
+  });
+
+  it('keep the primary image of a HEIC, which need not be its first', async () => {
+    const { upload, stored } = await setUp();
+    const redThenBlue = await readFile(new URL('blue-is-primary.heic', import.meta.url));
+    const [red, , blue] = await (await stored(await upload(redThenBlue))).raw().toBuffer();
+    assert.ok(red < 50 && blue > 200);
+  });
+
+  it('are white where they were transparent', async () => {
+    const { upload, stored } = await setUp();
+    const clear = await blank().ensureAlpha(0).webp().toBuffer();
+    const pixels = await (await stored(await upload(clear))).raw().toBuffer();
+    assert.ok(pixels.every((tone) => tone > 250));
+  });
+
+  it('stay deleted, whether their upload comes again or had not arrived', async () => {
+    const { admin, upload, listed } = await setUp();
+    const [arrived, late] = [crypto.randomUUID(), crypto.randomUUID()];
+    await upload(small, { id: arrived });
+    assert.equal((await admin.delete(`/photos/${arrived}`)).status, 204);
+    assert.equal((await admin.delete(`/photos/${late}`)).status, 404);
+    for (const id of [arrived, late]) {
+      assert.equal((await admin.delete(`/photos/${id}?unsent=true`)).status, 204);
+      const { status, body } = await upload(small, { id });
+      assert.deepEqual([status, body.code], [410, 'photo_deleted']);
+    }
+    assert.deepEqual(await listed(), []);
+  });
+
+  it('are not stored if their author is removed while they are on their way', async (t) => {
+    const { admin, upload, listed } = await setUp();
+    const author = await server.member(admin.workspaceId, 'member');
+    const { files } = server.context;
+    const put = files.put.bind(files);
+    t.mock.method(files, 'put', async (bytes) => {
+      await removeMember(server.context, author);
+      return put(bytes);
+    });
+    const { status, body } = await upload(small, {}, author);
+    assert.deepEqual([status, body.code, await listed()], [403, 'not_a_member', []]);
+  });
+
+  it('are kept for a SKU that was archived meanwhile, and say so', async () => {
+    const { admin, upload, listed } = await setUp();
+    await setArchived(server.context, admin.workspaceId, ['TRAY-1'], true);
+    assert.equal((await upload(small)).body.skuArchived, true);
+    await setArchived(server.context, admin.workspaceId, ['TRAY-1'], false);
+    assert.deepEqual(
+      (await listed()).map(({ skuArchived }) => skuArchived),
+      [false],
+    );
   });
 
   it('arrive once, and stop at 50 a SKU, even when sent together', async () => {

@@ -11,6 +11,7 @@ const photoRows = (db) =>
 const present = (row, sku) => ({
   ...row,
   skuCode: sku.code,
+  skuArchived: Boolean(sku.archivedAt),
   state: 'uploaded',
   mime: 'image/jpeg',
   fileName: photoFileName(sku.code, row.id),
@@ -22,6 +23,14 @@ async function firstOf(db, query) {
 }
 
 export const findPhoto = (db, id) => firstOf(db, photoRows(db).where('photos.id', '=', id));
+
+export const wasDeleted = (db, workspaceId, id) =>
+  db
+    .selectFrom('deletedPhotos')
+    .select('id')
+    .where('workspaceId', '=', workspaceId)
+    .where('id', '=', id)
+    .executeTakeFirst();
 
 export async function photosBySku({ db }, skus) {
   const byId = new Map(skus.map((sku) => [sku.id, sku]));

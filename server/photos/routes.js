@@ -1,5 +1,6 @@
 import multipart from '@fastify/multipart';
 import {
+  flag,
   idParams,
   instant,
   integer,
@@ -15,6 +16,7 @@ import { readUpload } from './read-upload.js';
 export const photo = object({
   id: text,
   skuId: text,
+  skuArchived: flag,
   authorId: text,
   author: text,
   caption: nullable(text),
@@ -36,7 +38,7 @@ export default function routes(app, context) {
         schema: {
           summary: 'Adds a JPEG or HEIC photo to a SKU',
           description:
-            'Multipart: `file`, and optionally `id`, `caption` and `takenAt`. The same `id` again gives 200.',
+            'Multipart: `file`, and optionally `id`, `caption` and `takenAt`. The same `id` again gives 200, or 410 if that photo was deleted.',
           consumes: ['multipart/form-data'],
           params: idParams,
           response: { 200: photo, 201: photo },
@@ -53,9 +55,18 @@ export default function routes(app, context) {
 
   app.delete(
     '/photos/:id',
-    { schema: { summary: 'Deletes a photo', params: idParams, response: noContent } },
-    async ({ caller, params }, reply) => {
-      await deletePhoto(context, caller, params.id);
+    {
+      schema: {
+        summary: 'Deletes a photo',
+        params: idParams,
+        querystring: object({
+          unsent: { ...flag, description: 'Its upload may not have arrived, and then never will' },
+        }),
+        response: noContent,
+      },
+    },
+    async ({ caller, params, query }, reply) => {
+      await deletePhoto(context, caller, params.id, query);
       return reply.code(204).send();
     },
   );
