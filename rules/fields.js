@@ -1,20 +1,27 @@
-const MG_PER_KG = { unit: 'mg/kg', spellings: ['mg/kg', 'ppm'], max: 1e6, detectable: true };
+const MG_PER_KG = { unit: 'mg/kg', max: 1e6, detectable: true };
 const PPM = { ...MG_PER_KG, unit: 'ppm' };
-const PPB = { unit: 'ppb', spellings: ['ppb', 'μg/kg', 'ug/kg'], max: 1e9, detectable: true };
+const PPB = { unit: 'ppb', max: 1e9, detectable: true };
 
 /**
- * Every number that a supplier can give. `spellings` are the ways to write its unit, and a
- * `detectable` one may be given as below a detection limit.
+ * Every number that a supplier can give. A `detectable` one is a substance's content: it may be
+ * given as below a detection limit, and in any unit of share by weight.
  */
 export const MEASURES = {
   heavy_metals: MG_PER_KG,
+  lead: MG_PER_KG,
+  cadmium: MG_PER_KG,
+  mercury: MG_PER_KG,
+  chromium_vi: MG_PER_KG,
   pfas_single: PPB,
   pfas_sum: PPB,
   pfas_total: PPM,
   total_fluorine: { ...MG_PER_KG, optional: true },
-  recycled_content: { unit: '%', spellings: ['%'], max: 100 },
-  weight: { unit: 'g', spellings: ['g'], max: 1e7, positive: true },
+  recycled_content: { unit: '%', max: 100 },
+  weight: { unit: 'g', max: 1e7, positive: true },
 };
+
+/** What adds up to the measure `heavy_metals`, and may be given in its place. */
+const METALS = ['lead', 'cadmium', 'mercury', 'chromium_vi'];
 
 const TEXT = { measures: [] };
 
@@ -23,7 +30,7 @@ const TEXT = { measures: [] };
  * `missingFields` is the company's own wording.
  */
 export const FIELDS = new Map([
-  ['heavy_metals', { measures: ['heavy_metals'], substance: true }],
+  ['heavy_metals', { measures: ['heavy_metals'], addends: METALS, substance: true }],
   [
     'pfas',
     { measures: ['pfas_single', 'pfas_sum', 'pfas_total', 'total_fluorine'], substance: true },

@@ -86,7 +86,7 @@ export default {
     heavy_metals: {
       name: 'Schwermetalle',
       title: 'Schwermetalle',
-      hint: 'Blei, Cadmium, Quecksilber und sechswertiges Chrom zusammengezählt. Schreiben Sie 12,5 oder 12.5. Unter der Nachweisgrenze geben Sie die Grenze an, etwa <5.',
+      hint: 'Blei, Cadmium, Quecksilber und sechswertiges Chrom zusammengezählt. Gemeint ist der Gehalt im Material, nicht die Migration. Schreiben Sie 12,5 oder 12.5. Unter der Nachweisgrenze geben Sie die Grenze an, etwa <5.',
     },
     pfas: {
       name: 'PFAS',
@@ -124,6 +124,10 @@ export default {
       name: 'Schwermetalle, Summe aller vier',
       underField: 'Pb + Cd + Hg + Cr(VI)',
     },
+    lead: { name: 'Blei', underField: 'Blei' },
+    cadmium: { name: 'Cadmium', underField: 'Cadmium' },
+    mercury: { name: 'Quecksilber', underField: 'Quecksilber' },
+    chromium_vi: { name: 'Chrom VI', underField: 'Chrom VI' },
     pfas_single: {
       name: 'Höchster PFAS-Einzelwert',
       underField: 'Höchster PFAS-Einzelwert',

@@ -86,7 +86,7 @@ export default {
     heavy_metals: {
       name: 'heavy metals',
       title: 'Heavy metals',
-      hint: 'Lead, cadmium, mercury and hexavalent chromium added together. Write 12.5 or 12,5. Below the detection limit, write the limit, such as <5.',
+      hint: 'Lead, cadmium, mercury and hexavalent chromium added together. This is the content in the material, not migration. Write 12.5 or 12,5. Below the detection limit, write the limit, such as <5.',
     },
     pfas: {
       name: 'PFAS',
@@ -125,6 +125,10 @@ export default {
       name: 'Heavy metals, sum of all four',
       underField: 'Pb + Cd + Hg + Cr(VI)',
     },
+    lead: { name: 'Lead', underField: 'Lead' },
+    cadmium: { name: 'Cadmium', underField: 'Cadmium' },
+    mercury: { name: 'Mercury', underField: 'Mercury' },
+    chromium_vi: { name: 'Chromium VI', underField: 'Chromium VI' },
     pfas_single: {
       name: 'Highest single PFAS',
       underField: 'Highest single PFAS',

@@ -87,7 +87,7 @@ export default {
     heavy_metals: {
       name: 'metales pesados',
       title: 'Metales pesados',
-      hint: 'Suma de plomo, cadmio, mercurio y cromo hexavalente. Escriba 12,5 o 12.5. Por debajo del límite de detección, escriba el límite, por ejemplo <5.',
+      hint: 'Suma de plomo, cadmio, mercurio y cromo hexavalente. Se trata del contenido en el material, no de la migración. Escriba 12,5 o 12.5. Por debajo del límite de detección, escriba el límite, por ejemplo <5.',
     },
     pfas: {
       name: 'PFAS',
@@ -125,6 +125,10 @@ export default {
       name: 'Metales pesados, suma de los cuatro',
       underField: 'Pb + Cd + Hg + Cr(VI)',
     },
+    lead: { name: 'Plomo', underField: 'Plomo' },
+    cadmium: { name: 'Cadmio', underField: 'Cadmio' },
+    mercury: { name: 'Mercurio', underField: 'Mercurio' },
+    chromium_vi: { name: 'Cromo VI', underField: 'Cromo VI' },
     pfas_single: {
       name: 'PFAS individual más alta',
       underField: 'PFAS individual más alta',

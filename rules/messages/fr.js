@@ -88,7 +88,7 @@ export default {
     heavy_metals: {
       name: 'métaux lourds',
       title: 'Métaux lourds',
-      hint: 'Somme du plomb, du cadmium, du mercure et du chrome hexavalent. Écrivez 12,5 ou 12.5. Sous la limite de détection, indiquez cette limite, par exemple <5.',
+      hint: 'Somme du plomb, du cadmium, du mercure et du chrome hexavalent. Il s’agit de la teneur du matériau, et non de la migration. Écrivez 12,5 ou 12.5. Sous la limite de détection, indiquez cette limite, par exemple <5.',
     },
     pfas: {
       name: 'PFAS',
@@ -126,6 +126,10 @@ export default {
       name: 'Métaux lourds, somme des quatre',
       underField: 'Pb + Cd + Hg + Cr(VI)',
     },
+    lead: { name: 'Plomb', underField: 'Plomb' },
+    cadmium: { name: 'Cadmium', underField: 'Cadmium' },
+    mercury: { name: 'Mercure', underField: 'Mercure' },
+    chromium_vi: { name: 'Chrome VI', underField: 'Chrome VI' },
     pfas_single: {
       name: 'PFAS individuelle la plus élevée',
       underField: 'PFAS individuelle la plus élevée',

@@ -87,7 +87,7 @@ export default {
     heavy_metals: {
       name: 'metalli pesanti',
       title: 'Metalli pesanti',
-      hint: 'Somma di piombo, cadmio, mercurio e cromo esavalente. Scrivete 12,5 o 12.5. Sotto il limite di rilevabilità, indicate il limite, ad esempio <5.',
+      hint: 'Somma di piombo, cadmio, mercurio e cromo esavalente. Si tratta del contenuto nel materiale, non della migrazione. Scrivete 12,5 o 12.5. Sotto il limite di rilevabilità, indicate il limite, ad esempio <5.',
     },
     pfas: {
       name: 'PFAS',
@@ -125,6 +125,10 @@ export default {
       name: 'Metalli pesanti, somma dei quattro',
       underField: 'Pb + Cd + Hg + Cr(VI)',
     },
+    lead: { name: 'Piombo', underField: 'Piombo' },
+    cadmium: { name: 'Cadmio', underField: 'Cadmio' },
+    mercury: { name: 'Mercurio', underField: 'Mercurio' },
+    chromium_vi: { name: 'Cromo VI', underField: 'Cromo VI' },
     pfas_single: {
       name: 'Singola PFAS più elevata',
       underField: 'Singola PFAS più elevata',

@@ -88,7 +88,7 @@ export default {
     heavy_metals: {
       name: 'zware metalen',
       title: 'Zware metalen',
-      hint: 'Lood, cadmium, kwik en zeswaardig chroom bij elkaar opgeteld. Schrijf 12,5 of 12.5. Vermeld onder de detectielimiet de limiet, zoals <5.',
+      hint: 'Lood, cadmium, kwik en zeswaardig chroom bij elkaar opgeteld. Het gaat om het gehalte in het materiaal, niet om migratie. Schrijf 12,5 of 12.5. Vermeld onder de detectielimiet de limiet, zoals <5.',
     },
     pfas: {
       name: 'PFAS',
@@ -126,6 +126,10 @@ export default {
       name: 'Zware metalen, som van alle vier',
       underField: 'Pb + Cd + Hg + Cr(VI)',
     },
+    lead: { name: 'Lood', underField: 'Lood' },
+    cadmium: { name: 'Cadmium', underField: 'Cadmium' },
+    mercury: { name: 'Kwik', underField: 'Kwik' },
+    chromium_vi: { name: 'Chroom VI', underField: 'Chroom VI' },
     pfas_single: {
       name: 'Hoogste afzonderlijke PFAS',
       underField: 'Hoogste afzonderlijke PFAS',

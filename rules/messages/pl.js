@@ -99,7 +99,7 @@ export default {
     heavy_metals: {
       name: 'metale ciężkie',
       title: 'Metale ciężkie',
-      hint: 'Suma ołowiu, kadmu, rtęci i chromu sześciowartościowego. Wpisz 12,5 lub 12.5. Poniżej granicy wykrywalności wpisz tę granicę, np. <5.',
+      hint: 'Suma ołowiu, kadmu, rtęci i chromu sześciowartościowego. Chodzi o zawartość w materiale, a nie o migrację. Wpisz 12,5 lub 12.5. Poniżej granicy wykrywalności wpisz tę granicę, np. <5.',
     },
     pfas: {
       name: 'PFAS',
@@ -137,6 +137,10 @@ export default {
       name: 'Metale ciężkie, suma wszystkich czterech',
       underField: 'Pb + Cd + Hg + Cr(VI)',
     },
+    lead: { name: 'Ołów', underField: 'Ołów' },
+    cadmium: { name: 'Kadm', underField: 'Kadm' },
+    mercury: { name: 'Rtęć', underField: 'Rtęć' },
+    chromium_vi: { name: 'Chrom VI', underField: 'Chrom VI' },
     pfas_single: {
       name: 'Najwyższe stężenie pojedynczej PFAS',
       underField: 'Najwyższe stężenie pojedynczej PFAS',

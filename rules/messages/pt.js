@@ -87,7 +87,7 @@ export default {
     heavy_metals: {
       name: 'metais pesados',
       title: 'Metais pesados',
-      hint: 'Soma de chumbo, cádmio, mercúrio e crómio hexavalente. Escreva 12,5 ou 12.5. Abaixo do limite de deteção, escreva o limite, por exemplo <5.',
+      hint: 'Soma de chumbo, cádmio, mercúrio e crómio hexavalente. Trata-se do teor no material, e não da migração. Escreva 12,5 ou 12.5. Abaixo do limite de deteção, escreva o limite, por exemplo <5.',
     },
     pfas: {
       name: 'PFAS',
@@ -125,6 +125,10 @@ export default {
       name: 'Metais pesados, soma dos quatro',
       underField: 'Pb + Cd + Hg + Cr(VI)',
     },
+    lead: { name: 'Chumbo', underField: 'Chumbo' },
+    cadmium: { name: 'Cádmio', underField: 'Cádmio' },
+    mercury: { name: 'Mercúrio', underField: 'Mercúrio' },
+    chromium_vi: { name: 'Crómio VI', underField: 'Crómio VI' },
     pfas_single: {
       name: 'PFAS individual mais elevada',
       underField: 'PFAS individual mais elevada',

@@ -12,11 +12,39 @@ function sumIsBelowSingle(measures) {
   return single && sum && !single.belowLimit && sum.value < single.value;
 }
 
+// Rounded, so that 0.1 + 0.2 is not a hair above 0.3.
+const totalOf = (measures) =>
+  Number(measures.reduce((sum, { value }) => sum + value, 0).toPrecision(12));
+
+/**
+ * The sum that counts, where its addends were given too. One below a detection limit counts at that
+ * limit, and of two sums the higher stands. Gives `{sum}` or `{errors}`.
+ */
+function addUp(id, addends, parsed) {
+  const stated = parsed.find((measure) => measure.id === id);
+  const given = parsed.filter((measure) => measure !== stated);
+  if (given.length === addends.length) {
+    const total = totalOf(given);
+    if (stated && !stated.belowLimit)
+      return { sum: { ...stated, value: Math.max(stated.value, total) } };
+    return { sum: { id, value: total, belowLimit: given.every(({ belowLimit }) => belowLimit) } };
+  }
+  if (!stated) {
+    const lacking = addends.filter((addend) => !given.some((measure) => measure.id === addend));
+    return { errors: lacking.map((input) => ({ input, error: 'everyMetalNeeded' })) };
+  }
+  return stated.value < totalOf(given.filter(({ belowLimit }) => !belowLimit))
+    ? { errors: [{ input: id, error: 'sumBelowMetals' }] }
+    : { sum: stated };
+}
+
+const withUnit = (measure) => ({ ...measure, unit: MEASURES[measure.id].unit });
+
 function readValues(field, { text = '', values = {} }) {
-  const { measures: ids } = fieldDefinition(field);
+  const { measures: ids, addends = [] } = fieldDefinition(field);
   if (ids.length === 0) return { entry: text ? { field, status: 'provided', text } : null };
 
-  const parsed = ids
+  const parsed = [...ids, ...addends]
     .filter((id) => values[id])
     .map((id) => ({ id, ...parseMeasurement(values[id], id) }));
   const errors = parsed
@@ -26,9 +54,15 @@ function readValues(field, { text = '', values = {} }) {
   if (parsed.length === 0) return { entry: null };
   if (sumIsBelowSingle(parsed)) return { errors: [{ input: 'pfas_sum', error: 'sumBelowSingle' }] };
 
+  const given = parsed.filter(({ id }) => addends.includes(id));
+  if (given.length > 0) {
+    const { sum, errors: faults } = addUp(ids[0], addends, parsed);
+    if (faults) return { errors: faults };
+    return { entry: { field, status: 'provided', measures: [sum, ...given].map(withUnit) } };
+  }
   const complete = ids.every((id) => values[id] || MEASURES[id].optional);
-  const measures = parsed.map((measure) => ({ ...measure, unit: MEASURES[measure.id].unit }));
-  return { entry: { field, status: complete ? 'provided' : 'incomplete', measures } };
+  const status = complete ? 'provided' : 'incomplete';
+  return { entry: { field, status, measures: parsed.map(withUnit) } };
 }
 
 /**
