@@ -1,5 +1,7 @@
+import { workspacesOf } from '../core/workspaces.js';
 import { precompiled } from '../platform/db/helpers.js';
 import { hashSecret } from '../platform/ids.js';
+import { findBrowserSession } from './sessions.js';
 import { presentUser } from './users.js';
 
 const callerRows = precompiled((db, workspaceId, hash, now) =>
@@ -29,4 +31,17 @@ export async function findCaller({ db, clock }, accessToken, workspaceId) {
     role,
     workspace,
   };
+}
+
+/** Who holds a website cookie: `{ sessionId, user, workspaces }`, each with their `role`. */
+export async function findVisitor(context, secret) {
+  const session = await findBrowserSession(context, secret);
+  if (!session) return null;
+  const user = await context.db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', session.userId)
+    .executeTakeFirstOrThrow();
+  const workspaces = await workspacesOf(context.db, user.id);
+  return { sessionId: session.id, user: presentUser(user), workspaces };
 }

@@ -1,6 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
-import { InputError } from '../platform/errors.js';
 import { newSecret } from '../platform/ids.js';
+import { badValue } from './refusals.js';
 
 export const PASSWORD_LENGTH = { least: 8, most: 1024 };
 
@@ -9,9 +9,8 @@ const normal = (password) => password.normalize('NFKC');
 
 export function hashPassword(password) {
   const { least, most } = PASSWORD_LENGTH;
-  if (!(password?.length >= least && password.length <= most)) {
-    throw new InputError(`The user needs a password of ${least} to ${most} characters.`);
-  }
+  if (!(password?.length >= least && password.length <= most))
+    throw badValue('password_length', PASSWORD_LENGTH);
   return hash(normal(password));
 }
 

@@ -13,6 +13,7 @@ import {
   textUpTo,
 } from '../platform/schemas.js';
 import { upToDate } from '../core/change.js';
+import { deviceNameIn } from './device-name.js';
 import { PASSWORD_LENGTH } from './passwords.js';
 import { endSession, refreshSession } from './sessions.js';
 import { signIn } from './sign-in.js';
@@ -33,6 +34,7 @@ const credentials = object(
     email: textUpTo(320, 1),
     password: textUpTo(PASSWORD_LENGTH.most, 1),
     deviceId: textUpTo(200, 1),
+    deviceName: textUpTo(100),
   },
   ['email', 'password', 'deviceId'],
 );
@@ -57,7 +59,8 @@ export default function routes(app, context) {
       body: credentials,
       response: { 200: object({ ...tokens, user }) },
     }),
-    ({ body, ip }) => signIn(context, body, ip),
+    ({ body, ip, headers }) =>
+      signIn(context, { ...body, deviceName: body.deviceName || deviceNameIn(headers) }, ip),
   );
 
   app.post(

@@ -3,6 +3,8 @@ import { hashSecret, newId, newSecret } from '../platform/ids.js';
 
 const ACCESS_TOKEN_MS = 15 * 60_000;
 const IDLE_SESSION_MS = 90 * 86_400_000;
+// Counted from the sign-in, so that reading a page writes nothing.
+export const BROWSER_SESSION_MS = 7 * 86_400_000;
 
 async function issueTokens(trx, clock, sessionId, parentHash) {
   const tokens = { accessToken: newSecret(), refreshToken: newSecret() };
@@ -25,7 +27,7 @@ const sessionOfToken = (db, hash) =>
   db.selectFrom('refreshTokens').select('sessionId').where('hash', '=', hash);
 
 /** A device has one session for a user: signing in again replaces it. */
-export const startSession = ({ db, clock }, userId, deviceId) =>
+export const startSession = ({ db, clock }, userId, deviceId, deviceName = null) =>
   db.transaction().execute(async (trx) => {
     const [id, now] = [newId(), clock.instant()];
     await trx
@@ -35,7 +37,7 @@ export const startSession = ({ db, clock }, userId, deviceId) =>
       .execute();
     await trx
       .insertInto('sessions')
-      .values({ id, userId, deviceId, createdAt: now, lastUsedAt: now })
+      .values({ id, userId, deviceId, deviceName, createdAt: now, lastUsedAt: now })
       .execute();
     return issueTokens(trx, clock, id, null);
   });
@@ -74,12 +76,59 @@ export const endSession = ({ db }, refreshToken) =>
     .where('id', 'in', sessionOfToken(db, hashSecret(refreshToken)))
     .execute();
 
+/** A session on the website. Gives the secret for its cookie, which no route of the API takes. */
+export async function startBrowserSession({ db, clock }, userId, deviceName) {
+  const [id, now, secret] = [newId(), clock.instant(), newSecret()];
+  const cookieHash = hashSecret(secret);
+  await db
+    .insertInto('sessions')
+    .values({ id, userId, deviceId: id, deviceName, cookieHash, createdAt: now, lastUsedAt: now })
+    .execute();
+  return secret;
+}
+
+export const findBrowserSession = ({ db, clock }, secret) =>
+  db
+    .selectFrom('sessions')
+    .select(['id', 'userId'])
+    .where('cookieHash', '=', hashSecret(secret))
+    .where('createdAt', '>', clock.instant(-BROWSER_SESSION_MS))
+    .executeTakeFirst();
+
+const hasEnded = (clock) => (is) =>
+  is('lastUsedAt', '<=', clock.instant(-IDLE_SESSION_MS)).or(
+    is('cookieHash', 'is not', null).and('createdAt', '<=', clock.instant(-BROWSER_SESSION_MS)),
+  );
+
+/** Where a user is signed in, the latest first. */
+export async function listDevices({ db, clock }, userId) {
+  const rows = await db
+    .selectFrom('sessions')
+    .select(['id', 'deviceName', 'cookieHash', 'createdAt', 'lastUsedAt'])
+    .where('userId', '=', userId)
+    .where((is) => is.not(hasEnded(clock)(is)))
+    .orderBy('lastUsedAt', 'desc')
+    .execute();
+  return rows.map(({ cookieHash, ...device }) => ({ ...device, isWebsite: cookieHash !== null }));
+}
+
+/** Gives whether the user had such a session. */
+export const signOutDevice = async ({ db }, userId, sessionId) =>
+  Boolean(
+    await db
+      .deleteFrom('sessions')
+      .where('userId', '=', userId)
+      .where('id', '=', sessionId)
+      .returning('id')
+      .executeTakeFirst(),
+  );
+
+export const endSessionsOf = ({ db }, userId, keepSessionId = '') =>
+  db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', keepSessionId).execute();
+
 export const expireAccessTokens = ({ db }) => db.deleteFrom('accessTokens').execute();
 
 export async function sweepSessions({ db, clock }) {
   await db.deleteFrom('accessTokens').where('expiresAt', '<=', clock.instant()).execute();
-  await db
-    .deleteFrom('sessions')
-    .where('lastUsedAt', '<=', clock.instant(-IDLE_SESSION_MS))
-    .execute();
+  await db.deleteFrom('sessions').where(hasEnded(clock)).execute();
 }

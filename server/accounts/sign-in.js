@@ -14,7 +14,8 @@ const failureLimits = (email, address) => [
   { key: `sign-in from ${address}`, most: 1000, windowMs },
 ];
 
-export async function signIn(context, { email, password, deviceId }, address) {
+/** The user's row, if this is their password. Every place that asks for one shares these limits. */
+export async function authenticate(context, { email, password }, address) {
   const limits = failureLimits(emailKey(email), address);
   await refuseIfSpent(context, limits);
   const user = await findUser(context.db, email);
@@ -28,5 +29,16 @@ export async function signIn(context, { email, password, deviceId }, address) {
     throw new Refusal(401, 'accounts:errors.wrong_credentials');
   }
   await forgetUses(context, limits[0]);
-  return { ...(await startSession(context, user.id, deviceId)), user: presentUser(user) };
+  return user;
+}
+
+/** The account has a new password, so earlier guesses from its owner's address no longer count. */
+export async function forgetFailures(context, email, address) {
+  for (const limit of failureLimits(email, address).slice(0, 2)) await forgetUses(context, limit);
+}
+
+export async function signIn(context, { deviceId, deviceName, ...credentials }, address) {
+  const user = await authenticate(context, credentials, address);
+  const tokens = await startSession(context, user.id, deviceId, deviceName);
+  return { ...tokens, user: presentUser(user) };
 }

@@ -1,11 +1,16 @@
-import { ROLES } from '@packaging-tracker/rules/roles';
+import { changePortfolio } from '../core/change.js';
+import { requireWorkspace, workspacesOf } from '../core/workspaces.js';
 import { isEmailAddress } from '../platform/email-address.js';
 import { InputError } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { forgetUses, spend } from '../platform/rate-limit.js';
+import { endLinks } from './links.js';
+import { checkRole, membersOf, setRole } from './memberships.js';
 import { checkPassword, hashPassword } from './passwords.js';
-import { changePortfolio } from '../core/change.js';
-import { requireWorkspace, workspacesOf } from '../core/workspaces.js';
+import { badValue } from './refusals.js';
+import { endSessionsOf } from './sessions.js';
+
+export const LONGEST_NAME = 200;
 
 export const emailKey = (email) => email.trim().toLowerCase();
 
@@ -18,9 +23,14 @@ export const presentUser = ({ id, email, displayName, locale, biometricsEnabled 
 });
 
 export const findUser = (db, email) =>
-  db.selectFrom('users').selectAll().where('email', '=', emailKey(email)).executeTakeFirst();
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', emailKey(email))
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
 
-async function requireUser(db, email) {
+export async function requireUser(db, email) {
   const user = await findUser(db, email);
   if (!user) throw new InputError(`No user has the email ${email}.`);
   return user;
@@ -28,17 +38,18 @@ async function requireUser(db, email) {
 
 const given = (password) => (typeof password === 'function' ? password() : password);
 
-function checkMember({ email, role, name }) {
-  if (!isEmailAddress(emailKey(email))) {
-    throw new InputError(`"${email}" is not an email address.`);
-  }
-  if (!ROLES.includes(role)) throw new InputError(`The role must be one of ${ROLES.join(', ')}.`);
-  if (name?.length > 200) throw new InputError('A name has at most 200 characters.');
+export function checkEmail(email) {
+  if (!isEmailAddress(emailKey(email))) throw badValue('not_an_email', { email });
+}
+
+function checkName(name) {
+  if (name?.length > LONGEST_NAME) throw badValue('name_length', { most: LONGEST_NAME });
 }
 
 /**
- * Emails are not verified, so an account belongs to whoever chose its password. One that another
- * workspace's key made joins only with that password, or when the caller vouches for it.
+ * Until a mailed link proves its address, an account belongs to whoever chose its password. One that
+ * another workspace made, by its key or a copied invitation, joins only with that password, or when
+ * the caller vouches for it.
  */
 async function refuseStranger(context, user, { workspaceId, password, existingAccount }) {
   const isOfAnother = user.createdByWorkspaceId && user.createdByWorkspaceId !== workspaceId;
@@ -56,40 +67,50 @@ async function refuseStranger(context, user, { workspaceId, password, existingAc
   });
 }
 
-async function newUser({ clock }, { workspaceId, email, name, password, byKey }) {
+/** The row of a new account. `createdByWorkspaceId` names a workspace that could know its password. */
+export async function newUser({ clock }, { email, name, password, locale, createdByWorkspaceId }) {
+  checkEmail(email);
+  checkName(name);
   return {
     id: newId(),
     email: emailKey(email),
     displayName: name?.trim() || emailKey(email).split('@')[0],
     passwordHash: await hashPassword(password),
-    locale: 'en',
+    locale: locale ?? 'en',
     biometricsEnabled: 0,
-    createdByWorkspaceId: byKey ? workspaceId : null,
+    createdByWorkspaceId: createdByWorkspaceId ?? null,
     createdAt: clock.instant(),
   };
 }
 
-const grantRole = (db, userId, { workspaceId, role }) =>
-  db
-    .insertInto('memberships')
-    .values({ userId, workspaceId, role })
-    .onConflict((conflict) => conflict.columns(['userId', 'workspaceId']).doUpdateSet({ role }))
-    .execute();
-
-async function addNew(context, member) {
-  const user = await newUser(context, member);
-  const isFirst = await context.db.transaction().execute(async (trx) => {
-    const inserted = await trx
+/** Gives false if someone else has registered the email meanwhile. */
+export const storeUser = async (db, user) =>
+  Boolean(
+    await db
       .insertInto('users')
       .values(user)
       .onConflict((conflict) => conflict.column('email').doNothing())
       .returning('id')
-      .executeTakeFirst();
-    if (inserted) await grantRole(trx, user.id, member);
-    return inserted;
+      .executeTakeFirst(),
+  );
+
+async function addNew(context, member) {
+  const { workspaceId, email, name, password, role, byKey } = member;
+  const createdByWorkspaceId = byKey ? workspaceId : null;
+  const user = await newUser(context, { email, name, password, createdByWorkspaceId });
+  const isFirst = await changePortfolio(context, workspaceId, async (change) => {
+    const stored = await storeUser(change.trx, user);
+    if (stored) await setRole(change, user, role);
+    return stored;
   });
-  // Someone else may have registered the email meanwhile.
   return isFirst ? { id: user.id, isNewUser: true } : addMember(context, member);
+}
+
+export async function rename({ db }, { id }, name) {
+  checkName(name);
+  const displayName = name?.trim();
+  if (displayName)
+    await db.updateTable('users').set({ displayName }).where('id', '=', id).execute();
 }
 
 /**
@@ -99,17 +120,17 @@ async function addNew(context, member) {
  */
 export async function addMember(context, member) {
   const { db } = context;
-  checkMember(member);
+  checkEmail(member.email);
+  checkRole(member.role);
+  checkName(member.name);
   await requireWorkspace(db, member.workspaceId);
   const user = await findUser(db, member.email);
   if (!user) return addNew(context, { ...member, password: await given(member.password) });
 
   await refuseStranger(context, user, member);
-  const displayName = !member.byKey && member.name?.trim();
-  await db.transaction().execute(async (trx) => {
-    if (displayName)
-      await trx.updateTable('users').set({ displayName }).where('id', '=', user.id).execute();
-    await grantRole(trx, user.id, member);
+  await changePortfolio(context, member.workspaceId, async (change) => {
+    if (!member.byKey) await rename(change.context, user, member.name);
+    await setRole(change, user, member.role);
   });
   return { id: user.id, isNewUser: false };
 }
@@ -118,42 +139,33 @@ export async function addMember(context, member) {
 export async function removeMember(context, { workspaceId, email }) {
   const user = await findUser(context.db, email);
   if (!user) return false;
-  return changePortfolio(context, workspaceId, async (change) => {
-    const removed = await change.trx
-      .deleteFrom('memberships')
-      .where('workspaceId', '=', workspaceId)
-      .where('userId', '=', user.id)
-      .returning('userId')
-      .executeTakeFirst();
-    if (removed) for (const left of context.hooks.memberLeft) await left(change, presentUser(user));
-    return Boolean(removed);
-  });
+  return Boolean(
+    await changePortfolio(context, workspaceId, (change) => setRole(change, user, null)),
+  );
 }
 
 export async function listMembers({ db }, workspaceId) {
   await requireWorkspace(db, workspaceId);
-  return db
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['id', 'email', 'displayName', 'role'])
-    .where('workspaceId', '=', workspaceId)
-    .orderBy('email')
-    .execute();
+  return membersOf(db, workspaceId);
 }
 
-/** Sets a new password, and signs the user out on every device. */
-export async function resetPassword({ db }, email, askPassword) {
-  const { id } = await requireUser(db, email);
+/** Stores `values`, which hold a new `passwordHash`, and ends whatever the old password opened. */
+export async function replacePassword(context, { id, email }, values, { keepSessionId } = {}) {
+  await context.db.updateTable('users').set(values).where('id', '=', id).execute();
+  await endLinks(context.db, { purpose: 'reset', email });
+  await endSessionsOf(context, id, keepSessionId);
+}
+
+/** The operator sets a new password, which signs the user out on every device. */
+export async function resetPassword(context, email, askPassword) {
+  const user = await requireUser(context.db, email);
   const passwordHash = await hashPassword(await askPassword());
-  await db.transaction().execute(async (trx) => {
-    await trx
-      .updateTable('users')
-      .set({ passwordHash, createdByWorkspaceId: null })
-      .where('id', '=', id)
-      .execute();
-    await trx.deleteFrom('sessions').where('userId', '=', id).execute();
-  });
-  return { id };
+  await context.db
+    .transaction()
+    .execute((db) =>
+      replacePassword({ ...context, db }, user, { passwordHash, createdByWorkspaceId: null }),
+    );
+  return { id: user.id };
 }
 
 export async function updatePreferences({ db }, user, changes) {

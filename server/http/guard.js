@@ -35,7 +35,8 @@ const speak = (caller, language) => Object.assign(caller, { language, t: transla
  *   names what their role must allow.
  * - `user`: anyone signed in. `user-or-workspace` also checks the workspace, if one is named.
  * - `public`: anyone.
- * - `key`: whoever the route's `config.admit(request)` lets in. App tokens play no part.
+ * - `key` (the back office) and `cookie` (the website): whoever the route's
+ *   `config.admit(request)` lets in. App tokens play no part.
  */
 export function installGuard(app, context) {
   app.decorateRequest('caller', null);
@@ -43,6 +44,7 @@ export function installGuard(app, context) {
     request.caller = speak({}, pickLanguage(request.headers['accept-language']) ?? 'en');
     const { config } = request.routeOptions;
     if (request.is404 || config.access === 'public') return;
-    await (config.access === 'key' ? config.admit(request) : admit(context, request, config));
+    const admitsItself = config.access === 'key' || config.access === 'cookie';
+    await (admitsItself ? config.admit(request) : admit(context, request, config));
   });
 }

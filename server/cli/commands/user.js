@@ -1,6 +1,9 @@
+import { LANGUAGES } from '@packaging-tracker/rules/languages';
+import { Option } from 'commander';
 import { InputError } from '../../platform/errors.js';
 import { askPassword } from '../password.js';
 import { defineCommand, printResult, withContext, WORKSPACE_OPTION } from '../run.js';
+import { lastServedAddress } from '../served-address.js';
 
 const withUsers = async (work) => {
   const users = await import('../../accounts/users.js');
@@ -22,7 +25,42 @@ async function addUser(email, options) {
   printResult(options, { id }, `${email} has the role ${role}.`);
 }
 
+async function inviteUser(email, options) {
+  const { invite } = await import('../../accounts/invitations.js');
+  const invitation = { workspaceId: options.workspace, email, role: options.role.toLowerCase() };
+  const result = await withContext(async (context) => {
+    context.config.publicUrl ??= await lastServedAddress(context.config);
+    return invite(context, { ...invitation, language: options.language });
+  });
+  if (result.url) console.error(`No mail server is set up. Pass this link on to ${email}:`);
+  printResult(options, result, result.url ?? `The server will mail an invitation to ${email}.`);
+}
+
+async function deleteUser(email, options) {
+  const { deleteAccount } = await import('../../accounts/delete-account.js');
+  const result = await withUsers(async (users, context) =>
+    deleteAccount(context, await users.requireUser(context.db, email), { byOperator: true }),
+  );
+  printResult(options, result, `The account of ${email} was erased.`);
+}
+
 export default (program) => {
+  defineCommand(
+    program,
+    'user invite <email>',
+    'Mail a link on which the person chooses a password. With no mail server, print it',
+  )
+    .requiredOption(...WORKSPACE_OPTION)
+    .requiredOption('--role <role>', 'viewer, member or admin')
+    .addOption(new Option('--language <code>', "the mail's language").choices(LANGUAGES))
+    .action(inviteUser);
+
+  defineCommand(
+    program,
+    'user delete <email>',
+    'Erase an account. Its records stay, without its name and address',
+  ).action(deleteUser);
+
   defineCommand(
     program,
     'user add <email>',

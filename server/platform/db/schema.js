@@ -3,25 +3,34 @@ import { applyMigrations } from './migrate.js';
 import { sqliteDialect } from './sqlite-dialect.js';
 
 /**
- * The tables that these migrations make, each after those that it refers to, and `fileHolders`:
- * those with a `fileKey` column. They are read off a scratch database, so no list needs keeping,
- * and another program's tables are never touched.
+ * The tables that these migrations make, each after those that it refers to, with their `columns`.
+ * They are read off a scratch database, so no list needs keeping, and another program's tables are
+ * never touched.
  */
-export async function schemaOf(migrations) {
+async function tablesOf(migrations) {
   const scratch = new Kysely({ dialect: sqliteDialect(':memory:', 1000) });
   try {
     const { rows } = await scratch.transaction().execute(async (trx) => {
       await applyMigrations(trx, migrations);
       return sql`
-        select name, 'fileKey' in (select c.name from pragma_table_info(t.name) c) as holdsFiles
+        select name, (select json_group_array(c.name) from pragma_table_info(t.name) c) as columns
         from sqlite_master t where type = 'table' and name <> 'migrations' order by rowid
       `.execute(trx);
     });
-    return {
-      tables: rows.map(({ name }) => name),
-      fileHolders: rows.filter(({ holdsFiles }) => holdsFiles).map(({ name }) => name),
-    };
+    return rows.map(({ name, columns }) => ({ name, columns: JSON.parse(columns) }));
   } finally {
     await scratch.destroy();
   }
+}
+
+const having = (tables, column) =>
+  tables.filter(({ columns }) => columns.includes(column)).map(({ name }) => name);
+
+export const tablesWithColumn = async (migrations, column) =>
+  having(await tablesOf(migrations), column);
+
+/** The names of the `tables`, and of the `fileHolders`: those with a `fileKey` column. */
+export async function schemaOf(migrations) {
+  const tables = await tablesOf(migrations);
+  return { tables: tables.map(({ name }) => name), fileHolders: having(tables, 'fileKey') };
 }

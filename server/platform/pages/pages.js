@@ -16,7 +16,8 @@ const hash = (source) => `'sha256-${createHash('sha256').update(source).digest('
  * A template starts with `layout('@page')`, and needs `language` and `title`. The files named by
  * `style` and `script` are inlined, and nothing else may style or run: a template places the script
  * with `<script type="module"><%~ it.script %></script>`. `policy` adds to or replaces directives of
- * the Content-Security-Policy. Gives `(reply, template, view)`.
+ * the Content-Security-Policy. Gives `(reply, template, view)`, whose `fragment(template, view)`
+ * gives a piece of HTML.
  */
 export function createPages(folder, { style: styleFile, script: scriptFile, policy } = {}) {
   const templates = new Eta({ views: fileURLToPath(folder), cache: true });
@@ -44,6 +45,7 @@ export function createPages(folder, { style: styleFile, script: scriptFile, poli
     'x-robots-tag': 'noindex, nofollow',
   };
 
-  return (reply, template, view) =>
+  const sendPage = (reply, template, view) =>
     reply.headers(headers).send(templates.render(template, { ...view, style, script }));
+  return Object.assign(sendPage, { fragment: (name, view) => templates.render(name, view) });
 }
