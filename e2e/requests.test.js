@@ -167,7 +167,7 @@ describeInBrowser(
       assert.ok(await button(page, 'Send request').isDisabled());
     });
 
-    it('finds a request beyond the first page on the server, and offline', async () => {
+    it('finds a request beyond the first page, also offline', async () => {
       const { admin, supplier, supplierId, ask } = await workspaceWithCap(server, {
         part: { name: 'Pump' },
       });
@@ -184,7 +184,7 @@ describeInBrowser(
       const page = await open(admin, {
         path: 'requests',
         prepare(device) {
-          wholeCopy = device.waitForResponse(/supplier-requests\?limit=500/);
+          wholeCopy = device.waitForResponse(/supplier-requests\?cursor=/);
         },
       });
       await (await wholeCopy).finished();

@@ -169,6 +169,16 @@ it('draws a sheet', () =>
 
 it('draws a list beside its detail on a tablet', async () => {
   resize(TABLET);
-  await visit(`/portfolio?sku=${records.sku.id}`);
-  await visit(`/academy?course=${records.courses[0].id}`);
+  const expectShown = (...testIds) => {
+    // Elements that are not displayed are left out by these queries.
+    for (const id of testIds) expect(screen.getAllByTestId(id).length).toBeGreaterThan(0);
+  };
+  const bothPanes = () => expectShown('list-pane', 'detail-pane');
+  await visit(`/academy?course=${records.courses[0].id}`, bothPanes);
+  await visit(`/portfolio?sku=${records.sku.id}`, () => {
+    expectShown('list-pane', 'sku-row', 'detail-pane', 'sku-summary');
+    resize(PHONE);
+    expectShown('detail-pane');
+    expect(screen.queryByTestId('list-pane')).toBeNull();
+  });
 });

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { requests } from '../services/api/requests';
 import { suppliers } from '../services/api/suppliers';
 import { keys } from '../services/keys';
-import { rememberRequest, REQUEST_RELOADS } from './useRequests';
+import { REQUEST_RELOADS, useRememberRequests } from './useRequests';
 import { useServerAction, useWorkspaceQuery } from './useServerData';
 import { useSku } from './useSku';
 
@@ -50,6 +50,6 @@ export function useSendRequest() {
   }
   return useServerAction(send, {
     reloads: REQUEST_RELOADS,
-    onSuccess: ([first]) => rememberRequest(first),
+    onSuccess: useRememberRequests(),
   });
 }

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { FOLLOWS_PORTFOLIO, keys } from '../services/keys';
 import { isOnline } from '../stores/connection';
-import { useNextStep, useToday } from './useNextStep';
+import { useActionPlan, useNextStep, useToday } from './useNextStep';
 import { usePortfolio } from './usePortfolio';
 import { reload } from './useServerData';
 
@@ -37,6 +37,8 @@ export function useFreshWorkspace() {
   // Home comes first: the portfolio is read and synced only once the card has settled.
   const { isFetched } = useNextStep();
   const portfolio = usePortfolio({ enabled: isFetched });
+  // Each change drops the stored plan. Watching it fetches the new one, for use offline.
+  useActionPlan();
 
   useOnChange(useToday(), reloadAssessment);
   useOnChange(portfolio.data?.syncToken, () => reload(...FOLLOWS_PORTFOLIO));

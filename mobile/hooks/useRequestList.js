@@ -1,23 +1,27 @@
 import { searchTextOf } from '@packaging-tracker/rules/requests/search';
 import { isOpen, stateAt } from '@packaging-tracker/rules/requests/states';
 import { searchWordsOf } from '@packaging-tracker/rules/search';
-import { useEffect, useState } from 'react';
+import { useMemo } from 'react';
 
 import { requests } from '../services/api/requests';
-import { useOnline } from './useOnline';
-import { useServerNow } from './useRequests';
-import { useWorkspacePages, useWorkspaceQuery } from './useServerData';
+import { keys } from '../services/keys';
+import { requestsIn } from '../services/offline/requests';
+import { useRequestStore, useServerNow, useStoredRequests } from './useRequests';
+import { useWorkspaceQuery } from './useServerData';
 
-const TYPING_PAUSE_MS = 300;
-const WHOLE_COPY_FRESH_MS = 5 * 60_000;
-
-function useSettled(value) {
-  const [settled, setSettled] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(setSettled, TYPING_PAUSE_MS, value);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return settled;
+/** Each page is stored as it comes, so the newest requests show while the rest arrive. */
+async function refreshList(store, signal) {
+  const listedAt = Date.now();
+  const ids = new Set();
+  let cursor;
+  do {
+    const page = await requests.page(cursor, { signal });
+    for (const { id } of page.items) ids.add(id);
+    await store.put(page.items, listedAt);
+    cursor = page.nextCursor;
+  } while (cursor);
+  await store.completeList(ids, listedAt);
+  return null;
 }
 
 function isIn(state, request, now) {
@@ -26,59 +30,37 @@ function isIn(state, request, now) {
   return !state || (state === 'open' ? isOpen(current) : current === state);
 }
 
-function matching(items, { state, search }, now) {
-  const words = searchWordsOf(search);
-  return items?.filter(
-    (request) =>
-      isIn(state, request, now) && words.every((word) => searchTextOf(request).includes(word)),
-  );
-}
+const orderOf = ({ dueAt, id }) => dueAt + id;
 
-/** The loaded pages, then the rest from the whole copy, dated by the older of the two. */
-function completed(pages, copy) {
-  const loaded = new Set(pages.data.map(({ id }) => id));
-  return {
-    ...pages,
-    data: [...pages.data, ...copy.data.requests.filter(({ id }) => !loaded.has(id))],
-    dataUpdatedAt: Math.min(pages.dataUpdatedAt, copy.dataUpdatedAt),
-    hasNextPage: false,
-  };
-}
+const searchable = (copies) =>
+  requestsIn(copies)
+    .map((request) => ({ request, text: searchTextOf(request), order: orderOf(request) }))
+    .sort((a, b) => (a.order < b.order ? 1 : -1));
 
 /**
- * The requests in a `state` that match `search`. A list of one page is narrowed on the device. A
- * longer one is paged and narrowed by the server, and a whole copy is kept for when that cannot be
- * reached. `partial` says that there is no such copy yet.
+ * The stored requests in a `state` that match `search`, newest first. `partial` says that the
+ * device has never held the whole list, and can't get it now.
  */
 export function useRequestList({ state, search }) {
   const now = useServerNow();
-  const online = useOnline();
-  const settled = useSettled(search.trim());
-  const pages = useWorkspacePages(['requests', 'list'], (cursor) => requests.page({ cursor }));
-  const isLong = Boolean(pages.hasNextPage);
-  const needsServer = isLong && Boolean(state || settled);
-  const found = useWorkspacePages(
-    ['requests', 'list', state, settled],
-    (cursor) => requests.page({ cursor, state: state ?? undefined, search: settled }),
-    { enabled: needsServer && online, persist: false },
-  );
-  const copy = useWorkspaceQuery(
-    ['all-requests'],
-    async () => ({ requests: await requests.all() }),
-    {
-      enabled: isLong,
-      staleTime: WHOLE_COPY_FRESH_MS,
-    },
-  );
+  const store = useRequestStore();
+  const { copies, listedAt, loaded } = useStoredRequests();
+  const query = useWorkspaceQuery(keys.requestList, ({ signal }) => refreshList(store, signal), {
+    persist: false,
+  });
 
-  const served = needsServer ? found : pages;
-  if (isLong && online && !served.error) return served;
-  const stored = isLong && copy.data ? completed(pages, copy) : pages;
-  return {
-    ...stored,
-    error: served.error ?? stored.error,
-    data: matching(stored.data, { state, search }, now),
-    hasNextPage: false,
-    partial: stored.hasNextPage,
-  };
+  const entries = useMemo(() => searchable(copies), [copies]);
+  const found = useMemo(() => {
+    const words = searchWordsOf(search);
+    return entries
+      .filter(({ text }) => words.every((word) => text.includes(word)))
+      .map(({ request }) => request)
+      .filter((request) => isIn(state, request, now));
+  }, [entries, search, state, now]);
+
+  const error = loaded ? query.error : null;
+  const partial = !listedAt && Boolean(error) && copies.size > 0;
+  // Until the first whole list has come, finding nothing doesn't mean that there is nothing.
+  const known = listedAt > 0 || partial || found.length > 0;
+  return { ...query, error, data: known ? found : undefined, dataUpdatedAt: listedAt, partial };
 }

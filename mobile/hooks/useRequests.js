@@ -1,10 +1,12 @@
 import { movedTo } from '@packaging-tracker/rules/calendar';
 import { isOpen } from '@packaging-tracker/rules/requests/states';
 import { may } from '@packaging-tracker/rules/roles';
+import { useStore } from 'zustand';
 
 import { requests } from '../services/api/requests';
-import { queryClient } from '../services/queries';
-import { workspaceKey } from '../services/scope';
+import { keys } from '../services/keys';
+import { requestStore } from '../services/offline/requests';
+import { useCache } from './useFiles';
 import { useToday } from './useNextStep';
 import { useNow } from './useNow';
 import { useServerAction, useWorkspaceQuery } from './useServerData';
@@ -14,43 +16,59 @@ const FIRST_DELIVERY_POLL_MS = 2_000;
 const OPEN_POLL_MS = 15_000;
 
 /** What a request that is sent or cancelled can change. */
-export const REQUEST_RELOADS = [['requests'], ['sku'], ['next-step'], ['action-plan']];
+export const REQUEST_RELOADS = [keys.requests, keys.sku(), keys.nextStep, keys.actionPlan()];
 
 export const useMayAsk = () => may(useWorkspace().role, 'askSupplier');
 
 /** The phone's time of day on the server's date, so that a wrong date on the phone expires nothing. */
 export const useServerNow = () => movedTo(useToday(), useNow());
 
-/** The newest copy in any list that is loaded, so that a request opens at once, and offline. */
-function listedCopy(id) {
-  const copies = [['requests', 'list'], ['all-requests'], ['sku'], ['kept-sku']]
-    .flatMap((key) => queryClient.getQueryCache().findAll({ queryKey: workspaceKey(...key) }))
-    .map(({ state: { data, dataUpdatedAt } }) => {
-      const listed = data?.pages?.flatMap(({ items }) => items) ?? (data?.sku ?? data)?.requests;
-      return {
-        data: listed?.find((request) => request.id === id),
-        dataUpdatedAt: data?.fetchedAt ?? dataUpdatedAt,
-      };
-    });
-  return copies.filter(({ data }) => data).sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)[0];
+export const useRequestStore = () => requestStore(useCache());
+
+export const useStoredRequests = (select) => useStore(useRequestStore().state, select);
+
+/** Gives a function that stores the requests that a write to the server returned. */
+export function useRememberRequests() {
+  const store = useRequestStore();
+  return (items) => store.put(items, Date.now());
 }
 
-function pollInterval({ state: { data } }) {
-  if (data?.delivery === 'queued' && !data.deliveryError) return FIRST_DELIVERY_POLL_MS;
-  return data && (isOpen(data.state) || data.answer?.review.status === 'pending')
+function pollInterval(request) {
+  if (request?.delivery === 'queued' && !request.deliveryError) return FIRST_DELIVERY_POLL_MS;
+  return request && (isOpen(request.state) || request.answer?.review.status === 'pending')
     ? OPEN_POLL_MS
     : false;
 }
 
+/** A query whose `data` is the stored request. Fetching only brings the store up to date. */
 export function useRequest(id) {
-  const options = { refetchInterval: pollInterval, staleTime: 0 };
-  const query = useWorkspaceQuery(['requests', 'one', id], () => requests.detail(id), options);
-  const copy = listedCopy(id);
-  return copy?.dataUpdatedAt > query.dataUpdatedAt ? { ...query, ...copy } : query;
+  const store = useRequestStore();
+  const copy = useStoredRequests(({ copies }) => copies.get(id));
+  const listedAt = useStoredRequests((state) => state.listedAt);
+  const loaded = useStoredRequests((state) => state.loaded);
+
+  async function refresh() {
+    const fetchedAt = Date.now();
+    await store.put([await requests.detail(id)], fetchedAt);
+    return null;
+  }
+  const query = useWorkspaceQuery(keys.request(id), refresh, {
+    persist: false,
+    staleTime: 0,
+    refetchInterval: pollInterval(copy?.request),
+  });
+  return {
+    ...query,
+    data: copy?.request,
+    dataUpdatedAt: copy ? Math.max(copy.fetchedAt, listedAt, query.dataUpdatedAt) : 0,
+    error: loaded ? query.error : null,
+  };
 }
 
-export const rememberRequest = (request) =>
-  queryClient.setQueryData(workspaceKey('requests', 'one', request.id), request);
-
-export const useCancelRequest = () =>
-  useServerAction(requests.cancel, { reloads: REQUEST_RELOADS, onSuccess: rememberRequest });
+export function useCancelRequest() {
+  const remember = useRememberRequests();
+  return useServerAction(requests.cancel, {
+    reloads: REQUEST_RELOADS,
+    onSuccess: (request) => remember([request]),
+  });
+}

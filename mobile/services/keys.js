@@ -39,12 +39,14 @@ export const keys = {
   passport: family('passport'),
 };
 
+/** The views of the plan, whose stored copies hold only until the portfolio changes. */
+export const PLAN_KEYS = [keys.actionPlan(), keys.stepSkus()];
+
 /** What any change to the workspace's SKUs can outdate, besides the portfolio itself. */
 export const FOLLOWS_PORTFOLIO = [
   keys.workspaces,
   keys.nextStep,
-  keys.actionPlan(),
-  keys.stepSkus(),
+  ...PLAN_KEYS,
   keys.sku(),
   keys.requests,
   keys.reports,

@@ -5,6 +5,7 @@ import { isOnline } from '../stores/connection';
 import { storage } from './device/storage';
 
 const FRESH_MS = 5_000;
+const PREFIX = 'tanstack-query';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -21,6 +22,7 @@ export const queryClient = new QueryClient({
 
 /** Each query is stored on its own, so a screen reads only what it shows. */
 const stored = experimental_createQueryPersister({
+  prefix: PREFIX,
   maxAge: Infinity,
   refetchOnRestore: 'always',
   serialize: (query) => query,
@@ -39,3 +41,14 @@ export const persister = stored.persisterFn;
 queryClient.getQueryCache().subscribe(({ action, query }) => {
   if (action?.manual && query.options.persister) stored.persistQuery(query);
 });
+
+/** Removes the stored answers in a `scope` whose key matches, and those that no screen is showing. */
+export function dropStored(scope, matches) {
+  const inScope = ([first, ...key]) => first === scope && matches(key);
+  queryClient.removeQueries({
+    predicate: (query) => query.getObserversCount() === 0 && inScope(query.queryKey),
+  });
+  return storage.removeWhere(
+    (name) => name.startsWith(`${PREFIX}-`) && inScope(JSON.parse(name.slice(PREFIX.length + 1))),
+  );
+}

@@ -7,7 +7,7 @@ const TRUSTED_MS = 2 * 60_000;
  * How far a device can vouch for a SKU. `detail` and `row` are its copies of the SKU in full and
  * in the list, each `{ sku, at }`, and `sku` may be absent.
  *
- * `doubt` is 'changed' when the list shows the detail to be out of date, 'unconfirmed' when the
+ * `staleness` is 'changed' when the list shows the detail to be out of date, 'unconfirmed' when the
  * server hasn't been heard from lately, and otherwise null.
  */
 export function freshnessOf({ detail, row, reachable, now, today }) {
@@ -15,10 +15,10 @@ export function freshnessOf({ detail, row, reachable, now, today }) {
     // Bad news holds for the old files too. Good news may rest on a file that isn't here.
     const lapsed = docStateOn(row.sku, today) === 'expired';
     const sku = lapsed ? { ...detail.sku, docState: 'expired' } : detail.sku;
-    return { sku, confirmedAt: detail.at, doubt: 'changed' };
+    return { sku, confirmedAt: detail.at, staleness: 'changed' };
   }
   const listAgrees = row.sku && (!detail.sku || row.sku.revision === detail.sku.revision);
   const confirmedAt = Math.max(detail.at, listAgrees ? row.at : 0);
   const trusted = reachable && Math.abs(now - confirmedAt) <= TRUSTED_MS;
-  return { sku: detail.sku, confirmedAt, doubt: trusted ? null : 'unconfirmed' };
+  return { sku: detail.sku, confirmedAt, staleness: trusted ? null : 'unconfirmed' };
 }

@@ -18,23 +18,23 @@ const judge = (row, facts) =>
 
 test('a sync that finds the SKU unchanged confirms it, while the server can be reached', () => {
   const row = { sku: SKU, at: NOW };
-  assert.deepEqual(judge(row), { sku: SKU, confirmedAt: NOW, doubt: null });
-  assert.equal(judge(row, { reachable: false }).doubt, 'unconfirmed');
+  assert.deepEqual(judge(row), { sku: SKU, confirmedAt: NOW, staleness: null });
+  assert.equal(judge(row, { reachable: false }).staleness, 'unconfirmed');
 });
 
 test('silence confirms nothing, and nor does a list that lacks the SKU', () => {
-  const doubted = { sku: SKU, confirmedAt: YESTERDAY, doubt: 'unconfirmed' };
-  assert.deepEqual(judge({ sku: SKU, at: YESTERDAY }), doubted);
-  assert.deepEqual(judge({ at: NOW }), doubted);
+  const unconfirmed = { sku: SKU, confirmedAt: YESTERDAY, staleness: 'unconfirmed' };
+  assert.deepEqual(judge({ sku: SKU, at: YESTERDAY }), unconfirmed);
+  assert.deepEqual(judge({ at: NOW }), unconfirmed);
 });
 
 test('a newer row can expire the stored DoC, but never renew it', () => {
   const lapsed = judge({ sku: { ...SKU, revision: 5, docValidUntil: '2027-03-01' }, at: NOW });
   assert.deepEqual(
-    [lapsed.doubt, lapsed.confirmedAt, lapsed.sku.docState],
+    [lapsed.staleness, lapsed.confirmedAt, lapsed.sku.docState],
     ['changed', YESTERDAY, 'expired'],
   );
   const detail = { sku: { ...SKU, docState: 'expired' }, at: YESTERDAY };
   const renewed = judge({ sku: { ...SKU, revision: 5 }, at: NOW }, { detail });
-  assert.deepEqual([renewed.doubt, renewed.sku.docState], ['changed', 'expired']);
+  assert.deepEqual([renewed.staleness, renewed.sku.docState], ['changed', 'expired']);
 });

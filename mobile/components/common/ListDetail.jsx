@@ -41,12 +41,17 @@ const ListDetail = ({ list, detail, placeholder, onClose }) => {
 
   return (
     <View style={styles.panes}>
-      <View style={[beside ? styles.listBeside : styles.fill, covering && styles.hidden]}>
+      <View
+        testID="list-pane"
+        style={[beside ? styles.listBeside : styles.fill, covering && styles.hidden]}
+      >
         {list}
       </View>
       {detail ? (
         <DetailPane value={{ beside, onClose }}>
-          <View style={styles.fill}>{detail}</View>
+          <View testID="detail-pane" style={styles.fill}>
+            {detail}
+          </View>
         </DetailPane>
       ) : (
         beside && <View style={styles.placeholder}>{placeholder}</View>

@@ -9,7 +9,7 @@ import DocumentKind from './DocumentKind';
 
 const DocumentsTab = ({ query }) => {
   const { t } = useTranslation('documents');
-  const outdated = query.doubt === 'changed' && !query.isFetching;
+  const outdated = query.staleness === 'changed' && !query.isFetching;
   return (
     <QueryView query={query} rows={2}>
       {(sku) => (

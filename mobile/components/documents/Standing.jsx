@@ -16,12 +16,12 @@ const STANDINGS = {
 };
 
 /** A document is called current only while the server vouches for it. `query` is `useSku`'s. */
-const Standing = ({ document, query: { data: sku, doubt, dataUpdatedAt }, style }) => {
+const Standing = ({ document, query: { data: sku, staleness, dataUpdatedAt }, style }) => {
   const { t } = useTranslation('documents');
   const when = useFormat().moment(dataUpdatedAt);
   const expired = isExpiredDoc(document, sku, useToday());
   const standing =
-    (expired && 'expired') || (document.status === 'current' && doubt) || document.status;
+    (expired && 'expired') || (document.status === 'current' && staleness) || document.status;
   return (
     <Chip {...STANDINGS[standing]} label={t(`standing.${standing}`, { when })} style={style} />
   );

@@ -22,7 +22,7 @@ const Home = () => {
     dataUpdatedAt: Math.min(levels.dataUpdatedAt, nextStep.dataUpdatedAt || Infinity),
     error: levels.error ?? nextStep.error,
   };
-  const doubtful = !useOnline() || Boolean(synced.error);
+  const mayBeStale = !useOnline() || Boolean(synced.error);
 
   const hero = (
     <Hero
@@ -42,7 +42,7 @@ const Home = () => {
 
   return (
     <Screen header={hero} scrollHeader onRefresh={reloadAssessment}>
-      {doubtful && <LastSynced query={synced} />}
+      {mayBeStale && <LastSynced query={synced} />}
       <UnsentNotice />
       <QueryView query={nextStep} rows={2}>
         {(step) => (
@@ -53,7 +53,7 @@ const Home = () => {
           </>
         )}
       </QueryView>
-      {!doubtful && <LastSynced query={synced} />}
+      {!mayBeStale && <LastSynced query={synced} />}
     </Screen>
   );
 };

@@ -6,9 +6,10 @@ import { ScrollView } from 'react-native';
 import { useReloadOnReturn } from '../../hooks/useFreshWorkspace';
 import { useRequestList } from '../../hooks/useRequestList';
 import { reload } from '../../hooks/useServerData';
+import { keys } from '../../services/keys';
 import { makeStyles } from '../../styles';
 import { routeFor } from '../../utils/targets';
-import { Hero, LastSynced, Notice, PagedList, Screen } from '../common';
+import { Hero, LastSynced, List, Notice, QueryView, Screen } from '../common';
 import { Button, Callout, SearchField, Segments } from '../ui';
 import RequestCard from './RequestCard';
 
@@ -21,7 +22,7 @@ const useStyles = makeStyles(({ space }) => ({
   oneRow: { flexGrow: 1, flexWrap: 'nowrap' },
 }));
 
-const reloadList = () => reload(['requests', 'list']);
+const reloadList = () => reload(keys.requestList);
 const renderRequest = ({ item }) => <RequestCard request={item} />;
 
 const RequestList = () => {
@@ -75,10 +76,11 @@ const RequestList = () => {
         </Hero>
       }
     >
-      <PagedList
-        query={query}
+      <List
+        data={query.data}
+        onRefresh={query.refetch}
         renderItem={renderRequest}
-        empty={empty}
+        empty={<QueryView query={query} empty={empty} />}
         header={
           <>
             <ScrollView

@@ -41,7 +41,7 @@ const SkuDetail = ({ id, componentId, initialTab, scanned }) => {
     );
   }
 
-  const behind = query.doubt === 'changed';
+  const behind = query.staleness === 'changed';
   const handleAddPhoto = () => {
     setTab('photos');
     tabs.scrollOnReturn();

@@ -55,7 +55,9 @@ const DocumentViewer = ({ skuId, documentId }) => {
       {openNewer}
     </Callout>
   ) : (
-    query.doubt && <Standing document={document} query={query} style={{ alignSelf: 'center' }} />
+    query.staleness && (
+      <Standing document={document} query={query} style={{ alignSelf: 'center' }} />
+    )
   );
   return (
     <Viewer

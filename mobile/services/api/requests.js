@@ -1,12 +1,16 @@
 import { api } from './client';
 
-const PAGE_SIZE = 100;
+const FIRST_PAGE_SIZE = 100;
+const LATER_PAGE_SIZE = 500;
 
 const one = (id) => `/supplier-requests/${encodeURIComponent(id)}`;
 
 export const requests = {
-  page: (params) => api.get('/supplier-requests', { params: { limit: PAGE_SIZE, ...params } }),
-  all: () => api.getAll('/supplier-requests', { params: { limit: 500 } }),
+  page: (cursor, options) =>
+    api.get('/supplier-requests', {
+      params: { cursor, limit: cursor ? LATER_PAGE_SIZE : FIRST_PAGE_SIZE },
+      ...options,
+    }),
   detail: (id) => api.get(one(id)),
   preview: (componentId) =>
     api.get(`/components/${encodeURIComponent(componentId)}/request-preview`),

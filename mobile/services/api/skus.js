@@ -2,5 +2,5 @@ import { api } from './client';
 
 export const skus = {
   changes: (params, options) => api.get('/skus', { params, ...options }),
-  detail: (id) => api.get(`/skus/${encodeURIComponent(id)}`),
+  detail: (id, options) => api.get(`/skus/${encodeURIComponent(id)}`, options),
 };

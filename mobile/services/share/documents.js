@@ -10,8 +10,8 @@ import { formatsFor } from '../../localization/formats';
 import { shareDialog } from '../../stores/share';
 import { documents, downloadRoutes } from '../api/documents';
 import { ApiError } from '../api/errors';
-import { queryClient } from '../queries';
-import { workspaceKey } from '../scope';
+import { activeCache } from '../offline/cache';
+import { saveDetail } from '../offline/details';
 import { checkWithServer, deliverFile, deliverFresh, runShare } from './deliver';
 
 // On a weak signal, a share that says how old its knowledge is beats one that never starts.
@@ -22,13 +22,15 @@ const t = (key, values) => i18n.t(`share:${key}`, values);
 
 /** The SKU as the server has it now, or null if the server can't say. */
 async function confirmSku(run, { skuId, fileName }) {
-  const key = workspaceKey('sku', skuId);
+  const cache = activeCache();
+  const askedAt = Date.now();
   const details = await checkWithServer(run, { title: t('checking'), fileName }, (signal) =>
     documents.skuDetails([skuId], { timeout: CHECK_MS, signal }),
   );
   if (!details) return null;
   if (details.length === 0) throw new ApiError({ message: t('skuGone') });
-  queryClient.setQueryData(key, details[0]);
+  // A full disk must not stop the share.
+  await saveDetail(cache, details[0], askedAt).catch(() => {});
   return details[0];
 }
 
@@ -40,10 +42,10 @@ const warningsAbout = (document, { sku, today }) =>
   }));
 
 /** Which document goes: this one, its successor, or none. */
-async function chooseVersion(document, facts, doubts) {
+async function chooseVersion(document, facts, extraNotes) {
   const newer = newerVersion(document, facts.sku.documents);
   const withdrawn = document.status === 'withdrawn';
-  const notes = [...warningsAbout(document, facts), ...doubts];
+  const notes = [...warningsAbout(document, facts), ...extraNotes];
   if (notes.length === 0 && !newer) return document;
 
   const sameSeries = newer?.series === document.series;
@@ -104,8 +106,8 @@ export const shareDocument = (asked, { sku: known, confirmedAt, today }) =>
       tone: 'info',
       message: t('warnings.unconfirmed', { when: formatsFor().moment(confirmedAt) }),
     };
-    const doubts = confirmed ? [] : [unconfirmed];
-    const chosen = await chooseVersion(latest, { sku, today }, doubts);
+    const extraNotes = confirmed ? [] : [unconfirmed];
+    const chosen = await chooseVersion(latest, { sku, today }, extraNotes);
     if (!chosen) return;
     const document = { ...chosen, fileName: sharedFileName(chosen, sku, today) };
 

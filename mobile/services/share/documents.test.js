@@ -90,7 +90,7 @@ it('shares nothing of a SKU that has gone', async () => {
 it('removes its copies at sign-out', async () => {
   serverHas(skuWith(version(1)));
   await share(version(1));
-  expect(system.files()).toHaveLength(2);
+  expect(system.files()).toHaveLength(3);
   await signOut();
   expect(system.files()).toEqual([]);
 });
