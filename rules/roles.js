@@ -4,6 +4,7 @@ export const ROLES = ['viewer', 'member', 'admin'];
 const LEAST_ROLE = {
   askSupplier: 'member',
   uploadPhoto: 'member',
+  seeSharing: 'member',
   useWebsite: 'member',
   deleteAnyPhoto: 'admin',
   seeAnyAnswerLink: 'admin',

@@ -3,9 +3,11 @@ import accounts from './accounts/feature.js';
 import assistant from './assistant/feature.js';
 import documents from './documents/feature.js';
 import imports from './imports/feature.js';
+import links from './links/feature.js';
 import mail from './mail/feature.js';
 import nextStep from './next-step/feature.js';
 import notifications from './notifications/feature.js';
+import packs from './packs/feature.js';
 import photos from './photos/feature.js';
 import portfolio from './portfolio/feature.js';
 import reminders from './reminders/feature.js';
@@ -20,9 +22,11 @@ export const FEATURES = {
   assistant,
   documents,
   imports,
+  links,
   mail,
   'next-step': nextStep,
   notifications,
+  packs,
   photos,
   portfolio,
   reminders,

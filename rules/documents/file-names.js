@@ -16,35 +16,39 @@ const EXTENSIONS = {
 
 // A name has up to three pieces of users' text, and file systems allow it 255 bytes.
 const MAX_PIECE_BYTES = 60;
+// Unpacked, a ZIP's name becomes a folder in every path.
+const ZIP_SUBJECT_BYTES = 30;
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 
 const utf8Length = (text) => encodeURIComponent(text).replace(/%../g, '.').length;
 
-function shortened(text) {
-  const letters = Array.from(text).slice(0, MAX_PIECE_BYTES);
-  while (utf8Length(letters.join('')) > MAX_PIECE_BYTES) letters.pop();
+function shortened(text, mostBytes) {
+  const letters = Array.from(text).slice(0, mostBytes);
+  while (utf8Length(letters.join('')) > mostBytes) letters.pop();
   return letters.join('');
 }
 
 /** Users' text, in any script, as a piece of a file name that is safe everywhere. It may be empty. */
-const namePiece = (text) =>
+const namePiece = (text, mostBytes = MAX_PIECE_BYTES) =>
   shortened(
     (text ?? '')
       .normalize('NFKC')
       .replace(/[^\p{L}\p{M}\d_.]+/gu, '-')
       .replace(/[.-]{2,}/g, '-'),
+    mostBytes,
   ).replace(/^[.-]+|[.-]+$/g, '');
 
-export const skuFolderName = (code) => namePiece(code).replace(WINDOWS_DEVICE, 'SKU-$1') || 'SKU';
+export const skuFolderName = (code, mostBytes) =>
+  namePiece(code, mostBytes).replace(WINDOWS_DEVICE, 'SKU-$1') || 'SKU';
 
 /** Such as `SKU-1042_Declaration-of-Conformity_v3_de.pdf`. */
-export function documentFileName(skuCode, document) {
+export function documentFileName(skuCode, document, pieceBytes) {
   const { kind, title, component, version, language, issuedOn, mime } = document;
   const pieces = [
-    skuFolderName(skuCode),
+    skuFolderName(skuCode, pieceBytes),
     kind === 'dossier' && component ? 'Part-Evidence' : KIND_NAMES[kind],
-    namePiece(component),
-    (kind === 'substance' || component) && namePiece(title),
+    namePiece(component, pieceBytes),
+    (kind === 'substance' || component) && namePiece(title, pieceBytes),
     `v${version}`,
     namePiece(language),
     !issuedOn && 'DRAFT',
@@ -59,9 +63,15 @@ export const readableFileName = ({ fileName }) => fileName.replace(/\.json$/, '_
 export const photoFileName = (skuCode, id) => `${skuFolderName(skuCode)}_Photo_${id.slice(-8)}.jpg`;
 
 export function evidencePackFileName(skuCodes, today) {
-  const subject = skuCodes.length === 1 ? skuFolderName(skuCodes[0]) : `${skuCodes.length}-SKUs`;
+  const subject =
+    skuCodes.length === 1
+      ? skuFolderName(skuCodes[0], ZIP_SUBJECT_BYTES)
+      : `${skuCodes.length}-SKUs`;
   return `${subject}_Evidence-Pack_${today}.zip`;
 }
+
+export const customerZipFileName = (company, today) =>
+  `${skuFolderName(company, ZIP_SUBJECT_BYTES)}_Documents_${today}.zip`;
 
 /** Gives each name back, numbered if it was given before in any letter case. */
 export function uniqueNames(reserved = []) {

@@ -10,6 +10,7 @@ import { requestSchema } from '../requests/schemas.js';
 import { operatorKey, workspaceKey } from './access.js';
 import importRoutes from './import-routes.js';
 import { createWorkspaceWithKey } from './keys.js';
+import sharingRoutes from './sharing-routes.js';
 
 const HOW_TO_JOIN = `If you know that it is this person's, send its password, or "existingAccount": true and no password.`;
 
@@ -88,5 +89,6 @@ export default async function routes(app, context) {
 
   memberRoutes(app, context, config);
   reviewRoutes(app, context, config);
+  sharingRoutes(app, context, config);
   await importRoutes(app, context, config);
 }

@@ -1,23 +1,8 @@
-import {
-  MAX_DETAIL_SKUS,
-  MAX_PACK_SKUS,
-  MAX_SIZED_SKUS,
-} from '@packaging-tracker/rules/documents/limits';
+import { MAX_DETAIL_SKUS, MAX_SIZED_SKUS } from '@packaging-tracker/rules/documents/limits';
 import { MAX_LABEL_LENGTH } from '@packaging-tracker/rules/labels/parse';
-import { LANGUAGES } from '@packaging-tracker/rules/languages';
 import { sendDownload } from '../platform/download.js';
-import {
-  arrayOf,
-  id,
-  idParams,
-  integer,
-  listOf,
-  object,
-  oneOf,
-  textUpTo,
-} from '../platform/schemas.js';
+import { arrayOf, id, idParams, integer, listOf, object, textUpTo } from '../platform/schemas.js';
 import { skuDetailSchema, skuSchema } from '../core/skus/schemas.js';
-import { evidencePack } from './evidence/pack.js';
 import { PDF } from './inspect-file.js';
 import { lookUpLabel } from '../core/skus/lookup.js';
 import { offlineSize, skuDetails } from './offline.js';
@@ -69,13 +54,4 @@ export default async function routes(app, context) {
       return sendDownload(reply, content, { mime: PDF, fileName });
     },
   );
-
-  const pack = {
-    summary: "A ZIP of some SKUs' current documents, with an index, checksums and a manifest",
-    querystring: object({ sku: ids(MAX_PACK_SKUS), language: oneOf(LANGUAGES) }, ['sku']),
-  };
-  app.get('/evidence-pack', { schema: pack, compress: false }, async ({ caller, query }, reply) => {
-    const { stream, ...file } = await evidencePack(context, query, caller);
-    return sendDownload(reply, stream, { mime: 'application/zip', ...file });
-  });
 }

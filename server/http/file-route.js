@@ -1,4 +1,5 @@
 import { notFound } from '../platform/errors.js';
+import { readStored } from '../platform/files/lost.js';
 import { object, text } from '../platform/schemas.js';
 import { sendDownload } from '../platform/download.js';
 
@@ -14,7 +15,7 @@ export function serveFiles(app, context) {
   app.get('/files/:fileKey', options, async ({ params: { fileKey }, caller }, reply) => {
     for (const find of caller.workspace ? forMember : forUser) {
       const file = await find(context, fileKey, caller);
-      if (file) return sendDownload(reply, await context.files.read(fileKey), file);
+      if (file) return sendDownload(reply, await readStored(context, fileKey, file.fileName), file);
     }
     throw notFound();
   });

@@ -12,6 +12,10 @@ const PUBLIC = [
   'GET /app/*',
   'GET /health',
   'GET /openapi.json',
+  'GET /shared/:token',
+  'GET /shared/:token/all.zip',
+  'GET /shared/:token/files/:id',
+  'GET /shared/stop/:token',
   'POST /answer/:token',
   'POST /answer/:token/start',
   'POST /auth/login',
@@ -19,6 +23,7 @@ const PUBLIC = [
   'POST /auth/refresh',
   'POST /sandbox/clock',
   'POST /sandbox/faults',
+  'POST /shared/stop/:token',
 ];
 
 const nameOf = ({ method, url }) => `${method.replace('HEAD', 'GET')} ${url}`;

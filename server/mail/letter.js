@@ -14,7 +14,7 @@ function asText(block) {
 
 /**
  * Writes one letter as text and as HTML. A block is `{text}`, `{note}`, `{quote}`, `{list}` or
- * `{url, label}`, and falsy blocks are left out. Only a quote keeps its line breaks.
+ * `{url, label, quiet?}`, and falsy blocks are left out. Only a quote keeps its line breaks.
  */
 export function renderLetter({ language, subject, blocks }) {
   const letter = { language, subject: oneLine(subject), blocks: blocks.filter(Boolean) };

@@ -13,7 +13,7 @@ export function decodeCursor(cursor, kinds) {
   try {
     const values = JSON.parse(Buffer.from(cursor, 'base64url').toString());
     if (Array.isArray(values) && kinds.every((kind, index) => FITS[kind](values[index])))
-      return values;
+      return values.slice(0, kinds.length);
   } catch {
     // Refused below, like any other cursor that is not ours.
   }
@@ -24,6 +24,20 @@ export function decodeCursor(cursor, kinds) {
 export function pageOf(rows, limit, placeOf) {
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? encodeCursor(placeOf(items.at(-1))) : null };
+}
+
+/** A page of a query's rows, by their `createdAt` and `id`. */
+export async function newestFirst(query, { cursor, limit }) {
+  const place = decodeCursor(cursor, ['string', 'string']);
+  const rows = await query
+    .$if(Boolean(place), (all) =>
+      all.where(({ eb, refTuple, tuple }) => eb(refTuple('createdAt', 'id'), '<', tuple(...place))),
+    )
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return pageOf(rows, limit, (row) => [row.createdAt, row.id]);
 }
 
 export const wholeList = (items) => ({ items, nextCursor: null });

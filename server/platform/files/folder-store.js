@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -21,6 +21,7 @@ export function createFolderStore(root) {
     },
     read: async (fileKey) =>
       (await open(pathOf(fileKey))).createReadStream({ highWaterMark: 262_144 }),
+    has: async (fileKey) => Boolean(statSync(pathOf(fileKey), { throwIfNoEntry: false })),
     remove: (fileKey) => rm(pathOf(fileKey), { force: true }),
     async *keys() {
       if (!existsSync(root)) return;

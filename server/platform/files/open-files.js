@@ -7,7 +7,7 @@ import { spool, spoolFolder } from './spool.js';
  * its row. It is kept for as long as a column named `fileKey` holds its key (see `ledger.js`).
  *
  * - `put(bufferOrStream)` gives `{ fileKey, sha256, bytes }` once the file is durable.
- * - `read(fileKey)` gives a promise of a stream.
+ * - `read(fileKey)` gives a promise of a stream, and `has(fileKey)` whether there is one to read.
  * - `keys()` and `remove(fileKey)` serve backups and pruning. Equal bytes share a key, so no
  *   feature removes.
  * - `check()` refuses a store that cannot be used.

@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import {
   DeleteObjectCommand,
   GetObjectCommand,
+  HeadObjectCommand,
   ListObjectsV2Command,
   paginateListObjectsV2,
   PutObjectCommand,
@@ -36,6 +37,11 @@ export function createS3Store({ url, region, selfHosted }) {
         );
       }),
     read: async (fileKey) => (await client.send(new GetObjectCommand(at(fileKey)))).Body,
+    has: (fileKey) =>
+      client.send(new HeadObjectCommand(at(fileKey))).then(
+        () => true,
+        (error) => (error.name === 'NotFound' ? false : Promise.reject(error)),
+      ),
     remove: (fileKey) => client.send(new DeleteObjectCommand(at(fileKey))),
     async *keys() {
       for await (const page of paginateListObjectsV2({ client }, { Bucket, Prefix })) {

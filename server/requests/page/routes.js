@@ -1,12 +1,12 @@
 import multipart from '@fastify/multipart';
 import { LANGUAGES } from '@packaging-tracker/rules/languages';
+import { installThrottle } from '../../platform/pages/throttle.js';
 import { integer, object, oneOf, text } from '../../platform/schemas.js';
 import { markOpened } from '../answering.js';
 import { findLink } from '../links.js';
 import { wordingFor } from '../wording.js';
 import { MULTIPART_OPTIONS } from './posted-form.js';
 import { takePost } from './take-post.js';
-import { installThrottle } from './throttle.js';
 import { loadVisit, noticesFor, showNotice, showVisit } from './visit.js';
 
 const optionsFor = (summary) => ({
@@ -26,7 +26,7 @@ export default async function pageRoutes(app, context) {
     { parseAs: 'string' },
     async (request, body) => body,
   );
-  const secondsToWait = installThrottle(app, context);
+  const secondsToWait = installThrottle(app, context, 'answer');
 
   const withVisit = (handle) => async (request, reply) => {
     const link = await findLink(context.db, 'token', request.params.token);

@@ -1,7 +1,7 @@
-import { wordingIn } from '../../platform/i18n.js';
+import { wordingIn } from '../platform/i18n.js';
 
 function packWording({ language, t }) {
-  const say = (key, values) => t(`documents:pack.${key}`, values);
+  const say = (key, values) => t(`packs:${key}`, values);
   const { format } = wordingIn(language);
   const kindName = (kind) => t(`documents:kinds.${kind}`);
   const absenceCells = ({ skuCode, kind, reason, parts }) => [
@@ -103,7 +103,7 @@ export function describeIndex({ skus, workspace, createdAt }, caller) {
         text: say('expiredFor', { codes: format.list(expired) }),
       },
       ...missingBlocks(
-        skus.flatMap((sku) => sku.absences),
+        skus.flatMap((sku) => sku.flaws),
         wording,
       ),
       ...skus.flatMap((sku) => skuBlocks(sku, wording)),
@@ -114,9 +114,7 @@ export function describeIndex({ skus, workspace, createdAt }, caller) {
 /** The index's list of what is missing, as plain text. */
 export function missingList({ skus }, caller) {
   const { say, absenceCells } = packWording(caller);
-  const lines = skus
-    .flatMap((sku) => sku.absences)
-    .map((absence) => absenceCells(absence).join('\t'));
+  const lines = skus.flatMap((sku) => sku.flaws).map((absence) => absenceCells(absence).join('\t'));
   const text = lines.length > 0 ? [say('missing'), '', ...lines] : [say('nothingMissing')];
   return `${text.join('\r\n')}\r\n`;
 }
