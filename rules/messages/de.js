@@ -27,6 +27,10 @@ export default {
     noFoodContact: 'Der Nachweis muss Schwermetalle abdecken.',
     unknownContact: 'Der Nachweis muss Schwermetalle abdecken, bei Lebensmittelkontakt auch PFAS.',
     action: '{{code}} öffnen',
+    ask: 'Für {{part}} kann {{supplier}} ihn liefern.',
+    partlyAsked: 'In der offenen Anfrage an {{supplier}} zu {{part}} fehlt: {{unasked}}.',
+    waiting: '{{supplier}} wurde zu {{part}} angefragt und soll bis zum {{date}} antworten.',
+    review: '{{supplier}} hat zu {{part}} geantwortet, und die Antwort kann geprüft werden.',
   },
   'component-gap': {
     label: 'Offene Datenlücke bei einem Bestandteil',
@@ -54,6 +58,11 @@ export default {
     },
     shared_one: 'Das Teil hält {{count, number}} SKU auf.',
     shared_other: 'Das Teil hält {{count, number}} SKUs auf, und eine Antwort gilt für alle.',
+    partlyAsked: {
+      title: '{{supplier}} nach den übrigen Angaben zu {{part}} fragen',
+      reason:
+        'Die offene Anfrage zu diesem Teil von {{name}} ({{code}}) schließt die Lücke nicht. Nicht angefragt: {{unasked}}.',
+    },
   },
   'upcoming-deadline': {
     label: 'Frist innerhalb von 30 Tagen',
@@ -74,6 +83,59 @@ export default {
   'not-graded': {
     label_one: '{{count, number}} SKU hat keine Recyclingfähigkeitsstufe',
     label_other: '{{count, number}} SKUs haben keine Recyclingfähigkeitsstufe',
+  },
+  'answers-to-review': {
+    label_one: '{{count, number}} Lieferantenantwort zu prüfen',
+    label_other: '{{count, number}} Lieferantenantworten zu prüfen',
+  },
+  'suppliers-to-ask': {
+    label_one: '{{count, number}} Lieferant schuldet Daten und wurde nicht angefragt',
+    label_other: '{{count, number}} Lieferanten schulden Daten und wurden nicht angefragt',
+  },
+  work: {
+    renewal: {
+      title: 'Eine Konformitätserklärung für {{total, number}} SKUs erneuern',
+      reason: 'Sie teilen sich eine Datei, daher erneuert eine neue Version alle.',
+    },
+    redesign: {
+      title: 'Eine recyclingfähige Verpackung für {{total, number}} SKUs planen',
+      reason: 'Sie bestehen aus denselben Teilen, daher genügt eine Neugestaltung für alle.',
+    },
+    part: {
+      reason:
+        'Für dieses Teil ist kein Lieferant hinterlegt. Nennen Sie einen, damit er angefragt werden kann, oder fügen Sie die Nachweise selbst hinzu.',
+    },
+    supplier: {
+      ask: {
+        title: 'Alles Ausstehende bei {{supplier}} anfragen',
+        action: 'Alles anfragen',
+      },
+      noAddress: {
+        title: 'E-Mail-Adresse für {{supplier}} hinzufügen, um anfragen zu können',
+      },
+      partlyAsked: {
+        title: '{{supplier}} nach den übrigen Angaben fragen',
+      },
+      review: {
+        title: 'Antworten von {{supplier}} prüfen',
+      },
+      waiting: {
+        title: 'Warten auf {{supplier}}',
+      },
+      unaskedCount_one: '{{count, number}} Teil wurde noch nicht angefragt.',
+      unaskedCount_other: '{{count, number}} Teile wurden noch nicht angefragt.',
+      partlyAskedCount_one: 'Bei {{count, number}} Teil lässt die offene Anfrage etwas aus.',
+      partlyAskedCount_other: 'Bei {{count, number}} Teilen lassen die offenen Anfragen etwas aus.',
+      reviewCount_one: 'Zu {{count, number}} Teil ist eine Antwort zu prüfen.',
+      reviewCount_other: 'Zu {{count, number}} Teilen ist eine Antwort zu prüfen.',
+      waitingCount_one: 'Zu {{count, number}} Teil steht die Antwort aus.',
+      waitingCount_other: 'Zu {{count, number}} Teilen steht die Antwort aus.',
+    },
+  },
+  levelHistory: {
+    title: 'Der Stand im Zeitverlauf',
+    summary:
+      'Von {{from}} am {{fromDate}} auf {{to}} am {{toDate}}. Tiefstwert: {{lowest}}. Höchstwert: {{highest}}.',
   },
   none: {
     title: 'Nichts fällig',

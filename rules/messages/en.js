@@ -26,6 +26,10 @@ export default {
     noFoodContact: 'The evidence must cover heavy metals.',
     unknownContact: 'The evidence must cover heavy metals, and PFAS too if the pack touches food.',
     action: 'Open {{code}}',
+    ask: '{{supplier}} can give it for {{part}}.',
+    partlyAsked: 'The open request to {{supplier}} about {{part}} leaves out: {{unasked}}.',
+    waiting: '{{supplier}} has been asked about {{part}}, and is to answer by {{date}}.',
+    review: '{{supplier}} has answered about {{part}}, and the answer is ready to review.',
   },
   'component-gap': {
     label: 'Open component gap',
@@ -53,6 +57,11 @@ export default {
     },
     shared_one: 'The part holds back {{count, number}} SKU.',
     shared_other: 'The part holds back {{count, number}} SKUs, and one answer serves them all.',
+    partlyAsked: {
+      title: 'Ask {{supplier}} for the rest about {{part}}',
+      reason:
+        'The open request about this part of {{name}} ({{code}}) will not close the gap. Not asked for: {{unasked}}.',
+    },
   },
   'upcoming-deadline': {
     label: 'Deadline within 30 days',
@@ -73,6 +82,59 @@ export default {
   'not-graded': {
     label_one: '{{count, number}} SKU has no recyclability grade',
     label_other: '{{count, number}} SKUs have no recyclability grade',
+  },
+  'answers-to-review': {
+    label_one: '{{count, number}} supplier answer to review',
+    label_other: '{{count, number}} supplier answers to review',
+  },
+  'suppliers-to-ask': {
+    label_one: '{{count, number}} supplier owes data and has not been asked',
+    label_other: '{{count, number}} suppliers owe data and have not been asked',
+  },
+  work: {
+    renewal: {
+      title: 'Renew one Declaration of Conformity for {{total, number}} SKUs',
+      reason: 'They share one file, so one new version renews them all.',
+    },
+    redesign: {
+      title: 'Plan one recyclable pack for {{total, number}} SKUs',
+      reason: 'They are made of the same parts, so one redesign serves them all.',
+    },
+    part: {
+      reason:
+        'This part has no supplier on file. Name one, so that they can be asked, or add the evidence yourself.',
+    },
+    supplier: {
+      ask: {
+        title: 'Ask {{supplier}} for all that they owe',
+        action: 'Ask for everything',
+      },
+      noAddress: {
+        title: 'Add an email address for {{supplier}}, so that they can be asked',
+      },
+      partlyAsked: {
+        title: 'Ask {{supplier}} for the rest',
+      },
+      review: {
+        title: 'Review what {{supplier}} has answered',
+      },
+      waiting: {
+        title: 'Waiting for {{supplier}}',
+      },
+      unaskedCount_one: '{{count, number}} part has not been asked about.',
+      unaskedCount_other: '{{count, number}} parts have not been asked about.',
+      partlyAskedCount_one: 'For {{count, number}} part, the open request leaves something out.',
+      partlyAskedCount_other: 'For {{count, number}} parts, the open requests leave something out.',
+      reviewCount_one: '{{count, number}} part has an answer to review.',
+      reviewCount_other: '{{count, number}} parts have an answer to review.',
+      waitingCount_one: '{{count, number}} part is waiting for an answer.',
+      waitingCount_other: '{{count, number}} parts are waiting for an answer.',
+    },
+  },
+  levelHistory: {
+    title: 'The level over time',
+    summary:
+      'From {{from}} on {{fromDate}} to {{to}} on {{toDate}}. Lowest: {{lowest}}. Highest: {{highest}}.',
   },
   none: {
     title: 'Nothing due',

@@ -28,6 +28,11 @@ export default {
     unknownContact:
       'Las pruebas deben cubrir los metales pesados, y también las PFAS si el envase está en contacto con alimentos.',
     action: 'Abrir {{code}}',
+    ask: '{{supplier}} puede aportarlas para {{part}}.',
+    partlyAsked: 'La solicitud abierta a {{supplier}} sobre {{part}} omite: {{unasked}}.',
+    waiting:
+      'Se ha preguntado a {{supplier}} por {{part}}, y debe responder como máximo el {{date}}.',
+    review: '{{supplier}} ha respondido sobre {{part}}, y la respuesta está pendiente de revisión.',
   },
   'component-gap': {
     label: 'Carencia pendiente en un componente',
@@ -55,6 +60,11 @@ export default {
     },
     shared_one: 'La pieza bloquea {{count, number}} SKU.',
     shared_other: 'La pieza bloquea {{count, number}} SKU, y una respuesta sirve para todos.',
+    partlyAsked: {
+      title: 'Pida a {{supplier}} el resto sobre {{part}}',
+      reason:
+        'La solicitud abierta sobre esta pieza de {{name}} ({{code}}) no cubrirá la carencia. No se pidió: {{unasked}}.',
+    },
   },
   'upcoming-deadline': {
     label: 'Plazo en los próximos 30 días',
@@ -75,6 +85,60 @@ export default {
   'not-graded': {
     label_one: '{{count, number}} SKU no tiene grado de reciclabilidad',
     label_other: '{{count, number}} SKU no tienen grado de reciclabilidad',
+  },
+  'answers-to-review': {
+    label_one: '{{count, number}} respuesta de proveedor por revisar',
+    label_other: '{{count, number}} respuestas de proveedores por revisar',
+  },
+  'suppliers-to-ask': {
+    label_one: '{{count, number}} proveedor debe datos y no se le han pedido',
+    label_other: '{{count, number}} proveedores deben datos y no se les han pedido',
+  },
+  work: {
+    renewal: {
+      title: 'Renueve una declaración de conformidad para {{total, number}} SKU',
+      reason: 'Comparten un archivo, así que una versión nueva los renueva todos.',
+    },
+    redesign: {
+      title: 'Planifique un envase reciclable para {{total, number}} SKU',
+      reason: 'Tienen las mismas piezas, así que un rediseño sirve para todos.',
+    },
+    part: {
+      reason:
+        'Esta pieza no tiene proveedor registrado. Indique uno para poder preguntarle, o añada usted las pruebas.',
+    },
+    supplier: {
+      ask: {
+        title: 'Pida a {{supplier}} todo lo que debe',
+        action: 'Pedirlo todo',
+      },
+      noAddress: {
+        title: 'Añada un correo electrónico para poder preguntar a {{supplier}}',
+      },
+      partlyAsked: {
+        title: 'Pida el resto a {{supplier}}',
+      },
+      review: {
+        title: 'Revise lo que ha respondido {{supplier}}',
+      },
+      waiting: {
+        title: 'A la espera de {{supplier}}',
+      },
+      unaskedCount_one: 'Aún no se ha preguntado por {{count, number}} pieza.',
+      unaskedCount_other: 'Aún no se ha preguntado por {{count, number}} piezas.',
+      partlyAskedCount_one: 'Para {{count, number}} pieza, la solicitud abierta omite algo.',
+      partlyAskedCount_other:
+        'Para {{count, number}} piezas, las solicitudes abiertas omiten algo.',
+      reviewCount_one: '{{count, number}} pieza tiene una respuesta por revisar.',
+      reviewCount_other: '{{count, number}} piezas tienen una respuesta por revisar.',
+      waitingCount_one: '{{count, number}} pieza espera respuesta.',
+      waitingCount_other: '{{count, number}} piezas esperan respuesta.',
+    },
+  },
+  levelHistory: {
+    title: 'Evolución del nivel',
+    summary:
+      'Del {{from}} el {{fromDate}} al {{to}} el {{toDate}}. Mínimo: {{lowest}}. Máximo: {{highest}}.',
   },
   none: {
     title: 'Nada pendiente',

@@ -28,6 +28,10 @@ export default {
     unknownContact:
       'Les preuves doivent couvrir les métaux lourds, ainsi que les PFAS en cas de contact alimentaire.',
     action: 'Ouvrir {{code}}',
+    ask: '{{supplier}} peut fournir ces preuves pour {{part}}.',
+    partlyAsked: 'La demande en cours à {{supplier}} pour {{part}} omet : {{unasked}}.',
+    waiting: '{{supplier}} a reçu une demande pour {{part}} et doit répondre d’ici au {{date}}.',
+    review: '{{supplier}} a répondu pour {{part}}, et la réponse est à examiner.',
   },
   'component-gap': {
     label: 'Lacune sur un composant',
@@ -56,6 +60,11 @@ export default {
     },
     shared_one: 'Ce composant bloque {{count, number}} SKU.',
     shared_other: 'Ce composant bloque {{count, number}} SKU, et une seule réponse vaut pour tous.',
+    partlyAsked: {
+      title: 'Demandez le reste à {{supplier}} pour {{part}}',
+      reason:
+        'La demande en cours sur ce composant de {{name}} ({{code}}) ne comblera pas la lacune. Non demandé : {{unasked}}.',
+    },
   },
   'upcoming-deadline': {
     label: 'Échéance sous 30 jours',
@@ -76,6 +85,60 @@ export default {
   'not-graded': {
     label_one: '{{count, number}} SKU n’a pas de classe de recyclabilité',
     label_other: '{{count, number}} SKU n’ont pas de classe de recyclabilité',
+  },
+  'answers-to-review': {
+    label_one: '{{count, number}} réponse de fournisseur à examiner',
+    label_other: '{{count, number}} réponses de fournisseurs à examiner',
+  },
+  'suppliers-to-ask': {
+    label_one: '{{count, number}} fournisseur doit des données et n’a pas été sollicité',
+    label_other: '{{count, number}} fournisseurs doivent des données et n’ont pas été sollicités',
+  },
+  work: {
+    renewal: {
+      title: 'Renouvelez une déclaration de conformité pour {{total, number}} SKU',
+      reason: 'Ils partagent un même fichier : une nouvelle version les renouvelle tous.',
+    },
+    redesign: {
+      title: 'Prévoyez un emballage recyclable pour {{total, number}} SKU',
+      reason: 'Ils ont les mêmes composants : une seule reconception suffit pour tous.',
+    },
+    part: {
+      reason:
+        'Ce composant n’a pas de fournisseur enregistré. Indiquez-en un pour pouvoir le solliciter, ou ajoutez les preuves vous-même.',
+    },
+    supplier: {
+      ask: {
+        title: 'Demandez à {{supplier}} tout ce qui manque',
+        action: 'Tout demander',
+      },
+      noAddress: {
+        title: 'Ajoutez une adresse e-mail pour pouvoir solliciter {{supplier}}',
+      },
+      partlyAsked: {
+        title: 'Demandez le reste à {{supplier}}',
+      },
+      review: {
+        title: 'Examinez ce que {{supplier}} a répondu',
+      },
+      waiting: {
+        title: 'En attente de {{supplier}}',
+      },
+      unaskedCount_one: '{{count, number}} composant n’a fait l’objet d’aucune demande.',
+      unaskedCount_other: '{{count, number}} composants n’ont fait l’objet d’aucune demande.',
+      partlyAskedCount_one: 'Pour {{count, number}} composant, la demande en cours est incomplète.',
+      partlyAskedCount_other:
+        'Pour {{count, number}} composants, les demandes en cours sont incomplètes.',
+      reviewCount_one: '{{count, number}} composant a une réponse à examiner.',
+      reviewCount_other: '{{count, number}} composants ont une réponse à examiner.',
+      waitingCount_one: '{{count, number}} composant attend une réponse.',
+      waitingCount_other: '{{count, number}} composants attendent une réponse.',
+    },
+  },
+  levelHistory: {
+    title: 'Évolution du niveau',
+    summary:
+      'De {{from}} le {{fromDate}} à {{to}} le {{toDate}}. Minimum : {{lowest}}. Maximum : {{highest}}.',
   },
   none: {
     title: 'Rien à faire',

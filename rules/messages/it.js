@@ -28,6 +28,11 @@ export default {
     unknownContact:
       'Le prove devono coprire i metalli pesanti, e anche le PFAS se l’imballaggio è a contatto con alimenti.',
     action: 'Apri {{code}}',
+    ask: '{{supplier}} può fornire le prove per {{part}}.',
+    partlyAsked: 'La richiesta aperta a {{supplier}} su {{part}} tralascia: {{unasked}}.',
+    waiting:
+      '{{supplier}} ha ricevuto una richiesta su {{part}} e deve rispondere entro il {{date}}.',
+    review: '{{supplier}} ha risposto su {{part}} e la risposta è da esaminare.',
   },
   'component-gap': {
     label: 'Lacuna aperta in un componente',
@@ -55,6 +60,11 @@ export default {
     },
     shared_one: 'Il componente blocca {{count, number}} SKU.',
     shared_other: 'Il componente blocca {{count, number}} SKU, e una sola risposta vale per tutti.',
+    partlyAsked: {
+      title: 'Chiedi a {{supplier}} il resto su {{part}}',
+      reason:
+        'La richiesta aperta su questo componente di {{name}} ({{code}}) non colmerà la lacuna. Non richiesto: {{unasked}}.',
+    },
   },
   'upcoming-deadline': {
     label: 'Scadenza entro 30 giorni',
@@ -75,6 +85,61 @@ export default {
   'not-graded': {
     label_one: '{{count, number}} SKU non ha una classe di riciclabilità',
     label_other: '{{count, number}} SKU non hanno una classe di riciclabilità',
+  },
+  'answers-to-review': {
+    label_one: '{{count, number}} risposta di un fornitore da esaminare',
+    label_other: '{{count, number}} risposte dei fornitori da esaminare',
+  },
+  'suppliers-to-ask': {
+    label_one: '{{count, number}} fornitore deve dei dati e non ha ricevuto richieste',
+    label_other: '{{count, number}} fornitori devono dei dati e non hanno ricevuto richieste',
+  },
+  work: {
+    renewal: {
+      title: 'Rinnova una dichiarazione di conformità per {{total, number}} SKU',
+      reason: 'Condividono un file, quindi una nuova versione li rinnova tutti.',
+    },
+    redesign: {
+      title: 'Pianifica un imballaggio riciclabile per {{total, number}} SKU',
+      reason: 'Hanno gli stessi componenti, quindi una riprogettazione vale per tutti.',
+    },
+    part: {
+      reason:
+        'Questo componente non ha un fornitore registrato. Indicane uno per potergli chiedere i dati, oppure aggiungi tu le prove.',
+    },
+    supplier: {
+      ask: {
+        title: 'Chiedi a {{supplier}} tutto ciò che manca',
+        action: 'Chiedi tutto',
+      },
+      noAddress: {
+        title: 'Aggiungi un indirizzo e-mail per poter scrivere a {{supplier}}',
+      },
+      partlyAsked: {
+        title: 'Chiedi il resto a {{supplier}}',
+      },
+      review: {
+        title: 'Esamina ciò che {{supplier}} ha risposto',
+      },
+      waiting: {
+        title: 'In attesa di {{supplier}}',
+      },
+      unaskedCount_one: 'Per {{count, number}} componente non è stato chiesto nulla.',
+      unaskedCount_other: 'Per {{count, number}} componenti non è stato chiesto nulla.',
+      partlyAskedCount_one:
+        'Per {{count, number}} componente la richiesta aperta tralascia qualcosa.',
+      partlyAskedCount_other:
+        'Per {{count, number}} componenti le richieste aperte tralasciano qualcosa.',
+      reviewCount_one: '{{count, number}} componente ha una risposta da esaminare.',
+      reviewCount_other: '{{count, number}} componenti hanno una risposta da esaminare.',
+      waitingCount_one: '{{count, number}} componente è in attesa di risposta.',
+      waitingCount_other: '{{count, number}} componenti sono in attesa di risposta.',
+    },
+  },
+  levelHistory: {
+    title: 'Andamento del livello',
+    summary:
+      'Da {{from}} il {{fromDate}} a {{to}} il {{toDate}}. Minimo: {{lowest}}. Massimo: {{highest}}.',
   },
   none: {
     title: 'Nulla da fare',

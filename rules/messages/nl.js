@@ -28,6 +28,10 @@ export default {
     unknownContact:
       'Het bewijs moet zware metalen omvatten, en ook PFAS als de verpakking met voedsel in contact komt.',
     action: 'Open {{code}}',
+    ask: '{{supplier}} kan het leveren voor {{part}}.',
+    partlyAsked: 'In het open verzoek aan {{supplier}} over {{part}} ontbreekt: {{unasked}}.',
+    waiting: '{{supplier}} is gevraagd naar {{part}} en moet uiterlijk {{date}} antwoorden.',
+    review: '{{supplier}} heeft geantwoord over {{part}}, en het antwoord kan worden beoordeeld.',
   },
   'component-gap': {
     label: 'Open hiaat bij onderdeel',
@@ -56,6 +60,11 @@ export default {
     shared_one: 'Het onderdeel houdt {{count, number}} SKU op.',
     shared_other:
       'Het onderdeel houdt {{count, number}} SKU’s op, en één antwoord geldt voor allemaal.',
+    partlyAsked: {
+      title: 'Vraag {{supplier}} om de rest over {{part}}',
+      reason:
+        'Het open verzoek over dit onderdeel van {{name}} ({{code}}) vult niet alles aan. Niet gevraagd: {{unasked}}.',
+    },
   },
   'upcoming-deadline': {
     label: 'Termijn binnen 30 dagen',
@@ -76,6 +85,60 @@ export default {
   'not-graded': {
     label_one: '{{count, number}} SKU heeft geen recyclebaarheidsklasse',
     label_other: '{{count, number}} SKU’s hebben geen recyclebaarheidsklasse',
+  },
+  'answers-to-review': {
+    label_one: '{{count, number}} antwoord van een leverancier te beoordelen',
+    label_other: '{{count, number}} antwoorden van leveranciers te beoordelen',
+  },
+  'suppliers-to-ask': {
+    label_one: '{{count, number}} leverancier moet gegevens leveren en is nog niet gevraagd',
+    label_other: '{{count, number}} leveranciers moeten gegevens leveren en zijn nog niet gevraagd',
+  },
+  work: {
+    renewal: {
+      title: 'Vernieuw één conformiteitsverklaring voor {{total, number}} SKU’s',
+      reason: 'Ze delen één bestand, dus één nieuwe versie vernieuwt ze allemaal.',
+    },
+    redesign: {
+      title: 'Plan één recyclebare verpakking voor {{total, number}} SKU’s',
+      reason: 'Ze bestaan uit dezelfde onderdelen, dus één herontwerp volstaat voor allemaal.',
+    },
+    part: {
+      reason:
+        'Voor dit onderdeel is geen leverancier bekend. Noem er een, zodat die kan worden gevraagd, of voeg het bewijs zelf toe.',
+    },
+    supplier: {
+      ask: {
+        title: 'Vraag {{supplier}} om alles wat ontbreekt',
+        action: 'Alles opvragen',
+      },
+      noAddress: {
+        title: 'Voeg een e-mailadres toe om {{supplier}} te kunnen vragen',
+      },
+      partlyAsked: {
+        title: 'Vraag {{supplier}} om de rest',
+      },
+      review: {
+        title: 'Beoordeel wat {{supplier}} heeft geantwoord',
+      },
+      waiting: {
+        title: 'Wachten op {{supplier}}',
+      },
+      unaskedCount_one: 'Naar {{count, number}} onderdeel is nog niet gevraagd.',
+      unaskedCount_other: 'Naar {{count, number}} onderdelen is nog niet gevraagd.',
+      partlyAskedCount_one: 'Voor {{count, number}} onderdeel is het open verzoek onvolledig.',
+      partlyAskedCount_other:
+        'Voor {{count, number}} onderdelen zijn de open verzoeken onvolledig.',
+      reviewCount_one: '{{count, number}} onderdeel heeft een antwoord om te beoordelen.',
+      reviewCount_other: '{{count, number}} onderdelen hebben een antwoord om te beoordelen.',
+      waitingCount_one: '{{count, number}} onderdeel wacht op antwoord.',
+      waitingCount_other: '{{count, number}} onderdelen wachten op antwoord.',
+    },
+  },
+  levelHistory: {
+    title: 'Het niveau door de tijd',
+    summary:
+      'Van {{from}} op {{fromDate}} naar {{to}} op {{toDate}}. Laagste: {{lowest}}. Hoogste: {{highest}}.',
   },
   none: {
     title: 'Niets te doen',

@@ -28,6 +28,10 @@ export default {
     unknownContact:
       'Dowody muszą obejmować metale ciężkie, a jeśli opakowanie ma kontakt z żywnością, także PFAS.',
     action: 'Otwórz {{code}}',
+    ask: 'Dowody dla elementu {{part}} może przekazać {{supplier}}.',
+    partlyAsked: 'Otwarte zapytanie do {{supplier}} o element {{part}} pomija: {{unasked}}.',
+    waiting: 'Do {{supplier}} wysłano zapytanie o element {{part}}. Termin odpowiedzi: {{date}}.',
+    review: 'Od {{supplier}} nadeszła odpowiedź o elemencie {{part}} i czeka na sprawdzenie.',
   },
   'component-gap': {
     label: 'Brak danych elementu',
@@ -61,6 +65,11 @@ export default {
       'Ten element wstrzymuje {{count, number}} SKU, a jedna odpowiedź wystarczy dla wszystkich.',
     shared_other:
       'Ten element wstrzymuje {{count, number}} SKU, a jedna odpowiedź wystarczy dla wszystkich.',
+    partlyAsked: {
+      title: 'Poproś {{supplier}} o pozostałe dane: {{part}}',
+      reason:
+        'Otwarte zapytanie o ten element „{{name}}” ({{code}}) nie uzupełni braku. Nie zapytano o: {{unasked}}.',
+    },
   },
   'upcoming-deadline': {
     label: 'Termin w ciągu 30 dni',
@@ -87,6 +96,71 @@ export default {
     label_few: '{{count, number}} SKU nie mają klasy zdatności do recyklingu',
     label_many: '{{count, number}} SKU nie ma klasy zdatności do recyklingu',
     label_other: '{{count, number}} SKU nie ma klasy zdatności do recyklingu',
+  },
+  'answers-to-review': {
+    label_one: '{{count, number}} odpowiedź dostawcy do sprawdzenia',
+    label_few: '{{count, number}} odpowiedzi dostawców do sprawdzenia',
+    label_many: '{{count, number}} odpowiedzi dostawców do sprawdzenia',
+    label_other: '{{count, number}} odpowiedzi dostawców do sprawdzenia',
+  },
+  'suppliers-to-ask': {
+    label_one: '{{count, number}} dostawca zalega z danymi i nie dostał zapytania',
+    label_few: '{{count, number}} dostawców zalega z danymi i nie dostało zapytania',
+    label_many: '{{count, number}} dostawców zalega z danymi i nie dostało zapytania',
+    label_other: '{{count, number}} dostawców zalega z danymi i nie dostało zapytania',
+  },
+  work: {
+    renewal: {
+      title: 'Odnów jedną deklarację zgodności dla {{total, number}} SKU',
+      reason: 'Mają wspólny plik, więc jedna nowa wersja odnowi je wszystkie.',
+    },
+    redesign: {
+      title: 'Zaplanuj jedno opakowanie nadające się do recyklingu dla {{total, number}} SKU',
+      reason: 'Składają się z tych samych elementów, więc wystarczy jeden nowy projekt.',
+    },
+    part: {
+      reason:
+        'Ten element nie ma zapisanego dostawcy. Wskaż go, aby można było wysłać zapytanie, albo dodaj dowody samodzielnie.',
+    },
+    supplier: {
+      ask: {
+        title: 'Poproś {{supplier}} o wszystkie zaległe dane',
+        action: 'Poproś o wszystko',
+      },
+      noAddress: {
+        title: 'Dodaj adres e-mail, aby móc wysłać zapytanie do {{supplier}}',
+      },
+      partlyAsked: {
+        title: 'Poproś {{supplier}} o pozostałe dane',
+      },
+      review: {
+        title: 'Sprawdź odpowiedzi od {{supplier}}',
+      },
+      waiting: {
+        title: 'Oczekiwanie na {{supplier}}',
+      },
+      unaskedCount_one: 'Nie zapytano jeszcze o {{count, number}} element.',
+      unaskedCount_few: 'Nie zapytano jeszcze o {{count, number}} elementy.',
+      unaskedCount_many: 'Nie zapytano jeszcze o {{count, number}} elementów.',
+      unaskedCount_other: 'Nie zapytano jeszcze o {{count, number}} elementu.',
+      partlyAskedCount_one: 'Dla {{count, number}} elementu otwarte zapytanie coś pomija.',
+      partlyAskedCount_few: 'Dla {{count, number}} elementów otwarte zapytania coś pomijają.',
+      partlyAskedCount_many: 'Dla {{count, number}} elementów otwarte zapytania coś pomijają.',
+      partlyAskedCount_other: 'Dla {{count, number}} elementów otwarte zapytania coś pomijają.',
+      reviewCount_one: '{{count, number}} element ma odpowiedź do sprawdzenia.',
+      reviewCount_few: '{{count, number}} elementy mają odpowiedź do sprawdzenia.',
+      reviewCount_many: '{{count, number}} elementów ma odpowiedź do sprawdzenia.',
+      reviewCount_other: '{{count, number}} elementu ma odpowiedź do sprawdzenia.',
+      waitingCount_one: '{{count, number}} element czeka na odpowiedź.',
+      waitingCount_few: '{{count, number}} elementy czekają na odpowiedź.',
+      waitingCount_many: '{{count, number}} elementów czeka na odpowiedź.',
+      waitingCount_other: '{{count, number}} elementu czeka na odpowiedź.',
+    },
+  },
+  levelHistory: {
+    title: 'Poziom w czasie',
+    summary:
+      'Z {{from}} ({{fromDate}}) do {{to}} ({{toDate}}). Najniżej: {{lowest}}. Najwyżej: {{highest}}.',
   },
   none: {
     title: 'Nic do zrobienia',

@@ -28,6 +28,10 @@ export default {
     unknownContact:
       'As provas têm de abranger os metais pesados, e também as PFAS se a embalagem estiver em contacto com alimentos.',
     action: 'Abrir {{code}}',
+    ask: '{{supplier}} pode fornecer as provas para {{part}}.',
+    partlyAsked: 'O pedido em aberto a {{supplier}} sobre {{part}} omite: {{unasked}}.',
+    waiting: '{{supplier}} recebeu um pedido sobre {{part}} e deve responder até {{date}}.',
+    review: '{{supplier}} respondeu sobre {{part}}, e a resposta está por rever.',
   },
   'component-gap': {
     label: 'Lacuna em aberto num componente',
@@ -55,6 +59,11 @@ export default {
     },
     shared_one: 'A peça bloqueia {{count, number}} SKU.',
     shared_other: 'A peça bloqueia {{count, number}} SKU, e uma resposta serve para todos.',
+    partlyAsked: {
+      title: 'Peça a {{supplier}} o resto sobre {{part}}',
+      reason:
+        'O pedido em aberto sobre esta peça de {{name}} ({{code}}) não fecha a lacuna. Não foi pedido: {{unasked}}.',
+    },
   },
   'upcoming-deadline': {
     label: 'Prazo nos próximos 30 dias',
@@ -75,6 +84,59 @@ export default {
   'not-graded': {
     label_one: '{{count, number}} SKU não tem classe de reciclabilidade',
     label_other: '{{count, number}} SKU não têm classe de reciclabilidade',
+  },
+  'answers-to-review': {
+    label_one: '{{count, number}} resposta de fornecedor por rever',
+    label_other: '{{count, number}} respostas de fornecedores por rever',
+  },
+  'suppliers-to-ask': {
+    label_one: '{{count, number}} fornecedor deve dados que ainda não foram pedidos',
+    label_other: '{{count, number}} fornecedores devem dados que ainda não foram pedidos',
+  },
+  work: {
+    renewal: {
+      title: 'Renove uma declaração de conformidade para {{total, number}} SKU',
+      reason: 'Partilham um ficheiro, pelo que uma nova versão os renova a todos.',
+    },
+    redesign: {
+      title: 'Planeie uma embalagem reciclável para {{total, number}} SKU',
+      reason: 'Têm as mesmas peças, pelo que uma reformulação serve para todos.',
+    },
+    part: {
+      reason:
+        'Esta peça não tem fornecedor registado. Indique um, para lhe poder pedir os dados, ou adicione as provas.',
+    },
+    supplier: {
+      ask: {
+        title: 'Peça a {{supplier}} tudo o que falta',
+        action: 'Pedir tudo',
+      },
+      noAddress: {
+        title: 'Adicione um endereço de e-mail para poder contactar {{supplier}}',
+      },
+      partlyAsked: {
+        title: 'Peça o resto a {{supplier}}',
+      },
+      review: {
+        title: 'Reveja o que {{supplier}} respondeu',
+      },
+      waiting: {
+        title: 'À espera de {{supplier}}',
+      },
+      unaskedCount_one: 'Ainda nada foi pedido sobre {{count, number}} peça.',
+      unaskedCount_other: 'Ainda nada foi pedido sobre {{count, number}} peças.',
+      partlyAskedCount_one: 'Para {{count, number}} peça, o pedido em aberto omite algo.',
+      partlyAskedCount_other: 'Para {{count, number}} peças, os pedidos em aberto omitem algo.',
+      reviewCount_one: '{{count, number}} peça tem uma resposta por rever.',
+      reviewCount_other: '{{count, number}} peças têm uma resposta por rever.',
+      waitingCount_one: '{{count, number}} peça aguarda resposta.',
+      waitingCount_other: '{{count, number}} peças aguardam resposta.',
+    },
+  },
+  levelHistory: {
+    title: 'Evolução do nível',
+    summary:
+      'De {{from}} em {{fromDate}} para {{to}} em {{toDate}}. Mínimo: {{lowest}}. Máximo: {{highest}}.',
   },
   none: {
     title: 'Nada pendente',
