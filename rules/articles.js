@@ -22,3 +22,13 @@ export function eurLexUrl(ref, language) {
   const page = `${EUR_LEX}/${language.toUpperCase()}/TXT/HTML/?uri=CELEX:32025R0040`;
   return `${page}#${ANCHORS[kind]}_${number}`;
 }
+
+// In the official text, a table's row is one line: `| cell | cell |`.
+export const tableRow = (cells) => `| ${cells.join(' | ')} |`;
+export const isTableRow = (line) => /^\t*\| .* \|$/.test(line);
+export const cellsOf = (line) =>
+  line
+    .trim()
+    .split('|')
+    .slice(1, -1)
+    .map((cell) => cell.trim());

@@ -9,6 +9,7 @@ import { officialEditions } from './law/stored-law.js';
 import { findAnswer } from './search/find-answer.js';
 
 const HOUR_MS = 3_600_000;
+const FOLLOW_UP_WITHIN_MS = HOUR_MS / 2;
 
 function dailyLimit(clock, userId) {
   const today = clock.today();
@@ -29,6 +30,19 @@ function checkQuestion(question) {
   }
 }
 
+/** What the last answer was about, unless it is too old to be followed up. */
+async function earlierSubject({ db, clock }, userId) {
+  const last = await db
+    .selectFrom('assistantMessages')
+    .select(['subject', 'at'])
+    .where('userId', '=', userId)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const isRecent = last && clock.now() - Date.parse(last.at) <= FOLLOW_UP_WITHIN_MS;
+  return isRecent && last.subject ? JSON.parse(last.subject) : [];
+}
+
 /** Answers a question and keeps both in the chat. Gives the answer, with its `question`. */
 export async function askQuestion(context, { user, language, t }, typed) {
   const { db, clock } = context;
@@ -38,11 +52,13 @@ export async function askQuestion(context, { user, language, t }, typed) {
     language,
     courseIds: await ownedCourseIds(context, user.id),
     editions: await officialEditions(db),
+    earlierSubject: await earlierSubject(context, user.id),
   });
 
   const message = (fields) => ({
     id: newId(),
     userId: user.id,
+    heading: null,
     citations: [],
     source: null,
     at: clock.instant(),
@@ -53,6 +69,7 @@ export async function askQuestion(context, { user, language, t }, typed) {
   const rows = [question, answer].map((row) => ({
     ...row,
     citations: JSON.stringify(row.citations),
+    subject: row.subject ? JSON.stringify(row.subject) : null,
   }));
   await db.transaction().execute(async (trx) => {
     await spend({ db: trx, clock }, dailyLimit(clock, user.id), 'assistant:errors.daily_limit');

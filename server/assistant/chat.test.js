@@ -19,6 +19,8 @@ describeOnBoth('the assistant', (engine) => {
 
     const article = (await user.get('/articles/5')).body;
     assert.equal(article.official, false);
+    const { heading, text } = body;
+    assert.deepEqual(article.summary.passages[body.citations[0].position], { heading, text });
     assert.ok(article.text.includes(body.text));
     assert.match(article.url, /^https:\/\/eur-lex\.europa\.eu\/.*32025R0040#art_5$/);
   });
@@ -26,6 +28,22 @@ describeOnBoth('the assistant', (engine) => {
   it('declines what the regulation does not answer', async () => {
     const { body } = await ask(await server.workspace(), 'How much does a PFAS test cost?');
     assert.deepEqual([body.text, body.citations], ["I couldn't find a sourced answer", []]);
+  });
+
+  it("reads a short follow-up by the asker's last answer, for half an hour", async () => {
+    await server.setClock('2027-03-01T10:00:00Z');
+    const user = await server.workspace();
+    const colleague = await server.member(user.workspaceId, 'viewer');
+    const headingFor = async (asker, question) => (await ask(asker, question)).body.heading;
+    const EMPTY_SPACE = 'At most 50% empty space';
+
+    assert.equal(await headingFor(user, 'What is the limit on empty space?'), EMPTY_SPACE);
+    assert.equal(await headingFor(colleague, 'when does that start?'), null);
+    assert.equal(await headingFor(user, 'when does that start?'), EMPTY_SPACE);
+    assert.equal(await headingFor(user, 'Any exemptions?'), EMPTY_SPACE);
+    assert.equal((await user.all('/assistant/messages'))[0].heading, EMPTY_SPACE);
+    await server.setClock('2027-03-01T10:31:00Z');
+    assert.equal(await headingFor(user, 'when does that start?'), null);
   });
 
   it('finds annexes and recitals by their ref, and nothing else', async () => {

@@ -3,6 +3,7 @@ import {
   arrayOf,
   flag,
   instant,
+  integer,
   listOf,
   noContent,
   nullable,
@@ -17,12 +18,23 @@ import { askQuestion, chatPage, clearChat } from './chat.js';
 
 const config = { access: 'user' };
 
+const citation = object({
+  type: oneOf(['article', 'lesson']),
+  ref: text,
+  title: text,
+  position: {
+    ...integer,
+    description: "Where the answer stands, from 0: a summary's passage or an official text's line",
+  },
+});
+
 const message = {
   id: text,
   userId: text,
   role: oneOf(['user', 'assistant']),
+  heading: { ...nullable(text), description: "The topic that the answer's passage speaks to" },
   text,
-  citations: arrayOf(object({ type: oneOf(['article', 'lesson']), ref: text, title: text })),
+  citations: arrayOf(citation),
   source: nullable(oneOf(['summary', 'official', 'lesson'])),
   at: instant,
 };

@@ -5,19 +5,22 @@ const fileOf = (language) => new URL(`../content/articles/${language}.md`, impor
 
 function parsePassage(section) {
   const [heading, ...lines] = section.split(/\r?\n/).filter(Boolean);
-  const field = (name) => lines.find((line) => line.startsWith(name))?.slice(name.length);
+  const fields = (name) =>
+    lines.filter((line) => line.startsWith(name)).map((line) => line.slice(name.length));
+  const listOf = (text) => text.split(', ');
   return {
     heading,
     text: lines[0],
-    words: field('Words: ') ?? '',
-    also: field('Also: ')?.split(', ') ?? [],
+    topics: fields('About: ').map((topic) => topic.split(' + ').map(listOf)),
+    also: fields('Also: ').flatMap(listOf),
   };
 }
 
 /**
  * One language's file, as a Map from ref to summary. `# ref: title` opens an article and each `##`
- * a passage of one paragraph. In English, `Words:` adds what people call its subject and `Also:`
- * further refs to cite. A translation has the same passages in the same order.
+ * a passage of one paragraph. In English, each `About:` line is a topic that the passage answers,
+ * in the vocabulary's concepts (`a, b + c` is a or b, together with c), and `Also:` lists further
+ * refs to cite. A translation has the same passages in the same order.
  */
 export const writtenIn = onceEach((language) => {
   const file = fileOf(language);

@@ -5,6 +5,7 @@ import { LANGUAGES } from '@packaging-tracker/rules/languages';
 import { officialLawFile } from '../testing/law.js';
 import { needsSamples } from '../testing/needs.js';
 import { parseLaw } from './law/parse-law.js';
+import { conceptKinds } from './search/vocabulary.js';
 import { writtenIn } from './summaries.js';
 
 const english = writtenIn('en');
@@ -26,6 +27,14 @@ describe('the summaries', () => {
       cited.filter((ref) => !english.has(ref)),
       [],
     );
+  });
+
+  it("give each passage a topic, in the vocabulary's concepts", () => {
+    for (const { heading, topics } of [...english.values()].flatMap(({ passages }) => passages)) {
+      assert.ok(topics.length > 0, heading);
+      const unknown = topics.flat(2).filter((name) => !conceptKinds().has(name) && !Number(name));
+      assert.deepEqual(unknown, [], heading);
+    }
   });
 
   for (const language of LANGUAGES.filter((code) => code !== 'en')) {

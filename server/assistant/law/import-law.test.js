@@ -24,6 +24,7 @@ describeOnBoth('import law', (engine) => {
     assert.deepEqual((await importLawContent(server, withArticle31(OBSERVATORY))).json, WHOLE);
     const { text, source, citations } = await ask();
     assert.deepEqual([text, source, citations[0].ref], [OBSERVATORY, 'official', '31']);
+    assert.equal(citations[0].position, 0);
     const article = await read(user, '31');
     assert.deepEqual([article.official, article.title, article.text], [true, 'Title 31', text]);
 
@@ -90,6 +91,7 @@ describe('the text from EUR-Lex', needsSamples(), () => {
 
   it('keeps points with their letters, and rows with the cells that span them', async () => {
     assert.match((await read(user, '5')).text, /^\t\(a\) 25 ppb for any PFAS/m);
-    assert.match((await read(user, 'Annex II')).text, /^Metal \| Steel \| category 4$/m);
+    assert.match((await read(user, 'Annex II')).text, /^\| Metal \| Steel \| category 4 \|$/m);
+    assert.match((await read(user, 'Annex V')).text, /^\| {2}\| Packaging format \|/);
   });
 });

@@ -1,9 +1,11 @@
+import { tableRow } from '@packaging-tracker/rules/articles';
 import { DomHandler, DomUtils, Parser } from 'htmlparser2';
 import { InputError } from '../../platform/errors.js';
 
 const { findAll, findOne, isTag } = DomUtils;
 
 const MOST_NESTING = 100;
+const MOST_COLUMNS = 20;
 const PART_ID = /^(art|anx|rct)_(\d+|[IVX]+)$/;
 const REF_PREFIX = { art: '', anx: 'Annex ', rct: 'Recital ' };
 const RAISED_DIGITS = { 2: '²', 3: '³' };
@@ -32,8 +34,8 @@ const rowsOf = (table) =>
     return child.name === 'tbody' ? rowsOf(child) : [];
   });
 
-/** One line a row. A cell that spans rows is repeated, so that each line stands alone. */
-function dataLines(table) {
+/** One line a row. A cell that spans rows is repeated, and one that spans columns is padded. */
+function tableLines(table) {
   const spanning = [];
   return rowsOf(table).map((cells) => {
     const texts = [];
@@ -44,10 +46,11 @@ function dataLines(table) {
         spanning[column] = { text: textOf(cell), rows: Number(rowspan), width: Number(colspan) };
       }
       spanning[column].rows -= 1;
-      texts.push(spanning[column].text);
-      column += Math.min(spanning[column].width || 1, MOST_NESTING);
+      const width = Math.min(Math.max(Math.trunc(spanning[column].width) || 1, 1), MOST_COLUMNS);
+      texts.push(spanning[column].text.replaceAll('|', '¦'), ...Array(width - 1).fill(''));
+      column += width;
     }
-    return texts.filter(Boolean).join(' | ');
+    return tableRow(texts);
   });
 }
 
@@ -60,7 +63,7 @@ function pointLines(cells) {
 
 /** A node's paragraphs, with a tab for each level of nesting. */
 function linesOf(node) {
-  if (hasClass(node, 'oj-table') && node.name === 'table') return dataLines(node);
+  if (hasClass(node, 'oj-table') && node.name === 'table') return tableLines(node);
   if (node.name === 'table') return rowsOf(node).flatMap(pointLines);
   const inline = (child) => child.name === 'p' && child.attribs.style?.includes('inline');
   const holdsBlocks =

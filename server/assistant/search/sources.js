@@ -1,38 +1,40 @@
+import { isTableRow, splitRef } from '@packaging-tracker/rules/articles';
 import { LRUCache } from 'lru-cache';
 import { coursesIn } from '../../academy/catalogue.js';
 import { onceEach } from '../../platform/once-each.js';
 import { summariesIn, writtenIn } from '../summaries.js';
-import { indexPassages } from './passage-index.js';
+import { indexPassages, termsIn } from './passage-index.js';
+import { refTerm } from './keywords.js';
 
-// Each index is built at the first question that needs it.
+// Each search is built at the first question that needs it.
 
 const LONGEST_QUOTE = 1200;
 
-const fieldsOf = (language, { title, heading = '', words = '', text }) => [
-  { language, boost: 0.7, text: title },
-  { language, boost: 2, text: heading },
-  { language, boost: 1.5, text: words },
-  { language, boost: 1, text },
-];
-
 /** A translated passage is also found by the concepts of its English original. */
-export const summaryIndex = onceEach((language) =>
-  indexPassages(
-    [...writtenIn('en').values()].flatMap((english) => {
-      const { ref } = english;
-      const shown = summariesIn(language).get(ref);
-      const versions = [...new Set([english, shown])];
-      return english.passages.map(({ also }, index) => ({
-        ref,
-        also,
-        text: shown.passages[index].text,
-        fields: versions
-          .flatMap((one) => fieldsOf(one.language, { title: one.title, ...one.passages[index] }))
-          .map((field) => ({ ...field, boost: field.boost / Math.sqrt(versions.length) })),
-      }));
+export const summarySearch = onceEach((language) => {
+  const passages = [...writtenIn('en').values()].flatMap(({ ref, passages: originals }) =>
+    originals.map(({ topics, also }, position) => {
+      const { heading, text } = summariesIn(language).get(ref).passages[position];
+      return { ref, position, heading, text, topics, also };
     }),
-  ),
-);
+  );
+  return indexPassages(passages, ({ ref, position, topics }) => {
+    const versions = [...new Set([writtenIn('en').get(ref), summariesIn(language).get(ref)])];
+    const terms = (field) =>
+      versions.flatMap((version) => termsIn(version.passages[position][field], version.language));
+    return {
+      heading: terms('heading'),
+      text: [...terms('text'), ...new Set(topics.flat(2)), refTerm(ref)],
+    };
+  });
+});
+
+const fieldsIn =
+  (language) =>
+  ({ heading, text, refs }) => ({
+    heading: termsIn(heading, language),
+    text: [...termsIn(text, language), ...refs.map(refTerm)],
+  });
 
 /** A paragraph stays with the list that it introduces. Worked examples are invented, so left out. */
 const lessonParagraphs = (markdown) =>
@@ -43,43 +45,63 @@ const lessonParagraphs = (markdown) =>
     .split(/\n\n(?![-|]|\d+\. )/)
     .filter((paragraph) => !paragraph.includes('|'));
 
-export const lessonIndex = onceEach((language) =>
+export const lessonSearch = onceEach((language) =>
   indexPassages(
     coursesIn(language).flatMap((course) =>
       course.lessons.flatMap(({ id, title, articles, bodyMarkdown }) =>
         lessonParagraphs(bodyMarkdown).map((text) => ({
-          lesson: { id, title, articles, courseId: course.id },
+          lessonId: id,
+          courseId: course.id,
+          refs: articles,
+          heading: title,
           text,
-          fields: fieldsOf(course.language, { title, text }),
         })),
       ),
     ),
+    fieldsIn(language),
   ),
 );
 
-/** A paragraph with its points or, where that is too long, each point under the opening words. */
+/**
+ * A paragraph with its points or, where that is too long, each point under the opening words.
+ * `position` is the line that it starts on. A table's row means nothing without its header.
+ */
 function officialParagraphs(text) {
-  return text.split(/\n(?!\t)/).flatMap((paragraph) => {
-    const [opening, ...points] = paragraph.split(/\n\t(?=[^\t])/);
-    const whole = paragraph.length <= LONGEST_QUOTE || points.length === 0;
-    return whole ? [paragraph] : points.map((point) => `${opening}\n[…] ${point}`);
-  });
+  let line = 0;
+  const placed = (part) => {
+    const position = line;
+    line += part.split('\n').length;
+    return { position, text: part.replaceAll('\t', '') };
+  };
+  return text
+    .split(/\n(?!\t)/)
+    .flatMap((paragraph) => {
+      const parts = paragraph.split(/\n\t(?=[^\t])/);
+      if (paragraph.length <= LONGEST_QUOTE || parts.length === 1) return [placed(paragraph)];
+      const [opening, ...points] = parts.map(placed);
+      return points.map((point) => ({ ...point, text: `${opening.text}\n[…] ${point.text}` }));
+    })
+    .filter((paragraph) => !paragraph.text.split('\n').some(isTableRow));
 }
 
-const officialIndexes = new LRUCache({
+const officialSearches = new LRUCache({
   max: 8,
   fetchMethod: async (digest, stale, { context: edition }) =>
     indexPassages(
-      (await edition.load()).flatMap(({ ref, title, text }) =>
-        officialParagraphs(text).map((paragraph) => ({
-          ref,
-          title,
-          text: paragraph.replaceAll('\t', ''),
-          fields: fieldsOf(edition.language, { title, text: paragraph }),
-        })),
-      ),
+      // Recitals explain the law and do not bind, so none is given as an answer.
+      (await edition.load())
+        .filter(({ ref }) => splitRef(ref).kind !== 'recital')
+        .flatMap(({ ref, title, text }) =>
+          officialParagraphs(text).map((paragraph) => ({
+            ref,
+            refs: [ref],
+            heading: title,
+            ...paragraph,
+          })),
+        ),
+      fieldsIn(edition.language),
     ),
 });
 
-export const officialIndex = (edition) =>
-  officialIndexes.fetch(edition.digest, { context: edition });
+export const officialSearch = (edition) =>
+  officialSearches.fetch(edition.digest, { context: edition });

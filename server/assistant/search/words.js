@@ -25,13 +25,19 @@ const STEMMERS = {
 /** Stems shorter than this would make unrelated words alike: "pesa" and "pés", "cans" and "can". */
 const SHORTEST_STEM = 3;
 
-export function stemOf(word, language) {
+function stemOf(word, language) {
   const stem = fold(STEMMERS[language](word));
   return stem.length < SHORTEST_STEM ? fold(word) : stem;
 }
 
-export const wordsOf = (text) =>
+const wordsOf = (text) =>
   text
     .normalize('NFKC')
     .toLowerCase()
     .match(/\p{L}+|\d+/gu) ?? [];
+
+/** A text's words without accents, which people often leave out on a phone. */
+export const spellingsOf = (text) => wordsOf(text).map(fold);
+
+export const readWords = (text, language) =>
+  wordsOf(text).map((word) => ({ spelling: fold(word), stem: stemOf(word, language) }));
