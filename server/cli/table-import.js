@@ -17,7 +17,7 @@ export const defineTableImport = (program, usage, description) =>
     .hook('preAction', collectGarbageSooner);
 
 async function readMap(path) {
-  const { readInputFile } = await import('../platform/tables/read-table.js');
+  const { readInputFile } = await import('../platform/tables/open-table.js');
   const { decodeText } = await import('../platform/tables/text.js');
   const bytes = await readInputFile(path);
   try {

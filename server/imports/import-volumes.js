@@ -1,76 +1,83 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
-import { requireWorkspace } from '../core/workspaces.js';
-import { chunksOf } from '../platform/db/helpers.js';
 import { changePortfolio } from '../core/change.js';
 import { skusByCode } from '../core/skus/queries.js';
-import { market } from './product-cells.js';
+import { requireWorkspace } from '../core/workspaces.js';
 import { code } from '../platform/tables/cells.js';
 import { wholeNumber } from '../platform/tables/numbers.js';
+import { firstFew } from '../platform/tables/problems.js';
 import { readTable } from '../platform/tables/read-table.js';
+import { labelsTotals } from '../platform/tables/totals-rows.js';
+import { market } from './market-cells.js';
+import { isPeriodHeading, overlap, period } from './periods.js';
+import { saveVolumes, volumeKey } from './save-volumes.js';
 
-const VOLUME_COLUMNS = {
+export const VOLUME_COLUMNS = {
   sku_code: { read: code(), required: true },
   market: { read: market, required: true },
   year: { read: wholeNumber({ min: 2000, max: 2100 }), required: true },
+  period: { read: period, isHeading: isPeriodHeading },
   units: { read: wholeNumber({ max: 1_000_000_000_000 }), required: true },
 };
 
-function volumesOf({ rows, problems }, skus, workspaceId) {
-  const firstRows = new Map();
-  const volumes = [];
-  for (const entry of rows) {
-    const { row, sku_code: skuCode, market, year, units, faulty } = entry;
-    const skuId = skuCode && skus.get(matchKey(skuCode))?.id;
-    if (skuCode && !skuId) {
-      problems.add(row, 'sku_code', skuCode, 'is not a SKU of this workspace. Import it first.');
+const periodName = (named) => (named ? named.replace(/^\d/, 'month $&') : 'the whole year');
+
+function addFigure(volume, figure, problems) {
+  const other = volume.figures.find((one) => overlap(one.period, figure.period));
+  const subject = `${volume.code} in ${volume.market} in ${volume.year}`;
+  if (!other) volume.figures.push(figure);
+  else if (other.period !== figure.period) {
+    const message = `It gives ${periodName(figure.period)}, and row ${other.row} ${periodName(other.period)}, for ${subject}. One holds the other, so remove one.`;
+    problems.add(figure.row, 'period', null, message, 'overlap');
+  } else if (other.units !== figure.units) {
+    const message = `disagrees with ${other.units} in row ${other.row}. Expected one total for ${subject}, or a period for each row.`;
+    problems.add(figure.row, 'units', figure.units, message, 'two totals');
+  }
+}
+
+function volumesOf({ rows, problems, mergedFromAbove }, skus) {
+  const volumes = new Map();
+  for (const { row, sku_code: code, market, year, period: named, units, faulty } of rows) {
+    const skuId = code && skus.get(matchKey(code))?.id;
+    if (code && !skuId) {
+      const message = labelsTotals(code)
+        ? 'looks like a row of totals, which would count twice. Remove it.'
+        : 'is not a SKU of this workspace. Import it first.';
+      problems.add(row, 'sku_code', code, message);
     }
     if (faulty || !skuId) continue;
-    const key = `${skuId} ${market} ${year}`;
-    const first = firstRows.get(key);
-    if (!first) {
-      firstRows.set(key, entry);
-      volumes.push({ workspaceId, skuId, market, year, units });
-    } else if (first.units !== units) {
-      const message = `disagrees with ${first.units} in row ${first.row}. Expected one total for ${skuCode} in ${market} in ${year}.`;
+    const range = mergedFromAbove(row, 'units');
+    if (range) {
+      const message = `is one cell, ${range}, merged over several rows, and would count for each. Give each row its own figure.`;
       problems.add(row, 'units', units, message);
+    } else if (named?.year && named.year !== year) {
+      problems.add(row, 'period', null, `The period is in ${named.year}, but the year is ${year}.`);
+    } else {
+      const key = volumeKey({ skuId, market, year });
+      if (!volumes.has(key)) volumes.set(key, { skuId, code, market, year, figures: [] });
+      addFigure(volumes.get(key), { row, period: named?.period ?? null, units }, problems);
     }
   }
-  return volumes;
+  return [...volumes.values()];
 }
 
-async function saveVolumes(change, volumes) {
-  const running = Number(change.today.slice(0, 4));
-  for (const chunk of chunksOf(volumes)) {
-    const { numInsertedOrUpdatedRows } = await change.trx
-      .insertInto('volumes')
-      .values(chunk.map((volume) => ({ ...volume, interim: Number(volume.year >= running) })))
-      .onConflict((conflict) =>
-        conflict
-          .columns(['skuId', 'market', 'year'])
-          .doUpdateSet((column) => ({
-            units: column.ref('excluded.units'),
-            interim: column.ref('excluded.interim'),
-          }))
-          .where(({ eb, refTuple }) =>
-            eb(
-              refTuple('volumes.units', 'volumes.interim'),
-              '<>',
-              refTuple('excluded.units', 'excluded.interim'),
-            ),
-          ),
-      )
-      .executeTakeFirst();
-    if (numInsertedOrUpdatedRows > 0) change.touchWorkspace();
-  }
+function replacementNotices(volumes) {
+  if (volumes.length === 0) return [];
+  const names = volumes.map(({ code, market, year }) => `${code} ${market} ${year}`);
+  return [
+    `The file's figures replace earlier ones for a longer or shorter period, which no longer count: ${firstFew(names, '; ')}.`,
+  ];
 }
 
-/** Stores units sold by SKU, market and year. Gives `{ rows, ignoredColumns, notices }`. */
+/** Stores units sold by SKU, market, year and period. Gives `{ rows, ignoredColumns, notices }`. */
 export async function importVolumes(context, workspaceId, source) {
   await requireWorkspace(context.db, workspaceId);
   const table = await readTable(source, VOLUME_COLUMNS);
   const codes = table.rows.map((row) => row.sku_code).filter(Boolean);
-  const volumes = volumesOf(table, await skusByCode(context.db, workspaceId, codes), workspaceId);
+  const volumes = volumesOf(table, await skusByCode(context.db, workspaceId, codes));
   table.problems.throwIfAny();
-  await changePortfolio(context, workspaceId, (change) => saveVolumes(change, volumes));
-  return { rows: table.rows.length, ignoredColumns: table.ignoredColumns, notices: table.notices };
+  const replacing = await changePortfolio(context, workspaceId, (change) =>
+    saveVolumes(change, volumes),
+  );
+  const notices = [...table.notices, ...replacementNotices(replacing)];
+  return { rows: table.rows.length, ignoredColumns: table.ignoredColumns, notices };
 }

@@ -1,37 +1,64 @@
+import { DOC_STATES } from '@packaging-tracker/rules/doc-state';
 import { KNOWN_FIELDS } from '@packaging-tracker/rules/fields';
+import { GRADES } from '@packaging-tracker/rules/grades';
 import { toGtin14 } from '@packaging-tracker/rules/gtin';
 import { isPublicEmailAddress } from '../platform/email-address.js';
-import { Invalid, lostDigits, text, wordKey } from '../platform/tables/cells.js';
+import { Invalid, lostDigits, oneOf, text, yesOrNo } from '../platform/tables/cells.js';
+import {
+  isEmptyMark,
+  meansNothing,
+  meansNoValue,
+  withPlaceholders,
+} from '../platform/tables/placeholders.js';
+import { synonymsFrom, wordKey } from '../platform/tables/words.js';
 
-const regionNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
-const EU_SPELLINGS = { EL: 'GR', UK: 'GB' };
-// Intl also names groups, test regions and places that ISO 3166 only reserves a code for.
-const NOT_COUNTRIES = new Set('AC CP CQ DG EA EU EZ IC QO TA UN XA XB ZZ'.split(' '));
-const countries = new Map();
+export { market, markets } from './market-cells.js';
 
-function isCountry(code) {
-  if (!/^[A-Z]{2}$/.test(code) || NOT_COUNTRIES.has(code)) return false;
-  if (!countries.has(code)) {
-    const isCurrent = new Intl.Locale(`und-${code}`).region === code;
-    countries.set(code, isCurrent && regionNames.of(code) !== undefined);
-  }
-  return countries.get(code);
-}
+export const productName = withPlaceholders(text(300), isEmptyMark);
 
-export function market(cell) {
-  const written = String(cell).toUpperCase();
-  const code = EU_SPELLINGS[written] ?? written;
-  return isCountry(code)
-    ? code
-    : new Invalid('is not a country. Expected two-letter ISO country codes, such as DE or FR.');
-}
+export const grade = oneOf(
+  GRADES,
+  synonymsFrom({
+    NR: 'not recyclable, non-recyclable, nicht recycelbar, nicht recyclingfähig, no reciclable, non riciclabile, niet recyclebaar, niet recycleerbaar, nie nadaje się do recyklingu, não reciclável',
+  }),
+);
 
-export function gtin(cell) {
-  // A number has no leading zeros to keep, and the check digit does not depend on them.
+export const docState = oneOf(
+  DOC_STATES,
+  synonymsFrom({
+    missing:
+      'fehlt, fehlend, manquante, manquant, absente, falta, faltante, mancante, assente, ontbreekt, ontbrekend, brak, brakująca, em falta, ausente',
+    draft:
+      'Entwurf, brouillon, projet, borrador, bozza, concept, ontwerp, wersja robocza, projekt, szkic, rascunho',
+    issued:
+      'ausgestellt, émise, émis, établie, délivrée, emitida, emitido, expedida, emessa, emesso, rilasciata, afgegeven, uitgegeven, opgesteld, wystawiona, wydana, wystawiono',
+    expired:
+      'abgelaufen, expirée, expiré, périmée, caducada, caducado, vencida, scaduta, scaduto, verlopen, vervallen, wygasła, wygasło, nieważna, expirada, expirado',
+  }),
+);
+
+export const PACKAGING_LEVELS = ['sales', 'grouped', 'transport'];
+
+export const packagingLevel = oneOf(
+  PACKAGING_LEVELS,
+  synonymsFrom({
+    sales:
+      'primary, sales packaging, Verkaufsverpackung, Verkauf, primär, vente, primaire, venta, primario, vendita, verkoop, primair, handlowe, jednostkowe, venda',
+    grouped:
+      'secondary, grouped packaging, Umverpackung, sekundär, groupé, secondaire, colectivo, secundario, multiplo, secondario, verzamel, secundair, zbiorcze, grupada',
+    transport:
+      'tertiary, transport packaging, Transportverpackung, tertiär, tertiaire, transporte, terciario, trasporto, terziario, verzend, tertiair, transportowe',
+  }),
+);
+
+function readGtin(cell) {
+  // A number has no leading zeros to keep, and the check digit does not depend on them. An export
+  // that held it as a floating-point number writes it with ".0".
+  const asNumber = typeof cell === 'number' ? String(cell) : /^(\d+)\.0+$/.exec(cell)?.[1];
   const digits =
-    typeof cell === 'number' && cell >= 1e9
-      ? String(cell).padStart(14, '0')
-      : String(cell).replace(/^'|[ -]/g, '');
+    asNumber?.length >= 10
+      ? asNumber.padStart(14, '0')
+      : (asNumber ?? String(cell).replace(/^'|[ -]/g, ''));
   const valid = toGtin14(digits);
   if (valid) return valid;
   if (/^(\d{8}|\d{12,14})$/.test(digits)) {
@@ -45,12 +72,22 @@ export function gtin(cell) {
   );
 }
 
+export const gtin = Object.assign(readGtin, {
+  takesShownText: true,
+  isPlaceholder: (cell) => meansNoValue(cell) || /^0+(\.0+)?$/.test(cell),
+});
+
 const knownFields = new Map(KNOWN_FIELDS.map((field) => [wordKey(field), field]));
 const ownWording = text(200);
 
-export const missingField = (cell) => knownFields.get(wordKey(cell)) ?? ownWording(cell);
+/** "None" and "no" are no gaps. "Unknown" is one, in the company's own words. */
+export const missingField = withPlaceholders(
+  (cell) => knownFields.get(wordKey(cell)) ?? ownWording(cell),
+  (cell) => meansNothing(cell) || yesOrNo(cell) === false,
+);
 
-export const email = (cell) =>
+export const email = withPlaceholders((cell) =>
   isPublicEmailAddress(cell)
     ? cell
-    : new Invalid('is not an email address. Expected one address, such as name@company.example.');
+    : new Invalid('is not an email address. Expected one address, such as name@company.example.'),
+);

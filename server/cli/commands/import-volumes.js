@@ -5,7 +5,7 @@ export default (program) =>
   defineTableImport(
     program,
     'import volumes <file>',
-    'Store the units sold by SKU, market and year, from a CSV or XLSX file',
+    'Store the units sold by SKU, market and year, quarter or month, from a CSV or XLSX file',
   ).action(async (file, options) => {
     const { importVolumes } = await import('../../imports/import-volumes.js');
     const source = await tableSource(file, options);

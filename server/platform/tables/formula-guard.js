@@ -4,5 +4,10 @@ const NEEDS_GUARD = /^'*[=+\-@＝＋－＠]/;
 
 export const guardFormula = (text) => (NEEDS_GUARD.test(text) ? `'${text}` : text);
 
-export const unguardFormula = (text) =>
-  text[0] === "'" && NEEDS_GUARD.test(text) ? text.slice(1) : text;
+// Exports write a code as the formula ="00123", so that a spreadsheet keeps its zeros.
+const TEXT_FORMULA = /^="((?:[^"]|"")*)"$/;
+
+export function unguardFormula(text) {
+  if (text[0] === '=') return text.replace(TEXT_FORMULA, (_, inner) => inner.replaceAll('""', '"'));
+  return text[0] === "'" && NEEDS_GUARD.test(text) ? text.slice(1) : text;
+}

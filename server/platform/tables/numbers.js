@@ -1,6 +1,7 @@
 import { Ambiguous, Invalid } from './cells.js';
+import { withPlaceholders } from './placeholders.js';
 import { figure } from './problems.js';
-import { PercentCell } from './workbook-cells.js';
+import { LabelledNumber, withoutNoise } from './workbook-cells.js';
 
 export const DECIMAL_MARK = 'decimal mark';
 export const PERCENT_SCALE = 'percent scale';
@@ -12,8 +13,13 @@ const asPoint = (cell) => (WITH_POINT.test(cell) ? parseFloat(cell.replace(/[, '
 const asComma = (cell) =>
   WITH_COMMA.test(cell) ? parseFloat(cell.replace(/[. '’]/g, '').replace(',', '.')) : NaN;
 
+const isPercentage = (cell) => /%$/.test(cell);
+
 /** Reads text with either decimal mark, and keeps the readings that `isValid` allows. */
-function readNumber(cell, habits, isValid, invalid) {
+export function readNumber(cell, conventions, isValid, invalid) {
+  if (cell instanceof LabelledNumber) {
+    return !isPercentage(cell) && isValid(cell.stored) ? cell.stored : invalid;
+  }
   if (typeof cell === 'number') return isValid(cell) ? cell : invalid;
   if (typeof cell !== 'string') return invalid;
   const [point, comma] = [asPoint(cell), asComma(cell)];
@@ -27,7 +33,7 @@ function readNumber(cell, habits, isValid, invalid) {
     );
   }
   if (!isValid(point) && !isValid(comma)) return invalid;
-  habits.note(DECIMAL_MARK, isValid(point) ? 'point' : 'comma');
+  conventions.note(DECIMAL_MARK, isValid(point) ? 'point' : 'comma');
   return isValid(point) ? point : comma;
 }
 
@@ -38,35 +44,35 @@ export function decimal({ max, unit }) {
   );
   const isValid = (number) => number >= 0 && number <= max;
   const suffix = unit && new RegExp(` ?${unit}$`, 'i');
-  return (cell, habits) => {
+  return withPlaceholders((cell, conventions) => {
     const bare = suffix && typeof cell === 'string' ? cell.replace(suffix, '') : cell;
-    return readNumber(bare, habits, isValid, invalid);
-  };
+    return readNumber(bare, conventions, isValid, invalid);
+  });
 }
 
 export function wholeNumber({ min = 0, max }) {
   const invalid = new Invalid(`is not valid. Expected a whole number from ${min} to ${max}.`);
   const isValid = (number) => Number.isInteger(number) && number >= min && number <= max;
-  return (cell, habits) => readNumber(cell, habits, isValid, invalid);
+  return withPlaceholders((cell, conventions) => readNumber(cell, conventions, isValid, invalid));
 }
 
 const NOT_A_PERCENTAGE = new Invalid('is not valid. Expected a percentage from 0 to 100.');
-const isPercentage = (number) => number >= 0 && number <= 100;
+const isUpToHundred = (number) => number >= 0 && number <= 100;
 
 /** 95, "95%" and a workbook's 0.95 shown as 95% are all 95. A bare 0.95 needs the column's help. */
-export function percentage(cell, habits) {
-  const hasSign = cell instanceof PercentCell || /%$/.test(cell);
-  const bare = typeof cell === 'string' ? cell.replace(/ ?%$/, '') : (cell.shown ?? cell);
-  const value = readNumber(bare, habits, isPercentage, NOT_A_PERCENTAGE);
+export const percentage = withPlaceholders((cell, conventions) => {
+  const hasSign = isPercentage(cell);
+  const bare = typeof cell === 'string' ? cell.replace(/ ?%$/, '') : (cell.amount ?? cell);
+  const value = readNumber(bare, conventions, isUpToHundred, NOT_A_PERCENTAGE);
   if (hasSign || value === 0 || value instanceof Invalid) return value;
   if (value > 1) {
-    habits.note(PERCENT_SCALE, 'hundred');
+    conventions.note(PERCENT_SCALE, 'hundred');
     return value;
   }
-  const asFraction = Number((value * 100).toPrecision(15));
+  const asFraction = withoutNoise(value * 100);
   return new Ambiguous(
     PERCENT_SCALE,
     { hundred: value },
     `is ambiguous: it could mean ${value}% or ${asFraction}%. Write the percentage with its % sign.`,
   );
-}
+});

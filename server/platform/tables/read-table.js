@@ -1,6 +1,5 @@
-import { readFile, stat } from 'node:fs/promises';
+import { AsRead } from './as-read.js';
 import { isFilled } from './cells.js';
-import { csvSheets, rowShapeCheck } from './csv.js';
 import {
   checkHeader,
   checkMap,
@@ -9,120 +8,128 @@ import {
   headingsOf,
   matchHeadings,
 } from './header.js';
-import { MEGABYTE, TABLE_LIMITS } from './limits.js';
+import { TABLE_LIMITS } from './limits.js';
 import { DECIMAL_MARK, PERCENT_SCALE } from './numbers.js';
-import { figure, ImportError, Problems, quoted } from './problems.js';
+import { openSheets } from './open-table.js';
+import { firstFew, holdTo, ImportError, Problems, quoted, shortened } from './problems.js';
 import { recordReader } from './records.js';
-import { workbookSheets } from './workbook.js';
+import { rowShapeCheck } from './row-shapes.js';
+import { totalsCheck } from './totals-rows.js';
+import { findUnitColumn, isRowOfUnits, takeRowOfUnits } from './units.js';
 
-const ZIP_SIGNATURE = '504b0304';
-const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
-const JSON_HABITS = { [DECIMAL_MARK]: 'point', [PERCENT_SCALE]: 'hundred' };
-
-export async function readInputFile(path) {
-  const stats = await stat(path).catch(() => null);
-  if (!stats?.isFile()) throw new ImportError(`There is no file at ${path}.`);
-  if (stats.size > TABLE_LIMITS.fileBytes) {
-    throw new ImportError(
-      `${path} is too large: the limit is ${TABLE_LIMITS.fileBytes / MEGABYTE} MB. Split it into several files.`,
-    );
-  }
-  return readFile(path).catch((error) => {
-    throw new ImportError(`${path} cannot be read (${error.code}).`);
-  });
-}
-
-async function openSheets({ path, sheet, encoding, onLongRead }) {
-  const bytes = await readInputFile(path);
-  if (bytes.length > MEGABYTE) onLongRead?.();
-  const signature = bytes.toString('hex', 0, 4);
-  if (signature === OLD_OFFICE_SIGNATURE) {
-    throw new ImportError(
-      'The file is an old .xls workbook, or has a password. Save it as XLSX or CSV, with no password.',
-    );
-  }
-  if (signature !== ZIP_SIGNATURE) return csvSheets(bytes, encoding);
-  const sheets = await workbookSheets(bytes);
-  if (!sheet) return sheets;
-  const chosen = sheets.filter(({ name }) => name.toLowerCase() === sheet.toLowerCase());
-  if (chosen.length > 0) return chosen;
-  const names = sheets.map(({ name }) => quoted(name)).join(', ');
-  throw new ImportError(`The workbook has no sheet ${quoted(sheet)}. Its sheets are ${names}.`);
-}
-
-function sourceNotices(sheet, sheets) {
-  const others = sheets.filter(({ name, top }) => name !== sheet.name && top.length > 0);
-  return [
-    others.length > 0 &&
-      `Read the sheet ${quoted(sheet.name)}, and not ${others.map(({ name }) => quoted(name)).join(', ')}. Choose another with --sheet.`,
-    sheet.notice,
-  ].filter(Boolean);
-}
+const JSON_CONVENTIONS = { [DECIMAL_MARK]: 'point', [PERCENT_SCALE]: 'hundred' };
+const UNLABELLED_TOTALS =
+  'It has only numbers, like a row of totals. Remove it, or write Total in its first cell.';
 
 function holdToLimits(rowCount, columnCount) {
-  for (const [things, count] of Object.entries({ rows: rowCount, columns: columnCount })) {
-    if (count > TABLE_LIMITS[things]) {
-      throw new ImportError(
-        `The table has more than the limit of ${figure(TABLE_LIMITS[things])} ${things}. Split it.`,
-      );
-    }
-  }
+  holdTo(TABLE_LIMITS.rows, rowCount, 'rows');
+  holdTo(TABLE_LIMITS.columns, columnCount, 'columns');
 }
 
-function startTable({ headings, matches }, columns, assumed, notices = []) {
+/** Where each of our columns stands in the table's `rows`, and in which units. */
+function layOut({ headings, matches }, rows, columns, map = {}) {
   const positions = new Map(Array.from(matches, ([name, [position]]) => [name, position]));
+  const units = new Map();
+  const notices = [];
+  for (const [name, position] of positions) {
+    const unit = columns[name].read.unitIn?.(headings[position]);
+    if (unit) units.set(name, unit);
+  }
+  for (const [name, { unitOf }] of Object.entries(columns)) {
+    if (!positions.has(unitOf) || positions.has(name) || map[name] === null) continue;
+    const found = findUnitColumn(headings, rows, positions.get(unitOf), [...positions.values()]);
+    if (found === undefined) continue;
+    positions.set(name, found);
+    notices.push(`Took the units of ${unitOf} from the column ${quoted(headings[found])}.`);
+  }
   const labels = Array.from(positions, ([name, position]) => [
     name,
     headingKey(name) === headingKey(headings[position])
       ? name
       : `${name} (${quoted(headings[position])})`,
   ]);
-  const used = new Set(positions.values());
   const problems = new Problems(new Map(labels));
-  const table = {
-    rows: [],
+  const used = [...new Set(positions.values())];
+  return { columns, headings, positions, used, units, notices, problems, asRead: new AsRead() };
+}
+
+function tableOf(layout, rows, { encoding = null, merges = new Map() } = {}) {
+  const { headings, positions, used, notices, problems, asRead } = layout;
+  return {
+    rows,
     has: (name) => positions.has(name),
-    ignoredColumns: headings.filter((heading, index) => heading && !used.has(index)),
-    notices,
+    headingOf: (name) => headings[positions.get(name)],
+    mergedFromAbove: (row, name) => merges.get(positions.get(name))?.get(row - 1),
+    ignoredColumns: headings
+      .filter((heading, index) => heading && !used.includes(index))
+      .map((heading) => shortened(heading)),
+    notices: [...notices, asRead.encodingNotice(encoding), asRead.placeholderNotice()].filter(
+      Boolean,
+    ),
+    asRead: { encoding, texts: asRead.texts, numbers: asRead.numbers },
     problems,
   };
-  return {
-    table,
-    used: [...used],
-    reader: recordReader({ columns, positions, problems, assumed }),
-  };
+}
+
+function sheetNotices(sheet, sheets) {
+  const others = sheets.filter(({ name, top }) => name !== sheet.name && top.length > 0);
+  if (others.length === 0) return [];
+  const names = firstFew(others.map(({ name }) => quoted(name)));
+  return [`Read the sheet ${quoted(sheet.name)}, and not ${names}. Choose another with --sheet.`];
+}
+
+// Programs that write decimal commas separate with semicolons, so with commas 1.234 has a decimal point.
+const conventionsOf =
+  ({ separator }) =>
+  ({ topic, readings }, cell) =>
+    separator === ',' && topic === DECIMAL_MARK && !/,|\.000(?!\d)/.test(cell) && readings.point
+      ? 'point'
+      : undefined;
+
+/** Reads the rows below a `header` that `findHeader` found. */
+export async function readBelowHeader(header, columns, map) {
+  const { sheet, index: headerIndex, headings } = header;
+  const { rows, merges } = await sheet.readRows(headerIndex);
+  const width = rows.reduce((widest, cells) => Math.max(widest, cells.length), 0);
+  holdToLimits(rows.length - headerIndex - 1, width);
+
+  const layout = layOut(header, rows.slice(headerIndex + 1), columns, map);
+  const { positions, used, problems, notices } = layout;
+  const key = positions.get(Object.keys(columns)[0]);
+  let index = headerIndex + 1;
+  if (index < rows.length && isRowOfUnits(rows[index], used, key)) {
+    takeRowOfUnits(rows[index], index + 1, layout);
+    notices.push(`Took row ${(index += 1)} for a row of units.`);
+  }
+
+  const reader = recordReader({ ...layout, assumed: conventionsOf(sheet) });
+  const shapeFault = rowShapeCheck(rows, header);
+  const totalsKind = totalsCheck(layout, key);
+  const repeatsHeader = (cells) => used.every((position) => cells[position] === headings[position]);
+  const records = [];
+  const totalsRows = [];
+  for (; index < rows.length; index += 1) {
+    const cells = rows[index];
+    rows[index] = null;
+    if (!used.some((position) => isFilled(cells[position])) || repeatsHeader(cells)) continue;
+    const totals = totalsKind(cells);
+    const fault = shapeFault(cells, index) ?? (totals === 'unlabelled' && UNLABELLED_TOTALS);
+    if (totals === 'labelled') totalsRows.push(index + 1);
+    else if (fault) problems.add(index + 1, null, null, fault);
+    else records.push(reader.read(cells, index + 1));
+  }
+  reader.resolveAmbiguous();
+  if (totalsRows.length > 0) notices.push(`Skipped the totals in row ${firstFew(totalsRows)}.`);
+  return tableOf(layout, records, { encoding: sheet.encoding, merges });
 }
 
 async function readFileTable({ map = {}, ...file }, columns) {
   checkMap(map, columns);
-  const sheets = await openSheets(file);
+  const { sheets } = await openSheets(file);
   const header = findHeader(sheets, columns, map);
   checkHeader(header, columns, map);
-  const { separator } = header.sheet;
-  const rows = await header.sheet.readRows();
-  const width = rows.reduce((widest, cells) => Math.max(widest, cells.length), 0);
-  holdToLimits(rows.length - header.index - 1, width);
-
-  // Programs that write decimal commas separate with semicolons, so here 1.234 has a decimal point.
-  const assumed = ({ topic, readings }, cell) =>
-    separator === ',' && topic === DECIMAL_MARK && !cell.includes(',') && readings.point % 1 !== 0
-      ? 'point'
-      : undefined;
-  const notices = sourceNotices(header.sheet, sheets);
-  const { table, used, reader } = startTable(header, columns, assumed, notices);
-  const shapeFault = separator ? rowShapeCheck(rows, header) : () => null;
-  const repeatsHeader = (cells) =>
-    used.every((position) => cells[position] === header.headings[position]);
-
-  for (let index = header.index + 1; index < rows.length; index += 1) {
-    const cells = rows[index];
-    rows[index] = null;
-    if (!used.some((position) => isFilled(cells[position])) || repeatsHeader(cells)) continue;
-    const fault = shapeFault(cells, index);
-    if (fault) table.problems.add(index + 1, null, null, fault);
-    else table.rows.push(reader.read(cells, index + 1));
-  }
-  reader.settle();
+  const table = await readBelowHeader(header, columns, map);
+  table.notices.unshift(...sheetNotices(header.sheet, sheets));
   return table;
 }
 
@@ -139,24 +146,29 @@ function readObjectTable(objects, columns) {
   const headings = headingsOf(keys);
   const header = { headings, matches: matchHeadings(headings, columns, {}) };
   if (objects.length > 0) checkHeader(header, columns, {});
-  const { table, used, reader } = startTable(header, columns, ({ topic }) => JSON_HABITS[topic]);
-  objects.forEach((object, index) => {
-    const cells = keys.map((key) => object[key]);
-    const nested = used.find((position) => !isCell(cells[position]));
-    if (nested === undefined) table.rows.push(reader.read(cells, index + 1, true));
-    else table.problems.add(index + 1, keys[nested], null, 'Expected text, a number or a list.');
+  const rows = objects.map((object) => keys.map((key) => object[key]));
+  const layout = layOut(header, rows, columns);
+  const reader = recordReader({ ...layout, assumed: ({ topic }) => JSON_CONVENTIONS[topic] });
+  const records = [];
+  rows.forEach((cells, index) => {
+    const nested = layout.used.find((position) => !isCell(cells[position]));
+    if (nested === undefined) records.push(reader.read(cells, index + 1, true));
+    else layout.problems.add(index + 1, keys[nested], null, 'Expected text, a number or a list.');
   });
-  reader.settle();
-  return table;
+  reader.resolveAmbiguous();
+  return tableOf(layout, records);
 }
 
 /**
  * Reads `{ path, map?, sheet?, encoding? }` (CSV or XLSX) or `{ rows }` (objects keyed by column).
- * `columns` is `{ name: { read, required?, mayBeEmpty? } }`, with readers such as those in cells.js.
+ * `columns` is `{ name: { read, required?, mayBeEmpty?, unitOf?, isHeading? } }`, with readers such
+ * as those in cells.js. The first column is the one that tells a row from a row of totals.
  *
- * Gives `{ rows, has(name), ignoredColumns, notices, problems }`. Each row holds its `row` number
- * and its values by column name: null when empty, undefined when not given or refused (the name is
- * then in the row's `faulty` set). Add your own `problems`, then call `problems.throwIfAny()`.
+ * Gives `{ rows, ignoredColumns, notices, asRead, problems }`, with `has(name)`, `headingOf(name)`
+ * and `mergedFromAbove(row, name)`, the range of the merged cell that filled a row's.
+ * Each row holds its `row` number and its values by column name: null when empty, undefined when
+ * not given or refused (the name is then in the row's `faulty` set). Add your own `problems`, then
+ * call `problems.throwIfAny()`.
  */
 export async function readTable(source, columns) {
   return 'rows' in source ? readObjectTable(source.rows, columns) : readFileTable(source, columns);

@@ -1,74 +1,77 @@
 import { Ambiguous, Invalid, tidy } from './cells.js';
+import { Conventions } from './conventions.js';
+import { FormattedNumber } from './workbook-cells.js';
 
-const SPREADSHEET_ERROR = /^#(N\/A|NV|[A-ZÄÖÜ/0]+[!?]|#{2,})$/;
+const SPREADSHEET_ERROR = /^#(N\/[ABD]|NV|GETTING_DATA|¡?¿?[\p{Lu}/0_.]+[!?]|#{2,})$/u;
 const ERROR_CELL = new Invalid(
   'is a spreadsheet error. Mend or recalculate the formula, and save the file again.',
 );
 const GARBLED = new Invalid('has characters that were lost in saving. Save the file as CSV UTF-8.');
+const NO_VALUE = { message: 'The cell is empty. Expected a value.' };
+const ONLY_A_PLACEHOLDER = { message: 'stands for an empty cell. Expected a value.' };
+const PLACEHOLDER = Symbol('placeholder');
 const REMEMBERED_CELLS = 5_000;
 
-/** What the cells read so far show of their writer's habits, such as day before month. */
-class Habits {
-  #seen = new Map();
-
-  constructor(wider) {
-    this.wider = wider;
+function readCell(written, { read, conventions }, units) {
+  let cell = written;
+  if (cell instanceof FormattedNumber) cell = read.takesShownText ? cell.shown() : cell.exact();
+  if (typeof cell !== 'string') {
+    return read.isPlaceholder?.(cell) ? PLACEHOLDER : read(cell, conventions, units);
   }
-
-  note(topic, habit) {
-    if (!this.#seen.has(topic)) this.#seen.set(topic, new Set());
-    this.#seen.get(topic).add(habit);
-    this.wider?.note(topic, habit);
-  }
-
-  /** The one habit seen here or, with none, in the wider table. Null when they are mixed. */
-  on(topic) {
-    const seen = this.#seen.get(topic);
-    if (!seen) return this.wider?.on(topic);
-    return seen.size === 1 ? [...seen][0] : null;
-  }
-}
-
-function readCell(cell, read, habits) {
-  if (typeof cell !== 'string') return cell == null ? null : read(cell, habits);
   const text = tidy(cell);
   if (text === '') return null;
   if (text[0] === '#' && SPREADSHEET_ERROR.test(text)) return ERROR_CELL;
   if (text.includes('\ufffd')) return GARBLED;
-  return read(read.keepsLineBreaks ? cell.trim() : text, habits);
+  if (read.isPlaceholder?.(text)) return PLACEHOLDER;
+  return read(read.keepsLineBreaks ? cell.trim() : text, conventions, units);
 }
 
 /**
  * Turns rows of cells into records. `positions` maps each column that the table has to its place in
- * a row. `assumed` gives the habits that the format implies, for use when no cell shows one.
+ * a row, and `units` to the unit of the whole column. `assumed(ambiguous, cell)` gives the
+ * convention that the file's format implies, for use when no cell shows one.
  */
-export function recordReader({ columns, positions, problems, assumed }) {
-  const tableHabits = new Habits();
-  const unsettled = [];
+export function recordReader({ columns, positions, units, problems, asRead, assumed }) {
+  const tableConventions = new Conventions();
+  const ambiguous = [];
   const fields = Array.from(positions, ([name, position]) => ({
     ...columns[name],
     name,
     position,
-    habits: new Habits(tableHabits),
+    units: { ofColumn: units.get(name) },
+    unitColumn: [...positions.keys()].find((other) => columns[other].unitOf === name),
+    conventions: new Conventions(tableConventions),
     remembered: new Map(),
   }));
   const blank = Object.fromEntries([['row'], ...fields.map(({ name }) => [name])]);
+  // A unit is read before the number that it belongs to.
+  fields.sort((one, other) => Boolean(other.unitOf) - Boolean(one.unitOf));
 
-  function refuse(record, name, cell, { value = cell, message }) {
-    problems.add(record.row, name, value, message);
+  function refuse(record, name, cell, { value = cell, message }, cause) {
+    problems.add(record.row, name, value, message, cause);
     record[name] = undefined;
     (record.faulty ??= new Set()).add(name);
   }
 
-  // Most columns repeat a few values, which are then read once and share their memory.
-  function valueOf(cell, { read, habits, remembered }) {
-    let value = remembered.get(cell);
-    if (value === undefined) {
-      if (remembered.size === REMEMBERED_CELLS) remembered.clear();
-      value = readCell(cell, read, habits);
-      remembered.set(cell, value);
+  function readAnew(cell, field, ofRow) {
+    const value = readCell(cell, field, ofRow ? { ...field.units, ofRow } : field.units);
+    if (typeof cell === 'string') asRead.noteText(cell);
+    if (typeof value === 'number' && cell !== value && !(cell.number === value)) {
+      asRead.noteNumber(field.name, ofRow ? `${cell} (${ofRow})` : cell, value);
     }
     return value;
+  }
+
+  // Most columns repeat a few values, which are then read once and share their memory.
+  function valueOf(cell, field, record) {
+    const ofRow = field.unitColumn && record[field.unitColumn];
+    if (ofRow || typeof cell === 'object') return readAnew(cell, field, ofRow);
+    const { remembered } = field;
+    if (!remembered.has(cell)) {
+      if (remembered.size === REMEMBERED_CELLS) remembered.clear();
+      remembered.set(cell, readAnew(cell, field));
+    }
+    return remembered.get(cell);
   }
 
   return {
@@ -78,23 +81,30 @@ export function recordReader({ columns, positions, problems, assumed }) {
       for (const field of fields) {
         const { name, required, mayBeEmpty } = field;
         const cell = cells[field.position];
-        const value = cell === '' ? null : valueOf(cell, field);
+        let value = cell === '' || cell == null ? null : valueOf(cell, field, record);
+        const isPlaceholder = value === PLACEHOLDER;
+        if (isPlaceholder) {
+          asRead.notePlaceholder(name, cell);
+          value = null;
+        }
         if (value instanceof Invalid) refuse(record, name, cell, value);
-        else if (value instanceof Ambiguous) unsettled.push({ record, field, cell, value });
+        else if (value instanceof Ambiguous) ambiguous.push({ record, field, cell, value });
         else if (value === null && required && !mayBeEmpty) {
-          refuse(record, name, null, { message: 'The cell is empty. Expected a value.' });
+          if (isPlaceholder) refuse(record, name, cell, ONLY_A_PLACEHOLDER);
+          else refuse(record, name, null, NO_VALUE);
         } else if (cell !== undefined || !isSparse) record[name] = value;
       }
       return record;
     },
 
     /** Decides the ambiguous cells, once every row has been read. */
-    settle() {
-      for (const { record, field, cell, value } of unsettled) {
-        const seen = field.habits.on(value.topic);
+    resolveAmbiguous() {
+      for (const { record, field, cell, value } of ambiguous) {
+        const seen = field.conventions.on(value.topic);
         const reading = value.readings[seen === undefined ? assumed(value, cell) : seen];
-        if (reading === undefined) refuse(record, field.name, cell, value);
+        if (reading === undefined) refuse(record, field.name, cell, value, value.topic);
         else record[field.name] = reading;
+        if (typeof reading === 'number') asRead.noteNumber(field.name, cell, reading);
       }
     },
   };

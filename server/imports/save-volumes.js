@@ -1,0 +1,51 @@
+import { chunksOf, selectAll, upsertAll } from '../platform/db/helpers.js';
+import { hasEnded, overlap } from './periods.js';
+
+export const volumeKey = ({ skuId, market, year }) => `${skuId} ${market} ${year}`;
+
+/** The row to store for a year, and whether it drops figures that were given in another way. */
+function merged({ year, figures }, stored, today) {
+  const entryOf = ({ period, units }) => ({ units, interim: !hasEnded(year, period, today) });
+  if (!figures[0].period) {
+    const { units, interim } = entryOf(figures[0]);
+    return { values: { units, interim: Number(interim), periods: null }, drops: stored?.periods };
+  }
+  const given = figures.map(({ period }) => period);
+  const earlier = Object.entries(JSON.parse(stored?.periods ?? '{}')).filter(
+    ([period]) => !given.includes(period),
+  );
+  const kept = earlier.filter(([period]) => !given.some((one) => overlap(one, period)));
+  const all = [...kept, ...figures.map((figure) => [figure.period, entryOf(figure)])];
+  const values = {
+    units: all.reduce((sum, [, { units }]) => sum + units, 0),
+    interim: Number(all.some(([, { interim }]) => interim)),
+    periods: JSON.stringify(Object.fromEntries(all.sort(([a], [b]) => a.localeCompare(b)))),
+  };
+  return { values, drops: stored && (!stored.periods || kept.length < earlier.length) };
+}
+
+/**
+ * Stores `{ skuId, market, year, figures: [{ period, units }] }`, whose periods do not overlap. A
+ * figure replaces all that it overlaps. Gives the volumes that so lost a figure for another period.
+ */
+export async function saveVolumes(change, volumes) {
+  const { trx, workspaceId, today } = change;
+  const replacing = [];
+  for (const chunk of chunksOf(volumes)) {
+    const before = await selectAll(new Set(chunk.map(({ skuId }) => skuId)), (ids) =>
+      trx.selectFrom('volumes').selectAll().where('skuId', 'in', ids),
+    );
+    const storedByKey = new Map(before.map((row) => [volumeKey(row), row]));
+    const rows = chunk.flatMap((volume) => {
+      const { skuId, market, year } = volume;
+      const stored = storedByKey.get(volumeKey(volume));
+      const { values, drops } = merged(volume, stored, today);
+      if (drops) replacing.push(volume);
+      const isSame = Object.entries(values).every(([name, value]) => stored?.[name] === value);
+      return isSame ? [] : { workspaceId, skuId, market, year, ...values };
+    });
+    await upsertAll(trx, 'volumes', rows, ['skuId', 'market', 'year']);
+    if (rows.length > 0) change.touchWorkspace();
+  }
+  return replacing;
+}
