@@ -1,10 +1,12 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 
-import { filterFor, find, narrow, NO_FILTER } from '../services/portfolio/search';
+import { filterFor, findFiltered, narrow, NO_FILTER } from '../services/portfolio/search';
 import { useLinkParam } from './useLinkParam';
 import { useToday } from './useNextStep';
 import { usePortfolio } from './usePortfolio';
+
+const NONE = [];
 
 /** The portfolio under the user's search and filters. A link's `show` replaces both. */
 export function usePortfolioSearch() {
@@ -32,10 +34,10 @@ export function usePortfolioSearch() {
   );
   useLinkParam('show', showLinked);
 
-  const entries = query.data?.entries;
-  const filtered = useMemo(() => narrow(entries ?? [], filter, today), [entries, filter, today]);
-  const { skus: found, unmatched } = useMemo(() => find(filtered, text), [filtered, text]);
+  const entries = query.data?.entries ?? NONE;
+  const filtered = useMemo(() => narrow(entries, filter, today), [entries, filter, today]);
+  const result = useMemo(() => findFiltered(entries, filtered, text), [entries, filtered, text]);
 
   const clear = () => startOver(NO_FILTER);
-  return { query, today, found, unmatched, text, setText, fieldKey, filter, setFilter, clear };
+  return { query, today, result, text, setText, fieldKey, filter, setFilter, clear };
 }

@@ -6,21 +6,23 @@ import { useReloadOnReturn } from '../../hooks/useFreshWorkspace';
 import { useLinkParam } from '../../hooks/useLinkParam';
 import { usePortfolioSearch } from '../../hooks/usePortfolioSearch';
 import { useSelection } from '../../hooks/useSelection';
-import { activeFilters } from '../../services/portfolio/search';
+import { activeFilters, NO_FILTER } from '../../services/portfolio/search';
 import { Hero, LastSynced, List, Notice, QueryView, Screen } from '../common';
 import KeepFilter from '../offline/KeepFilter';
 import KeepProgress from '../offline/KeepProgress';
 import { Button, Callout, IconButton, Row } from '../ui';
 import ActiveFilters from './ActiveFilters';
 import FilterSheet from './FilterSheet';
+import NotShown from './NotShown';
 import SelectionBar from './SelectionBar';
 import SkuRow from './SkuRow';
 import SkuSearch from './SkuSearch';
 
 const SkuList = ({ openId, onOpen }) => {
   const { t } = useTranslation('portfolio');
-  const { query, today, found, unmatched, text, setText, fieldKey, filter, setFilter, clear } =
+  const { query, today, result, text, setText, fieldKey, filter, setFilter, clear } =
     usePortfolioSearch();
+  const found = result.skus;
   const selection = useSelection();
   const [filtering, setFiltering] = useState(false);
   const list = useRef(null);
@@ -96,12 +98,7 @@ const SkuList = ({ openId, onOpen }) => {
           <>
             <ActiveFilters filter={filter} onChange={setFilter} />
             {selection.ids && !text && <Callout message={t('listed.tip')} />}
-            {unmatched.length > 0 && (
-              <Callout
-                tone="warning"
-                message={t('listed.unmatched', { codes: unmatched.join(', ') })}
-              />
-            )}
+            <NotShown {...result} onClearFilter={() => setFilter(NO_FILTER)} />
             <KeepFilter filter={filter} entries={query.data?.entries} today={today} />
             <KeepProgress quiet />
             <LastSynced query={query} />
@@ -109,13 +106,14 @@ const SkuList = ({ openId, onOpen }) => {
         }
         empty={
           <QueryView query={query} rows={5}>
-            {() => nothing}
+            {() => result.hidden.length === 0 && nothing}
           </QueryView>
         }
         renderItem={({ item }) => (
           <SkuRow
             sku={item}
             today={today}
+            search={text}
             open={item.id === openId}
             ticked={selection.ids?.has(item.id)}
             onPress={selection.ids ? selection.toggle : onOpen}

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLargeText } from '../../hooks/useLayout';
+import { matchedSources } from '../../services/portfolio/search';
 import { Card, Chip, Column, GradeChip, Icon, Row, Text } from '../ui';
 import DocChip from './DocChip';
 
@@ -14,11 +15,12 @@ function marketsIn({ markets }) {
 }
 
 /** `ticked` is undefined outside selection mode. */
-const SkuRow = ({ sku, today, open, ticked, onPress, onLongPress }) => {
+const SkuRow = ({ sku, today, search, open, ticked, onPress, onLongPress }) => {
   const { t } = useTranslation('portfolio');
   const selecting = ticked !== undefined;
   const largeText = useLargeText();
   const lines = largeText ? undefined : 2;
+  const sources = search ? matchedSources(sku, search) : [];
   const grade = <GradeChip grade={sku.grade} />;
   return (
     <Card
@@ -38,6 +40,11 @@ const SkuRow = ({ sku, today, open, ticked, onPress, onLongPress }) => {
           <Text color="secondary" numberOfLines={lines}>
             {[sku.code, marketsIn(sku)].filter(Boolean).join(' · ')}
           </Text>
+          {sources.length > 0 && (
+            <Text variant="caption" color="secondary" numberOfLines={lines}>
+              {t('foundBy', { sources: sources.join(' · ') })}
+            </Text>
+          )}
         </Column>
         {selecting && (
           <Icon

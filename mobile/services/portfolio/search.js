@@ -2,14 +2,26 @@ import { advisoryTest } from '@packaging-tracker/rules/advisories';
 import { docStateOn } from '@packaging-tracker/rules/doc-state';
 import { fold, searchWordsOf } from '@packaging-tracker/rules/search';
 
+// Fewer digits than this turn up inside unrelated GTINs by chance.
+const PART_OF_GTIN = /^\d{7,}$/;
+// Among more matches than this, looking for the phrase costs more time than the order is worth.
+const MOST_RANKED = 3000;
+
+const sourcesOf = ({ suppliers = [], partCodes = [] }) => [...suppliers, ...partCodes];
+
 /** A SKU with what searching and sorting need, worked out once rather than at each keystroke. */
 export function toEntry(sku) {
   const code = fold(sku.code);
+  const own = `${code} ${fold(sku.name)}`;
+  const sources = fold(sourcesOf(sku).join(' '));
   const urgency = (sku.grade === 'NR' ? 0 : 2) + (sku.hasGaps ? 0 : 1);
   return {
     sku,
     code,
-    text: `${code} ${fold(sku.name)} ${sku.gtins.join(' ')}`,
+    // Its code and name, then its suppliers and part codes, then its GTINs.
+    text: [own, sources, sku.gtins.join(' ')].join('\n'),
+    ownLength: own.length,
+    gtinsAt: own.length + sources.length + 2,
     // Padded, so that SKU-9 comes before SKU-10.
     order: `${urgency}${code.replace(/\d+/g, (digits) => digits.padStart(16, '0'))} ${sku.code}`,
   };
@@ -18,16 +30,76 @@ export function toEntry(sku) {
 /** NR first, then SKUs with gaps, then by code. */
 export const inListOrder = (a, b) => (a.order < b.order ? -1 : 1);
 
-/** The SKUs that hold every word of `text`. One whose code is the whole text comes first. */
+const isLetterOrDigit = (sign) => (sign >= '0' && sign <= '9') || (sign >= 'a' && sign <= 'z');
+
+/** Whether the code or name has the phrase as whole words: "500 ml", but not "1500 ml". */
+function hasPhrase({ text, ownLength }, phrase) {
+  let at = text.indexOf(phrase);
+  for (; at >= 0 && at < ownLength; at = text.indexOf(phrase, at + 1)) {
+    if (!isLetterOrDigit(text[at - 1]) && !isLetterOrDigit(text[at + phrase.length])) return true;
+  }
+  return false;
+}
+
+function phraseFirst(entries, phrase) {
+  if (entries.length > MOST_RANKED) return entries;
+  const [first, rest] = [[], []];
+  entries.forEach((entry) => (hasPhrase(entry, phrase) ? first : rest).push(entry));
+  return first.concat(rest);
+}
+
+const skuOf = (entry) => entry.sku;
+
+/** Those of the matches so far that also hold `word`. `direct` ones have it in their code or name. */
+function withWord(matches, word) {
+  const mayBeGtin = PART_OF_GTIN.test(word);
+  const direct = [];
+  const indirect = [];
+  const sortInto = (ifOwn) => (entry) => {
+    const at = entry.text.indexOf(word);
+    if (at < 0 || (at >= entry.gtinsAt && !mayBeGtin)) return;
+    (at < entry.ownLength ? ifOwn : indirect).push(entry);
+  };
+  matches.direct.forEach(sortInto(direct));
+  matches.indirect.forEach(sortInto(indirect));
+  return { word, direct, indirect };
+}
+
+// For each list, the matches after each word of its last search. A keystroke changes only the last
+// word, so it costs one pass, however many words stand before it.
+const lastSearches = new WeakMap();
+
+function matchesOf(entries, words) {
+  const last = lastSearches.get(entries) ?? [];
+  const changedAt = words.findIndex((word, index) => last[index]?.word !== word);
+  const stages = last.slice(0, changedAt < 0 ? words.length : changedAt);
+  let matches = stages[stages.length - 1] ?? { direct: entries, indirect: [] };
+  for (const word of words.slice(stages.length)) stages.push((matches = withWord(matches, word)));
+  lastSearches.set(entries, stages);
+  return matches;
+}
+
+/**
+ * The SKUs that hold every word of `text`, best first: the one with that code, those with the
+ * phrase in their code or name, those with its words there, and those found only by a supplier,
+ * part code or GTIN.
+ */
 export function search(entries, text) {
-  const wanted = fold(text).trim();
-  let found = entries;
-  for (const word of searchWordsOf(text))
-    found = found.filter((entry) => entry.text.includes(word));
-  const skus = found.map((entry) => entry.sku);
-  const exact = wanted ? found.findIndex((entry) => entry.code === wanted) : -1;
-  if (exact > 0) skus.unshift(...skus.splice(exact, 1));
-  return skus;
+  const words = searchWordsOf(text);
+  if (words.length === 0) return entries.map(skuOf);
+  const phrase = words.join(' ');
+  const { direct, indirect } = matchesOf(entries, words);
+  const ranked = phraseFirst(direct, phrase).concat(indirect);
+  const exact = ranked.findIndex((entry) => entry.code === phrase);
+  if (exact > 0) ranked.unshift(...ranked.splice(exact, 1));
+  return ranked.map(skuOf);
+}
+
+/** The suppliers and part codes by which `text` found a SKU whose code and name don't match it. */
+export function matchedSources(sku, text) {
+  const own = fold(`${sku.code} ${sku.name}`);
+  const words = searchWordsOf(text).filter((word) => !own.includes(word));
+  return sourcesOf(sku).filter((source) => words.some((word) => fold(source).includes(word)));
 }
 
 /**
@@ -62,6 +134,19 @@ export function find(entries, text) {
   if (listed?.unmatched.length === 0) return listed;
   const skus = search(entries, text);
   return (skus.length === 0 && listed) || { skus, unmatched: [] };
+}
+
+/**
+ * The same among the `filtered` entries. Where something is not found there, `hidden` has the SKUs
+ * that only the filter keeps out.
+ */
+export function findFiltered(entries, filtered, text) {
+  const found = find(filtered, text);
+  const complete = found.skus.length > 0 && found.unmatched.length === 0;
+  if (complete || filtered === entries || !text.trim()) return { ...found, hidden: [] };
+  const shown = new Set(found.skus);
+  const { skus, unmatched } = find(entries, text);
+  return { skus: found.skus, unmatched, hidden: skus.filter((sku) => !shown.has(sku)) };
 }
 
 /** Within grades, DoC states and markets any value may match; every flag must. */
