@@ -53,6 +53,26 @@ describeInBrowser('the portfolio', ({ server, open }) => {
     await screenshots(page, 'filtered', ['phone']);
   });
 
+  it('says which pasted codes the filter hides', async () => {
+    const path = 'portfolio?show=has-gaps';
+    const page = await open(await server.workspace(SMALL_PORTFOLIO), { path });
+    await button(page, 'Remove filter: Has gaps').waitFor();
+    await page.getByRole('searchbox').fill('SKU-11, SKU-12, SKU-99');
+    await see(page, 'Hidden by the filter: SKU-12');
+    await see(page, /^No match for: SKU-99$/);
+    await screenshots(page, 'hidden-by-filter', ['phone']);
+    await button(page, 'Remove the filter').click();
+    await listShows(page, ['SKU-12', 'SKU-11']);
+  });
+
+  it('shows how many of a component a pack has', async () => {
+    const components = [{ name: 'Can', material: 'Aluminium', weightG: 13.5, quantity: 6 }];
+    const user = await server.workspace([{ code: 'SKU-6', name: 'Six-pack', components }]);
+    const page = await open(user, { path: 'portfolio' });
+    await row(page, 'Six-pack').click();
+    await see(page, 'Aluminium · 6 × 13.5 g');
+  });
+
   it('opens filtered from each advisory on Home', async () => {
     const page = await open(await server.workspace(SMALL_PORTFOLIO));
     const advisories = [

@@ -8,7 +8,9 @@ export function useNow() {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const renew = () => setNow(Date.now());
-    const timer = setTimeout(renew, MINUTE - (now % MINUTE));
+    // A hidden screen's timers are stopped, so its minute may have turned long ago.
+    const untilNextMinute = now - (now % MINUTE) + MINUTE - Date.now();
+    const timer = setTimeout(renew, Math.min(Math.max(untilNextMinute, 0), MINUTE));
     const subscription = AppState.addEventListener('change', renew);
     return () => {
       clearTimeout(timer);

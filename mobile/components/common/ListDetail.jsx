@@ -15,7 +15,14 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRightWidth: 1,
     borderRightColor: colors.border,
   },
-  hidden: { display: 'none' },
+  // It keeps its size: a list that has none draws every row to fill it, and loses its place.
+  listCovered: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0,
+    pointerEvents: 'none',
+    ...Platform.select({ web: { visibility: 'hidden' } }),
+  },
   placeholder: { flex: 1, justifyContent: 'center' },
 }));
 
@@ -43,7 +50,8 @@ const ListDetail = ({ list, detail, placeholder, onClose }) => {
     <View style={styles.panes}>
       <View
         testID="list-pane"
-        style={[beside ? styles.listBeside : styles.fill, covering && styles.hidden]}
+        aria-hidden={covering}
+        style={[beside ? styles.listBeside : styles.fill, covering && styles.listCovered]}
       >
         {list}
       </View>

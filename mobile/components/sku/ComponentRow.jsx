@@ -27,8 +27,16 @@ const ComponentRow = ({ sku, component, linked, ...props }) => {
   const { name, material, weightG, supplierName, partCode, missingFields } = component;
   const hasGap = missingFields.length > 0;
   const weight = weightG != null && t('sku.grams', { weight: format.number(weightG) });
+  const { quantity, weightShare } = component;
+  const count = (quantity ?? 1) !== 1 && format.number(quantity);
+  const amount =
+    count && weight
+      ? `${count} × ${weight}`
+      : weight || (count && t('sku.quantity', { quantity: count }));
+  const share =
+    (weightShare ?? 100) !== 100 && t('sku.share', { share: format.percent(weightShare) });
   const lines = [
-    [material, weight],
+    [material, amount, share],
     [supplierName, partCode],
   ].map((facts) => facts.filter(Boolean).join(' · '));
 

@@ -27,6 +27,7 @@ const Card = ({ title, subtitle, icon, right, variant, selected, style, children
   return (
     <Surface
       style={[styles.standard, styles[variant], selected && styles.selected, style]}
+      aria-current={selected && props['aria-checked'] === undefined ? true : undefined}
       {...props}
     >
       {title ? (
