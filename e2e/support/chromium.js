@@ -5,12 +5,13 @@ import { chromium } from 'playwright-core';
 // The headless shell draws no windows of its own, which halves the work of a test.
 const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
-export const chromiumPath =
-  process.env.CHROMIUM_PATH ??
+export const findProgram = (names) =>
   (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((folder) => NAMES.map((name) => path.join(folder, name)))
+    .flatMap((folder) => names.map((name) => path.join(folder, name)))
     .find(existsSync);
+
+export const chromiumPath = process.env.CHROMIUM_PATH ?? findProgram(NAMES);
 
 export const launchChromium = (args = []) =>
   chromium.launch({ executablePath: chromiumPath, args });
