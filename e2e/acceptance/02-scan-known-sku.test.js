@@ -7,6 +7,7 @@ import { button, describeInBrowser, see } from '../support/index.js';
 const LABELS = [
   ['QR code', 'qrcode', 'SKU-1042'],
   ['EAN-13', 'ean13', GTIN.slice(1)],
+  ['GS1 DataBar', 'databaromni', `(01)${GTIN}`],
   ['GS1 DataMatrix', 'gs1datamatrix', `(01)${GTIN}(10)LOT7(21)A12`],
 ];
 

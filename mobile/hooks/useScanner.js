@@ -18,8 +18,9 @@ export const openScannedSku = ({ id }, typed) =>
 export const scanNext = (by) => router.replace({ pathname: '/scan', params: { by } });
 
 /**
- * Turns readings into one result a scan. A single match opens its SKU. Otherwise `result.status`
- * is asking, several (with `skus`) or missed (with `read`, and `checked`: server, device or null).
+ * Turns readings into one result a scan. A single, certain match opens its SKU. Otherwise
+ * `result.status` is asking, choice (with `skus` and `certain`) or missed (with `read`, and
+ * `checked`: server, device or null).
  */
 export function useScanner() {
   const portfolio = usePortfolio();
@@ -38,7 +39,7 @@ export function useScanner() {
   }
   useEffect(() => restart, []);
 
-  function settle(matches, miss) {
+  function settle({ skus: matches, certain }, miss) {
     scan.current.latched = true;
     clearTimeout(scan.current.timer);
     if (matches.length === 0) {
@@ -46,25 +47,28 @@ export function useScanner() {
       return setResult({ status: 'missed', ...miss });
     }
     haptics.success();
-    if (matches.length === 1) openScannedSku(matches[0], scan.current.typed);
-    else setResult({ status: 'several', skus: matches });
+    if (certain && matches.length === 1) openScannedSku(matches[0], scan.current.typed);
+    else setResult({ status: 'choice', skus: matches, certain });
   }
 
   async function askServer(readings) {
     const asking = scan.current;
     asking.latched = true;
     setResult({ status: 'asking' });
-    const matches = await matchOnServer(readings);
+    const match = await matchOnServer(readings);
     if (scan.current !== asking) return;
-    const checked = matches ? 'server' : latestIndex.current ? 'device' : null;
-    settle(matches ?? [], { read: describeReading(readings[0]), checked });
+    const checked = match ? 'server' : latestIndex.current ? 'device' : null;
+    settle(match ?? matchOnDevice(latestIndex.current, readings), {
+      read: describeReading(readings[0]),
+      checked,
+    });
   }
 
   function onReading(reading) {
     const current = scan.current;
     if (current.latched) return;
-    const matches = matchOnDevice(latestIndex.current, reading);
-    if (matches.length > 0) return settle(matches);
+    const match = matchOnDevice(latestIndex.current, [reading]);
+    if (match.certain) return settle(match);
     if (current.misses.size < MAX_MISSES) current.misses.set(reading.payload, reading);
     current.timer ??= setTimeout(() => askServer([...current.misses.values()]), KEEP_READING_MS);
   }
@@ -73,8 +77,8 @@ export function useScanner() {
     restart();
     scan.current.typed = true;
     const reading = { payload, symbology: 'manual' };
-    const matches = matchOnDevice(latestIndex.current, reading);
-    return matches.length > 0 ? settle(matches) : askServer([reading]);
+    const match = matchOnDevice(latestIndex.current, [reading]);
+    return match.certain ? settle(match) : askServer([reading]);
   }
 
   function reset() {

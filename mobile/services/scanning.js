@@ -1,8 +1,10 @@
-import { indexSkus, matchLabel } from '@packaging-tracker/rules/labels/match';
+import { findLabel, indexSkus } from '@packaging-tracker/rules/labels/match';
 import { MAX_LABEL_LENGTH, parseLabel } from '@packaging-tracker/rules/labels/parse';
 
 import { isOnline } from '../stores/connection';
 import { documents } from './api/documents';
+
+const NO_MATCH = { skus: [], certain: false };
 
 const indexes = new WeakMap();
 
@@ -12,16 +14,20 @@ export function indexOf(skus) {
   return indexes.get(skus);
 }
 
-export const matchOnDevice = (index, { payload, symbology }) =>
-  index ? matchLabel(index, payload, symbology) : [];
+const best = (matches) =>
+  matches.find(({ certain }) => certain) ?? matches.find(({ skus }) => skus.length > 0) ?? NO_MATCH;
 
-/** The SKUs that the server finds for the first reading that has any; null if it can't be asked. */
+/** The best `{ skus, certain }` that any of the readings gives. */
+export const matchOnDevice = (index, readings) =>
+  best(index ? readings.map(({ payload, symbology }) => findLabel(index, payload, symbology)) : []);
+
+/** The same from the server, or null if it can't be asked. */
 export async function matchOnServer(readings) {
   if (!isOnline()) return null;
   const ask = ({ payload, symbology }) =>
     documents.lookUp({ payload: payload.slice(0, MAX_LABEL_LENGTH), symbology });
   try {
-    return (await Promise.all(readings.map(ask))).find((skus) => skus.length > 0) ?? [];
+    return best(await Promise.all(readings.map(ask)));
   } catch {
     return null;
   }
@@ -29,6 +35,10 @@ export async function matchOnServer(readings) {
 
 /** What was read, fit to show: control characters become spaces. */
 export function describeReading({ payload, symbology }) {
-  const { text, gtin } = parseLabel(payload, symbology);
-  return { text: Array.from(text, (letter) => (letter < ' ' ? ' ' : letter)).join(''), gtin };
+  const { text, gtin, containedGtin, wrongCheckDigit } = parseLabel(payload, symbology);
+  return {
+    text: Array.from(text, (letter) => (letter < ' ' ? ' ' : letter)).join(''),
+    gtin: gtin ?? containedGtin,
+    mistyped: wrongCheckDigit && symbology === 'manual',
+  };
 }

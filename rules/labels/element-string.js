@@ -11,21 +11,37 @@ const FIXED_LENGTHS = new Map([
   ...['31', '32', '33', '34', '35', '36'].map((prefix) => [prefix, 10]),
 ]);
 
-/** The digits of the GTIN field in a GS1 element string, raw or bracketed, or null. */
-export function gtinInElementString(text) {
-  if (text.startsWith('(')) {
-    return /\(01\)(\d+)(?:\(|$)/.exec(text.replace(/\s/g, ''))?.[1] ?? null;
+// The product's GTIN, that of the goods on a pallet, and the maker's own product code.
+const WANTED = ['01', '02', '240'];
+
+function bracketedFields(text) {
+  const fields = text.matchAll(/\(\s*(\d{2,4})\s*\)((?:(?!\(\s*\d{2,4}\s*\)).)*)/g);
+  return Array.from(fields, ([, key, value]) => [
+    key,
+    key === '240' ? value.trim() : value.replace(/\s/g, ''),
+  ]);
+}
+
+/** The fields up to a separator. One of variable length takes the rest. */
+function fieldsOfRun(run) {
+  const fields = [];
+  for (let position = 0; ;) {
+    const prefix = run.slice(position, position + 2);
+    const length = FIXED_LENGTHS.get(prefix);
+    const field = run.slice(position, position + length);
+    if (field.length !== length || !/^\d+$/.test(field))
+      return [...fields, [run.slice(position, position + 3), run.slice(position + 3)]];
+    fields.push([prefix, field.slice(2)]);
+    position += length;
   }
-  for (const run of text.split(GROUP_SEPARATOR)) {
-    let position = 0;
-    for (;;) {
-      const prefix = run.slice(position, position + 2);
-      const length = FIXED_LENGTHS.get(prefix);
-      const field = run.slice(position, position + length);
-      if (field.length !== length || !/^\d+$/.test(field)) break;
-      if (prefix === '01') return field.slice(2);
-      position += length;
-    }
-  }
-  return null;
+}
+
+/** The identifying fields of a GS1 element string, raw or bracketed, by application identifier. */
+export function readElementString(text) {
+  const fields = text.startsWith('(')
+    ? bracketedFields(text)
+    : text.split(GROUP_SEPARATOR).flatMap(fieldsOfRun);
+  return Object.fromEntries(
+    fields.filter(([key, value]) => WANTED.includes(key) && value).reverse(),
+  );
 }

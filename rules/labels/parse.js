@@ -1,6 +1,7 @@
 import { toGtin14 } from '../gtin.js';
-import { gtinsInDigitalLink, splitWebAddress } from './digital-link.js';
-import { gtinInElementString } from './element-string.js';
+import { splitWebAddress } from './address.js';
+import { gtinsInDigitalLink, productCodeInDigitalLink } from './digital-link.js';
+import { readElementString } from './element-string.js';
 import { retailCodeReadings } from './retail-code.js';
 
 /** The most that a QR code can hold. */
@@ -26,33 +27,39 @@ function trimPadding(text) {
 const symbologyName = (symbology) =>
   String(symbology).toLowerCase().split('.').pop().replace(/[-_ ]/g, '');
 
-function readings(text, symbology) {
-  const address = splitWebAddress(text);
-  if (address) return gtinsInDigitalLink(address);
-  if (!/^[\d ]+$/.test(text)) {
-    return [gtinInElementString(text.replace(SEPARATOR_STAND_INS, '\u001d'))];
-  }
+const RETAIL_SYMBOLOGIES = ['ean13', 'ean8', 'upca', 'upce'];
+
+const validGtins = (numbers) => [...new Set(numbers.map(toGtin14).filter(Boolean))];
+
+function identifiersIn(text, symbology) {
   // People type the digits in the groups that are printed under the bars.
-  const digits = text.replace(/ /g, '');
-  const isRetailCode = symbology === 'ean13' || symbology === 'upca';
-  return [
-    ...retailCodeReadings(digits, symbology),
-    isRetailCode ? null : gtinInElementString(digits),
-  ];
+  const digits = /^[\d ]+$/.test(text) ? text.replace(/ /g, '') : null;
+  const retail = digits ? validGtins(retailCodeReadings(digits, symbology)) : [];
+  const fields =
+    digits && (RETAIL_SYMBOLOGIES.includes(symbology) || retail.length > 0)
+      ? {}
+      : readElementString(digits ?? text.replace(SEPARATOR_STAND_INS, '\u001d'));
+  const address = !fields['01'] && splitWebAddress(text);
+  return {
+    gtins: address
+      ? validGtins(gtinsInDigitalLink(address)).slice(0, 1)
+      : validGtins([...retail, fields['01']]),
+    containedGtin: toGtin14(fields['02']),
+    productCode: address ? productCodeInDigitalLink(address) : (fields['240'] ?? null),
+    wrongCheckDigit: retail.length === 0 && /^(\d{8}|\d{12,14})$/.test(digits),
+  };
 }
 
 /**
  * Reads whatever a camera, a hardware scanner or a person gives. `text` is the payload without
  * the scanner's additions. `gtins` has two entries only where eight digits are valid both as an
- * EAN-8 and as a UPC-E, and the symbology does not say which.
+ * EAN-8 and as a UPC-E, and the symbology does not say which. `containedGtin` is a pallet label's
+ * (02), and `productCode` the maker's (240).
  */
 export function parseLabel(payload, symbology) {
   const scanned = trimPadding(String(payload ?? '').slice(0, MAX_LABEL_LENGTH));
   const identifier = SYMBOLOGY_IDENTIFIER.exec(scanned)?.[0] ?? '';
   const text = trimPadding(scanned.slice(identifier.length));
-  const found = readings(text, IDENTIFIED_SYMBOLOGIES[identifier] ?? symbologyName(symbology))
-    .map((digits) => (/^\d+$/.test(digits) ? toGtin14(digits) : null))
-    .filter(Boolean);
-  const gtins = [...new Set(splitWebAddress(text) ? found.slice(0, 1) : found)];
-  return { text, gtin: gtins[0] ?? null, gtins };
+  const found = identifiersIn(text, IDENTIFIED_SYMBOLOGIES[identifier] ?? symbologyName(symbology));
+  return { text, gtin: found.gtins[0] ?? null, ...found };
 }

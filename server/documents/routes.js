@@ -1,7 +1,16 @@
 import { MAX_DETAIL_SKUS, MAX_SIZED_SKUS } from '@packaging-tracker/rules/documents/limits';
 import { MAX_LABEL_LENGTH } from '@packaging-tracker/rules/labels/parse';
 import { sendDownload } from '../platform/download.js';
-import { arrayOf, id, idParams, integer, listOf, object, textUpTo } from '../platform/schemas.js';
+import {
+  arrayOf,
+  flag,
+  id,
+  idParams,
+  integer,
+  listOf,
+  object,
+  textUpTo,
+} from '../platform/schemas.js';
 import { skuDetailSchema, skuSchema } from '../core/skus/schemas.js';
 import { PDF } from './inspect-file.js';
 import { lookUpLabel } from '../core/skus/lookup.js';
@@ -17,11 +26,12 @@ export default async function routes(app, context) {
     querystring: object({ payload: textUpTo(MAX_LABEL_LENGTH), symbology: textUpTo(50) }, [
       'payload',
     ]),
-    response: { 200: listOf(skuSchema) },
+    response: { 200: listOf(skuSchema, { certain: flag }) },
   };
-  app.get('/skus/lookup', { schema: lookup }, async ({ caller, query }) =>
-    onePage(await lookUpLabel(context, caller.workspace, query)),
-  );
+  app.get('/skus/lookup', { schema: lookup }, async ({ caller, query }) => {
+    const { skus, certain } = await lookUpLabel(context, caller.workspace, query);
+    return { ...onePage(skus), certain };
+  });
 
   const details = {
     summary: 'Many SKUs in full, to keep offline. Unknown ids are left out',

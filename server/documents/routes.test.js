@@ -29,6 +29,20 @@ describeOnBoth('looking up a label', (engine) => {
     assert.deepEqual(await codes(GTIN, stranger), []);
     assert.equal((await user.get('/skus/lookup')).status, 400);
   });
+
+  test('an address is found with tracking, and a weighed item is only a candidate', async () => {
+    const user = await server.workspace([
+      { code: 'TUB', name: 'Tub', qrPayload: 'https://brand.example/p?id=1' },
+      { code: 'BRIE', name: 'Brie', gtins: ['02112345000008'] },
+    ]);
+    for (const [payload, code, certain] of [
+      ['brand.example/p?id=1&utm_source=pack#top', 'TUB', true],
+      ['2112345678900', 'BRIE', false],
+    ]) {
+      const { body } = await user.get(`/skus/lookup?${new URLSearchParams({ payload })}`);
+      assert.deepEqual([body.items.map((sku) => sku.code), body.certain], [[code], certain]);
+    }
+  });
 });
 
 describeOnBoth('keeping SKUs offline', (engine) => {

@@ -7,14 +7,16 @@ import { Notice } from '../common';
 import SkuRow from '../portfolio/SkuRow';
 import { Button, Callout, Card, Column, DetailRow, Text } from '../ui';
 
-const Choice = ({ skus, typed, onRetry }) => {
+const Choice = ({ skus, certain, typed, onRetry }) => {
   const { t } = useTranslation('scanner');
   const today = useToday();
   const open = (sku) => openScannedSku(sku, typed);
   return (
     <Column>
-      <Text variant="heading">{t('several.title', { count: skus.length })}</Text>
-      <Text color="secondary">{t('several.message')}</Text>
+      <Text variant="heading">
+        {certain ? t('several.title', { count: skus.length }) : t('uncertain.title')}
+      </Text>
+      <Text color="secondary">{t(certain ? 'several.message' : 'uncertain.message')}</Text>
       {skus.map((sku) => (
         <SkuRow key={sku.id} sku={sku} today={today} onPress={open} onLongPress={open} />
       ))}
@@ -23,16 +25,20 @@ const Choice = ({ skus, typed, onRetry }) => {
   );
 };
 
+function keysOfMiss({ mistyped }, checked) {
+  if (mistyped) return ['mistyped.title', 'mistyped.message'];
+  return checked ? ['missed.title', `missed.${checked}`] : ['unchecked.title', 'unchecked.message'];
+}
+
 /** What was read stays text: an address on a label is never opened. */
-const ScanResult = ({ result: { skus, read, checked }, syncedAt, typed, onRetry }) => {
+const ScanResult = ({ result: { skus, certain, read, checked }, syncedAt, typed, onRetry }) => {
   const { t } = useTranslation('scanner');
   const format = useFormat();
-  if (skus) return <Choice skus={skus} typed={typed} onRetry={onRetry} />;
+  if (skus) return <Choice skus={skus} certain={certain} typed={typed} onRetry={onRetry} />;
 
-  const title = t(checked ? 'missed.title' : 'unchecked.title');
-  const message = t(checked ? `missed.${checked}` : 'unchecked.message', {
-    when: format.moment(syncedAt),
-  });
+  const [title, message] = keysOfMiss(read, checked).map((key) =>
+    t(key, { when: format.moment(syncedAt) }),
+  );
   const details = (
     <>
       <Card>

@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { notificationAsync } from 'expo-haptics';
 import { router, useIsFocused } from 'expo-router';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, TextInput } from 'react-native';
 
 import { queryClient } from '../../services/queries';
 import { useConnectionStore } from '../../stores/connection';
@@ -80,11 +80,32 @@ it('keeps reading after a code that matches nothing', async () => {
 });
 
 it('asks the server about a SKU that the device doesn’t have yet', async () => {
-  lookUp.mockReturnValue({ items: [{ id: 'new' }] });
+  lookUp.mockReturnValue({ items: [{ id: 'new' }], certain: true });
   await show();
   scan(UNKNOWN, UNKNOWN);
   await pause(2000);
   expect([opened(), lookUp.mock.calls.length]).toEqual([['new'], 1]);
+});
+
+it('lets a person confirm a SKU that the label only suggests', async () => {
+  await show();
+  act(() => useConnectionStore.setState({ hasNetwork: false }));
+  scan({ type: 'code128', data: `(01)0${UNKNOWN.data}(240)${JAR.code}` });
+  await pause(2000);
+  screen.getByText('Is this the SKU?');
+  expect(opened()).toEqual([]);
+  fireEvent.press(screen.getByText(JAR.name));
+  expect(opened()).toEqual(['jar']);
+});
+
+it('says that a number with a wrong check digit looks mistyped', async () => {
+  TextInput.prototype.setSelection = jest.fn();
+  await show();
+  fireEvent.press(screen.getByRole('button', { name: 'Enter a code' }));
+  fireEvent.changeText(screen.getByLabelText('SKU code or barcode'), '036000291453');
+  fireEvent.press(screen.getByRole('button', { name: 'Find the SKU' }));
+  await pause(2000);
+  screen.getByText('This number looks mistyped');
 });
 
 it('says offline that only the device’s list was checked, and scans again', async () => {

@@ -7,8 +7,13 @@ export const documents = {
   skuDetails: async (ids, options) => (await api.post('/skus/details', { ids }, options)).items,
   offlineSize: (skuIds) => api.post('/offline-size', { skuIds }),
   history: (skuId, cursor) => api.get(`/skus/${skuId}/history`, { params: { cursor } }),
-  lookUp: async (reading) =>
-    (await api.get('/skus/lookup', { params: reading, timeout: LOOK_UP_MS })).items,
+  async lookUp(reading) {
+    const { items, certain } = await api.get('/skus/lookup', {
+      params: reading,
+      timeout: LOOK_UP_MS,
+    });
+    return { skus: items, certain };
+  },
 };
 
 export const downloadRoutes = {

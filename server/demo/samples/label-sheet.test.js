@@ -36,7 +36,7 @@ it("every code on the demo's label sheet opens the SKU that it stands under", as
 
   const opened = [];
   for (const { text: payload, format: symbology } of await scanPages(sheet)) {
-    const skus = await lookUpLabel(context, { id }, { payload, symbology });
+    const { skus } = await lookUpLabel(context, { id }, { payload, symbology });
     opened.push(skus.map(({ code }) => code).join() || `nothing: ${payload}`);
   }
 
