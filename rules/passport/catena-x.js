@@ -2,8 +2,27 @@ import { isRecord, isText, summariseMeasure } from './outline.js';
 
 const isNumber = (value) => typeof value === 'number';
 
+/** Early versions wrap a value that has two possible forms as `{ left }` or `{ right }`. */
+function eitherValue(value) {
+  const [side, ...others] = isRecord(value) ? Object.keys(value) : [];
+  return others.length === 0 && ['left', 'right'].includes(side) ? eitherValue(value[side]) : value;
+}
+
+/** `lifeValue` and `lifeUnit` read as one measure. */
+function joinUnits(record, wording) {
+  for (const [key, unit] of Object.entries(record)) {
+    const valueKey = key.replace(/Unit$/, 'Value');
+    if (valueKey === key || !isText(unit) || !isNumber(record[valueKey])) continue;
+    record[valueKey] = wording.measure(record[valueKey], unit);
+    delete record[key];
+  }
+}
+
 function tidy(original, wording) {
-  const record = { ...original };
+  const record = Object.fromEntries(
+    Object.entries(original).map(([key, value]) => [key, eitherValue(value)]),
+  );
+  joinUnits(record, wording);
   if (record.applicable === true && 'content' in record) delete record.applicable;
   for (const key of ['recycled', 'renewable']) {
     if (isNumber(record[key])) record[key] = wording.measure(record[key], '%');
@@ -54,9 +73,12 @@ const unwrap = (value) => (value?.applicable === true && value.content ? value.c
 
 function divide(data) {
   const {
+    typology,
+    composition,
+    compliances,
     identification,
     characteristics,
-    materials,
+    materials = composition,
     sustainability,
     operation,
     commercial,
@@ -66,24 +88,31 @@ function divide(data) {
     additionalData,
     ...other
   } = data;
-  const { materialComposition, substancesOfConcern, ...otherMaterials } = isRecord(materials)
+  const isDivided = materials?.materialComposition || materials?.substancesOfConcern;
+  const { materialComposition, substancesOfConcern, ...otherMaterials } = isDivided
     ? materials
     : { materialComposition: materials };
+  const type = identification.type ?? identification.partTypeInformation;
   return {
-    title: identification.type?.nameAtManufacturer,
+    title: type?.nameAtManufacturer ?? typology?.shortName,
     sections: {
-      product: identification,
+      product: { ...(typology && { typology }), ...identification },
       characteristics,
       materials: unwrap(materialComposition),
       substances: unwrap(substancesOfConcern),
       sustainability,
+      conformity: compliances,
       operators: operation,
       commercial,
       handling,
       sources,
       passport: metadata,
       additional: additionalData,
-      other: { ...otherMaterials, ...other },
+      other: {
+        ...otherMaterials,
+        ...(materials !== composition && composition && { composition }),
+        ...other,
+      },
     },
   };
 }
@@ -91,7 +120,9 @@ function divide(data) {
 /** The generic passport model of Catena-X. */
 export const catenaX = {
   name: 'catena-x',
-  fits: (data) => isText(data.metadata?.passportIdentifier) && isRecord(data.identification),
+  fits: (data) =>
+    isRecord(data.identification) &&
+    (isText(data.metadata?.passportIdentifier) || Boolean(data.metadata?.economicOperator)),
   divide,
   tidy,
   summarise,

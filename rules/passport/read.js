@@ -1,5 +1,6 @@
 import { catenaX } from './catena-x.js';
 import { isRecord, isText, outliner, summariseMeasure } from './outline.js';
+import { splitMachinery } from './machinery.js';
 import { isBranch, parsePassport } from './parse.js';
 import { untp } from './untp.js';
 import { passportWording } from './wording.js';
@@ -30,10 +31,11 @@ function divideAnyJson(data, wording) {
 /**
  * A JSON passport as `{ layout, title, sections: [{ title, rows: [{ depth, label, value }] }] }`,
  * all plain text in the given language. A row with no value heads the deeper rows that follow,
- * and one with no label is an item of a list.
+ * and one with no label is an item of a list. `technical` is one more section, of what only a
+ * program needs.
  */
 export function readPassport(text, { language, t }) {
-  const data = parsePassport(text);
+  const { content: data, machinery } = splitMachinery(parsePassport(text));
   const wording = passportWording({ language, t });
   const standard = STANDARDS.find((layout) => layout.fits(data));
   const layout = standard ?? ANY_JSON;
@@ -47,5 +49,9 @@ export function readPassport(text, { language, t }) {
     sections: parts
       .map(([heading, content]) => ({ title: heading, rows: rowsOf(content) }))
       .filter(({ rows }) => rows.length > 0),
+    technical: {
+      title: wording.section('technical'),
+      rows: outliner(ANY_JSON, wording)(machinery),
+    },
   };
 }

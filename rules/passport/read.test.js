@@ -56,6 +56,44 @@ test('a Catena-X substance shows its concentration with its unit', () => {
   assert.ok(lines(passport).includes(' Concentration: 4 ppm'));
 });
 
+test('an early UNTP passport reads as the others do, with its machinery set aside', () => {
+  const passport = read({
+    '@context': ['https://www.w3.org/2018/credentials/v1'],
+    type: ['VerifiableCredential', 'ProductPassportCredential'],
+    render: [{ template: '<div style="color: red">{{name}}</div>' }],
+    proof: { jws: 'aB'.repeat(300) },
+    credentialSubject: {
+      product: {
+        modelName: 'Jar',
+        image: `data:image/png;base64,${'iVBOR'.repeat(100)}`,
+        description: '<p>Clear &amp; <b>light</b></p>',
+        materialsProvenance: [{ name: 'Glass' }],
+      },
+    },
+  });
+  assert.deepEqual(lines(passport), [
+    ...['# Product', 'Model name: Jar', 'Image: Embedded file (see the original)'],
+    ...['Description: Clear & light', '# Materials', 'Glass'],
+  ]);
+  assert.match(lines({ sections: [passport.technical] }).join(), /w3\.org.*Render.*Proof/);
+});
+
+test('other versions of Catena-X lose their wrappers, and keep their units', () => {
+  const passport = read({
+    typology: { shortName: 'Tray' },
+    metadata: { economicOperator: { left: { id: 'BPNL1' } } },
+    identification: {},
+    characteristics: { lifeValue: 1, lifeUnit: 'unit:year', warrantyUnit: 'unit:day' },
+    sustainability: { cO2FootprintTotal: 2, totalCO2e: 3 },
+  });
+  assert.deepEqual([passport.layout, passport.title], ['catena-x', 'Tray']);
+  assert.deepEqual(lines(passport).slice(3), [
+    ...['# Characteristics', 'Life value: 1 year', 'Warranty unit: days'],
+    ...['# Sustainability', 'CO₂ footprint total: 2', 'Total CO₂e: 3'],
+    ...['# About this passport', 'Economic operator', ' Identifier: BPNL1'],
+  ]);
+});
+
 test('any other JSON is an outline, with long numbers intact', () => {
   const json = '\ufeff{"pallet_no":340123450000000018,"tags":["a","b"],"parts":[{"g":1},{"g":2}]}';
   assert.deepEqual(lines(readPassport(json, english)), [

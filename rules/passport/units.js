@@ -22,8 +22,16 @@ const UNITS = {
   kWh: ['KWH', 'kilowattHour'],
   MJ: ['3B', 'megajoule'],
   h: ['HUR', 'hour'],
-  d: ['DAY', 'day'],
+  W: ['WTT', 'watt'],
+  V: ['VLT', 'volt'],
+  Ah: ['AMH', 'ampereHour'],
+  day: ['DAY'],
+  month: ['MON'],
+  year: ['ANN'],
 };
+
+/** Units that have no symbol in common use, and are written in the reader's language. */
+export const SPANS = ['day', 'month', 'year'];
 
 const SYMBOLS = new Map(
   Object.entries(UNITS).flatMap(([symbol, names]) => names.map((name) => [name, symbol])),

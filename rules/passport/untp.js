@@ -12,14 +12,18 @@ const FRACTIONS = [
   'accuracy',
 ];
 
-// Linked-data plumbing and signatures, which tell a reader nothing.
-const MACHINE_FIELDS = ['@context', 'linkType', 'schemeID', 'renderMethod', 'proof'];
+// Addresses of vocabularies, which repeat what the name beside them says.
+const MACHINE_FIELDS = ['linkType', 'schemeID'];
 
 // Early versions of the standard spell these fields differently.
 const CURRENT_NAMES = new Map([
   ['recyecledContent', 'recycledContent'],
   ['recycledAmount', 'recycledMassFraction'],
   ['conformityDeclarations', 'conformityClaim'],
+  ['conformityClaims', 'conformityClaim'],
+  ['conformityInformation', 'conformityClaim'],
+  ['materialProvenance', 'materialsProvenance'],
+  ['issuanceDate', 'issueDate'],
   ['declaredValues', 'declaredValue'],
   ['thresholdValues', 'thresholdValue'],
   ['otherIdentifiers', 'issuerAlsoKnownAs'],
@@ -66,42 +70,52 @@ function summarise(record, wording) {
   return { value: wording.text(name), rest };
 }
 
+const TOPICS = {
+  dimensions: 'dimensions',
+  materials: 'materialsProvenance',
+  circularity: 'circularityScorecard',
+  emissions: 'emissionsScorecard',
+  conformity: 'conformityClaim',
+  traceability: 'traceabilityInformation',
+};
+
 function divide(data) {
-  const { credentialSubject, ...credential } = data;
-  const {
-    product,
-    materialsProvenance,
-    circularityScorecard,
-    emissionsScorecard,
-    conformityClaim,
-    traceabilityInformation,
-    ...subject
-  } = withCurrentNames(credentialSubject);
-  // Before version 0.6 the subject is the product itself.
-  const [described, other] = isRecord(product) ? [product, subject] : [{ product, ...subject }];
-  if (described.product === undefined) delete described.product;
-  const { dimensions, name, ...identity } = described;
+  const { credentialSubject, ...credential } = isRecord(data.credentialSubject)
+    ? data
+    : { credentialSubject: data };
+  const subject = withCurrentNames(credentialSubject);
+  // In some versions the subject is the product itself, and in some the product holds the topics.
+  const { product, ...beside } = isRecord(subject.product) ? subject : { product: subject };
+  const [described, other] = [withCurrentNames(product), beside];
+  const take = (key) => {
+    const holder = key in other ? other : described;
+    const value = holder[key];
+    delete holder[key];
+    return value;
+  };
+  const topics = Object.entries(TOPICS).map(([section, key]) => [section, take(key)]);
+  const { name, ...identity } = described;
   return {
-    title: name,
+    title: name ?? described.modelName,
     sections: {
       product: name === undefined ? identity : { name, ...identity },
-      dimensions,
-      materials: materialsProvenance,
-      circularity: circularityScorecard,
-      emissions: emissionsScorecard,
-      conformity: conformityClaim,
-      traceability: traceabilityInformation,
+      ...Object.fromEntries(topics),
       passport: credential,
       other,
     },
   };
 }
 
+const namesPassport = (record) =>
+  [record?.type].flat().some((type) => isText(type) && type.includes('ProductPassport'));
+
 /** The UN Transparency Protocol's passport: a verifiable credential about a product. */
 export const untp = {
   name: 'untp',
   fits: (data) =>
-    [data.type].flat().includes('DigitalProductPassport') && isRecord(data.credentialSubject),
+    isRecord(data.credentialSubject)
+      ? [data, data.credentialSubject].some(namesPassport)
+      : namesPassport(data) && isRecord(data.product),
   divide,
   tidy,
   summarise,

@@ -1,9 +1,9 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePassport } from '../../hooks/usePassport';
 import { List } from '../common';
-import { Card, Chip, Column, Skeleton, Text } from '../ui';
+import { Button, Card, Chip, Column, Skeleton, Text } from '../ui';
 import CannotShow from './CannotShow';
 import PassportRow from './PassportRow';
 
@@ -32,7 +32,12 @@ const renderCard = ({ item: { title, rows } }) => (
 const PassportReader = ({ file, path }) => {
   const { t } = useTranslation('viewer');
   const { data: passport, error } = usePassport(path);
-  const cards = useMemo(() => toCards(passport?.sections ?? []), [passport]);
+  const [unfolded, setUnfolded] = useState(false);
+  const cards = useMemo(
+    () =>
+      passport ? toCards([...passport.sections, ...(unfolded ? [passport.technical] : [])]) : [],
+    [passport, unfolded],
+  );
   if (error || passport?.sections.length === 0) return <CannotShow file={file} />;
 
   const header = passport && (
@@ -41,8 +46,23 @@ const PassportReader = ({ file, path }) => {
       <Chip tone="info" icon="passport" label={t(`passport.${passport.layout}`)} />
     </Column>
   );
+  const footer = passport?.technical.rows.length > 0 && (
+    <Button
+      variant="quiet"
+      icon={unfolded ? 'chevron-up' : 'chevron-down'}
+      title={t(unfolded ? 'passport.hideTechnical' : 'passport.showTechnical')}
+      onPress={() => setUnfolded(!unfolded)}
+    />
+  );
   return (
-    <List tabIndex={0} data={cards} renderItem={renderCard} header={header} empty={<Skeleton />} />
+    <List
+      tabIndex={0}
+      data={cards}
+      renderItem={renderCard}
+      header={header}
+      footer={footer}
+      empty={<Skeleton />}
+    />
   );
 };
 
