@@ -43,7 +43,7 @@ export async function invite(context, { workspaceId, role, by, language = 'en', 
     await endInvitations(locked, { workspaceId, email });
     const letter = invitationLetter({ language, workspace, by, role, url, expiresAt });
     const mailId = isMailed
-      ? await queueMail(locked, { to: email, ...letter }, { topic: id })
+      ? await queueMail(locked, { to: email, ...letter }, { topic: id, workspaceId, urgent: true })
       : null;
     await storeLink(trx, { ...row, email, workspaceId, role, authorId: by?.id ?? null, mailId });
     await noteActivity(locked, { workspaceId, by, kind: 'invited', email, role });
@@ -58,7 +58,7 @@ export const listInvitations = ({ db }, workspaceId) =>
     .selectFrom('accountLinks')
     .leftJoin('mails', 'mails.id', 'mailId')
     .select(['accountLinks.id', 'email', 'role', 'expiresAt', 'status'])
-    .where('workspaceId', '=', workspaceId)
+    .where('accountLinks.workspaceId', '=', workspaceId)
     .orderBy('email')
     .execute();
 

@@ -28,7 +28,11 @@ export async function askForReset(context, { language, ...given }, address) {
   await inTransaction(context, async (inner) => {
     for (const limit of mailLimits(email, address)) await spend(inner, limit);
     if (await findUser(inner.db, email))
-      await storeLink(inner.db, { ...row, email, mailId: await queueMail(inner, letter) });
+      await storeLink(inner.db, {
+        ...row,
+        email,
+        mailId: await queueMail(inner, letter, { urgent: true }),
+      });
   });
   sendSoon(context);
 }

@@ -2,6 +2,8 @@ import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import backofficeRoutes from '../backoffice/routes.js';
 import { installSandbox } from '../sandbox/routes.js';
+import { WEBSITE_JOBS } from '../website/jobs.js';
+import websiteRoutes from '../website/routes.js';
 import { serveBrowserApp } from './browser-app.js';
 import { installErrorReplies } from './error-replies.js';
 import { serveFiles } from './file-route.js';
@@ -42,8 +44,8 @@ export async function buildServer(context) {
   serveFiles(app, context);
   await serveBrowserApp(app);
   // Each in its own scope, so that a feature's body parsers and hooks reach no other.
-  for (const routes of [...context.hooks.routes, backofficeRoutes])
+  for (const routes of [...context.hooks.routes, backofficeRoutes, websiteRoutes])
     await app.register(async (scope) => routes(scope, context));
-  context.jobs.register(context.hooks.jobs);
+  context.jobs.register([...context.hooks.jobs, ...WEBSITE_JOBS]);
   return app;
 }

@@ -1,17 +1,7 @@
-import { InputError, notFound, outageOf, Refusal, tooLarge } from '../platform/errors.js';
+import { badInput, notFound, refusalFor } from '../platform/errors.js';
 import { pickLanguage, translator } from '../platform/i18n.js';
 
 const MOST_NESTING = 32;
-
-const badInput = (cause) => new Refusal(400, 'common:errors.bad_input', { values: { cause } });
-
-function refusalFor(error, request) {
-  if (error instanceof Refusal || error instanceof InputError) return error;
-  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') return tooLarge(request.routeOptions.bodyLimit);
-  if (error.statusCode === 404) return notFound();
-  if (error.statusCode >= 400 && error.statusCode < 500) return badInput(error.message);
-  return outageOf(error) ?? new Refusal(500, 'common:errors.internal');
-}
 
 /** PostgreSQL cannot store or compare the NUL character, and no honest text holds one. */
 function checkValue(value, depth = 1) {

@@ -11,6 +11,14 @@ const PUBLIC = [
   'GET /app',
   'GET /app/*',
   'GET /health',
+  'GET /manage',
+  'GET /manage/',
+  'GET /manage/*',
+  'GET /manage/forgot-password',
+  'GET /manage/invitation/:token',
+  'GET /manage/reset/:token',
+  'GET /manage/setup/:token',
+  'GET /manage/sign-in',
   'GET /openapi.json',
   'GET /shared/:token',
   'GET /shared/:token/all.zip',
@@ -21,6 +29,11 @@ const PUBLIC = [
   'POST /auth/login',
   'POST /auth/logout',
   'POST /auth/refresh',
+  'POST /manage/forgot-password',
+  'POST /manage/invitation/:token',
+  'POST /manage/reset/:token',
+  'POST /manage/setup/:token',
+  'POST /manage/sign-in',
   'POST /sandbox/clock',
   'POST /sandbox/faults',
   'POST /shared/stop/:token',
@@ -36,8 +49,10 @@ describeOnBoth('every route', (engine) => {
   before(async () => {
     ({ admin: owner, ids } = await furnishedWorkspace(server));
     stranger = await server.workspace();
+    // The website's routes take a cookie, and are walked in website/guard.test.js.
     closed = server.routes.filter(
-      (route) => !PUBLIC.includes(nameOf(route)) && route.method !== 'HEAD',
+      (route) =>
+        !PUBLIC.includes(nameOf(route)) && route.method !== 'HEAD' && route.access !== 'cookie',
     );
   });
 

@@ -53,3 +53,15 @@ export function outageOf(error) {
   }
   return null;
 }
+
+export const badInput = (cause) =>
+  new Refusal(400, 'common:errors.bad_input', { values: { cause } });
+
+/** What to tell the sender of a request that failed with `error`. */
+export function refusalFor(error, request) {
+  if (error instanceof Refusal || error instanceof InputError) return error;
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') return tooLarge(request.routeOptions.bodyLimit);
+  if (error.statusCode === 404) return notFound();
+  if (error.statusCode >= 400 && error.statusCode < 500) return badInput(error.message);
+  return outageOf(error) ?? new Refusal(500, 'common:errors.internal');
+}

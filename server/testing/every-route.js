@@ -6,12 +6,12 @@ import { addDocuments, skuByCode } from './documents.js';
 import { workspaceWithCap } from './requests.js';
 import { startServer } from './server.js';
 
-/** Like `useServer`, with `routes`: `{ method, url, access }` for each, hidden ones included. */
+/** Like `useServer`, with `routes`: `{ method, url, access, action }` for each, hidden ones included. */
 export function useServerWithRoutes(options) {
   const server = { routes: [] };
   const collect = ({ fastify }) =>
-    fastify.addHook('onRoute', ({ method, url, config: { access = 'workspace' } = {} }) => {
-      server.routes.push(...[method].flat().map((each) => ({ method: each, url, access })));
+    fastify.addHook('onRoute', ({ method, url, config: { access = 'workspace', action } = {} }) => {
+      server.routes.push(...[method].flat().map((each) => ({ method: each, url, access, action })));
     });
   before(async () => {
     subscribe('fastify.initialization', collect);
