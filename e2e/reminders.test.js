@@ -87,6 +87,63 @@ describeInBrowser('reminders', ({ server, open }) => {
     assert.deepEqual(titles, ['Call the mill']);
   });
 
+  it('says when the lead time has passed, and offers a linked deadline’s date', async () => {
+    const { page, user } = await openReminders('granted');
+    await page.getByRole('radio', { name: '15 minutes before' }).click();
+    await see(page, 'It rings at the lead time');
+    await page.getByRole('radio', { name: '1 day before' }).click();
+    await see(page, 'That lead time has already passed');
+
+    await button(page, 'Link a deadline').click();
+    await page.getByRole('button', { name: /Harmonised material label/ }).click();
+    await screenshots(page, 'reminder-deadline');
+    await page.getByRole('button', { name: /^Use the deadline’s date/ }).click();
+    await see(page, 'It rings at the lead time');
+    await save(page);
+    const { date } = (await user.all('/deadlines')).find(({ id }) => id === 'material-label');
+    assert.equal((await user.all('/reminders'))[0].fireAt.slice(0, 10), date);
+  });
+
+  it('changes only what was edited, from a list that is out of date', async () => {
+    const { page, user } = await openReminders('granted');
+    await save(page);
+    await page.getByRole('button', { name: /Call the mill/ }).click();
+    await page.getByLabel('Time', { exact: true }).fill('15:00');
+    const [{ id }] = await user.all('/reminders');
+    const elsewhere = { title: 'Call the printer', leadMinutes: 60, deadlineId: 'material-label' };
+    const { body } = await user.patch(`/reminders/${id}`, elsewhere);
+    await save(page);
+    assert.deepEqual(await user.all('/reminders'), [
+      { ...body, fireAt: '2027-06-15T13:00:00.000Z' },
+    ]);
+  });
+
+  it('follows what is added and deleted elsewhere while the app is open', async () => {
+    const { page, user } = await openReminders('granted');
+    await save(page);
+    await see(page, 'Call the mill');
+    const [{ id, fireAt }] = await user.all('/reminders');
+    await user.delete(`/reminders/${id}`);
+    await user.post('/reminders', { title: 'Call the printer', fireAt });
+    await page.clock.fastForward(2 * MINUTE);
+    await see(page, 'Call the printer');
+    await page.clock.fastForward(60 * MINUTE);
+    await page.waitForFunction(() => window.notices.length > 0);
+    assert.deepEqual(await noticeTitles(page), ['Call the printer']);
+  });
+
+  it('waits for a busy server, and saves by itself', async () => {
+    const { page, user } = await openReminders('granted');
+    const busy = { status: 503, json: { code: 'busy', message: 'Busy.' } };
+    const isSave = (route) => route.request().method() === 'POST';
+    let refusals = 1;
+    await page.route(`${server.url}/reminders`, (route) =>
+      isSave(route) && refusals-- > 0 ? route.fulfill(busy) : route.continue(),
+    );
+    await save(page);
+    assert.equal((await user.all('/reminders')).length, 1);
+  });
+
   it('no longer rings after sign-out', async () => {
     const { page } = await openReminders('granted');
     await save(page);

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { setArchived } from '../server/core/skus/archive.js';
 import { importVolumes } from '../server/imports/import-volumes.js';
 import { csvFile } from '../server/testing/table-files.js';
 import { filesOnDevice, inDialog, receive } from './support/documents.js';
-import { button, describeInBrowser, screenshots, see } from './support/index.js';
+import { button, describeInBrowser, screenshots, see, storedText } from './support/index.js';
 
 const jar = { name: 'Jar', materialCategory: 1, weightG: 150 };
 const SHEET = 'EPR worksheet: Germany, 2026';
@@ -53,4 +54,30 @@ describeInBrowser('reports', ({ server, open }) => {
       );
     },
   );
+
+  it('shows and shares the earlier copy, marked as old, until a new edition arrives', async () => {
+    const sku = (code) => ({ code, name: code, markets: ['DE'], components: [jar] });
+    const user = await server.workspace([sku('FIRST'), sku('SECOND')]);
+    const page = await open(user, { path: 'report' });
+    const [earlier] = await user.all('/reports');
+    while (!new RegExp(`editions.*${earlier.fileKey}`).test(await storedText(page)));
+
+    await setArchived(server.context, user.workspaceId, ['SECOND'], true);
+    await page.route('**/files/*', async (route) => {
+      await page.context().setOffline(true);
+      await route.abort();
+    });
+    await page.reload();
+    await see(page, 'This is an earlier edition');
+    await page.locator('canvas').first().waitFor();
+    await page.waitForFunction(() => !navigator.onLine);
+    await screenshots(page, 'report-earlier');
+    await button(page, 'Share').click();
+    await see(page, 'This copy is out of date');
+    assert.equal((await receive(page, inDialog(page, 'Share anyway'))).bytes.length, earlier.bytes);
+
+    await page.unrouteAll();
+    await page.context().setOffline(false);
+    await page.getByText('This is an earlier edition').waitFor({ state: 'detached' });
+  });
 });

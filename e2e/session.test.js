@@ -23,6 +23,7 @@ function sessionTests({ server, open }) {
   it('says what is wrong with a sign-in, and keeps what was typed', async () => {
     const { email } = await server.workspace();
     const page = await open(null);
+    await see(page, `Server: ${server.url}`);
     await screenshots(page, 'sign-in', ['small', 'phone', 'tablet']);
     await button(page, 'Sign in').click();
     await see(page, 'Enter your email address.');
@@ -79,6 +80,8 @@ function sessionTests({ server, open }) {
     await see(page, /^5 SKUs$/);
     await removeMember(server.context, user);
     await openTab(page, 'Home');
+    await see(page, 'You were removed from Orchard Foods');
+    await button(page, 'Close').click();
     await see(page, /A workspace must be created on the website/);
     await screenshots(page, 'no-workspace', ['phone']);
     await page.reload();

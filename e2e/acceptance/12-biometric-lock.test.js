@@ -8,6 +8,7 @@ import {
   see,
   shown,
   signIn,
+  storedText,
 } from '../support/index.js';
 import { addAuthenticator, stayAway } from '../support/lock.js';
 import { SMALL_PORTFOLIO } from '../support/records.js';
@@ -49,6 +50,23 @@ describeInBrowser('acceptance 12: biometric lock', ({ server, open }) => {
     await see(page, 'Coffee pouch');
     assert.equal(await page.getByRole('searchbox').inputValue(), 'coffee');
     assert.equal(await page.getByLabel('Title').inputValue(), 'Half a thought');
+  });
+
+  it('opens the last screen after a cold start, which on a phone is at the app’s root', async () => {
+    const { page, user } = await openWithLock();
+    const { id } = (await user.all('/skus')).find(({ code }) => code === 'SKU-12');
+    await button(page, 'Back').click();
+    await openTab(page, 'Portfolio');
+    await shown(page, 'Coffee pouch').click();
+    const heading = page.getByRole('heading', { name: 'Coffee pouch', exact: true });
+    await heading.waitFor();
+    while (!new RegExp(`last-screen.{0,100}${id}`).test(await storedText(page)));
+
+    await page.goto('./');
+    await button(page, 'Unlock').click();
+    await heading.waitFor();
+    await button(page, 'Back').click();
+    await page.getByTestId('next-step').waitFor();
   });
 
   it('holds a deep link at a cold start, and offers the passcode after 3 failures', async () => {

@@ -17,14 +17,18 @@ export async function openPhotos({ server, open }, options) {
   await see(page, 'No photos yet');
   const stored = async () => (await user.get(`/skus/${id}`)).body.photos;
   const imageOf = async ({ fileKey }) => sharp((await user.get(`/files/${fileKey}`)).body);
-  return { page, stored, imageOf };
+  return { page, user, stored, imageOf };
 }
 
-export async function addFromLibrary(page, file) {
+export async function pickFromLibrary(page, file) {
   await button(page, 'Add photo').click();
   const choosing = page.waitForEvent('filechooser');
   await button(page, 'Choose from library').click();
   await (await choosing).setFiles(file);
+}
+
+export async function addFromLibrary(page, file) {
+  await pickFromLibrary(page, file);
   await page.getByLabel('Caption (optional)').fill('Front label');
   await button(page, 'Save photo').click();
 }

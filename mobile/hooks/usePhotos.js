@@ -8,13 +8,14 @@ import { files } from '../services/device/files';
 import { keys } from '../services/keys';
 import { dropWhere, usePhotoQueues } from '../services/photos/queue';
 import { startSending, useUploadStore } from '../services/photos/sender';
+import { userScope } from '../services/scope';
 import { useUser } from './useAccount';
 import { useServerAction } from './useServerData';
 import { useWorkspace } from './useWorkspace';
 
 export { pickPhoto, takePhoto } from '../services/device/photoPicker';
 export { removePhotoScraps } from '../services/device/photoScraps';
-export { dropPhoto, queuePhoto, retryPhoto } from '../services/photos/queue';
+export { deleteUnsentPhoto, queuePhoto, retryPhoto } from '../services/photos/queue';
 
 export const openPhotoForm = ({ id, code }) =>
   router.push({ pathname: '/add-photo', params: { sku: id, code } });
@@ -24,18 +25,25 @@ export function usePhotoSender() {
   useEffect(() => (userId ? startSending(userId) : undefined), [userId]);
 }
 
+const useQueue = () => {
+  const scope = userScope(useUser()?.id);
+  return usePhotoQueues((queues) => queues[scope]) ?? [];
+};
+
 /** The user's photos that are only on this device, from all their workspaces, newest first. */
-export function useUnsentPhotos() {
-  const userId = useUser()?.id;
-  return [...(usePhotoQueues((queues) => queues[userId]) ?? [])].reverse();
-}
+export const useUnsentPhotos = () =>
+  useQueue()
+    .filter(({ deleted }) => !deleted)
+    .reverse();
 
 /** How much of a photo has gone, from 0 to 1, while it is being sent. */
 export const useSentShare = ({ id }) =>
   useUploadStore(({ upload }) => (upload?.id === id ? upload.sent : undefined));
 
 /** A SKU's photos, newest first, and whether the user can add another. */
-export function usePhotos({ id: skuId, photos: uploaded = [] } = {}) {
+export function usePhotos({ id: skuId, photos: stored = [] } = {}) {
+  const deletions = useQueue().filter(({ deleted }) => deleted);
+  const uploaded = stored.filter((photo) => !deletions.some(({ id }) => id === photo.id));
   const unsent = useUnsentPhotos().filter(
     (photo) => photo.skuId === skuId && !uploaded.some(({ id }) => id === photo.id),
   );
@@ -50,7 +58,7 @@ export function usePhotos({ id: skuId, photos: uploaded = [] } = {}) {
 export function useDeletePhoto({ id, skuId }) {
   const userId = useUser()?.id;
   async function remove() {
-    // If the reply to its upload was lost, it is still queued, and would come back.
+    // If the reply to its upload was lost, it is still queued, and would show as pending.
     await dropWhere(userId, (photo) => photo.id === id);
     await photos.remove(id);
   }

@@ -2,6 +2,7 @@ import { ringTimes } from '@packaging-tracker/rules/reminders';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 
 import { reminders } from '../services/api/reminders';
 import { push } from '../services/device/push';
@@ -13,7 +14,10 @@ import { useFormat } from './useFormat';
 import { usePermission } from './usePush';
 import { useServerAction, useUserQuery } from './useServerData';
 
-export const useReminders = () => useUserQuery(keys.reminders, reminders.list);
+// A browser rings from a tab that is out of sight too.
+const FOLLOWING = { refetchInterval: 60_000, refetchIntervalInBackground: true };
+
+export const useReminders = (options) => useUserQuery(keys.reminders, reminders.list, options);
 
 /** The device's schedule follows the stored list, which must change even if its reload fails. */
 const replaceStored = (id, ...replacement) =>
@@ -47,21 +51,26 @@ function targetOf({ skuId, workspaceId, deadlineId }) {
     : { targetType: 'reminders' };
 }
 
-/** Keeps the device's schedule equal to the list, and tops it up each time the app comes back. */
+/** Keeps the device's schedule equal to the server's list, and tops it up whenever the app is back. */
 export function useReminderSchedule() {
   const { t } = useTranslation('reminders');
   const format = useFormat();
   const permission = usePermission();
-  const { data, dataUpdatedAt, errorUpdatedAt } = useReminders();
+  const { data } = useReminders(FOLLOWING);
 
   useEffect(() => {
-    if (!data) return;
+    if (!data) return undefined;
     const rings = data.flatMap((reminder) => {
       const body = t('ring', { when: format.moment(reminder.fireAt) });
       const message = { title: reminder.title, body, target: targetOf(reminder) };
       return ringTimes(reminder).map((at) => ({ ...message, id: `${reminder.id}@${at}`, at }));
     });
-    push.schedule(rings).catch(() => toast.error(t('notScheduled')));
-    // Coming back reloads the list, so one of its two times changes, online or not.
-  }, [data, dataUpdatedAt, errorUpdatedAt, permission, format, t]);
+    const schedule = () => push.schedule(rings).catch(() => toast.error(t('notScheduled')));
+    schedule();
+    const returns = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && schedule(),
+    );
+    return () => returns?.remove();
+  }, [data, permission, format, t]);
 }

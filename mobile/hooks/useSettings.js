@@ -38,10 +38,7 @@ export function useSettings() {
       if (pushEnabled) await askPermission();
     }),
 
-    setLanguage: showingFailure(async (locale) => {
-      await chooseLanguage(locale);
-      noteOnAccount({ locale });
-    }),
+    setLanguage: showingFailure(chooseLanguage),
 
     testPush: showingFailure(async () =>
       push.emit({

@@ -6,7 +6,7 @@ import { revokeRetiredTokens } from './api/tokens';
 import { keepProbing } from './api/transport';
 import { watchNetwork } from './device/network';
 import { keepAppOnDevice } from './device/shell';
-import { restoreLanguage } from './language';
+import { restoreLanguage, sendLanguage } from './language';
 import { startLock } from './lock';
 import { restoreSession } from './session';
 import { restoreSettings } from './settings';
@@ -17,7 +17,9 @@ function watchConnection() {
     useConnectionStore.subscribe((state) => setOnline(isOnline(state))),
   );
   useConnectionStore.subscribe((state, before) => {
-    if (isOnline(state) && !isOnline(before)) revokeRetiredTokens();
+    if (!isOnline(state) || isOnline(before)) return;
+    revokeRetiredTokens();
+    sendLanguage();
   });
   watchNetwork((hasNetwork) => useConnectionStore.setState({ hasNetwork, serverAnswers: true }));
   keepProbing();
@@ -30,4 +32,5 @@ export async function startApp() {
   await Promise.all([restoreLanguage(), restoreSettings()]);
   startLock();
   await restoreSession();
+  sendLanguage();
 }

@@ -15,3 +15,6 @@ export const confirm = (question) =>
     };
     useConfirmStore.setState({ question, answer });
   });
+
+/** Tells `{ title, message, icon }` in a dialog, for news that must not be missed. */
+export const inform = (news) => confirm({ ...news, onlyTells: true });

@@ -34,7 +34,11 @@ export async function connectToDemoServer() {
   async function call(url, { method, headers, data }) {
     running += 1;
     try {
-      const outgoing = request(url.replace(serverUrl, address), { method, headers, agent: false });
+      const outgoing = request(url.replace(serverUrl(), address), {
+        method,
+        headers,
+        agent: false,
+      });
       const [reply] = await once(outgoing.end(data), 'response');
       return { status: reply.statusCode, body: await buffer(reply) };
     } finally {

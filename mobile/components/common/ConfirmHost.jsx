@@ -9,13 +9,13 @@ const ConfirmHost = () => {
   const { question, answer } = useConfirmStore();
   if (!question) return null;
 
-  const { title, message, confirmLabel, cancelLabel, destructive, icon } = question;
+  const { title, message, confirmLabel, cancelLabel, destructive, icon, onlyTells } = question;
   const decline = () => answer?.(false);
   return (
     <Dialog
       visible={Boolean(answer)}
       icon={icon ?? (destructive ? 'alert-outline' : 'help')}
-      tone={destructive ? 'danger' : 'success'}
+      tone={destructive ? 'danger' : onlyTells ? 'warning' : 'success'}
       title={title}
       message={message}
       onClose={decline}
@@ -23,10 +23,12 @@ const ConfirmHost = () => {
       <Column gap="sm">
         <Button
           variant={destructive ? 'destructive' : 'primary'}
-          title={confirmLabel}
+          title={onlyTells ? t('close') : confirmLabel}
           onPress={() => answer?.(true)}
         />
-        <Button variant="quiet" title={cancelLabel ?? t('cancel')} onPress={decline} />
+        {!onlyTells && (
+          <Button variant="quiet" title={cancelLabel ?? t('cancel')} onPress={decline} />
+        )}
       </Column>
     </Dialog>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import { makeStyles } from '../../styles';
+import OtherWorkspace from '../session/OtherWorkspace';
 import { Card, Chip, Column, IconTile, Row, Text } from '../ui';
 
 const LOOKS = {
@@ -15,8 +16,7 @@ const useStyles = makeStyles(({ colors }) => ({
   top: { alignItems: 'flex-start' },
 }));
 
-/** `workspaceName` is given for a notification from another workspace than the active one. */
-const NotificationRow = ({ notification, workspaceName, onPress }) => {
+const NotificationRow = ({ notification, onPress }) => {
   const { t } = useTranslation('notifications');
   const styles = useStyles();
   const format = useFormat();
@@ -35,7 +35,7 @@ const NotificationRow = ({ notification, workspaceName, onPress }) => {
               {format.moment(createdAt)}
             </Text>
             {!readAt && <Chip tone="success" label={t('unread')} />}
-            {workspaceName ? <Chip icon="domain" label={workspaceName} /> : null}
+            <OtherWorkspace id={notification.workspaceId} />
           </Row>
         </Column>
       </Row>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { targetOf, useMarkAllRead, useInbox, useUnreadCount } from '../../hooks/useInbox';
 import { useOnline } from '../../hooks/useOnline';
 import { messageOf } from '../../hooks/useServerData';
-import { useWorkspace, useWorkspaces } from '../../hooks/useWorkspace';
 import { openTarget } from '../../stores/pendingTarget';
 import { toast } from '../../stores/toast';
 import { Hero, LastSynced, Notice, PagedList, Screen } from '../common';
@@ -16,8 +15,6 @@ const Notifications = () => {
   const count = useUnreadCount();
   const markAllRead = useMarkAllRead();
   const online = useOnline();
-  const active = useWorkspace();
-  const others = useWorkspaces().data.filter(({ id }) => id !== active.id);
 
   const handleMarkAll = () =>
     markAllRead.mutate(query.data[0].id, { onError: (error) => toast.error(messageOf(error)) });
@@ -45,11 +42,7 @@ const Notifications = () => {
         }
         empty={<Notice icon="bell-outline" title={t('empty.title')} message={t('empty.message')} />}
         renderItem={({ item }) => (
-          <NotificationRow
-            notification={item}
-            workspaceName={others.find(({ id }) => id === item.workspaceId)?.name}
-            onPress={() => openTarget(targetOf(item))}
-          />
+          <NotificationRow notification={item} onPress={() => openTarget(targetOf(item))} />
         )}
       />
     </Screen>

@@ -1,6 +1,6 @@
 import { PHOTO_LIMITS } from '@packaging-tracker/rules/photos';
 import { FormikProvider, useFormik } from 'formik';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
@@ -18,6 +18,7 @@ const { captionLength } = PHOTO_LIMITS;
 const AddPhoto = ({ skuId, skuCode }) => {
   const { t } = useTranslation('photos');
   const [photo, setPhoto] = useState(null);
+  const scroller = useRef(null);
   const form = useFormik({
     initialValues: { caption: '' },
     validationSchema: object({
@@ -36,13 +37,20 @@ const AddPhoto = ({ skuId, skuCode }) => {
     goBack();
   }
 
+  // The caption is the last thing on the page, and its error may lie below the fold.
+  function handleSave() {
+    scroller.current.scrollToEnd({ animated: false });
+    form.submitForm();
+  }
+
   const header = <Hero back title={t('add')} subtitle={skuCode} />;
   if (!photo) return <PhotoSource header={header} onPhoto={setPhoto} />;
   return (
     <FormikProvider value={form}>
       <Screen
         header={header}
-        footer={<Button title={t('save')} busy={form.isSubmitting} onPress={form.submitForm} />}
+        footer={<Button title={t('save')} busy={form.isSubmitting} onPress={handleSave} />}
+        scrollRef={scroller}
       >
         <Picture form="preview" uri={photo.uri} label={t('photo')} />
         <Button

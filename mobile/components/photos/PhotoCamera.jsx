@@ -1,8 +1,8 @@
-import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import StillCamera from '../../services/device/StillCamera';
 import { makeStyles, radius, useTheme } from '../../styles';
 import { Icon, Tappable } from '../ui';
 
@@ -30,7 +30,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
   },
 }));
 
-/** `onShutter` is given the CameraView to take the picture with. */
+/** `onShutter` is given the camera to take the picture with. */
 const PhotoCamera = ({ running, busy, onShutter, onFailure }) => {
   const { t } = useTranslation('photos');
   const styles = useStyles();
@@ -40,7 +40,7 @@ const PhotoCamera = ({ running, busy, onShutter, onFailure }) => {
   return (
     <View style={styles.stage}>
       {running && (
-        <CameraView
+        <StillCamera
           ref={camera}
           facing="back"
           onCameraReady={() => setReady(true)}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLargeText } from '../../hooks/useLayout';
 import { confirm } from '../../stores/confirm';
 import { makeStyles } from '../../styles';
+import OtherWorkspace from '../session/OtherWorkspace';
 import { Card, Chip, Column, IconButton, Row, Text } from '../ui';
 
 const STATES = {
@@ -37,6 +38,7 @@ const PhotoCard = ({ photo, heading, picture, note, onDelete, children }) => {
         {picture}
         <Column gap="xs" style={largeText ? styles.below : styles.beside}>
           {heading ? <Text variant="label">{heading}</Text> : null}
+          <OtherWorkspace id={photo.workspaceId} />
           <Row spread>
             <Chip label={t(photo.state)} {...STATES[photo.state]} />
             {onDelete ? (

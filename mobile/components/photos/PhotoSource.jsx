@@ -12,18 +12,19 @@ import PhotoCamera from './PhotoCamera';
 const PhotoSource = ({ header, onPhoto }) => {
   const { t } = useTranslation('photos');
   const camera = useCameraAccess();
-  const [taking, setTaking] = useState(false);
+  // Where the photo that is being prepared comes from.
+  const [source, setSource] = useState(null);
   const [problem, setProblem] = useState(null);
 
   async function receive(arriving, failure) {
     setProblem(null);
     const photo = await arriving.catch(() => setProblem(failure));
-    setTaking(false);
+    setSource(null);
     if (photo) onPhoto(photo);
   }
 
   function handleShutter(view) {
-    setTaking(true);
+    setSource('camera');
     receive(takePhoto(view), 'notTaken');
   }
 
@@ -33,8 +34,15 @@ const PhotoSource = ({ header, onPhoto }) => {
       <Button
         variant="secondary"
         icon="image-multiple-outline"
-        title={t('library')}
-        onPress={() => receive(pickPhoto(), 'unreadable')}
+        title={t(source === 'library' ? 'preparing' : 'library')}
+        busy={source === 'library'}
+        disabled={source === 'camera'}
+        onPress={() =>
+          receive(
+            pickPhoto(() => setSource('library')),
+            'unreadable',
+          )
+        }
       />
     </>
   );
@@ -45,7 +53,7 @@ const PhotoSource = ({ header, onPhoto }) => {
       ) : (
         <PhotoCamera
           running={camera.status === 'ready'}
-          busy={taking}
+          busy={source !== null}
           onShutter={handleShutter}
           onFailure={camera.fail}
         />

@@ -12,6 +12,8 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.border,
   },
+  // As the server paints it behind a transparent picture.
+  paper: { backgroundColor: 'white' },
   thumbnail: { width: 88, height: 88 },
   preview: { width: '100%', aspectRatio: 4 / 3, maxHeight: 400 },
 }));
@@ -28,7 +30,7 @@ const Picture = ({ uri, label, form = 'thumbnail' }) => {
           accessibilityLabel={label}
           contentFit={form === 'preview' ? 'contain' : 'cover'}
           cachePolicy="none"
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, form === 'thumbnail' && styles.paper]}
         />
       ) : null}
     </View>

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { dropPhoto, retryPhoto, useSentShare, useUnsentUri } from '../../hooks/usePhotos';
+import { deleteUnsentPhoto, retryPhoto, useSentShare, useUnsentUri } from '../../hooks/usePhotos';
+import { messageOf } from '../../hooks/useServerData';
+import { toast } from '../../stores/toast';
 import { Button, Meter } from '../ui';
 import PhotoCard from './PhotoCard';
 import Picture from './Picture';
@@ -18,7 +20,7 @@ const UnsentPhoto = ({ photo, heading }) => {
       heading={heading}
       picture={<Picture uri={uri} label={photo.caption || t('photo')} />}
       note={photo.refusal ?? t(note)}
-      onDelete={() => dropPhoto(photo)}
+      onDelete={() => deleteUnsentPhoto(photo).catch((error) => toast.error(messageOf(error)))}
     >
       {sending && <Meter label={t('sending')} value={sent} />}
       {failed && (

@@ -20,6 +20,7 @@ import {
   Sheet,
   Text,
 } from '../ui';
+import DeadlineDate from './DeadlineDate';
 import { NO_LINK } from './formValues';
 import LinkedRecord from './LinkedRecord';
 
@@ -100,7 +101,7 @@ const LinkField = () => {
         {t('form.link')}
       </Text>
       {value.skuId || value.deadlineId ? (
-        <Row>
+        <Row wrap>
           <LinkedRecord {...value} style={{ alignSelf: 'center' }} />
           <IconButton icon="close" label={t('form.unlink')} onPress={() => setValue(NO_LINK)} />
         </Row>
@@ -116,6 +117,7 @@ const LinkField = () => {
           ))}
         </Row>
       )}
+      <DeadlineDate deadlineId={value.deadlineId} />
       {KINDS.map(({ title, Choices }) => (
         <Sheet
           key={title}

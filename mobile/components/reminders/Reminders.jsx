@@ -9,6 +9,7 @@ import { useReminders } from '../../hooks/useReminders';
 import { Hero, LastSynced, List, Notice, QueryView, Screen } from '../common';
 import PermissionBanner from '../notifications/PermissionBanner';
 import { Button, Card, Chip, Column, Icon, IconTile, Row, Text } from '../ui';
+import ExactAlarmNote from './ExactAlarmNote';
 import { leadLabel } from './leadTimes';
 import LinkedRecord from './LinkedRecord';
 
@@ -17,7 +18,7 @@ const openForm = (id) => router.push({ pathname: '/reminder', params: id ? { id 
 const ReminderRow = ({ reminder, past }) => {
   const { t } = useTranslation('reminders');
   const format = useFormat();
-  const { id, title, fireAt, leadMinutes, skuCode, deadlineId } = reminder;
+  const { id, title, fireAt, leadMinutes, skuCode, workspaceId, deadlineId } = reminder;
   return (
     <Card onPress={() => openForm(id)}>
       <Row gap="md">
@@ -27,7 +28,7 @@ const ReminderRow = ({ reminder, past }) => {
           <Text color="secondary">{format.moment(fireAt)}</Text>
           <Row gap="xs" wrap>
             <Chip label={past ? t('past') : leadLabel(t, leadMinutes)} />
-            <LinkedRecord skuCode={skuCode} deadlineId={deadlineId} />
+            <LinkedRecord skuCode={skuCode} workspaceId={workspaceId} deadlineId={deadlineId} />
           </Row>
         </Column>
         <Icon name="pencil-outline" size={20} />
@@ -69,6 +70,7 @@ const Reminders = () => {
           <>
             <LastSynced query={query} />
             <PermissionBanner message={t('blocked')} />
+            {all.some((reminder) => !isPast(reminder)) && <ExactAlarmNote />}
           </>
         }
         empty={

@@ -2,9 +2,11 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { useLargeText } from '../../hooks/useLayout';
+import { useNow } from '../../hooks/useNow';
 import DateTimeInput from '../../services/device/DateTimeInput';
 import { makeStyles, scaleText } from '../../styles';
-import { ChoiceChip, Column, Row, Text } from '../ui';
+import { Callout, ChoiceChip, Column, Row, Text } from '../ui';
+import { hasLeadPassed } from './formValues';
 import { LEAD_CHOICES, leadLabel } from './leadTimes';
 
 const useStyles = makeStyles(({ colors, radius, space, type }) => ({
@@ -26,6 +28,7 @@ const WhenFields = () => {
   const { t } = useTranslation('reminders');
   const styles = useStyles();
   const { values, errors, setFieldValue } = useFormikContext();
+  const now = useNow();
   const large = useLargeText();
   return (
     <>
@@ -68,7 +71,12 @@ const WhenFields = () => {
             />
           ))}
         </Row>
-        {values.leadMinutes > 0 && <Text color="secondary">{t('form.leadHint')}</Text>}
+        {values.leadMinutes > 0 &&
+          (hasLeadPassed(values, now) ? (
+            <Callout tone="warning" message={t('form.leadPassed')} />
+          ) : (
+            <Text color="secondary">{t('form.leadHint')}</Text>
+          ))}
       </Column>
     </>
   );

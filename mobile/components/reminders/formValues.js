@@ -7,15 +7,23 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { object, string } from 'yup';
 
 const USUAL_HOUR = 9;
+const MINUTE_MS = 60_000;
 
-export const NO_LINK = { skuId: null, skuCode: null, deadlineId: null };
+export const NO_LINK = { skuId: null, skuCode: null, workspaceId: null, deadlineId: null };
 
 /** The form's values for a reminder, or for a new one tomorrow morning. Times are the device's. */
 export function valuesOf(reminder) {
-  const { title = '', leadMinutes = 0, skuId, skuCode, deadlineId } = reminder ?? NO_LINK;
+  const {
+    title = '',
+    leadMinutes = 0,
+    skuId,
+    skuCode,
+    workspaceId,
+    deadlineId,
+  } = reminder ?? NO_LINK;
   const fireAt = reminder?.fireAt ?? setHours(addDays(startOfDay(Date.now()), 1), USUAL_HOUR);
   const [date, time] = format(fireAt, 'yyyy-MM-dd HH:mm').split(' ');
-  return { title, date, time, leadMinutes, link: { skuId, skuCode, deadlineId } };
+  return { title, date, time, leadMinutes, link: { skuId, skuCode, workspaceId, deadlineId } };
 }
 
 const fireAtOf = ({ date, time }) => parseISO(`${date}T${time}`);
@@ -40,10 +48,21 @@ export const schemaFor = (t, reminder) =>
     }),
   });
 
-export const fieldsOf = (values, reminder) => ({
-  title: values.title.trim(),
-  fireAt: keepsTime(values, reminder) ? undefined : fireAtOf(values).toISOString(),
-  leadMinutes: values.leadMinutes,
-  skuId: values.link.skuId,
-  deadlineId: values.link.deadlineId,
-});
+export const hasLeadPassed = (values, now) =>
+  fireAtOf(values) - values.leadMinutes * MINUTE_MS <= now;
+
+/** For an edit, only what the user changed: another device may have changed the rest since. */
+export function fieldsOf(values, reminder) {
+  const { leadMinutes, link } = values;
+  const { skuId, deadlineId } = link;
+  const title = values.title.trim();
+  return {
+    ...(title !== reminder?.title && { title }),
+    ...(!keepsTime(values, reminder) && { fireAt: fireAtOf(values).toISOString() }),
+    ...(leadMinutes !== reminder?.leadMinutes && { leadMinutes }),
+    ...((skuId !== reminder?.skuId || deadlineId !== reminder?.deadlineId) && {
+      skuId,
+      deadlineId,
+    }),
+  };
+}

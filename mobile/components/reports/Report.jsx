@@ -5,6 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { shareReport, useReports } from '../../hooks/useReports';
 import { Notice, QueryView } from '../common';
 import Viewer from '../viewer/Viewer';
+import Baseline from './Baseline';
 import Freshness from './Freshness';
 import Worksheet from './Worksheet';
 
@@ -26,16 +27,14 @@ const Report = () => {
     );
   }
 
-  const frame = {
-    title: report.title,
-    subtitle: t('generated', { date: format.moment(report.generatedAt) }),
-    onShare: () => shareReport(report),
-  };
-  const freshness = <Freshness query={query} />;
-  if (!market) return <Viewer {...frame} file={report} banner={freshness} />;
+  if (!market) return <Baseline report={report} query={query} />;
   return (
-    <Viewer {...frame}>
-      {freshness}
+    <Viewer
+      title={report.title}
+      subtitle={t('generated', { date: format.moment(report.generatedAt) })}
+      onShare={() => shareReport(report)}
+    >
+      <Freshness query={query} />
       <Worksheet report={report} />
     </Viewer>
   );

@@ -1,6 +1,7 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { useServerInvitation } from '../../hooks/useServerInvitation';
 import { useWorkspace, useWorkspaces } from '../../hooks/useWorkspace';
 import { chooseWorkspace } from '../../services/session';
 import { useSessionStore } from '../../stores/session';
@@ -29,6 +30,7 @@ const WorkspaceGate = () => {
 /** Routes exist only past this gate, so a new one is closed by default, and a link waits for it. */
 const SessionGate = () => {
   const status = useSessionStore((state) => state.status);
+  useServerInvitation();
 
   useEffect(() => {
     if (status !== 'starting') hideSplash();

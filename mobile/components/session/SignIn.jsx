@@ -1,19 +1,19 @@
-import { Formik } from 'formik';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { object, string } from 'yup';
 
-import { messageOf } from '../../hooks/useServerData';
-import { signIn } from '../../services/session';
-import { useSessionStore } from '../../stores/session';
+import { publisherLinks, useServer } from '../../hooks/useServer';
 import { makeStyles } from '../../styles';
 import { Hero, Screen } from '../common';
-import { Button, Callout, Column, Icon, IconButton, Text, TextField } from '../ui';
+import { Button, Column, Icon, Row, Text } from '../ui';
+import CredentialsForm from './CredentialsForm';
+import ServerForm from './ServerForm';
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   brand: { alignItems: 'center', paddingBottom: space.xl },
   disc: { padding: space.xl, borderRadius: radius.pill, backgroundColor: colors.heroGlass },
+  centred: { justifyContent: 'center' },
+  host: { flexShrink: 1, minWidth: 0 },
   tagline: { maxWidth: 300 },
   form: { alignSelf: 'center', width: '100%', maxWidth: 420, paddingHorizontal: space.xs },
 }));
@@ -21,19 +21,9 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
 const SignIn = () => {
   const { t } = useTranslation('account');
   const styles = useStyles();
-  const endedByServer = useSessionStore((state) => state.endedByServer);
-  const passwordInput = useRef(null);
-  const [revealed, setRevealed] = useState(false);
-
-  const schema = object({
-    email: string().trim().required(t('signIn.emailRequired')),
-    password: string().required(t('signIn.passwordRequired')),
-  });
-
-  const handleSubmit = async ({ email, password }, { setStatus }) => {
-    setStatus(null);
-    await signIn({ email: email.trim(), password }).catch((error) => setStatus(messageOf(error)));
-  };
+  const { host, canChange } = useServer();
+  // The host whose change was asked for. An invitation may replace it while the form is open.
+  const [replacing, setReplacing] = useState('');
 
   const hero = (
     <Hero form="sheet">
@@ -53,52 +43,40 @@ const SignIn = () => {
 
   return (
     <Screen header={hero} scrollHeader>
-      <Formik
-        initialValues={{ email: '', password: '' }}
-        validationSchema={schema}
-        onSubmit={handleSubmit}
-      >
-        {({ submitForm, isSubmitting, status }) => (
-          <Column gap="lg" style={styles.form}>
-            {endedByServer && !status && <Callout message={t('signIn.sessionEnded')} />}
-            <TextField
-              name="email"
-              label={t('signIn.email')}
-              icon="email-outline"
-              inputMode="email"
-              autoComplete="username"
-              autoCapitalize="none"
-              autoCorrect={false}
-              enterKeyHint="next"
-              onSubmitEditing={() => passwordInput.current.focus()}
-            />
-            <TextField
-              ref={passwordInput}
-              name="password"
-              label={t('signIn.password')}
-              icon="lock-outline"
-              secureTextEntry={!revealed}
-              autoComplete="current-password"
-              autoCapitalize="none"
-              autoCorrect={false}
-              enterKeyHint="go"
-              onSubmitEditing={() => isSubmitting || submitForm()}
-              right={
-                <IconButton
-                  icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-                  label={t(revealed ? 'signIn.hidePassword' : 'signIn.showPassword')}
-                  onPress={() => setRevealed(!revealed)}
+      <Column gap="lg" style={styles.form}>
+        {host === '' || host === replacing ? (
+          <ServerForm host={host} onDone={() => setReplacing('')} />
+        ) : (
+          <>
+            <Row wrap gap="xs" style={styles.centred}>
+              <Text color="secondary" center style={styles.host}>
+                {t('server.current', { host })}
+              </Text>
+              {canChange && (
+                <Button
+                  variant="quiet"
+                  size="small"
+                  title={t('server.change')}
+                  onPress={() => setReplacing(host)}
                 />
-              }
-            />
-            {status ? <Callout tone="danger" message={status} /> : null}
-            <Button title={t('signIn.action')} busy={isSubmitting} onPress={submitForm} />
-            <Text color="secondary" center>
-              {t('signIn.noAccount')}
-            </Text>
-          </Column>
+              )}
+            </Row>
+            <CredentialsForm key={host} />
+          </>
         )}
-      </Formik>
+        <Row wrap style={styles.centred}>
+          {publisherLinks.map(({ name, open }) => (
+            <Button
+              key={name}
+              variant="quiet"
+              size="small"
+              role="link"
+              title={t(`links.${name}`)}
+              onPress={open}
+            />
+          ))}
+        </Row>
+      </Column>
     </Screen>
   );
 };

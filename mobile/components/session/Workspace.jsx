@@ -1,4 +1,5 @@
 import { useFreshWorkspace } from '../../hooks/useFreshWorkspace';
+import { useLastScreen } from '../../hooks/useLastScreen';
 import { usePhotoSender } from '../../hooks/usePhotos';
 import { usePush } from '../../hooks/usePush';
 import { useReminderSchedule } from '../../hooks/useReminders';
@@ -16,11 +17,17 @@ const KeepFresh = () => {
   return null;
 };
 
+const LastScreen = () => {
+  useLastScreen();
+  return null;
+};
+
 /** The app inside one workspace: its routes, and the work that runs whichever route is open. */
 const Workspace = () => (
   <>
     <StackRoutes />
     <KeepFresh />
+    <LastScreen />
     <OfflineKeeper />
     <ShareHost />
   </>

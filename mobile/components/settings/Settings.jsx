@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useSignOut, useUser } from '../../hooks/useAccount';
 import { usePermission } from '../../hooks/usePush';
+import { openAccountPage, publisherLinks, useServer } from '../../hooks/useServer';
 import { useSettings } from '../../hooks/useSettings';
 import { useLiveActivity } from '../../hooks/useWidgets';
 import { useWorkspace, useWorkspaces } from '../../hooks/useWorkspace';
 import { Hero, Screen } from '../common';
 import PermissionBanner from '../notifications/PermissionBanner';
-import { Menu, MenuRow, SwitchRow } from '../ui';
+import { Icon, Menu, MenuRow, SwitchRow } from '../ui';
+
+const LINK_ICONS = { privacy: 'shield-account-outline', support: 'lifebuoy' };
+const OUTSIDE = { role: 'link', tone: 'neutral', right: <Icon name="open-in-new" size={20} /> };
 
 const Settings = () => {
   const { t, i18n } = useTranslation('settings');
@@ -19,6 +23,7 @@ const Settings = () => {
   const workspace = useWorkspace();
   const canSwitch = useWorkspaces().data.length > 1;
   const user = useUser();
+  const { host } = useServer();
   const signOut = useSignOut();
 
   return (
@@ -67,6 +72,24 @@ const Settings = () => {
         )}
       </Menu>
       {pushEnabled && <PermissionBanner message={t('push.blocked')} />}
+      <Menu>
+        <MenuRow
+          {...OUTSIDE}
+          icon="account-key-outline"
+          title={t('account:links.account')}
+          subtitle={host}
+          onPress={() => openAccountPage('account')}
+        />
+        {publisherLinks.map(({ name, open }) => (
+          <MenuRow
+            {...OUTSIDE}
+            key={name}
+            icon={LINK_ICONS[name]}
+            title={t(`account:links.${name}`)}
+            onPress={open}
+          />
+        ))}
+      </Menu>
       <Menu>
         <MenuRow
           icon="domain"

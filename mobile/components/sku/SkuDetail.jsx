@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useScrollTarget } from '../../hooks/useScrollTarget';
 import { useSku } from '../../hooks/useSku';
 import { Hero, LastSynced, Notice, QueryView, Screen } from '../common';
+import UnsentPhotosOf from '../photos/UnsentPhotosOf';
 import SkuRequests from '../requests/SkuRequests';
 import { Callout, IconButton } from '../ui';
 import Components from './Components';
@@ -37,6 +38,7 @@ const SkuDetail = ({ id, componentId, initialTab, scanned }) => {
           title={t('sku.gone.title')}
           message={t('sku.gone.message')}
         />
+        <UnsentPhotosOf skuId={id} />
       </Screen>
     );
   }

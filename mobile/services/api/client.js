@@ -2,6 +2,8 @@ import { useSessionStore } from '../../stores/session';
 import { ApiError } from './errors';
 import { http, send } from './transport';
 
+const BUSY_WAITS_MS = [1000, 2000, 4000, 8000, 15_000, 15_000, 15_000];
+
 let session = null;
 
 /** services/session hands over `{ tokens, onRemoved }` at sign-in, and null at sign-out. */
@@ -26,12 +28,29 @@ http.interceptors.response.use((response) => {
   return http.request({ ...response.config, rejectedToken: accessToken });
 });
 
+/** A POST is safe to repeat when it names its record's `id`, or says that it is `repeatable`. */
+const isRepeatable = ({ method, data, repeatable }) =>
+  repeatable ?? (method === 'post' ? Boolean(data?.id) : method !== 'get');
+
+/** A write waits out a long change to its workspace, such as an import, for about a minute. */
+async function sendWhenFree(config) {
+  for (const wait of isRepeatable(config) ? BUSY_WAITS_MS : []) {
+    try {
+      return await send(config);
+    } catch (error) {
+      if (error.code !== 'busy') throw error;
+    }
+    await new Promise((resolve) => setTimeout(resolve, wait));
+  }
+  return send(config);
+}
+
 async function request(method, url, data, { workspaceId = activeWorkspace(), ...options } = {}) {
   if (!session) throw new ApiError();
   const { tokens, onRemoved } = session;
   const headers = { ...options.headers, ...(workspaceId && { 'X-Workspace-Id': workspaceId }) };
   try {
-    const body = await send({ ...options, method, url, data, headers, tokens });
+    const body = await sendWhenFree({ ...options, method, url, data, headers, tokens });
     if (tokens.isClosed()) throw new ApiError();
     return body;
   } catch (error) {
@@ -40,7 +59,10 @@ async function request(method, url, data, { workspaceId = activeWorkspace(), ...
   }
 }
 
-/** Each gives the reply's body or throws an ApiError. Options are axios's, plus `workspaceId`. */
+/**
+ * Each gives the reply's body or throws an ApiError. Options are axios's, plus `workspaceId`
+ * and `repeatable`.
+ */
 export const api = {
   get: (url, options) => request('get', url, undefined, options),
   post: (url, data = {}, options) => request('post', url, data, options),

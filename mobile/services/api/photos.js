@@ -18,4 +18,7 @@ export const photos = {
     });
   },
   remove: (id) => api.delete(`/photos/${id}`),
+  /** Deletes a photo whose upload may or may not have arrived. */
+  withdraw: ({ id, workspaceId }) =>
+    api.delete(`/photos/${id}`, { workspaceId, params: { unsent: true } }),
 };

@@ -1,9 +1,15 @@
+import { serverUrl } from '../../config/server';
 import { secrets } from '../device/secrets';
 import { ApiError } from './errors';
-import { send } from './transport';
+import { http, send } from './transport';
 
 const CREDENTIAL = 'credential';
 const TO_REVOKE = 'to-revoke';
+
+async function refreshTokenOf(userId) {
+  const { server = serverUrl(), ...stored } = (await secrets.get(CREDENTIAL)) ?? {};
+  return server === serverUrl() && stored.userId === userId ? stored.refreshToken : null;
+}
 
 /**
  * One signed-in period. Its access token lives in memory only. A reply that arrives after `close`
@@ -15,10 +21,9 @@ export function openTokens({ userId, accessToken = null, onRefused }) {
 
   async function renew() {
     // A keychain that is locked throws here, which is a failed call and not a sign-out.
-    const stored = await secrets.get(CREDENTIAL);
-    if (stored?.userId !== userId) throw new ApiError({ status: 401 });
-    const data = { refreshToken: stored.refreshToken };
-    const fresh = await send({ method: 'post', url: '/auth/refresh', data });
+    const refreshToken = await refreshTokenOf(userId);
+    if (!refreshToken) throw new ApiError({ status: 401 });
+    const fresh = await send({ method: 'post', url: '/auth/refresh', data: { refreshToken } });
     if (closed || !fresh.refreshToken) throw new ApiError();
     await saveRefreshToken(userId, fresh.refreshToken);
     accessToken = fresh.accessToken;
@@ -50,28 +55,43 @@ export function openTokens({ userId, accessToken = null, onRefused }) {
 }
 
 export const saveRefreshToken = (userId, refreshToken) =>
-  secrets.set(CREDENTIAL, { userId, refreshToken });
+  secrets.set(CREDENTIAL, { server: serverUrl(), userId, refreshToken });
 
 export const forgetAllTokens = () => Promise.all([CREDENTIAL, TO_REVOKE].map(secrets.remove));
 
-const awaitingRevocation = async () => (await secrets.get(TO_REVOKE)) ?? [];
+/** Each is `{ server, refreshToken }`. Release 1.0 stored the token alone, for its one server. */
+async function awaitingRevocation() {
+  const stored = (await secrets.get(TO_REVOKE)) ?? [];
+  return stored.map((each) => (each.server ? each : { server: serverUrl(), refreshToken: each }));
+}
 
-/** Takes the user's refresh token out of use, and keeps it only until the server has revoked it. */
-export async function retireRefreshToken(userId) {
-  const stored = await secrets.get(CREDENTIAL);
-  if (stored?.userId !== userId) return;
-  await secrets.set(TO_REVOKE, [...(await awaitingRevocation()), stored.refreshToken]);
+const saveAwaiting = (tokens) =>
+  tokens.length > 0 ? secrets.set(TO_REVOKE, tokens) : secrets.remove(TO_REVOKE);
+
+/** Call it before the server changes, so that the next one is never sent this one's tokens. */
+export async function setTokensAside() {
+  await saveAwaiting(await awaitingRevocation());
   await secrets.remove(CREDENTIAL);
 }
 
+/** Takes the user's refresh token out of use, and keeps it only until the server has revoked it. */
+export async function retireRefreshToken(userId) {
+  const refreshToken = await refreshTokenOf(userId);
+  if (!refreshToken) return;
+  await saveAwaiting([...(await awaitingRevocation()), { server: serverUrl(), refreshToken }]);
+  await secrets.remove(CREDENTIAL);
+}
+
+async function revoke({ server, refreshToken }) {
+  const { status } = await http.post('/auth/logout', { refreshToken }, { baseURL: server });
+  // A captive portal's page is a success too.
+  if (status !== 204) return;
+  const waiting = await awaitingRevocation();
+  await saveAwaiting(waiting.filter((each) => each.refreshToken !== refreshToken));
+}
+
+/** One that fails stays listed, and is tried again when the network returns or the app starts. */
 export async function revokeRetiredTokens() {
-  try {
-    for (const refreshToken of await awaitingRevocation()) {
-      await send({ method: 'post', url: '/auth/logout', data: { refreshToken } });
-      const rest = (await awaitingRevocation()).filter((token) => token !== refreshToken);
-      await (rest.length ? secrets.set(TO_REVOKE, rest) : secrets.remove(TO_REVOKE));
-    }
-  } catch {
-    // They stay listed, and are tried again when the network returns or the app next starts.
-  }
+  const waiting = await awaitingRevocation().catch(() => []);
+  for (const token of waiting) await revoke(token).catch(() => {});
 }

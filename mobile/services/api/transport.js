@@ -1,6 +1,6 @@
 import { create, isCancel } from 'axios';
 
-import { serverUrl, serverUrlIsSafe } from '../../config/server';
+import { isSafeAddress, serverUrl, useServerStore } from '../../config/server';
 import { i18n } from '../../localization';
 import { useConnectionStore } from '../../stores/connection';
 import { ApiError, isExplained } from './errors';
@@ -8,7 +8,9 @@ import { ApiError, isExplained } from './errors';
 const TIMEOUT_MS = 20_000;
 const PROBE_MS = 5_000;
 
-export const http = create({ baseURL: serverUrl, timeout: TIMEOUT_MS });
+export const http = create({ baseURL: serverUrl(), timeout: TIMEOUT_MS });
+
+useServerStore.subscribe(({ url }) => (http.defaults.baseURL = url));
 
 const isJson = ({ data }) => typeof data === 'object' && data !== null;
 
@@ -16,7 +18,7 @@ let probing = false;
 
 /** One failed call may be a slow route, so /health decides whether the server is away. */
 async function probeServer() {
-  if (probing) return;
+  if (probing || !serverUrl()) return;
   probing = true;
   const serverAnswers = await http.get('/health', { timeout: PROBE_MS }).then(isJson, () => false);
   probing = false;
@@ -24,7 +26,9 @@ async function probeServer() {
 }
 
 http.interceptors.request.use((config) => {
-  if (!serverUrlIsSafe) throw new ApiError({ message: i18n.t('errors.unsafeServer') });
+  if (!isSafeAddress(config.baseURL, __DEV__)) {
+    throw new ApiError({ message: i18n.t('errors.unsafeServer') });
+  }
   config.headers.set('Accept-Language', i18n.language);
   return config;
 });
@@ -40,14 +44,14 @@ function unreachable() {
  */
 export async function send(config) {
   // A stalled link is noticed long before the timeout, except by calls that set their own.
-  const doubt = config.timeout === undefined && setTimeout(probeServer, PROBE_MS);
+  const stallCheck = config.timeout === undefined && setTimeout(probeServer, PROBE_MS);
   let response;
   try {
     response = await http.request({ ...config, validateStatus: null });
   } catch (error) {
     throw isExplained(error) || isCancel(error) ? error : unreachable();
   } finally {
-    clearTimeout(doubt);
+    clearTimeout(stallCheck);
   }
   const { status, data } = response;
   const succeeded = status >= 200 && status < 300;
@@ -57,6 +61,13 @@ export async function send(config) {
   if (!succeeded) throw new ApiError({ ...data, status });
   return data;
 }
+
+/** Whether one of our servers answers at an address that is not yet the app's. */
+export const answersAt = (baseURL) =>
+  http.get('/health', { baseURL }).then(
+    ({ data }) => typeof data?.sandbox === 'boolean',
+    () => false,
+  );
 
 export const keepProbing = () =>
   setInterval(() => {

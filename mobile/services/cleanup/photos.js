@@ -1,11 +1,11 @@
 import { i18n } from '../../localization';
 import { useSessionStore } from '../../stores/session';
 import { removePhotoScraps } from '../device/photoScraps';
-import { dropWhere, loadQueue } from '../photos/queue';
+import { dropWhere, waitingPhotos } from '../photos/queue';
 
 export default {
   async warning() {
-    const { length: count } = await loadQueue(useSessionStore.getState().user.id);
+    const { length: count } = await waitingPhotos(useSessionStore.getState().user.id);
     return count > 0 ? i18n.t('photos:unsent', { count }) : null;
   },
 

@@ -25,7 +25,7 @@ jest.mock('expo-image-manipulator', () => {
       renderAsync: async () => shared({ width, height, saveAsync }),
     });
   }
-  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
+  return { SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' }, ImageManipulator: { manipulate } };
 });
 
 afterEach(() => expect(mockUnreleased.size).toBe(0));
@@ -45,6 +45,13 @@ it('encodes a small photo afresh without enlarging it, and notes when it was tak
   const before = new Date().toISOString();
   const { uri, takenAt } = await takePhoto({ takePictureAsync: () => ({ uri: '800x600.jpg' }) });
   expect([uri, takenAt >= before]).toEqual(['saved-800x600.jpeg', true]);
+});
+
+it('keeps a picture’s transparency for the server, since JPEG would make it black', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: '4096x2048.png', mimeType: 'image/png', width: 4096 }],
+  });
+  expect((await pickPhoto()).uri).toBe('saved-2048x1024.webp');
 });
 
 it('gives nothing for a cancelled choice', async () => {

@@ -56,5 +56,6 @@ export const storage = {
   get: (key) => inTurn(() => read(key)).catch(() => null),
   set: (key, value) => inTurn(() => write(key, value)),
   remove: (key) => inTurn(() => removeWhere((candidate) => candidate === key)),
+  keys: async () => (await AsyncStorage.getAllKeys()).filter((key) => !key.includes(PIECE_MARK)),
   removeWhere: (matches) => inTurn(() => removeWhere(matches)),
 };

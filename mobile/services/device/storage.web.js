@@ -10,5 +10,6 @@ export const storage = {
       .catch(() => null),
   set: (key, value) => set(key, JSON.stringify(value), store),
   remove: (key) => del(key, store),
+  keys: () => keys(store),
   removeWhere: async (matches) => delMany((await keys(store)).filter(matches), store),
 };

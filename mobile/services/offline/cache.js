@@ -10,6 +10,8 @@ const STORED = {
   opened: {},
   /** What the user chose to keep offline. */
   choices: [],
+  /** By market, or `baseline`: the last edition of that report whose file arrived. */
+  editions: {},
   /** By SKU id: `{ revision, files: { [sha256]: bytes } }`, once all of it is on the device. */
   held: {},
 };
@@ -89,12 +91,16 @@ function createCache(folder, userId, workspaceId) {
   };
 }
 
+export function cacheOf(userId, workspaceId) {
+  const folder = folderOf(userId, workspaceId);
+  if (!caches.has(folder)) caches.set(folder, createCache(folder, userId, workspaceId));
+  return caches.get(folder);
+}
+
 /** What this device holds of the active workspace. Work that outlasts a switch keeps its own. */
 export function activeCache() {
   const { user, workspaceId } = useSessionStore.getState();
-  const folder = folderOf(user.id, workspaceId);
-  if (!caches.has(folder)) caches.set(folder, createCache(folder, user.id, workspaceId));
-  return caches.get(folder);
+  return cacheOf(user.id, workspaceId);
 }
 
 /** Stops the downloads and removes the files of one workspace, or of all of a user's. */

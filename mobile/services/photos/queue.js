@@ -8,21 +8,26 @@ import { userScope } from '../scope';
 
 const FRESH = { state: 'pending', attempts: 0, retryAt: 0, refusal: null };
 
-/** By user id, the photos that the server doesn't have yet, oldest first. */
+/**
+ * By user scope, what the server doesn't have yet, oldest first: photos, and the ids of photos that
+ * were `deleted` while their upload may have arrived.
+ */
 export const usePhotoQueues = create(() => ({}));
 
 let last = Promise.resolve();
 
 /** Changes take turns, and each is saved before it is shown or sent. */
 function changeQueue(userId, change) {
+  const scope = userScope(userId);
   const result = last.then(async () => {
-    const key = `${userScope(userId)}unsent/photos`;
+    const key = `${scope}unsent/photos`;
     const before = (await storage.get(key)) ?? [];
     const after = change(before);
-    if (after.length > 0) await storage.set(key, after);
-    else if (before.length > 0) await storage.remove(key);
-    usePhotoQueues.setState({ [userId]: after });
-    const dropped = before.filter(({ id }) => !after.some((photo) => photo.id === id));
+    if (after.length === 0 && before.length > 0) await storage.remove(key);
+    else if (after.length > 0 && after !== before) await storage.set(key, after);
+    usePhotoQueues.setState({ [scope]: after });
+    const paths = new Set(after.map(({ path }) => path));
+    const dropped = before.filter(({ path }) => path && !paths.has(path));
     await Promise.allSettled(dropped.map(({ path }) => files.remove(path)));
     return after;
   });
@@ -32,6 +37,13 @@ function changeQueue(userId, change) {
 
 export const loadQueue = (userId) => changeQueue(userId, (queue) => queue);
 
+export const waitingPhotos = async (userId) =>
+  (await loadQueue(userId)).filter(({ deleted }) => !deleted);
+
+/** What becomes of a photo's upload must not touch the deletion that has taken its place. */
+export const sameAs = (entry) => (other) =>
+  other.id === entry.id && other.deleted === entry.deleted;
+
 export const dropWhere = (userId, matches) =>
   changeQueue(userId, (queue) => queue.filter((photo) => !matches(photo)));
 
@@ -40,12 +52,18 @@ const amendWhere = (userId, matches, facts) =>
     queue.map((photo) => (matches(photo) ? { ...photo, ...facts } : photo)),
   );
 
-export const amendPhoto = ({ authorId, id }, facts) =>
-  amendWhere(authorId, (photo) => photo.id === id, facts);
+export const amendPhoto = (photo, facts) => amendWhere(photo.authorId, sameAs(photo), facts);
 
 export const retryPhoto = (photo) => amendPhoto(photo, FRESH);
 
-export const dropPhoto = ({ authorId, id }) => dropWhere(authorId, (photo) => photo.id === id);
+export const dropPhoto = (photo) => dropWhere(photo.authorId, sameAs(photo));
+
+/** The device can't know whether an upload has arrived, so the server is told in any case. */
+export const deleteUnsentPhoto = ({ id, authorId, workspaceId, skuId }) =>
+  changeQueue(authorId, (queue) => [
+    ...queue.filter((photo) => photo.id !== id),
+    { ...FRESH, id, authorId, workspaceId, skuId, deleted: true },
+  ]);
 
 /** Ends the wait of every photo that wasn't refused. */
 export const renewAttempts = (userId) => amendWhere(userId, (photo) => !photo.refusal, FRESH);

@@ -2,9 +2,9 @@ import { create } from 'zustand';
 
 import { isOnline, useConnectionStore } from '../../stores/connection';
 import { photos } from '../api/photos';
-import { queryClient } from '../queries';
-import { workspaceScope } from '../scope';
-import { amendPhoto, dropPhoto, renewAttempts, usePhotoQueues } from './queue';
+import { userScope } from '../scope';
+import { showArrived, showDeleted, showRefused } from './outcomes';
+import { amendPhoto, dropPhoto, renewAttempts, sameAs, usePhotoQueues } from './queue';
 
 const FIRST_WAIT_MS = 5_000;
 const LONGEST_WAIT_MS = 5 * 60_000;
@@ -15,21 +15,11 @@ const silenceMs = ({ attempts }) => Math.min(attempts + 1, 5) * 60_000;
 /** `upload` is `{ id, sent }` for the photo on its way, where `sent` runs from 0 to 1. */
 export const useUploadStore = create(() => ({ upload: null }));
 
-function showArrived({ workspaceId, authorId, skuId }, photo) {
-  const queryKey = [workspaceScope(workspaceId, authorId), 'sku', skuId];
-  const { data: sku, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
-  if (sku) {
-    const others = sku.photos.filter(({ id }) => id !== photo.id);
-    // The rest of the SKU is no fresher than it was.
-    const options = { updatedAt: dataUpdatedAt };
-    queryClient.setQueryData(queryKey, { ...sku, photos: [photo, ...others] }, options);
-  }
-  queryClient.invalidateQueries({ queryKey });
-}
+const isRefusal = (error) => error.refused && error.status !== 401;
 
 const failure = ({ attempts }, error) => ({
   state: 'failed',
-  refusal: error.refused && error.status !== 401 ? error.message : null,
+  refusal: isRefusal(error) ? error.message : null,
   attempts: attempts + 1,
   retryAt: Date.now() + Math.min(FIRST_WAIT_MS * 2 ** attempts, LONGEST_WAIT_MS),
 });
@@ -54,16 +44,22 @@ async function upload(photo, controller) {
 
 /** Sends a user's queue, of all their workspaces, one photo at a time. Gives a way to stop. */
 export function startSending(userId) {
+  const scope = userScope(userId);
   let stopped = false;
   let current = null;
   let timer;
 
   async function send({ photo, controller }) {
     try {
-      showArrived(photo, await upload(photo, controller));
+      if (photo.deleted) await photos.withdraw(photo).then(() => showDeleted(photo));
+      else await showArrived(photo, await upload(photo, controller));
     } catch (error) {
-      if (!stopped && isOnline()) await amendPhoto(photo, failure(photo, error));
-      return;
+      if (stopped || !isOnline()) return;
+      const nothingToSend = error.code === 'photo_deleted' || (photo.deleted && isRefusal(error));
+      if (!nothingToSend) {
+        if (isRefusal(error) && error.code !== 'not_a_member') showRefused(photo, error);
+        return amendPhoto(photo, failure(photo, error));
+      }
     }
     await dropPhoto(photo);
   }
@@ -77,8 +73,8 @@ export function startSending(userId) {
 
   function sendNext() {
     clearTimeout(timer);
-    const queue = usePhotoQueues.getState()[userId] ?? [];
-    const deleted = current && !queue.some(({ id }) => id === current.photo.id);
+    const queue = usePhotoQueues.getState()[scope] ?? [];
+    const deleted = current && !queue.some(sameAs(current.photo));
     if (deleted) current.controller.abort();
     if (stopped || current || !isOnline()) return;
 

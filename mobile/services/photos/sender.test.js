@@ -7,12 +7,13 @@ import { ApiError } from '../api/errors';
 import { photos } from '../api/photos';
 import cleanup from '../cleanup/photos';
 import { files } from '../device/files';
+import { activeCache } from '../offline/cache';
+import { readDetail, saveDetail } from '../offline/details';
 import { queryClient } from '../queries';
-import { workspaceKey } from '../scope';
-import { dropPhoto, loadQueue, queuePhoto } from './queue';
+import { deleteUnsentPhoto, loadQueue, queuePhoto } from './queue';
 import { startSending } from './sender';
 
-jest.mock('../api/photos', () => ({ photos: { upload: jest.fn() } }));
+jest.mock('../api/photos', () => ({ photos: { upload: jest.fn(), withdraw: jest.fn() } }));
 
 const pass = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 const connect = () => useConnectionStore.setState({ hasNetwork: true });
@@ -24,6 +25,7 @@ let stop;
 beforeEach(async () => {
   jest.useFakeTimers();
   photos.upload.mockReset();
+  photos.withdraw.mockReset().mockResolvedValue();
   system.reset();
   await AsyncStorage.clear();
   useSessionStore.setState({ user: { id: 'ana' }, workspaceId: 'north' });
@@ -74,23 +76,56 @@ it('gives a slow upload all the time it needs, and ends a silent one', async () 
   expect([photos.upload.mock.calls.length, lastUpload().signal.aborted]).toEqual([2, false]);
 });
 
-it('stops sending a photo that is deleted', async () => {
-  photos.upload.mockImplementation(untilStopped);
-  connect();
-  await pass(1);
-  await dropPhoto((await loadQueue('ana'))[0]);
-  expect(lastUpload().signal.aborted).toBe(true);
+describe('a photo that is deleted', () => {
+  const deleteIt = async () => deleteUnsentPhoto((await loadQueue('ana'))[0]);
+
+  it('stops on its way, and is deleted on the server too', async () => {
+    photos.upload.mockImplementation(untilStopped);
+    connect();
+    await pass(1);
+    await deleteIt();
+    await pass(1);
+    expect(lastUpload().signal.aborted).toBe(true);
+    expect([photos.withdraw.mock.calls.length, await loadQueue('ana')]).toEqual([1, []]);
+  });
+
+  it('is deleted on the server although its upload then succeeds', async () => {
+    let arrive;
+    photos.upload.mockReturnValue(new Promise((resolve) => (arrive = resolve)));
+    connect();
+    await pass(1);
+    await deleteIt();
+    arrive({});
+    await pass(1);
+    expect(photos.withdraw).toHaveBeenCalledTimes(1);
+  });
+
+  it('leaves the device at once when offline, and the server when it next answers', async () => {
+    await deleteIt();
+    expect([await files.list('unsent-photos'), await cleanup.warning()]).toEqual([[], null]);
+    photos.withdraw.mockRejectedValueOnce(new ApiError({ status: 503 }));
+    connect();
+    await pass(60);
+    expect([photos.withdraw.mock.calls.length, await loadQueue('ana')]).toEqual([2, []]);
+    expect(photos.upload).not.toHaveBeenCalled();
+  });
+
+  it('by someone else is not offered again', async () => {
+    photos.upload.mockRejectedValue(new ApiError({ status: 410, code: 'photo_deleted' }));
+    connect();
+    await pass(1);
+    expect(await loadQueue('ana')).toEqual([]);
+  });
 });
 
 it('shows a photo that has arrived without passing its SKU off as fresh', async () => {
-  const key = workspaceKey('sku', 'jar');
-  queryClient.setQueryData(key, { photos: [] }, { updatedAt: 1234 });
+  await saveDetail(activeCache(), { id: 'jar', photos: [] }, 1234);
   photos.upload.mockResolvedValue({ id: 'new' });
   connect();
   await pass(1);
-  expect(queryClient.getQueryState(key)).toMatchObject({
-    data: { photos: [{ id: 'new' }] },
-    dataUpdatedAt: 1234,
+  expect(await readDetail(activeCache(), 'jar')).toMatchObject({
+    sku: { photos: [{ id: 'new' }] },
+    fetchedAt: 1234,
   });
 });
 

@@ -4,6 +4,7 @@ import { shareDialog } from '../../stores/share';
 import { ApiError } from '../api/errors';
 import { reports } from '../api/reports';
 import { keys } from '../keys';
+import { earlierEdition } from '../offline/editions';
 import { queryClient } from '../queries';
 import { workspaceKey } from '../scope';
 import { checkWithServer, deliverFile, runShare } from './deliver';
@@ -33,13 +34,17 @@ export const shareReport = (shown) =>
       reports.list({ signal, timeout: CHECK_MS }),
     );
     if (current) queryClient.setQueryData(key, current);
-    const report = current ? current.find(({ market }) => market === shown.market) : shown;
+    const earlier = current ? null : await earlierEdition(run.cache, shown);
+    const report = current
+      ? current.find(({ market }) => market === shown.market)
+      : (earlier ?? shown);
     if (!report) throw new ApiError({ message: t('gone') });
 
     const notes = reportWarnings(report);
     if (!current) {
-      const message = t('warnings.unchecked', { date: formatsFor().moment(report.generatedAt) });
-      notes.unshift({ name: 'unchecked', tone: 'warning', message });
+      const name = earlier ? 'earlier' : 'unchecked';
+      const message = t(`warnings.${name}`, { date: formatsFor().moment(report.generatedAt) });
+      notes.unshift({ name, tone: 'warning', message });
     }
     const question = {
       icon: 'alert-outline',

@@ -1,0 +1,1 @@
+export { CameraView as default } from 'expo-camera';
