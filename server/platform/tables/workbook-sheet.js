@@ -2,15 +2,17 @@ import { TABLE_LIMITS } from './limits.js';
 import { holdTo } from './problems.js';
 import { cellPosition, DateCell, UNCALCULATED } from './workbook-cells.js';
 
+const BOOLEANS = new Map(Object.entries({ 0: false, false: false, 1: true, true: true }));
+
 /** Whether a `<t>` holds a cell's text, and not the reading aid of a Japanese one. */
-export const isCellText = (tag, parent) => tag === 't' && parent !== 'rPh';
+export const isCellText = (tag, parent) => tag === 't' && ['is', 'si', 'r'].includes(parent);
 
 function cellValue({ type = 'n', style, value, inline, hasFormula }, lookups) {
   // Some programs write a text twice: inline, and as the cell's value.
   if (inline && (type === 'inlineStr' || !value)) return lookups.textOf(inline);
   if (!value) return hasFormula && type !== 'str' ? UNCALCULATED : '';
   if (type === 's') return lookups.sharedText(Number(value));
-  if (type === 'b') return /^\s*(1|true)\s*$/i.test(value);
+  if (type === 'b') return BOOLEANS.get(value.trim().toLowerCase()) ?? lookups.textOf(value);
   if (type === 'd') return new DateCell(value.slice(0, 10));
   const isNumber = type === 'n' && value.trim() !== '' && Number.isFinite(Number(value));
   return isNumber ? lookups.numberOf(Number(value), style) : lookups.textOf(value);
@@ -39,9 +41,9 @@ function scanSheet(archive, path, lookups, { onCell, onRowEnd, onMerge, isDone }
     close(tag, text, parent) {
       if (tag === 'row') onRowEnd?.(row);
       if (!cell) return;
-      if (tag === 'v') cell.value = text;
+      if (tag === 'v' && parent === 'c') cell.value = text;
       else if (isCellText(tag, parent)) cell.inline += text;
-      else if (tag === 'f') cell.hasFormula = true;
+      else if (tag === 'f' && parent === 'c') cell.hasFormula = true;
       else if (tag === 'c') {
         if (!(row >= 0 && column >= 0)) throw new Error('a cell has no address');
         const value = cellValue(cell, lookups);
