@@ -1,18 +1,19 @@
 import { addDays } from './calendar.js';
 import { docStateOn } from './doc-state.js';
-
-export const LAPSE_WARNING_DAYS = 30;
+import { LAPSE_WARNING_DAYS } from './evidence/standing.js';
 
 /**
  * What the rules leave unsaid, so that "Nothing due" never reads as "all is well".
  * `on(today)` gives the test for one SKU; a row of `GET /skus` is enough for it.
  */
 export const ADVISORIES = [
+  { id: 'beyond-limit', on: () => (sku) => Boolean(sku.beyondLimit) },
   {
     id: 'doc-not-issued',
     // An expired DoC is not counted again here: it is the first rule's.
     on: () => (sku) => sku.docState === 'missing' || sku.docState === 'draft',
   },
+  { id: 'doc-file-missing', on: () => (sku) => Boolean(sku.docFileMissing) },
   {
     id: 'doc-lapsing',
     on(today) {
@@ -21,6 +22,13 @@ export const ADVISORIES = [
         Boolean(sku.docValidUntil) &&
         sku.docValidUntil <= horizon &&
         docStateOn(sku, today) === 'issued';
+    },
+  },
+  {
+    id: 'evidence-lapsing',
+    on(today) {
+      const horizon = addDays(today, LAPSE_WARNING_DAYS);
+      return (sku) => Boolean(sku.evidenceLastDay) && sku.evidenceLastDay <= horizon;
     },
   },
   {

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { documentFileName, skuFolderName, uniqueNames } from './file-names.js';
 import { missingEvidence, shelveDocuments } from './shelf.js';
 import { newerVersion, shareWarnings } from './sharing.js';
-import { seriesOf, statusesOf } from './versions.js';
+import { seriesOf, versionStates } from './versions.js';
 
 /** Documents as they would stand after being filed in this order. */
 function filed(...entries) {
@@ -15,7 +15,7 @@ function filed(...entries) {
     const version = documents.filter((other) => other.series === series).length + 1;
     documents.push({ ...document, id: documents.length, series, version });
   }
-  return statusesOf(documents).map((status, index) => ({ ...documents[index], status }));
+  return versionStates(documents).map((state, index) => ({ ...documents[index], ...state }));
 }
 const statuses = (...entries) => filed(...entries).map(({ status }) => status);
 const [march, june] = [{ issuedOn: '2026-03-01' }, { issuedOn: '2026-06-01' }];
@@ -37,6 +37,31 @@ test('only a DoC is outdated by another language', () => {
   assert.deepEqual(statuses(german, march), ['current', 'current']);
   const dossiers = [german, june].map((entry) => ({ ...entry, kind: 'dossier' }));
   assert.deepEqual(statuses(...dossiers), ['current', 'current']);
+});
+
+test('a version with no language replaces each named one, or is replaced by it, by date', () => {
+  const dossier = (dated, language) => ({ ...dated, kind: 'dossier', language });
+  assert.deepEqual(statuses(dossier(march, 'de'), dossier(march, 'fr'), dossier(june, null)), [
+    'superseded',
+    'superseded',
+    'current',
+  ]);
+  assert.deepEqual(statuses(dossier(march, null), dossier(june, 'de')), ['superseded', 'current']);
+  assert.deepEqual(statuses(dossier(june, null), dossier(june, 'de')), ['current', 'current']);
+});
+
+test('a declaration supersedes another only for what both cover', () => {
+  const declaration = (dated, ...covers) => ({ ...dated, kind: 'substance', covers });
+  const both = declaration({}, 'heavy_metals', 'pfas');
+  assert.deepEqual(
+    filed(both, declaration(march, 'heavy_metals')).map(({ countsFor }) => countsFor),
+    [['pfas'], ['heavy_metals']],
+  );
+  assert.deepEqual(statuses(both, declaration(march, 'heavy_metals'), declaration(june, 'pfas')), [
+    'superseded',
+    'current',
+    'current',
+  ]);
 });
 
 test('declarations differ by part and title, and a DoC by neither', () => {
@@ -109,13 +134,10 @@ test('a file name tells the recipient what it is', () => {
     documentFileName('A/7', { ...document, kind: 'substance', component: 'Füße', title: 'PFAS' }),
     'A-7_Substance-Declaration_Füße_PFAS_v3_de.pdf',
   );
-  assert.deepEqual(['МЛЯКО 7', 'Δήλωση', '牛乳/1', 'Fu\u0308ße', 'a\u202eb'].map(skuFolderName), [
-    'МЛЯКО-7',
-    'Δήλωση',
-    '牛乳-1',
-    'Füße',
-    'a-b',
-  ]);
+  assert.deepEqual(
+    ['МЛЯКО 7', 'Δήλωση', '牛乳/1', 'Fu\u0308ße', 'a\u202eb'].map((code) => skuFolderName(code)),
+    ['МЛЯКО-7', 'Δήλωση', '牛乳-1', 'Füße', 'a-b'],
+  );
 });
 
 test('no text makes an unsafe file name, and names never collide', () => {

@@ -1,23 +1,29 @@
-import { docStateOn } from '../doc-state.js';
+import { documentStanding } from '../evidence/standing.js';
+import { seriesOf } from './versions.js';
 
-/** A DoC's file carries no end date: the SKU's record says whether it has expired. */
+const NAME_MARKS = {
+  expired: 'EXPIRED',
+  not_issued: 'NOT-ISSUED',
+  superseded: 'SUPERSEDED',
+  withdrawn: 'WITHDRAWN',
+};
+
 export const isExpiredDoc = (document, sku, today) =>
-  document.kind === 'doc' && document.status === 'current' && docStateOn(sku, today) === 'expired';
+  documentStanding(document, sku, today) === 'expired';
 
-/** A file travels without the app's warnings, so its name says that it no longer holds. */
+/** A file travels without the app's warnings, so its name says that it does not hold. */
 export function sharedFileName(document, sku, today) {
-  const lapsed = isExpiredDoc(document, sku, today) && 'EXPIRED';
-  const mark = document.status === 'superseded' ? 'SUPERSEDED' : lapsed;
+  const mark = NAME_MARKS[documentStanding(document, sku, today)];
   return mark ? document.fileName.replace(/\.\w+$/, `_${mark}$&`) : document.fileName;
 }
 
 /** What a person should be told before this document leaves the company. */
-export const shareWarnings = (document, sku, today) =>
-  [
-    document.status !== 'current' && document.status,
-    isExpiredDoc(document, sku, today) && 'expired',
-    document.kind === 'dossier' && 'confidential',
-  ].filter(Boolean);
+export function shareWarnings(document, sku, today) {
+  const standing = documentStanding(document, sku, today);
+  return [standing !== 'current' && standing, document.kind === 'dossier' && 'confidential'].filter(
+    Boolean,
+  );
+}
 
 /**
  * The current document to offer in place of this one, or null. `documents` is the SKU's latest
@@ -25,10 +31,10 @@ export const shareWarnings = (document, sku, today) =>
  */
 export function newerVersion(document, documents) {
   const current = documents.filter((other) => other.status === 'current');
+  if (current.some(({ id }) => id === document.id)) return null;
   const successor = current.find((other) => other.series === document.series);
-  if (successor?.id === document.id) return null;
   if (!document.issuedOn) return successor?.version > document.version ? successor : null;
-  // An outdated translation is replaced by the DoC in another language.
-  const translation = document.kind === 'doc' && current.find((other) => other.kind === 'doc');
-  return successor ?? (translation || null);
+  // A version can also be replaced by one in another language, or in none.
+  const paperOf = (one) => seriesOf({ ...one, language: null });
+  return successor ?? current.find((other) => paperOf(other) === paperOf(document)) ?? null;
 }

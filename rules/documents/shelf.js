@@ -1,22 +1,21 @@
-import substanceRule from '../next-step/rules/missing-substance-declaration.js';
+import { undeclaredParts } from '../evidence/coverage.js';
 import { DOCUMENT_KINDS, EVIDENCE_KINDS } from './kinds.js';
 
 export const OFFLINE_STATUSES = ['current', 'draft'];
 
 export const isKeptOffline = ({ status }) => OFFLINE_STATUSES.includes(status);
 
-function substanceAbsence(sku, current) {
-  if (!substanceRule.hits(sku)) return null;
-  const declared = new Set(current.map((document) => document.partKey));
-  const uncovered = sku.components.filter((part) => !declared.has(part.partKey));
+function substanceAbsence(sku, today) {
+  const uncovered = undeclaredParts(sku, today);
+  if (!uncovered) return null;
   if (uncovered.length === sku.components.length) return { reason: 'none', parts: [] };
   return { reason: 'parts-uncovered', parts: [...new Set(uncovered.map((part) => part.name))] };
 }
 
-function absenceOf(kind, sku) {
+function absenceOf(kind, sku, today) {
   const documents = sku.documents.filter((document) => document.kind === kind);
   const current = documents.filter((document) => document.status === 'current');
-  if (kind === 'substance') return substanceAbsence(sku, current);
+  if (kind === 'substance') return substanceAbsence(sku, today);
   // A supplier's paper about one part does not stand in for the pack's own dossier.
   if (current.some((document) => !document.partKey)) return null;
   if (kind === 'doc' && ['issued', 'expired'].includes(sku.docState)) {
@@ -40,7 +39,7 @@ const newestFirst = (a, b) =>
 const wholePackFirst = (a, b) => Boolean(a.partKey) - Boolean(b.partKey) || newestFirst(a, b);
 
 /** A SKU's documents kind by kind: those to show, those that fold away, and what is absent. */
-export const shelveDocuments = (sku) =>
+export const shelveDocuments = (sku, today) =>
   DOCUMENT_KINDS.map((kind) => {
     const documents = sku.documents.filter((document) => document.kind === kind);
     const isShown = (document) => document.status === 'current' || isOpenDraft(document, documents);
@@ -48,13 +47,13 @@ export const shelveDocuments = (sku) =>
       kind,
       shown: documents.filter(isShown).sort(wholePackFirst),
       older: documents.filter((document) => !isShown(document)).sort(newestFirst),
-      absence: absenceOf(kind, sku),
+      absence: absenceOf(kind, sku, today),
     };
   });
 
 /** What an authority would ask for and not find, as `{ kind, reason, parts }`. */
-export const missingEvidence = (sku) =>
+export const missingEvidence = (sku, today) =>
   EVIDENCE_KINDS.flatMap((kind) => {
-    const absence = absenceOf(kind, sku);
+    const absence = absenceOf(kind, sku, today);
     return absence ? [{ kind, ...absence }] : [];
   });

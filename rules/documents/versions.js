@@ -1,38 +1,45 @@
 import { matchKey } from '../codes.js';
 
-/**
- * What all the versions of one thing share within a SKU. A pack has one DoC, dossier, passport
- * and history in each language, but any number of declarations and of papers about one part.
- */
-export function seriesOf({ kind, language, partKey, title }) {
+/** A pack has one DoC, dossier, passport and history, but any number of other papers. */
+function subjectOf({ kind, partKey, title }) {
   const isTitled = kind === 'substance' || Boolean(partKey);
-  const subject = isTitled ? [partKey ?? '', matchKey(title ?? '').replace(/\s+/g, ' ')] : [];
-  return JSON.stringify([kind, language ?? '', ...subject]);
+  return isTitled ? [partKey ?? '', matchKey(title ?? '').replace(/\s+/g, ' ')] : [];
 }
 
-const isLater = (one, other) =>
-  one.issuedOn === other.issuedOn ? one.version > other.version : one.issuedOn > other.issuedOn;
+/** What all the numbered versions of one paper in one language share. */
+export const seriesOf = (document) =>
+  JSON.stringify([document.kind, document.language ?? '', ...subjectOf(document)]);
+
+export const areTranslations = (one, other) => (one.language ?? '') !== (other.language ?? '');
+
+/** Whether `other`, a version of the same paper, comes after `one`. */
+function follows(other, one) {
+  if (other.issuedOn === one.issuedOn)
+    return !areTranslations(one, other) && other.version > one.version;
+  // A DoC is one statement in any number of languages, so a new one outdates them all.
+  const areRivals =
+    one.kind === 'doc' || !areTranslations(one, other) || !one.language || !other.language;
+  return areRivals && other.issuedOn > one.issuedOn;
+}
+
+function versionState(document, rivals) {
+  if (document.withdrawn) return { status: 'withdrawn', countsFor: null };
+  if (!document.issuedOn) return { status: 'draft', countsFor: null };
+  const later = rivals.filter((other) => follows(other, document));
+  const countsFor =
+    document.covers?.filter((field) => !later.some(({ covers }) => covers.includes(field))) ?? null;
+  const isCurrent = later.length === 0 || countsFor?.length > 0;
+  return { status: isCurrent ? 'current' : 'superseded', countsFor };
+}
 
 /**
- * The status of each of one SKU's documents, in their order. Each is
- * `{ kind, series, version, issuedOn, withdrawn }`.
+ * `{ status, countsFor }` for each of a pack's or a part's documents, in their order. A declaration
+ * supersedes another only for what both cover, and `countsFor` is what is left to it.
  */
-export function statusesOf(documents) {
-  const latest = new Map();
-  let newestDocDate = '';
-  for (const document of documents) {
-    if (document.withdrawn || !document.issuedOn) continue;
-    const rival = latest.get(document.series);
-    if (!rival || isLater(document, rival)) latest.set(document.series, document);
-    if (document.kind === 'doc' && document.issuedOn > newestDocDate) {
-      newestDocDate = document.issuedOn;
-    }
-  }
-  return documents.map((document) => {
-    if (document.withdrawn) return 'withdrawn';
-    if (!document.issuedOn) return 'draft';
-    const isStaleTranslation = document.kind === 'doc' && document.issuedOn < newestDocDate;
-    const isCurrent = latest.get(document.series) === document && !isStaleTranslation;
-    return isCurrent ? 'current' : 'superseded';
-  });
+export function versionStates(documents) {
+  const paperOf = (document) => JSON.stringify([document.kind, ...subjectOf(document)]);
+  const papers = new Map(documents.map((document) => [paperOf(document), []]));
+  for (const document of documents)
+    if (!document.withdrawn && document.issuedOn) papers.get(paperOf(document)).push(document);
+  return documents.map((document) => versionState(document, papers.get(paperOf(document))));
 }

@@ -20,6 +20,8 @@ export default {
     title: 'Stofferklärung für {{code}} hinzufügen',
     reason:
       'Für {{name}} fehlt die Stofferklärung. Die technische Dokumentation muss belegen, dass Artikel 5 eingehalten ist.',
+    reasonNotEnough:
+      'Die abgelegten Erklärungen für {{name}} sind abgelaufen oder decken nicht alles ab, was Artikel 5 verlangt.',
     reasonParts:
       '{{name}} hat nur für einige Teile Stofferklärungen. Die technische Dokumentation braucht noch Nachweise für: {{parts}}.',
     foodContact:
@@ -71,6 +73,19 @@ export default {
     reasonConditional:
       'Stichtag ist frühestens der {{date}}: Er verschiebt sich, wenn sich der zugrunde liegende EU-Rechtsakt verspätet. Verpflichtet sind: {{binds}}.',
     action: 'Frist ansehen',
+  },
+  'beyond-limit': {
+    label_one: '{{count, number}} SKU hat ein Ergebnis über einem Grenzwert von Artikel 5',
+    label_other: '{{count, number}} SKUs haben ein Ergebnis über einem Grenzwert von Artikel 5',
+  },
+  'doc-file-missing': {
+    label_one: '{{count, number}} SKU gilt als ausgestellt, doch die Erklärung ist nicht abgelegt',
+    label_other:
+      '{{count, number}} SKUs gelten als ausgestellt, doch die Erklärung ist nicht abgelegt',
+  },
+  'evidence-lapsing': {
+    label_one: 'Nachweise für {{count, number}} SKU laufen binnen 30 Tagen ab',
+    label_other: 'Nachweise für {{count, number}} SKUs laufen binnen 30 Tagen ab',
   },
   'doc-not-issued': {
     label_one: '{{count, number}} SKU hat keine ausgestellte Konformitätserklärung',

@@ -20,6 +20,8 @@ export default {
     title: 'Add a substance declaration for {{code}}',
     reason:
       '{{name}} has no substance declaration. Its technical file must show that it meets Article 5.',
+    reasonNotEnough:
+      'The declarations on file for {{name}} have ended, or do not cover all that Article 5 asks.',
     reasonParts:
       '{{name}} has substance declarations for only some of its parts. Its technical file still needs evidence for: {{parts}}.',
     foodContact: 'The pack touches food, so the evidence must cover heavy metals and PFAS.',
@@ -70,6 +72,18 @@ export default {
     reasonConditional:
       'The date is {{date}} at the earliest: it moves if the EU act that it depends on is late. It binds: {{binds}}.',
     action: 'See the deadline',
+  },
+  'beyond-limit': {
+    label_one: '{{count, number}} SKU has a result beyond an Article 5 limit',
+    label_other: '{{count, number}} SKUs have a result beyond an Article 5 limit',
+  },
+  'doc-file-missing': {
+    label_one: '{{count, number}} SKU counts as issued, but has no declaration on file',
+    label_other: '{{count, number}} SKUs count as issued, but have no declaration on file',
+  },
+  'evidence-lapsing': {
+    label_one: 'Evidence for {{count, number}} SKU lapses within 30 days',
+    label_other: 'Evidence for {{count, number}} SKUs lapses within 30 days',
   },
   'doc-not-issued': {
     label_one: '{{count, number}} SKU has no issued Declaration of Conformity',

@@ -20,6 +20,8 @@ export default {
     title: 'Añada una declaración de sustancias para {{code}}',
     reason:
       '{{name}} no tiene declaración de sustancias. Su documentación técnica debe demostrar que cumple el artículo 5.',
+    reasonNotEnough:
+      'Las declaraciones archivadas de {{name}} han caducado o no cubren todo lo que exige el artículo 5.',
     reasonParts:
       '{{name}} solo tiene declaraciones de sustancias de algunas de sus piezas. Su documentación técnica aún necesita pruebas de: {{parts}}.',
     foodContact:
@@ -73,6 +75,18 @@ export default {
     reasonConditional:
       'La fecha es el {{date}} como muy pronto: se aplaza si se retrasa el acto de la UE del que depende. Obliga a: {{binds}}.',
     action: 'Ver el plazo',
+  },
+  'beyond-limit': {
+    label_one: '{{count, number}} SKU tiene un resultado que supera un límite del artículo 5',
+    label_other: '{{count, number}} SKU tienen un resultado que supera un límite del artículo 5',
+  },
+  'doc-file-missing': {
+    label_one: '{{count, number}} SKU tiene la declaración emitida, pero no archivada',
+    label_other: '{{count, number}} SKU tienen la declaración emitida, pero no archivada',
+  },
+  'evidence-lapsing': {
+    label_one: 'Las pruebas de {{count, number}} SKU caducan en 30 días',
+    label_other: 'Las pruebas de {{count, number}} SKU caducan en 30 días',
   },
   'doc-not-issued': {
     label_one: '{{count, number}} SKU no tiene declaración de conformidad emitida',

@@ -20,6 +20,8 @@ export default {
     title: 'Ajouter une déclaration de substances pour {{code}}',
     reason:
       '{{name}} n’a pas de déclaration de substances. Sa documentation technique doit démontrer le respect de l’article 5.',
+    reasonNotEnough:
+      'Les déclarations au dossier pour {{name}} ont expiré ou ne couvrent pas tout ce qu’exige l’article 5.',
     reasonParts:
       '{{name}} n’a de déclarations de substances que pour certains composants. Sa documentation technique nécessite encore des preuves pour : {{parts}}.',
     foodContact:
@@ -73,6 +75,18 @@ export default {
     reasonConditional:
       'La date est le {{date}} au plus tôt : elle est reportée si l’acte de l’UE dont elle dépend est en retard. S’impose à : {{binds}}.',
     action: 'Voir l’échéance',
+  },
+  'beyond-limit': {
+    label_one: '{{count, number}} SKU a un résultat au-delà d’une limite de l’article 5',
+    label_other: '{{count, number}} SKU ont un résultat au-delà d’une limite de l’article 5',
+  },
+  'doc-file-missing': {
+    label_one: '{{count, number}} SKU a une déclaration établie, mais absente du dossier',
+    label_other: '{{count, number}} SKU ont une déclaration établie, mais absente du dossier',
+  },
+  'evidence-lapsing': {
+    label_one: 'Des preuves pour {{count, number}} SKU expirent sous 30 jours',
+    label_other: 'Des preuves pour {{count, number}} SKU expirent sous 30 jours',
   },
   'doc-not-issued': {
     label_one: '{{count, number}} SKU n’a pas de déclaration de conformité émise',

@@ -20,6 +20,8 @@ export default {
     title: 'Aggiungi una dichiarazione sulle sostanze per {{code}}',
     reason:
       '{{name}} non ha una dichiarazione sulle sostanze. La documentazione tecnica deve dimostrare il rispetto dell’articolo 5.',
+    reasonNotEnough:
+      'Le dichiarazioni in archivio per {{name}} sono scadute o non coprono tutto ciò che richiede l’articolo 5.',
     reasonParts:
       '{{name}} ha dichiarazioni sulle sostanze solo per alcuni componenti. Nella documentazione tecnica servono ancora prove per: {{parts}}.',
     foodContact:
@@ -73,6 +75,18 @@ export default {
     reasonConditional:
       'La data è non prima del {{date}}: slitta se l’atto UE da cui dipende è in ritardo. Vincola: {{binds}}.',
     action: 'Vedi la scadenza',
+  },
+  'beyond-limit': {
+    label_one: '{{count, number}} SKU ha un risultato oltre un limite dell’articolo 5',
+    label_other: '{{count, number}} SKU hanno un risultato oltre un limite dell’articolo 5',
+  },
+  'doc-file-missing': {
+    label_one: '{{count, number}} SKU ha la dichiarazione emessa, ma non in archivio',
+    label_other: '{{count, number}} SKU hanno la dichiarazione emessa, ma non in archivio',
+  },
+  'evidence-lapsing': {
+    label_one: 'Le prove per {{count, number}} SKU scadono entro 30 giorni',
+    label_other: 'Le prove per {{count, number}} SKU scadono entro 30 giorni',
   },
   'doc-not-issued': {
     label_one: '{{count, number}} SKU non ha una dichiarazione di conformità emessa',

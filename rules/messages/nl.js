@@ -20,6 +20,8 @@ export default {
     title: 'Voeg een stoffenverklaring toe voor {{code}}',
     reason:
       '{{name}} heeft geen stoffenverklaring. De technische documentatie moet aantonen dat aan artikel 5 is voldaan.',
+    reasonNotEnough:
+      'De verklaringen in het dossier van {{name}} zijn verlopen of dekken niet alles wat artikel 5 vraagt.',
     reasonParts:
       '{{name}} heeft slechts voor enkele onderdelen een stoffenverklaring. De technische documentatie mist nog bewijs voor: {{parts}}.',
     foodContact:
@@ -73,6 +75,20 @@ export default {
     reasonConditional:
       'De datum is op zijn vroegst {{date}} en schuift op als de vereiste EU-handeling te laat komt. Geldt voor: {{binds}}.',
     action: 'Termijn bekijken',
+  },
+  'beyond-limit': {
+    label_one: '{{count, number}} SKU heeft een resultaat boven een grenswaarde van artikel 5',
+    label_other: '{{count, number}} SKU’s hebben een resultaat boven een grenswaarde van artikel 5',
+  },
+  'doc-file-missing': {
+    label_one:
+      '{{count, number}} SKU geldt als afgegeven, maar de verklaring ontbreekt in het dossier',
+    label_other:
+      '{{count, number}} SKU’s gelden als afgegeven, maar de verklaring ontbreekt in het dossier',
+  },
+  'evidence-lapsing': {
+    label_one: 'Bewijs voor {{count, number}} SKU verloopt binnen 30 dagen',
+    label_other: 'Bewijs voor {{count, number}} SKU’s verloopt binnen 30 dagen',
   },
   'doc-not-issued': {
     label_one: '{{count, number}} SKU heeft geen afgegeven conformiteitsverklaring',

@@ -20,6 +20,8 @@ export default {
     title: 'Dodaj deklarację dotyczącą substancji dla {{code}}',
     reason:
       '„{{name}}” nie ma deklaracji dotyczącej substancji. Dokumentacja techniczna musi wykazywać zgodność z art. 5.',
+    reasonNotEnough:
+      'Deklaracje w dokumentacji {{name}} wygasły lub nie obejmują wszystkiego, czego wymaga art. 5.',
     reasonParts:
       '„{{name}}” ma deklaracje dotyczące substancji tylko dla części elementów. W dokumentacji technicznej nadal brak dowodów dla: {{parts}}.',
     foodContact:
@@ -78,6 +80,24 @@ export default {
     reasonConditional:
       'Termin: najwcześniej {{date}}. Przesunie się, jeśli akt UE, od którego zależy, będzie opóźniony. Kogo dotyczy: {{binds}}.',
     action: 'Zobacz termin',
+  },
+  'beyond-limit': {
+    label_one: '{{count, number}} SKU ma wynik przekraczający limit z art. 5',
+    label_few: '{{count, number}} SKU mają wynik przekraczający limit z art. 5',
+    label_many: '{{count, number}} SKU ma wynik przekraczający limit z art. 5',
+    label_other: '{{count, number}} SKU ma wynik przekraczający limit z art. 5',
+  },
+  'doc-file-missing': {
+    label_one: '{{count, number}} SKU ma deklarację wydaną, ale bez pliku',
+    label_few: '{{count, number}} SKU mają deklarację wydaną, ale bez pliku',
+    label_many: '{{count, number}} SKU ma deklarację wydaną, ale bez pliku',
+    label_other: '{{count, number}} SKU ma deklarację wydaną, ale bez pliku',
+  },
+  'evidence-lapsing': {
+    label_one: 'Dowody dla {{count, number}} SKU wygasają w ciągu 30 dni',
+    label_few: 'Dowody dla {{count, number}} SKU wygasają w ciągu 30 dni',
+    label_many: 'Dowody dla {{count, number}} SKU wygasają w ciągu 30 dni',
+    label_other: 'Dowody dla {{count, number}} SKU wygasają w ciągu 30 dni',
   },
   'doc-not-issued': {
     label_one: '{{count, number}} SKU nie ma wystawionej deklaracji zgodności',

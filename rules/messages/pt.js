@@ -20,6 +20,8 @@ export default {
     title: 'Adicione uma declaração de substâncias para {{code}}',
     reason:
       '{{name}} não tem declaração de substâncias. A documentação técnica tem de demonstrar o cumprimento do artigo 5.º.',
+    reasonNotEnough:
+      'As declarações arquivadas de {{name}} caducaram ou não abrangem tudo o que o artigo 5.º exige.',
     reasonParts:
       '{{name}} só tem declarações de substâncias para algumas das suas peças. A documentação técnica ainda precisa de provas para: {{parts}}.',
     foodContact:
@@ -72,6 +74,18 @@ export default {
     reasonConditional:
       'A data nunca será antes de {{date}}: é adiada se o ato da UE de que depende se atrasar. Vincula: {{binds}}.',
     action: 'Ver o prazo',
+  },
+  'beyond-limit': {
+    label_one: '{{count, number}} SKU tem um resultado acima de um limite do artigo 5.º',
+    label_other: '{{count, number}} SKU têm um resultado acima de um limite do artigo 5.º',
+  },
+  'doc-file-missing': {
+    label_one: '{{count, number}} SKU tem a declaração emitida, mas não arquivada',
+    label_other: '{{count, number}} SKU têm a declaração emitida, mas não arquivada',
+  },
+  'evidence-lapsing': {
+    label_one: 'As provas de {{count, number}} SKU caducam dentro de 30 dias',
+    label_other: 'As provas de {{count, number}} SKU caducam dentro de 30 dias',
   },
   'doc-not-issued': {
     label_one: '{{count, number}} SKU não tem declaração de conformidade emitida',

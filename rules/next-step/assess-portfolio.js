@@ -1,3 +1,4 @@
+import { skuOn } from '../evidence/standing.js';
 import { partFindings, partRank, skuFinding, countersOn } from './assess-sku.js';
 import { byRank } from './priority.js';
 import { DEADLINE_RULE, PART_RULE, SKU_RULES } from './ruleset.js';
@@ -55,15 +56,25 @@ function firstSkuStep(rule, { skus, today }) {
   return skuStep(skuFinding(rule, first, today), first);
 }
 
+/** SKUs that were read on an earlier day may have evidence that has lapsed since. */
+const upToDate = (portfolio) => ({
+  ...portfolio,
+  skus: portfolio.skus.map((sku) => skuOn(sku, portfolio.today)),
+});
+
 /** Every step, in order. Takes `{ skus, partProgress, deadlines, today }`. */
-export const actionPlan = (portfolio) => [
-  ...SKU_RULES.flatMap((rule) => skuSteps(rule, portfolio)),
-  ...partSteps(portfolio),
-  ...deadlineSteps(portfolio),
-];
+export function actionPlan(asRead) {
+  const portfolio = upToDate(asRead);
+  return [
+    ...SKU_RULES.flatMap((rule) => skuSteps(rule, portfolio)),
+    ...partSteps(portfolio),
+    ...deadlineSteps(portfolio),
+  ];
+}
 
 /** The portfolio's counts and its first step (null when no rule hits), as `{ counts, step }`. */
-export function assessPortfolio(portfolio) {
+export function assessPortfolio(asRead) {
+  const portfolio = upToDate(asRead);
   const counters = countersOn(portfolio.today);
   const totals = counters.map(() => 0);
   for (const sku of portfolio.skus) {

@@ -1,16 +1,16 @@
-import { ADVISORIES, LAPSE_WARNING_DAYS } from '../advisories.js';
-import { addDays } from '../calendar.js';
+import { ADVISORIES } from '../advisories.js';
 import { docStateOn } from '../doc-state.js';
+import { hasGaps } from '../evidence/coverage.js';
 import { rankOf } from './priority.js';
 import { PART_RULE, SKU_RULES } from './ruleset.js';
 
-const isCompliant = (sku, today) =>
-  docStateOn(sku, today) === 'issued' && !sku.components.some(PART_RULE.isGap);
+const isCompliant = (sku, today) => docStateOn(sku, today) === 'issued' && !hasGaps(sku, today);
 
 /** Everything that is counted over a portfolio, as `{ id, test(sku) }`. */
 export const countersOn = (today) => [
   { id: 'skus', test: () => true },
   { id: 'compliant', test: (sku) => isCompliant(sku, today) },
+  { id: 'with-gaps', test: (sku) => hasGaps(sku, today) },
   ...SKU_RULES.map((rule) => ({ id: rule.id, test: (sku) => rule.hits(sku, today) })),
   { id: PART_RULE.id, test: (sku) => sku.components.some(PART_RULE.isGap) },
   ...ADVISORIES.map((advisory) => ({ id: advisory.id, test: advisory.on(today) })),
@@ -20,7 +20,7 @@ export const skuFinding = (rule, sku, today) => ({
   ruleId: rule.id,
   subject: sku.id,
   rank: rankOf(rule.priority(sku, today), sku.code),
-  newlyCompliant: rule.makesCompliant?.(sku) ? 1 : 0,
+  newlyCompliant: rule.makesCompliant?.(sku, today) ? 1 : 0,
 });
 
 /** One finding for each distinct part with a gap, ranked among the SKUs that share the part. */
@@ -53,12 +53,3 @@ export const findingsOf = (sku, today) => [
 
 /** A part's place among the parts; `firstRank` is the lowest rank of its findings. */
 export const partRank = (part) => rankOf(PART_RULE.priority(part), part.firstRank);
-
-/**
- * A move from one day to another can change only SKUs whose `docValidUntil` lies in this range,
- * so a store of findings need not reassess the rest.
- */
-export function validUntilRangeAffected(oneDay, otherDay) {
-  const [earlier, later] = [oneDay, otherDay].sort();
-  return [earlier, addDays(later, LAPSE_WARNING_DAYS)];
-}

@@ -1,3 +1,4 @@
+import { STANDING_KINDS } from '../evidence/standing.js';
 import componentGap from './rules/component-gap.js';
 import expiredDoc from './rules/expired-doc.js';
 import missingSubstanceDeclaration from './rules/missing-substance-declaration.js';
@@ -5,7 +6,7 @@ import notRecyclable from './rules/not-recyclable.js';
 import upcomingDeadline from './rules/upcoming-deadline.js';
 
 /** Raise this with any change to what hits or how it ranks: servers then rebuild their findings. */
-export const RULES_VERSION = 1;
+export const RULES_VERSION = 2;
 
 /** Rules that make one step for each SKU that they hit. */
 export const SKU_RULES = [expiredDoc, notRecyclable, missingSubstanceDeclaration];
@@ -16,3 +17,8 @@ export const DEADLINE_RULE = upcomingDeadline;
 export const RULES = [...SKU_RULES, PART_RULE, DEADLINE_RULE];
 
 export const ruleById = (id) => RULES.find((rule) => rule.id === id);
+
+/** The kinds of current document that an assessment reads. A rule names its own in `documentKinds`. */
+export const ASSESSED_KINDS = [
+  ...new Set([...STANDING_KINDS, ...RULES.flatMap((rule) => rule.documentKinds ?? [])]),
+];

@@ -38,7 +38,14 @@ function addUp(id, addends, parsed) {
     : { sum: stated };
 }
 
-const withUnit = (measure) => ({ ...measure, unit: MEASURES[measure.id].unit });
+/** A field's value from measures that have been read, each `{ id, value, belowLimit }`. */
+export function valueOfMeasures(field, measures) {
+  const isGiven = (id) => MEASURES[id].optional || measures.some((measure) => measure.id === id);
+  return {
+    status: fieldDefinition(field).measures.every(isGiven) ? 'provided' : 'incomplete',
+    measures: measures.map((measure) => ({ ...measure, unit: MEASURES[measure.id].unit })),
+  };
+}
 
 function readValues(field, { text = '', values = {} }) {
   const { measures: ids, addends = [] } = fieldDefinition(field);
@@ -58,11 +65,9 @@ function readValues(field, { text = '', values = {} }) {
   if (given.length > 0) {
     const { sum, errors: faults } = addUp(ids[0], addends, parsed);
     if (faults) return { errors: faults };
-    return { entry: { field, status: 'provided', measures: [sum, ...given].map(withUnit) } };
+    return { entry: { field, ...valueOfMeasures(field, [sum, ...given]) } };
   }
-  const complete = ids.every((id) => values[id] || MEASURES[id].optional);
-  const status = complete ? 'provided' : 'incomplete';
-  return { entry: { field, status, measures: parsed.map(withUnit) } };
+  return { entry: { field, ...valueOfMeasures(field, parsed) } };
 }
 
 /**
@@ -93,13 +98,3 @@ export const unansweredFields = (fields, entries) =>
 /** The fields whose gaps stay open even if the answer is accepted. */
 export const unsuppliedFields = (fields, entries) =>
   unansweredFields(fields, entries.filter(closesGap));
-
-const isSubstance = (field) => fieldDefinition(field).substance;
-
-/**
- * Whether the answer's files can stand as the part's Article 5 declaration. A heavy-metal result
- * cannot while the PFAS that were also asked for are lacking, nor the other way round.
- */
-export const declaresSubstances = (fields, entries) =>
-  entries.some(({ field, status }) => status === 'provided' && isSubstance(field)) &&
-  !unsuppliedFields(fields, entries).some(isSubstance);

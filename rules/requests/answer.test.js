@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { closesGap, declaresSubstances, readFieldAnswer } from './answer.js';
+import { closesGap, readFieldAnswer } from './answer.js';
 import { article5Flags } from './article5.js';
 
 const flagsOf = (field, values, mayTouchFood = true) =>
@@ -35,14 +35,26 @@ test('"not applicable" is flagged wherever Article 5 applies', () => {
   }));
   const flagged = (mayTouchFood) =>
     article5Flags(entries, { mayTouchFood }).map(({ field }) => field);
-  assert.deepEqual([flagged(true), flagged(false)], [['heavy_metals', 'pfas'], ['heavy_metals']]);
+  assert.deepEqual(
+    [flagged(true), flagged(false)],
+    [
+      ['heavy_metals', 'pfas', 'weight'],
+      ['heavy_metals', 'weight'],
+    ],
+  );
 });
 
-test('files declare substances only if none that was asked for is lacking', () => {
-  const metals = { field: 'heavy_metals', status: 'provided' };
-  assert.ok(declaresSubstances(['heavy_metals', 'weight'], [metals]));
-  assert.ok(!declaresSubstances(['heavy_metals', 'pfas'], [metals]));
-  assert.ok(!declaresSubstances(['pfas'], [{ field: 'pfas', status: 'not_applicable' }]));
+test('"not applicable" is flagged for a weight, and for a food-contact declaration on a food pack', () => {
+  const entries = ['weight', 'food_contact_declaration', 'recycled_content'].map((field) => ({
+    field,
+    status: 'not_applicable',
+  }));
+  const flagged = (mayTouchFood) =>
+    article5Flags(entries, { mayTouchFood }).map(({ field }) => field);
+  assert.deepEqual(
+    [flagged(true), flagged(false)],
+    [['weight', 'food_contact_declaration'], ['weight']],
+  );
 });
 
 test('only a whole answer or "not applicable" closes a gap', () => {

@@ -9,11 +9,20 @@ const LIMITS = {
   pfas_total: { limit: 50, article: '5(5)(c)', failsAtLimit: true, foodOnly: true },
 };
 
-/** Where the law applies whatever a supplier says, "not applicable" proves nothing. */
+/** Where a field applies whatever a supplier says, "not applicable" proves nothing. */
 const SCOPES = new Map([
-  ['heavy_metals', { article: '5(4)' }],
-  ['pfas', { article: '5(5)', foodOnly: true }],
+  ['heavy_metals', { kind: 'exemption_claimed', article: '5(4)' }],
+  ['pfas', { kind: 'exemption_claimed', article: '5(5)', foodOnly: true }],
+  ['weight', { kind: 'plainly_applies' }],
+  ['food_contact_declaration', { kind: 'plainly_applies', foodOnly: true }],
 ]);
+
+export const FLAG_KINDS = [
+  'beyond_limit',
+  'detection_limit_too_high',
+  'exemption_claimed',
+  'plainly_applies',
+];
 
 function flagKind({ value, belowLimit }, { limit, failsAtLimit }) {
   if (belowLimit) return value > limit ? 'detection_limit_too_high' : null;
@@ -21,15 +30,17 @@ function flagKind({ value, belowLimit }, { limit, failsAtLimit }) {
 }
 
 /**
- * What in an answer does not show conformity with Article 5. `mayTouchFood` is false only when
- * every pack that uses the part is known not to touch food.
+ * What in an answer cannot count without a reviewer's override. `mayTouchFood` is false only for
+ * packs that are known not to touch food.
  */
 export function article5Flags(entries, { mayTouchFood }) {
   const applies = (rule) => rule && (mayTouchFood || !rule.foodOnly);
   return entries.flatMap(({ field, status, measures = [] }) => {
     const scope = SCOPES.get(field);
-    if (status === 'not_applicable' && applies(scope))
-      return [{ field, kind: 'exemption_claimed', article: scope.article }];
+    if (status === 'not_applicable' && applies(scope)) {
+      const { foodOnly, ...flag } = scope;
+      return [{ field, ...flag }];
+    }
     return measures.flatMap((measure) => {
       const rule = LIMITS[measure.id];
       const kind = applies(rule) && flagKind(measure, rule);

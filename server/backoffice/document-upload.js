@@ -36,7 +36,9 @@ export async function importUpload(context, request) {
   await spool(spoolFolder(context.config), fileOfForm(request, cells), async (location) => {
     const source = { rows: [Object.fromEntries(cells)] };
     // Whatever the row calls its file, only the upload is ever read.
-    result = await importDocuments(context, request.caller.workspace.id, source, () => location);
+    result = await importDocuments(context, request.caller.workspace.id, source, {
+      locate: () => location,
+    });
   });
   return result;
 }

@@ -34,9 +34,9 @@ export default async function importRoutes(app, context, config) {
   const documents = {
     summary: 'Files one document',
     description:
-      'A multipart form of file, sku_code and kind, and optionally title, language, issued_at and component.',
+      'A multipart form of file, with the other columns of the documents table as its fields.',
     consumes: ['multipart/form-data'],
-    response: outcome({ created: integer, unchanged: integer }),
+    response: outcome({ created: integer, updated: integer, unchanged: integer }),
   };
   await app.register(multipart, { limits: UPLOAD_LIMITS });
   app.post('/backoffice/documents', { schema: documents, config }, (request) =>

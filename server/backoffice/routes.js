@@ -3,7 +3,16 @@ import { addMember, removeMember } from '../accounts/users.js';
 import { nextStep } from '../next-step/plan.js';
 import { nextStepSchema } from '../next-step/schemas.js';
 import { notFound } from '../platform/errors.js';
-import { flag, idParams, noContent, object, oneOf, text } from '../platform/schemas.js';
+import {
+  date,
+  flag,
+  idParams,
+  noContent,
+  object,
+  oneOf,
+  text,
+  textUpTo,
+} from '../platform/schemas.js';
 import { upToDate } from '../core/change.js';
 import { acceptAnswer, rejectAnswer } from '../requests/review.js';
 import { requestSchema } from '../requests/schemas.js';
@@ -43,6 +52,14 @@ function memberRoutes(app, context, config) {
   });
 }
 
+const reviewer = { ...textUpTo(254), format: 'email', description: "The reviewer's address" };
+
+const scopeOf = ({ caller, body: { wholeAnswer, by } }) => ({
+  workspaceId: caller.workspace.id,
+  wholeAnswer,
+  by: by && { email: by.toLowerCase() },
+});
+
 function reviewRoutes(app, context, config) {
   const options = (summary, body) => ({
     schema: { summary, params: idParams, body, response: { 200: requestSchema } },
@@ -53,18 +70,37 @@ function reviewRoutes(app, context, config) {
   });
   app.post(
     '/backoffice/supplier-requests/:id/accept',
-    options("Accepts a supplier's answer", object({ override: flag, wholeAnswer: flag })),
-    ({ caller, params, body: { override, wholeAnswer } }) =>
-      acceptAnswer(context, params.id, { workspaceId: caller.workspace.id, override, wholeAnswer }),
+    options(
+      "Accepts a supplier's answer",
+      object({
+        override: flag,
+        reason: text,
+        validUntil: { ...date, format: 'date' },
+        wholeAnswer: flag,
+        by: reviewer,
+      }),
+    ),
+    (request) => {
+      const { override, reason, validUntil } = request.body;
+      return acceptAnswer(context, request.params.id, {
+        ...scopeOf(request),
+        override,
+        reason,
+        validUntil,
+      });
+    },
   );
   app.post(
     '/backoffice/supplier-requests/:id/reject',
     options(
       "Rejects a supplier's answer, and tells them why",
-      object({ reason: text, wholeAnswer: flag }, ['reason']),
+      object({ reason: text, wholeAnswer: flag, by: reviewer }, ['reason']),
     ),
-    ({ caller, params, body: { reason, wholeAnswer } }) =>
-      rejectAnswer(context, params.id, { workspaceId: caller.workspace.id, reason, wholeAnswer }),
+    (request) =>
+      rejectAnswer(context, request.params.id, {
+        ...scopeOf(request),
+        reason: request.body.reason,
+      }),
   );
 }
 

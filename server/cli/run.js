@@ -7,6 +7,7 @@ const GROUPS = {
   import: 'Load data from files',
   key: "Manage the website's keys",
   request: "Review suppliers' answers",
+  result: 'Review what is known about a part',
   sku: 'Manage SKUs',
   user: 'Manage users and their roles',
   workspace: 'Manage workspaces',

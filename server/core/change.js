@@ -1,15 +1,16 @@
 import { setImmediate } from 'node:timers/promises';
 import { RULES_VERSION } from '@packaging-tracker/rules';
-import { addDays, instantOn } from '@packaging-tracker/rules/calendar';
-import { validUntilRangeAffected } from '@packaging-tracker/rules/next-step/assess-sku';
 import { noSuchWorkspace } from './workspaces.js';
 import { createFindingsWriter } from './findings/writer.js';
-import { chunksOf, insertAll } from '../platform/db/helpers.js';
+import { followCalendar } from './follow-calendar.js';
+import { skuIdsUsing } from './parts/queries.js';
+import { insertAll } from '../platform/db/helpers.js';
 import { newId } from '../platform/ids.js';
 
 /** One all-or-nothing change to a workspace, made while holding its lock. */
 class Change {
   #touched = new Set();
+  #touchedParts = new Set();
   #events = [];
   #changed = false;
   #findings;
@@ -31,6 +32,17 @@ class Change {
   /** These SKUs changed: they are reassessed, and phones fetch them at their next sync. */
   touch(skuIds) {
     for (const id of skuIds) this.#touched.add(id);
+  }
+
+  /** The same for every SKU that uses these parts, once, when the change finishes. */
+  touchParts(partKeys) {
+    for (const key of partKeys) this.#touchedParts.add(key);
+  }
+
+  /** For a caller that has just reassessed every SKU itself. */
+  forgetTouched() {
+    this.#touched.clear();
+    this.#touchedParts.clear();
   }
 
   /** Something changed that is on no SKU, such as a supplier. Raises the revision. */
@@ -65,48 +77,22 @@ class Change {
   /** Writes out what was touched and recorded so far. Long changes call it to bound their memory. */
   async flush() {
     this.#changed ||= this.#touched.size > 0 || this.#events.length > 0;
-    for (const ids of chunksOf(this.#touched)) await this.#findings.reassess(ids);
+    await this.#findings.reassess(this.#touched, this.today, { isEdit: true });
     this.#touched.clear();
     await insertAll(this.trx, 'events', this.#events.splice(0));
     // SQLite never yields to the event loop, so a long change would hold up every read.
     await setImmediate();
   }
 
-  async #followCalendar() {
-    const { assessedOn, rulesVersion } = this.workspace;
-    let skus = this.trx
-      .selectFrom('skus')
-      .select(['id', 'docState', 'docValidUntil'])
-      .where('workspaceId', '=', this.workspaceId);
-    const rebuilding = rulesVersion !== RULES_VERSION;
-    if (rebuilding) await this.#findings.forgetAll();
-    else if (assessedOn === this.today) return;
-    else {
-      const [from, to] = validUntilRangeAffected(assessedOn, this.today);
-      skus = skus.where('docValidUntil', '>=', from).where('docValidUntil', '<=', to);
-    }
-    this.#changed = true;
-    for (const chunk of chunksOf(await skus.execute())) {
-      await this.#findings.reassess(
-        chunk.map(({ id }) => id),
-        { onlyIfDifferent: !rebuilding },
-      );
-      for (const { id, docState, docValidUntil: validUntil } of chunk) {
-        if (docState !== 'issued' || !(validUntil >= assessedOn && validUntil < this.today))
-          continue;
-        this.record(id, 'doc_lapsed', { validUntil }, instantOn(addDays(validUntil, 1)));
-      }
-    }
-  }
-
   async catchUp() {
-    await this.#followCalendar();
+    await followCalendar(this, this.#findings);
     if (this.#wakeAt === null || this.#wakeAt > this.now) return;
     this.#wakeAt = null;
     for (const catchUp of this.context.hooks.catchUp) await catchUp(this);
   }
 
   async finish() {
+    this.touch(await skuIdsUsing(this.trx, this.#touchedParts));
     await this.flush();
     const counts = await this.#findings.finish();
     if (!this.#changed && this.#wakeAt === this.workspace.wakeAt) return;
@@ -129,7 +115,8 @@ class Change {
 /**
  * The one way to change a workspace's data. Runs `work(change)` in a transaction, under the
  * workspace's lock and after whatever fell due, then stores the findings and history with it.
- * Revisions are therefore committed in order, which sync relies on.
+ * Revisions are therefore committed in order, which sync relies on. An entrance can do more in
+ * the same transaction by giving its context an `aroundChange(change, work)`.
  */
 export const changePortfolio = (context, workspaceId, work) =>
   context.db.transaction().execute(async (trx) => {
@@ -142,7 +129,7 @@ export const changePortfolio = (context, workspaceId, work) =>
     if (!workspace) throw noSuchWorkspace(workspaceId);
     const change = new Change(context, trx, workspace);
     await change.catchUp();
-    const result = await work(change);
+    const result = await (context.aroundChange?.(change, work) ?? work(change));
     await change.finish();
     return result;
   });

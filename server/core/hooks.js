@@ -5,8 +5,10 @@
  * - `jobs`: timed work, as `platform/jobs.js` describes.
  * - `catchUp(change)`: a workspace's work that fell due, done before anyone reads the workspace.
  *   It must call `change.wakeAt` again for whatever it still has ahead.
- * - `suppliedPartsUsed(change, [{ skuId, partKey }])`: called after each batch of saved SKUs, with
- *   the added or changed components whose part has an accepted answer.
+ * - `skusSaved(change, skuIds)`: after each batch of added or changed SKUs.
+ * - `partsMerged(change, from, to)`: the part with the key `from` is now the one with the key `to`.
+ * - `documentsFiled(change, documents)`: these versions are new.
+ * - `evidenceLapsed(change, { lastDay, skus })`: these SKUs lost a DoC or evidence after that day.
  * - `mailFailed(context, mailId)`: a mail was given up on, in that same transaction.
  * - `memberLeft(change, user)`: `{ id, email, displayName }` can no longer act in this workspace:
  *   they were removed, made a viewer, or deleted their account. The membership has changed already.
@@ -22,7 +24,10 @@ const HOOKS = [
   'routes',
   'jobs',
   'catchUp',
-  'suppliedPartsUsed',
+  'skusSaved',
+  'partsMerged',
+  'documentsFiled',
+  'evidenceLapsed',
   'mailFailed',
   'memberLeft',
   'accountErased',

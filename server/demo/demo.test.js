@@ -4,6 +4,7 @@ import path from 'node:path';
 import { it } from 'node:test';
 import { call, signedIn } from '../testing/client.js';
 import { runCommand, spawnServer } from '../testing/command.js';
+import { skuByCode } from '../testing/documents.js';
 import { createStorage } from '../testing/storage.js';
 import { DEMO_PASSWORD, DEMO_USERS } from './company.js';
 
@@ -42,6 +43,12 @@ it('the demo prints sign-ins that work, and has work for each rule', async (t) =
     requests.map(({ state, answer }) => answer?.review.status ?? state),
     ['opened', 'pending', 'accepted', 'cancelled', 'expired'],
   );
+  const member = await signIn(demo.url, DEMO_USERS[1].email, id);
+  const { advisories } = (await member.get('/next-step')).body;
+  const counts = Object.fromEntries(advisories.map((advisory) => [advisory.id, advisory.count]));
+  assert.deepEqual([counts['beyond-limit'], counts['evidence-lapsing']], [4, 4]);
+  const [pouch] = (await skuByCode(member, 'SKU-1079')).components;
+  assert.ok(pouch.results.some(({ standing }) => standing === 'waiver'));
   assert.match(demo.output(), /Open http:\/\/localhost:\d+\/app\//);
 
   await call(demo.url, 'POST', '/sandbox/clock', { body: { now: '2029-12-15T10:00:00Z' } });

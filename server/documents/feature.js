@@ -1,15 +1,18 @@
 import { documentFileName } from '@packaging-tracker/rules/documents/file-names';
-import { usableDocuments } from './queries.js';
+import { findServedDocument, skuOfDocument } from '../core/evidence/documents.js';
+import { announceIssuedDocs, announceLapses } from './notices.js';
 import routes from './routes.js';
-import { documentsSection } from './sku-documents.js';
 
 async function findFile({ db }, fileKey, { workspace }) {
-  const document = await usableDocuments(db, workspace.id)
-    .where('fileKey', '=', fileKey)
-    .orderBy('documents.id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return document && { ...document, fileName: documentFileName(document.skuCode, document) };
+  const document = await findServedDocument(db, workspace.id, fileKey);
+  if (!document) return undefined;
+  const { code } = await skuOfDocument(db, document);
+  return { ...document, fileName: documentFileName(code, document) };
 }
 
-export default { routes, skuSection: documentsSection, findFile };
+export default {
+  routes,
+  findFile,
+  documentsFiled: announceIssuedDocs,
+  evidenceLapsed: announceLapses,
+};

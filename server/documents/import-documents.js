@@ -1,72 +1,46 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
-import { matchKey } from '@packaging-tracker/rules/codes';
 import { DOCUMENT_KINDS } from '@packaging-tracker/rules/documents/kinds';
 import { MAX_TITLE_LENGTH } from '@packaging-tracker/rules/documents/limits';
+import { SUBSTANCE_FIELDS } from '@packaging-tracker/rules/evidence/coverage';
 import { requireWorkspace } from '../core/workspaces.js';
 import { code, language, list, oneOf, text } from '../platform/tables/cells.js';
 import { date } from '../platform/tables/dates.js';
 import { ImportError, quoted } from '../platform/tables/problems.js';
 import { readTable } from '../platform/tables/read-table.js';
 import { chunksOf } from '../platform/db/helpers.js';
-import { changePortfolio } from '../core/change.js';
-import { componentsBySku, skusByCode } from '../core/skus/queries.js';
-import { fileDocuments } from './file-documents.js';
+import { changeUnlessDryRun } from '../core/dry-run.js';
+import { fileDocuments } from '../core/evidence/file-documents.js';
+import { describePerson } from '../core/people.js';
+import { newId } from '../platform/ids.js';
+import { filingNotices } from './filing-notices.js';
 import { inspectFile, UnfitFile } from './inspect-file.js';
-import { namedParts } from './named-parts.js';
+import { findTargets } from './targets.js';
 
 const FILES_AT_ONCE = 8;
-const WHOLE_PACK = { partKey: null, name: null };
 
-const COLUMNS = {
-  sku_code: { read: list(code(), { maxEntries: 5000 }), required: true },
+const substances = list(oneOf([...SUBSTANCE_FIELDS, 'both']));
+
+function covers(cell) {
+  const named = substances(cell);
+  if (!Array.isArray(named)) return named;
+  return SUBSTANCE_FIELDS.filter((field) => named.includes(field) || named.includes('both'));
+}
+
+export const DOCUMENT_COLUMNS = {
+  sku_code: { read: list(code(), { maxEntries: 5000 }) },
   kind: { read: oneOf(DOCUMENT_KINDS, { passport: 'dpp' }), required: true },
   // A file's name is taken letter for letter, with any double spaces.
   file: { read: Object.assign(text(1000), { keepsLineBreaks: true }), required: true },
   title: { read: text(MAX_TITLE_LENGTH) },
   language: { read: language },
   issued_at: { read: date },
+  valid_until: { read: date },
   component: { read: text(300) },
+  supplier: { read: text() },
+  part_code: { read: list(code(), { maxEntries: 5000 }) },
+  covers: { read: covers },
 };
-
-/** The table's SKUs by `matchKey` of their code, with their components if a row names one. */
-async function loadSkus(db, workspaceId, rows) {
-  const skus = await skusByCode(
-    db,
-    workspaceId,
-    rows.flatMap((row) => row.sku_code ?? []),
-  );
-  const ids = rows.some((row) => row.component) ? [...skus.values()].map(({ id }) => id) : [];
-  const components = await componentsBySku(db, ids);
-  for (const sku of skus.values()) sku.components = components.get(sku.id) ?? [];
-  return skus;
-}
-
-/** The SKUs and parts that a row is filed on. */
-function targetsOf(row, skus, problems) {
-  if (row.component && row.kind && row.kind !== 'substance') {
-    const message = 'is only for a substance declaration. Leave the cell empty for this kind.';
-    problems.add(row.row, 'component', row.component, message);
-    return [];
-  }
-  return (row.sku_code ?? []).flatMap((skuCode) => {
-    const sku = skus.get(matchKey(skuCode));
-    if (!sku) {
-      problems.add(
-        row.row,
-        'sku_code',
-        skuCode,
-        'is not a SKU of this workspace. Import it first.',
-      );
-      return [];
-    }
-    const { parts, problem } = row.component
-      ? namedParts(sku, row.component)
-      : { parts: [WHOLE_PACK] };
-    if (problem) problems.add(row.row, 'component', row.component, problem);
-    return (parts ?? []).map(({ partKey, name }) => ({ skuId: sku.id, partKey, component: name }));
-  });
-}
 
 /** Sets each row's `content`. A file that many rows name is read once. */
 async function inspectFiles({ rows, problems }, locate) {
@@ -100,32 +74,30 @@ async function storeFiles(files, rows) {
   for (const some of chunksOf(distinct.values(), FILES_AT_ONCE)) await Promise.all(some.map(store));
 }
 
-const filingsOf = ({ targets, kind, title, language, issued_at: issuedOn, content }) =>
-  targets.map((target) => {
-    const { sha256: fileKey, bytes, mime } = content;
-    return { ...target, kind, title, language, issuedOn, fileKey, bytes, mime };
-  });
+function filingsOf(row, acceptedBy) {
+  const { kind, title, language, covers, givenBy, content } = row;
+  const { sha256: fileKey, bytes, mime } = content;
+  const paper = { filingId: newId(), issuedOn: row.issued_at, validUntil: row.valid_until };
+  return row.targets.map((target) => ({
+    ...target,
+    ...paper,
+    kind,
+    title,
+    language,
+    covers,
+    fileKey,
+    bytes,
+    mime,
+    givenBy,
+    acceptedBy,
+  }));
+}
 
-/** Outcomes that the person importing may not expect. */
-function surprises({ created, unchanged }, today) {
-  const tell = (rows, test, message) => {
-    const count = rows.filter(test).length;
-    return count > 0 ? [`${message}: ${count}.`] : [];
-  };
-  return [
-    ...tell(created, (row) => row.status === 'draft', 'DoCs filed as drafts, having no issued_at'),
-    ...tell(
-      created,
-      (row) => row.status === 'superseded',
-      'Filed as superseded by a later document',
-    ),
-    ...tell(
-      created,
-      (row) => row.issuedOn > today,
-      'Dated in the future, and superseding all before',
-    ),
-    ...tell(unchanged, (row) => row.status === 'withdrawn', 'Withdrawn earlier, and left so'),
-  ];
+function checkDates({ rows, problems }) {
+  for (const { row, issued_at: issuedOn, valid_until: validUntil } of rows) {
+    if (issuedOn && validUntil && validUntil < issuedOn)
+      problems.add(row, 'valid_until', validUntil, `is before the document's date, ${issuedOn}.`);
+  }
 }
 
 // Tables are often written on Windows.
@@ -134,25 +106,38 @@ const besideTable = (source) => (file) =>
 
 /**
  * Imports the documents that a table lists, all or none. `source` is as for `readTable`. Rows that
- * do not come from a file need `locate(file)`, which gives the path of a row's upload.
+ * do not come from a file need `locate(file)`, which gives the path of a row's upload. `by` is who
+ * files them, as `{ name?, email }`. A `dryRun` stores nothing.
  */
-export async function importDocuments(context, workspaceId, source, locate = besideTable(source)) {
+export async function importDocuments(
+  context,
+  workspaceId,
+  source,
+  { locate = besideTable(source), dryRun, by } = {},
+) {
   await requireWorkspace(context.db, workspaceId);
-  const table = await readTable(source, COLUMNS);
+  const table = await readTable(source, DOCUMENT_COLUMNS);
   const { rows, problems, ignoredColumns } = table;
-  const skus = await loadSkus(context.db, workspaceId, rows);
-  for (const row of rows) row.targets = targetsOf(row, skus, problems);
+  await findTargets(context.db, workspaceId, table);
+  checkDates(table);
   await inspectFiles(table, locate);
   problems.throwIfAny();
 
-  await storeFiles(context.files, rows);
-  const outcome = await changePortfolio(context, workspaceId, (change) =>
-    fileDocuments(change, rows.flatMap(filingsOf)),
-  );
+  if (!dryRun) await storeFiles(context.files, rows);
+  const outcome = await changeUnlessDryRun(context, workspaceId, { dryRun }, async (change) => {
+    // An import of SKUs may have merged or replaced a part meanwhile.
+    await findTargets(change.trx, workspaceId, table);
+    problems.throwIfAny();
+    return fileDocuments(
+      change,
+      rows.flatMap((row) => filingsOf(row, describePerson(by))),
+    );
+  });
   return {
     created: outcome.created.length,
+    updated: outcome.updated.length,
     unchanged: outcome.unchanged.length,
     ignoredColumns,
-    notices: [...table.notices, ...surprises(outcome, context.clock.today())],
+    notices: [...table.notices, ...filingNotices(outcome, context.clock.today())],
   };
 }

@@ -9,9 +9,9 @@ import { addDocuments, pdfSaying, skuByCode, withDocumentsTable } from '../testi
 import { needsSamples, samplesDir } from '../testing/needs.js';
 import { useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
-import { fileDocuments } from './file-documents.js';
+import { fileDocuments } from '../core/evidence/file-documents.js';
 import { importDocuments } from './import-documents.js';
-import { withdrawDocument, withdrawDocumentsFrom } from './withdraw.js';
+import { withdrawDocument, withdrawDocumentsFrom } from '../core/evidence/withdraw.js';
 
 const supplier = { name: 'Caps Ltd' };
 const SKUS = [
@@ -51,7 +51,7 @@ describeOnBoth('importing documents', (engine) => {
     assert.deepEqual(counts(await addDocuments(server, user, [row])), [2, 0]);
     const sku = await skuByCode(user, 'SKU-1');
     const [document] = sku.documents;
-    assert.equal(sku.docState, 'missing');
+    assert.equal(sku.docState, 'issued');
     assert.equal(document.title, 'Declaration of Conformity');
     assert.equal(document.issuedAt, '2027-03-01T00:00:00.000Z');
     assert.equal(document.fileName, 'SKU-1_Declaration-of-Conformity_v1_de.pdf');
@@ -194,9 +194,9 @@ describeOnBoth('importing documents', (engine) => {
     const file = await server.context.files.put(await pdfSaying('Evidence'));
     const { id: skuId } = await skuByCode(user, 'SKU-1');
     const filing = { ...file, skuId, kind: 'substance', mime: 'application/pdf' };
-    await change((it) => fileDocuments(it, [{ ...filing, sourceId: 'first' }]));
-    await change((it) => withdrawDocumentsFrom(it, 'first'));
-    await change((it) => fileDocuments(it, [{ ...filing, sourceId: 'second' }]));
+    await change((it) => fileDocuments(it, [{ ...filing, requestId: 'first' }]));
+    await change((it) => withdrawDocumentsFrom(it, ['first']));
+    await change((it) => fileDocuments(it, [{ ...filing, requestId: 'second' }]));
     assert.deepEqual(await standing(user), ['v1 withdrawn', 'v2 current']);
   });
 
@@ -229,7 +229,7 @@ describe('the document commands', () => {
       [doc('A', '2026-03-01'), doc('B', '2026-04-01')],
       (table) => run('import', 'documents', table, ...inWorkspace),
     );
-    assert.deepEqual(imported.json, { created: 2, unchanged: 0 });
+    assert.deepEqual(imported.json, { created: 2, updated: 0, unchanged: 0 });
     const [second, first] = (await run('document', 'list', 'sku-1', ...inWorkspace)).json.items;
     assert.deepEqual((await run('document', 'withdraw', second.id)).json.currentAgain, [first.id]);
     const refused = await run('document', 'withdraw', 'unknown');

@@ -14,7 +14,8 @@ import {
 import { skuDetailSchema, skuSchema } from '../core/skus/schemas.js';
 import { PDF } from './inspect-file.js';
 import { lookUpLabel } from '../core/skus/lookup.js';
-import { offlineSize, skuDetails } from './offline.js';
+import { skuDetails } from '../core/skus/detail.js';
+import { offlineSize } from '../core/skus/offline.js';
 import { readablePassport } from './readable-passport.js';
 
 const ids = (maxItems) => ({ ...arrayOf(id), minItems: 1, maxItems });

@@ -4,6 +4,8 @@ import { requireWorkspace } from '../core/workspaces.js';
 import { inSnapshot } from '../platform/db/helpers.js';
 import { componentsBySku, readSku, skuPages } from '../core/skus/queries.js';
 import { allSuppliers } from '../core/suppliers.js';
+import { resultsBy } from '../core/evidence/results.js';
+import { resultCells, unambiguous } from './result-cells.js';
 import { COMPONENT_LEVEL, SKU_COLUMNS, SKU_LEVEL, SUPPLIER_LEVEL } from './sku-columns.js';
 import { guardFormula } from '../platform/tables/formula-guard.js';
 
@@ -11,8 +13,7 @@ const PAGE = 1000;
 
 function cellOf(value) {
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
-  // A fourth decimal keeps 1.234 from ever being read as a thousand and more.
-  if (typeof value === 'number') return String(value).replace(/^[1-9]\d{0,2}\.\d{3}$/, '$&0');
+  if (typeof value === 'number') return unambiguous(value);
   return guardFormula([value ?? ''].flat().join('; '));
 }
 
@@ -21,11 +22,15 @@ const cellsOf = (level, values = {}) =>
     Object.entries(level).map(([column, { field }]) => [column, cellOf(values[field])]),
   );
 
-function componentCells(component, supplier) {
-  const cells = cellsOf(COMPONENT_LEVEL, { ...component, supplier: supplier?.name });
+function componentCells(component, supplier, results = []) {
+  // Gaps that follow from the evidence would turn into typed ones when the file is imported again.
+  const missingFields = component.listedFields?.filter((field) =>
+    component.missingFields.includes(field),
+  );
+  const cells = cellsOf(COMPONENT_LEVEL, { ...component, missingFields, supplier: supplier?.name });
   // A bare share of 1 or less could be taken for a fraction.
   if (cells.weight_share && component.weightShare <= 1) cells.weight_share += '%';
-  return { ...cells, ...cellsOf(SUPPLIER_LEVEL, supplier) };
+  return { ...cells, ...cellsOf(SUPPLIER_LEVEL, supplier), ...resultCells(results) };
 }
 
 async function* rowsOf(db, workspaceId) {
@@ -37,10 +42,22 @@ async function* rowsOf(db, workspaceId) {
       db,
       skus.map(({ id }) => id),
     );
+    const results = await resultsBy(
+      db,
+      'partKey',
+      [...components.values()].flat().map(({ partKey }) => partKey),
+    );
     for (const sku of skus) {
       const cells = { sku_code: cellOf(sku.code), ...cellsOf(SKU_LEVEL, readSku(sku)) };
       for (const component of components.get(sku.id) ?? [{}]) {
-        yield { ...cells, ...componentCells(component, supplierById.get(component.supplierId)) };
+        yield {
+          ...cells,
+          ...componentCells(
+            component,
+            supplierById.get(component.supplierId),
+            results.get(component.partKey),
+          ),
+        };
       }
     }
   }

@@ -71,7 +71,7 @@ describeOnBoth('exporting SKUs', (engine) => {
     const lapsed = { code: '007', name: '=Jar', docState: 'issued', docValidUntil: '2020-01-02' };
     const { workspaceId } = await server.workspace([lapsed]);
     const { stdout } = await server.command(['export', 'skus', '--workspace', workspaceId]);
-    assert.equal(stdout.split('\n')[1], `007,'=Jar,,,issued,2020-01-02${','.repeat(14)}`);
+    assert.equal(stdout.split('\n')[1], `007,'=Jar,,,issued,2020-01-02${','.repeat(20)}`);
   });
 
   it('ends quietly when its reader stops early', async () => {

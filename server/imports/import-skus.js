@@ -1,6 +1,6 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
 import { requireWorkspace } from '../core/workspaces.js';
-import { changePortfolio } from '../core/change.js';
+import { changeUnlessDryRun } from '../core/dry-run.js';
 import { saveSkus } from '../core/skus/save.js';
 import { skusByCode } from '../core/skus/queries.js';
 import { SKU_COLUMNS } from './sku-columns.js';
@@ -37,31 +37,18 @@ async function readRecords({ db }, workspaceId, source) {
   return { records, ignoredColumns: [...table.ignoredColumns, ...idle], notices: table.notices };
 }
 
-class DryRunFinished extends Error {
-  constructor(saved) {
-    super('a dry run is rolled back');
-    this.saved = saved;
-  }
-}
-
 /**
- * Adds and updates SKUs from a table, as `readTable` takes its `source`; all or nothing. A dry run
- * does the same work and rolls it back, so it cannot differ from the real thing. `onChange` and
- * `onProgress` are those of `saveSkus`.
+ * Adds and updates SKUs from a table, as `readTable` takes its `source`; all or nothing. `byHand`,
+ * `onChange` and `onProgress` are those of `saveSkus`.
  *
  * Gives `{ created, updated, unchanged, ignoredColumns, notices }`.
  */
 export async function importSkus(context, workspaceId, source, { dryRun, ...observers } = {}) {
   await requireWorkspace(context.db, workspaceId);
   const { records, ignoredColumns, notices } = await readRecords(context, workspaceId, source);
-  const saved = await changePortfolio(context, workspaceId, async (change) => {
-    const result = await saveSkus(change, records, observers);
-    if (dryRun) throw new DryRunFinished(result);
-    return result;
-  }).catch((error) => {
-    if (error instanceof DryRunFinished) return error.saved;
-    throw error;
-  });
+  const saved = await changeUnlessDryRun(context, workspaceId, { dryRun }, (change) =>
+    saveSkus(change, records, observers),
+  );
   const { created, updated, unchanged } = saved;
   return {
     created,

@@ -1,6 +1,7 @@
 import { DOC_STATES } from '@packaging-tracker/rules/doc-state';
 import { GRADES } from '@packaging-tracker/rules/grades';
 import { email, gtin, market, missingField } from './product-cells.js';
+import { RESULT_COLUMNS } from './result-cells.js';
 import { code, language, list, oneOf, text, yesOrNo } from '../platform/tables/cells.js';
 import { date } from '../platform/tables/dates.js';
 import { decimal, percentage, wholeNumber } from '../platform/tables/numbers.js';
@@ -42,4 +43,5 @@ export const SKU_COLUMNS = {
   ...beforeSupplier,
   ...SUPPLIER_LEVEL,
   missing_fields,
+  ...RESULT_COLUMNS,
 };

@@ -1,5 +1,6 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
 import { sameValue } from '../core/skus/merge-values.js';
+import { gatherResults, RESULT_COLUMNS } from './result-cells.js';
 import { COMPONENT_LEVEL, SKU_LEVEL, SUPPLIER_LEVEL } from './sku-columns.js';
 import { shown } from './sku-report.js';
 import { quoted } from '../platform/tables/problems.js';
@@ -10,7 +11,7 @@ const SKU_FIELDS = Object.entries(SKU_LEVEL);
 const COMPONENT_FIELDS = Object.entries(COMPONENT_LEVEL);
 const SUPPLIER_FIELDS = Object.entries(SUPPLIER_LEVEL);
 // Sheets often fill a quantity of 1 and a share of 100% all the way down, so those two don't count.
-const PART_DETAILS = Object.keys(COMPONENT_LEVEL).filter(
+const PART_DETAILS = Object.keys({ ...COMPONENT_LEVEL, ...RESULT_COLUMNS }).filter(
   (column) => column !== 'quantity' && column !== 'weight_share',
 );
 
@@ -53,7 +54,7 @@ function refuseOrphans(row, owner, columns, problems) {
 export function idleColumns(table) {
   const unused = table.has('component')
     ? !table.has('supplier') && SUPPLIER_LEVEL
-    : { ...COMPONENT_LEVEL, ...SUPPLIER_LEVEL };
+    : { ...COMPONENT_LEVEL, ...SUPPLIER_LEVEL, ...RESULT_COLUMNS };
   return Object.keys(unused).filter(table.has);
 }
 
@@ -61,6 +62,7 @@ export function idleColumns(table) {
 export function skuRecords({ rows, problems, has }) {
   const records = new Map();
   const suppliers = new Map();
+  const results = gatherResults({ has, problems });
 
   function recordOf(row, previous) {
     if (row.sku_code != null) {
@@ -92,6 +94,7 @@ export function skuRecords({ rows, problems, has }) {
     const component = {};
     for (const [column, { field }] of COMPONENT_FIELDS) component[field] = row[column];
     component.supplier = supplierOf(row);
+    component.results = results.of(row);
     if (record.components.push(component) === MOST_COMPONENTS + 1) {
       const message = `has too many components. Expected at most ${MOST_COMPONENTS} in one SKU.`;
       problems.add(row.row, 'sku_code', record.code, message);
@@ -106,5 +109,6 @@ export function skuRecords({ rows, problems, has }) {
     absorb(record, SKU_FIELDS, row, problems, describeSku);
     addComponent(record, row);
   }
+  results.finish();
   return [...records.values()];
 }

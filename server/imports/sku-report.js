@@ -1,15 +1,10 @@
 import { SKU_LEVEL } from './sku-columns.js';
-import { figure } from '../platform/tables/problems.js';
+import { someOf } from '../platform/tables/some-of.js';
+import { evidenceNotices } from './evidence-notices.js';
 
-const NAMED = 20;
 const COLUMN_OF = Object.fromEntries(
   Object.entries(SKU_LEVEL).map(([column, { field }]) => [field, column]),
 );
-
-function some(names) {
-  const more = names.length - NAMED;
-  return names.slice(0, NAMED).join('; ') + (more > 0 ? `; and ${figure(more)} more` : '');
-}
 
 export function shown(value) {
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
@@ -17,7 +12,8 @@ export function shown(value) {
 }
 
 /** What someone should know after `saveSkus`, beyond the counts. */
-export function noticesOf({ keptSupplied, archivedCodes, changedSuppliers }) {
+export function noticesOf(saved) {
+  const { keptSupplied, archivedCodes, changedSuppliers } = saved;
   const supplied = keptSupplied.map(
     ({ code, component, field }) => `${field} of ${component} in ${code}`,
   );
@@ -26,16 +22,17 @@ export function noticesOf({ keptSupplied, archivedCodes, changedSuppliers }) {
       `${name} (${contactEmail ?? 'no email'}, ${language ?? 'no language'})`,
   );
   return [
+    ...evidenceNotices(saved),
     supplied.length > 0 &&
-      `Listed as missing, but already supplied by an accepted answer, and kept as supplied: ${some(supplied)}.`,
+      `Listed as missing, but already supplied by evidence about the part, and kept as supplied: ${someOf(supplied)}.`,
     archivedCodes.length > 0 &&
-      `These SKUs are archived and stay so, until "sku restore" brings them back: ${some(archivedCodes)}.`,
-    contacts.length > 0 && `New contact details for: ${some(contacts)}.`,
+      `These SKUs are archived and stay so, until "sku restore" brings them back: ${someOf(archivedCodes)}.`,
+    contacts.length > 0 && `New contact details for: ${someOf(contacts)}.`,
   ].filter(Boolean);
 }
 
 /** One line on what an import does to one SKU. */
-export function changeLine({ code, isNew, changes, components }) {
+export function changeLine({ code, isNew, changes, components, results }) {
   if (isNew) return `+ ${code}  ${changes.name.to}`;
   const values = Object.entries(changes).map(
     ([field, { from, to }]) => `${COLUMN_OF[field]} ${shown(from)} → ${shown(to)}`,
@@ -43,5 +40,6 @@ export function changeLine({ code, isNew, changes, components }) {
   const parts = Object.entries(components ?? {})
     .filter(([, names]) => names.length > 0)
     .map(([what, names]) => `components ${what}: ${names.join(', ')}`);
+  if (results) parts.push(`results changed: ${results.join(', ')}`);
   return `~ ${code}  ${[...values, ...parts].join('; ')}`;
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { removeMember } from '../accounts/users.js';
-import { withdrawDocument } from '../documents/withdraw.js';
+import { withdrawDocument } from '../core/evidence/withdraw.js';
 import { holderOf, keyFor } from '../testing/backoffice.js';
 import { addDocuments, pdfSaying, skuByCode } from '../testing/documents.js';
 import { startMailServer } from '../testing/mail-server.js';
@@ -34,7 +34,7 @@ describeOnBoth('a customer link', (engine) => {
     const components = [{ name: 'Secret cap', supplier: { name: 'Secret Ltd' } }];
     const admin = await server.workspace([
       { code: 'A', name: 'Jar <b>', docState: 'issued', docValidUntil: '2027-08-31', components },
-      { code: 'B', name: 'Tub', docState: 'draft' },
+      { code: 'B', name: 'Tub', docState: 'expired' },
       { code: 'C', name: 'Secret tin', docState: 'issued' },
     ]);
     await addDocuments(server, admin, [

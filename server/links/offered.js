@@ -1,6 +1,6 @@
 import { offeredDocuments } from '@packaging-tracker/rules/documents/links';
 import { describeDocument } from '@packaging-tracker/rules/documents/pack';
-import { skuDetails } from '../documents/offline.js';
+import { skuDetails } from '../core/skus/detail.js';
 import { translator } from '../platform/i18n.js';
 
 /** A link's SKUs that are not archived, each with the documents that it `offers` today. */

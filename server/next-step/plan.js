@@ -1,4 +1,5 @@
 import { describeNextStep, describeStep } from '@packaging-tracker/rules';
+import { skuOn } from '@packaging-tracker/rules/evidence/standing';
 import { findingsOf, countersOn } from '@packaging-tracker/rules/next-step/assess-sku';
 import { DEADLINE_RULE, PART_RULE } from '@packaging-tracker/rules/next-step/ruleset';
 import { partStep, skuStep } from '@packaging-tracker/rules/next-step/steps';
@@ -7,8 +8,8 @@ import { inSnapshot } from '../platform/db/helpers.js';
 import { wordingIn } from '../platform/i18n.js';
 import { decodeCursor, pageOf } from '../platform/paging.js';
 import { deadlinesIn } from '../core/deadlines.js';
-import { loadPartSteps, loadSkusToAssess } from '../core/findings/queries.js';
-import { skusHeldBy, storedSteps, withProgressAndSkus } from '../core/findings/stored-steps.js';
+import { loadPartSteps } from '../core/findings/queries.js';
+import { skusOfStep, storedSteps, withProgressAndSkus } from '../core/findings/stored-steps.js';
 
 /** Gives `read` the workspace's counts and findings as of one moment, and the wording for them. */
 const withFindings = ({ db, config }, { workspace: { id }, language }, read) =>
@@ -59,26 +60,16 @@ export const actionPlanPage = (context, caller, { cursor, limit, rule }) =>
 export async function stepSkus({ db }, workspaceId, { step, cursor, limit }) {
   const [ruleId, subject = ''] = step.split(/:(.*)/s);
   const [after] = decodeCursor(cursor, ['string']) ?? [''];
-  const skus =
-    ruleId === PART_RULE.id
-      ? skusHeldBy(db, subject).where('rank', '>', after)
-      : db.selectFrom('skus').select(['id', 'code', 'name']).where('id', '=', subject);
-  const rows = await skus
-    .where('workspaceId', '=', workspaceId)
-    .limit(limit + 1)
-    .execute();
+  const rows = await skusOfStep(db, workspaceId, { ruleId, subject, after, limit: limit + 1 });
   return pageOf(rows, limit, (row) => [row.rank]);
 }
 
 /** Each SKU's own steps, by SKU id. */
-export const stepsBySku = (context, skus, caller) =>
+export const stepsBySku = (context, asRead, caller) =>
   withFindings(context, caller, async (view) => {
-    const facts = await loadSkusToAssess(
-      view.db,
-      skus.map(({ id }) => id),
-    );
+    const skus = asRead.map((sku) => skuOn(sku, view.today));
     const partKeys = new Set(
-      facts.flatMap((sku) => sku.components.filter(PART_RULE.isGap).map((part) => part.partKey)),
+      skus.flatMap((sku) => sku.components.filter(PART_RULE.isGap).map((part) => part.partKey)),
     );
     const stored = await withProgressAndSkus(view.db, [
       ...(await loadPartSteps(view.db, partKeys)).values(),
@@ -89,8 +80,6 @@ export const stepsBySku = (context, skus, caller) =>
         ? partStep(parts.get(finding.subject), sku)
         : skuStep(finding, sku);
     const stepsOf = (sku) =>
-      (sku.archivedAt ? [] : findingsOf(sku, view.today)).map((finding) =>
-        describeStep(stepOf(finding, sku), view),
-      );
-    return new Map(facts.map((sku) => [sku.id, stepsOf(sku)]));
+      findingsOf(sku, view.today).map((finding) => describeStep(stepOf(finding, sku), view));
+    return new Map(skus.map((sku) => [sku.id, stepsOf(sku)]));
   });

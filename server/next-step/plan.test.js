@@ -34,7 +34,7 @@ describeOnBoth('the action plan', (engine) => {
         step.levelChange?.to,
       ]),
       [
-        ['expired-doc', 'C', 33],
+        ['expired-doc', 'C', undefined],
         ['not-recyclable', 'B', undefined],
         ['missing-substance-declaration', 'B', undefined],
         ['missing-substance-declaration', 'A', undefined],
@@ -60,7 +60,10 @@ describeOnBoth('the action plan', (engine) => {
       findings.map(({ id }) => id),
       [steps[1].id, steps[2].id, steps[5].id],
     );
-    assert.match(findings[2].reason, /Bottle \(B\) is missing: PFAS\. The part holds back 2 SKUs/);
+    assert.match(
+      findings[2].reason,
+      /Bottle \(B\) is missing: PFAS and heavy metals\. The part holds back 2 SKUs/,
+    );
     assert.equal(
       (await admin.get(`/skus/${heldBack[1].id}/history`)).body.items[0].kind,
       'sku_created',

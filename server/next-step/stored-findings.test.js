@@ -88,6 +88,7 @@ describeOnBoth('stored findings', (engine) => {
       { code: 'A', name: 'Jar', docState: 'issued', docValidUntil: '2027-06-15' },
       { code: 'B', name: 'Tin', docState: 'issued', docValidUntil: '2027-06-16' },
     ]);
+    await addDocuments(server, user, [{ sku_code: 'A, B', kind: 'substance' }]);
     const { syncToken } = (await user.get('/skus')).body;
     server.context.clock.set('2027-06-15T22:00:00Z');
     assert.equal((await user.get('/workspaces')).body.items[0].complianceLevel, 50);

@@ -1,7 +1,7 @@
 import { brusselsDate } from '@packaging-tracker/rules/calendar';
 import { evidencePackFileName } from '@packaging-tracker/rules/documents/file-names';
 import { DOCUMENT_KINDS } from '@packaging-tracker/rules/documents/kinds';
-import { skuDetails } from '../documents/offline.js';
+import { skuDetails } from '../core/skus/detail.js';
 import { notFound } from '../platform/errors.js';
 import { storedForZip } from '../platform/files/lost.js';
 import { translator } from '../platform/i18n.js';

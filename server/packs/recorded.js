@@ -1,7 +1,7 @@
 import { brusselsDate } from '@packaging-tracker/rules/calendar';
 import { changesSince } from '@packaging-tracker/rules/documents/changes';
 import { withAuthors } from '../accounts/authors.js';
-import { skuDetails } from '../documents/offline.js';
+import { skuDetails } from '../core/skus/detail.js';
 import { groupBy } from '../platform/db/helpers.js';
 import { notFound } from '../platform/errors.js';
 import { storedForZip } from '../platform/files/lost.js';

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
-import { withdrawDocument } from '../documents/withdraw.js';
+import { withdrawDocument } from '../core/evidence/withdraw.js';
 import { pruneFiles } from '../platform/files/ledger.js';
 import { sha256Of } from '../platform/zip.js';
 import { fillerPdf, holderOf, keyFor } from '../testing/backoffice.js';

@@ -1,5 +1,5 @@
 import { groupBy } from '../platform/db/helpers.js';
-import { suppliedByPart, weightInForce } from '../core/parts/values.js';
+import { suppliedByPart, weightInForce } from '../core/parts/weights.js';
 import { componentsBySku } from '../core/skus/queries.js';
 
 /**

@@ -10,6 +10,7 @@ import { acceptAnswer, rejectAnswer } from '../requests/review.js';
 import { needsSamples, samplesDir } from '../testing/needs.js';
 import { cap, newSupplier, postAnswer, skuWith, useMailingServer } from '../testing/requests.js';
 import { skuByCode } from '../testing/documents.js';
+import { addDocuments } from '../testing/documents.js';
 import { pdfText } from '../testing/pdf-text.js';
 import { QUIET_DAY } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
@@ -86,6 +87,7 @@ describeOnBoth('reports', (engine) => {
 
   it('are remade when a DoC lapses overnight, and the old ones are forgotten', async () => {
     const admin = await server.workspace([skuWith('A', [JAR], { docValidUntil: '2027-06-15' })]);
+    await addDocuments(server, admin, [{ sku_code: 'A', kind: 'substance' }]);
     const fileOf = ({ fileKey }) => admin.get(`/files/${fileKey}`);
     const [before] = await admin.all('/reports');
     assert.deepEqual((await admin.all('/reports'))[0], before);

@@ -3,6 +3,7 @@ import { takesAnswer } from '@packaging-tracker/rules/requests/states';
 import { sendSoon } from '../mail/outbox.js';
 import { newId } from '../platform/ids.js';
 import { changePortfolio } from '../core/change.js';
+import { recordArrival } from './answer-evidence.js';
 import { filesOfLink, markFilesSent } from './evidence-files.js';
 import { flagsOf } from './flags.js';
 import { receiptLetter } from './letters.js';
@@ -42,7 +43,7 @@ async function announceAnswer({ trx, context }, link, answered) {
 export async function recordAnswers(
   context,
   link,
-  { answers, respondent, comment, fileIds, unused },
+  { answers, respondent, comment, validUntil, fileIds, unused },
 ) {
   const count = await changePortfolio(context, link.workspaceId, async (change) => {
     const { trx, now: answeredAt } = change;
@@ -53,7 +54,7 @@ export async function recordAnswers(
     if (taken.length === 0) return 0;
 
     const files = (await filesOfLink(trx, link)).filter(({ id }) => fileIds.includes(id));
-    const whole = { id: newId(), partCount: taken.length, respondent, comment, files };
+    const whole = { id: newId(), partCount: taken.length, respondent, comment, validUntil, files };
     const answered = taken.map(({ request, entries }) => ({
       ...advance(current.get(request.id), 'answer', answeredAt, { by: respondent.name }),
       answeredAt,
@@ -61,6 +62,7 @@ export async function recordAnswers(
       review: 'pending',
     }));
     await saveRequests(change, link, answered);
+    await recordArrival(change, answered);
     await markFilesSent(change, files);
     await saveDraft(trx, link, { texts: { ...unused, ...respondent } });
     recordOnParts(change, link, 'request_answered', answered);

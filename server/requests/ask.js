@@ -1,14 +1,16 @@
 import { randomBytes } from 'node:crypto';
+import { isKnownField } from '@packaging-tracker/rules/fields';
 import { LANGUAGES } from '@packaging-tracker/rules/languages';
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { searchTextOf } from '@packaging-tracker/rules/requests/search';
 import { dueAtFor, nextReminderAt } from '@packaging-tracker/rules/requests/states';
 import { sendSoon } from '../mail/outbox.js';
+import { partsOwing, requirePart } from '../core/parts/owed.js';
 import { requireSupplier } from '../core/suppliers.js';
 import { Refusal } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { changePortfolio } from '../core/change.js';
-import { loadSkuCounts, owedPartKeys, partsWithGaps, requirePart } from './gaps.js';
+import { loadSkuCounts, owedPartKeys } from './gaps.js';
 import { requestLetter } from './letters.js';
 import { answerUrl, findLink, mailSupplier } from './links.js';
 import { findRequest, recordOnParts, saveRequests, stateIsOpen } from './rows.js';
@@ -54,7 +56,10 @@ async function send(change, author, supplier, parts, { linkId = newId(), message
     authorEmail: author.email,
   };
   const requests = parts.map(
-    ({ id = newId(), componentId, skuId, partKey, partName, partCode, fields }, index) => ({
+    (
+      { id = newId(), componentId, skuId, partKey, partName, partCode, fields, extraFields = [] },
+      index,
+    ) => ({
       id,
       workspaceId,
       linkId,
@@ -66,6 +71,7 @@ async function send(change, author, supplier, parts, { linkId = newId(), message
       partName,
       partCode,
       fields,
+      extraFields,
       searchText: searchTextOf({ partName, partCode, supplierName: supplier.name }),
       state: 'sent',
       sentAt,
@@ -100,12 +106,17 @@ async function sendOnce(context, workspaceId, findEarlier, ask) {
   return result;
 }
 
+/** What is owed, unless the member names fields: those may be any, even with no gap. */
 function chooseFields(part, wanted = []) {
-  if (part.fields.length === 0) throw refusal(400, 'no_gap');
-  const surplus = wanted.filter((field) => !part.fields.includes(field));
-  if (surplus.length > 0)
-    throw refusal(400, 'not_missing', { values: { fields: surplus.join(', ') } });
-  return wanted.length > 0 ? [...new Set(wanted)] : part.fields;
+  const fields = wanted.length > 0 ? [...new Set(wanted)] : part.fields;
+  if (fields.length === 0) throw refusal(400, 'no_gap');
+  const extraFields = fields.filter((field) => !part.fields.includes(field));
+  const unknown = extraFields.filter(
+    (field) => !isKnownField(field) && !part.listedFields.includes(field),
+  );
+  if (unknown.length > 0)
+    throw refusal(400, 'not_missing', { values: { fields: unknown.join(', ') } });
+  return { fields, extraFields };
 }
 
 /** Asks about one component. Gives `{ id, created }`; a repeated `id` creates nothing. */
@@ -126,7 +137,7 @@ export function askSupplier(
         (request) => request.supplierId === supplierId,
       );
       if (open) throw alreadyOpen(open.id);
-      await send(change, user, supplier, [{ ...part, id, fields: chooseFields(part, fields) }], {
+      await send(change, user, supplier, [{ ...part, id, ...chooseFields(part, fields) }], {
         message,
       });
       return { id };
@@ -151,7 +162,7 @@ export function askForEverything(
       if (unasked.length === 0 && openRequestId) throw alreadyOpen(openRequestId);
       if (unasked.length === 0)
         throw refusal(400, 'nothing_owed', { values: { supplier: supplier.name } });
-      const parts = await partsWithGaps(change.trx, unasked.slice(0, REQUEST_LIMITS.partsPerMail));
+      const parts = await partsOwing(change.trx, unasked.slice(0, REQUEST_LIMITS.partsPerMail));
       await send(change, user, supplier, parts, { linkId, message });
       return { linkId, remaining: unasked.length - parts.length };
     },

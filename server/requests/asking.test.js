@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isUniqueViolation } from '../platform/db/helpers.js';
-import { skuByCode } from '../testing/documents.js';
+import { addDocuments, skuByCode } from '../testing/documents.js';
 import { linkIn } from '../testing/mail-server.js';
 import {
   askedAboutRange,
@@ -109,10 +109,11 @@ describeOnBoth('asking a supplier', (engine) => {
     const { ask } = await workspaceWithCap(server);
     const stranger = await workspaceWithCap(server, { supplier: { name: 'Silent Ltd' } });
     const complete = await workspaceWithCap(server, { part: { missingFields: [] } });
+    await addDocuments(server, complete.admin, [{ sku_code: 'S1', kind: 'substance' }]);
     const refusals = [
       [await stranger.ask(), 400, 'no_address'],
       [await complete.ask(), 400, 'no_gap'],
-      [await ask({ fields: ['pfas'] }), 400, 'not_missing'],
+      [await ask({ fields: ['colour'] }), 400, 'not_missing'],
       [await ask({ message: 'x'.repeat(1001) }), 400, 'bad_input'],
       [await ask({ supplierId: complete.supplierId }), 404, 'not_found'],
     ];

@@ -94,12 +94,3 @@ export async function markFilesSent({ trx, now }, files) {
     )
     .execute();
 }
-
-export const findAnswerFile = ({ db }, fileKey, { workspace }) =>
-  db
-    .selectFrom('answerFiles')
-    .select(['mime', 'fileName', 'bytes'])
-    .where('fileKey', '=', fileKey)
-    .where('workspaceId', '=', workspace.id)
-    .where('sentAt', 'is not', null)
-    .executeTakeFirst();

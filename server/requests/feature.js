@@ -1,6 +1,6 @@
-import { findAnswerFile } from './evidence-files.js';
+import { findAnswerFile } from './answer-files.js';
+import { followMergedParts, reopenForFoodContact } from './follow-parts.js';
 import { requestsBySku } from './present.js';
-import { followSavedSkus } from './review.js';
 import routes from './routes.js';
 import { requestSchema } from './schemas.js';
 import { expireRequests, reportUndelivered, sendReminders } from './timed-work.js';
@@ -10,7 +10,8 @@ export default {
   jobs: [{ name: 'request-reminders', everyMs: 60_000, run: sendReminders }],
   catchUp: expireRequests,
   mailFailed: reportUndelivered,
-  suppliedPartsUsed: followSavedSkus,
+  skusSaved: reopenForFoodContact,
+  partsMerged: followMergedParts,
   skuSection: { name: 'requests', schema: requestSchema, load: requestsBySku },
   findFile: findAnswerFile,
 };

@@ -1,12 +1,12 @@
 import { article5Flags } from '@packaging-tracker/rules/requests/article5';
-import { mayTouchFood } from './gaps.js';
+import { partMayTouchFood } from '../core/parts/queries.js';
 import { inEnglish } from './wording.js';
 
 /** Worked out on each read, since a pack's food contact can change after the answer. */
 export async function flagsOf(db, { partKey, answer: { entries } }) {
   const flags = article5Flags(entries, { mayTouchFood: true });
   const anyPack = article5Flags(entries, { mayTouchFood: false });
-  return flags.length === anyPack.length || (await mayTouchFood(db, partKey)) ? flags : anyPack;
+  return flags.length === anyPack.length || (await partMayTouchFood(db, partKey)) ? flags : anyPack;
 }
 
 export const describeFlag = (flag) =>

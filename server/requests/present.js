@@ -6,24 +6,27 @@ import { deliveryOf } from '../mail/outbox.js';
 import { groupBy, selectAll } from '../platform/db/helpers.js';
 import { notFound } from '../platform/errors.js';
 import { decodeCursor, pageOf } from '../platform/paging.js';
+import { loadFileStandings } from './answer-files.js';
 import { flagsOf } from './flags.js';
 import { loadSkuCounts } from './gaps.js';
 import { answerUrl } from './links.js';
 import { readRequest, requestRows, stateIsOpen } from './rows.js';
 
-async function presentAnswer(db, request) {
+async function presentAnswer(db, request, presentFile) {
   const { answer, answeredAt, state, fields, review, timeline } = request;
   const verdict = timeline.findLast(({ kind }) => kind === review);
   return {
     ...answer,
     answeredAt,
+    validUntil: review === 'accepted' ? (verdict.validUntil ?? null) : (answer.validUntil ?? null),
     late: state === 'expired',
     unanswered: unansweredFields(fields, answer.entries),
     flags: await flagsOf(db, request),
-    files: answer.files.map((file) => ({ ...file, sha256: file.fileKey })),
+    files: answer.files.map((file) => presentFile(request, file)),
     review: {
       status: review,
       at: verdict?.at ?? null,
+      by: verdict?.by ?? null,
       reason: verdict?.reason ?? null,
       overridden: verdict?.overridden ?? false,
     },
@@ -55,11 +58,14 @@ const seesLink = (caller, authorId) =>
   may(caller?.role, caller?.user?.id === authorId ? 'askSupplier' : 'seeAnyAnswerLink');
 
 /** Stored requests as the API shows them. With no `caller`, the answer link is left out. */
-async function present({ db, config }, rows, caller) {
+async function present(context, rows, caller) {
+  const { db, config } = context;
+  const requests = rows.map(readRequest);
+  const presentFile = await loadFileStandings(context, requests);
   const links = await loadLinks(db, new Set(rows.map(({ linkId }) => linkId)));
   const skuCountOf = await loadSkuCounts(db, new Set(rows.map(({ partKey }) => partKey)));
   const presented = [];
-  for (const request of rows.map(readRequest)) {
+  for (const request of requests) {
     const { linkId, position, searchText, review, helpedCount, nonFoodOnly, ...shown } = request;
     const { id, token, status, error, referrals, ...link } = links.get(linkId);
     const referred = JSON.parse(referrals).map(({ at, ...contact }) => ({
@@ -75,7 +81,7 @@ async function present({ db, config }, rows, caller) {
         affectedCount: review === 'accepted' ? helpedCount : skuCountOf(request.partKey),
         gapOpen: skuCountOf(request.partKey) > 0,
         answerUrl: seesLink(caller, link.authorId) ? answerUrl(config, token) : null,
-        answer: request.answer && (await presentAnswer(db, request)),
+        answer: request.answer && (await presentAnswer(db, request, presentFile)),
         timeline: [...request.timeline, ...referred].sort((a, b) => a.at.localeCompare(b.at)),
       }),
     );

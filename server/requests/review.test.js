@@ -154,7 +154,9 @@ describeOnBoth('reviewing an answer', (engine) => {
       pfas_total: '1',
     });
     assert.deepEqual((await read({ id })).answer.flags, []);
-    await server.save(admin.workspaceId, [skuWith('UNKNOWN', [cap(supplier)])]);
+    await server.save(admin.workspaceId, [
+      skuWith('UNKNOWN', [cap(supplier)], { foodContact: null }),
+    ]);
     assert.deepEqual(
       (await read({ id })).answer.flags.map(({ measure }) => measure),
       ['pfas_single'],
@@ -176,7 +178,7 @@ describeOnBoth('reviewing an answer', (engine) => {
 
     await server.save(admin.workspaceId, [{ code: 'S1', foodContact: true }]);
     assert.deepEqual(await gapsOf(admin, 'S1'), ['pfas']);
-    assert.match((await admin.get('/next-step')).body.title, /^Review the answer/);
+    assert.match((await admin.all('/action-plan')).at(-1).title, /^Review the answer/);
     assert.match((await admin.all('/notifications'))[0].body, /may touch food/);
     await assert.rejects(acceptAnswer(server.context, id), { code: 'override_needed' });
 

@@ -10,6 +10,7 @@ export const stateIsOpen = sql`"state" in (${sql.join(OPEN_STATES.map((state) =>
 export const readRequest = (row) => ({
   ...row,
   fields: JSON.parse(row.fields),
+  extraFields: JSON.parse(row.extraFields) ?? [],
   answer: JSON.parse(row.answer),
   timeline: JSON.parse(row.timeline),
 });
@@ -17,6 +18,7 @@ export const readRequest = (row) => ({
 const writeRequest = (request) => ({
   ...request,
   fields: JSON.stringify(request.fields),
+  extraFields: JSON.stringify(request.extraFields),
   answer: request.answer && JSON.stringify(request.answer),
   timeline: JSON.stringify(request.timeline),
 });
@@ -51,13 +53,19 @@ export function advance(request, event, now, detail) {
 /** Adds to the history of every SKU that uses these requests' parts. */
 export function recordOnParts(change, link, kind, requests) {
   for (const { id: requestId, partKey, partName: part, fields, timeline } of requests) {
-    const detail = { requestId, part, supplier: link.supplierName, fields };
-    change.record(partKey, kind, detail, timeline.at(-1).at);
+    const { kind: step, at, ...more } = timeline.at(-1);
+    const verdict = kind.startsWith('answer_') && more;
+    change.record(
+      partKey,
+      kind,
+      { requestId, part, supplier: link.supplierName, fields, ...verdict },
+      at,
+    );
   }
 }
 
 /** An answer to review comes before a wait, and the wait that ends first before any other. */
-async function updateProgress(change, partKeys) {
+export async function updateProgress(change, partKeys) {
   const live = await selectAll(partKeys, (keys) =>
     change.trx
       .selectFrom('requests')

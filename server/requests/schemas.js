@@ -1,9 +1,12 @@
+import { DOCUMENT_STANDINGS } from '@packaging-tracker/rules/evidence/standing';
+import { FLAG_KINDS } from '@packaging-tracker/rules/requests/article5';
 import { EXCUSES } from '@packaging-tracker/rules/requests/answer';
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { REQUEST_STATES } from '@packaging-tracker/rules/requests/states';
 import { DELIVERIES } from '../mail/outbox.js';
 import {
   arrayOf,
+  date,
   flag,
   id,
   instant,
@@ -21,6 +24,7 @@ const answer = object({
   partCount: integer,
   answeredAt: instant,
   late: flag,
+  validUntil: nullable(date),
   respondent: object({ name: text, email: text, jobTitle: nullable(text) }),
   comment: nullable(text),
   entries: arrayOf(
@@ -37,7 +41,7 @@ const answer = object({
     object({
       field: text,
       measure: text,
-      kind: oneOf(['beyond_limit', 'detection_limit_too_high', 'exemption_claimed']),
+      kind: oneOf(FLAG_KINDS),
       value: number,
       unit: text,
       limit: number,
@@ -45,11 +49,22 @@ const answer = object({
     }),
   ),
   files: arrayOf(
-    object({ id: text, fileKey: text, sha256: text, fileName: text, mime: text, bytes: integer }),
+    object({
+      id: text,
+      fileKey: text,
+      sha256: text,
+      fileName: text,
+      mime: text,
+      bytes: integer,
+      documentId: nullable(text),
+      standing: nullable(oneOf(DOCUMENT_STANDINGS)),
+      validUntil: nullable(date),
+    }),
   ),
   review: object({
     status: oneOf(['pending', 'accepted', 'rejected']),
     at: nullable(instant),
+    by: nullable(text),
     reason: nullable(text),
     overridden: flag,
   }),
@@ -66,6 +81,7 @@ const part = {
 };
 
 export const requestSchema = object({
+  reviewedCount: { ...integer, description: 'After a verdict, for how many parts it held' },
   id: text,
   workspaceId: text,
   ...part,
@@ -93,6 +109,7 @@ export const requestSchema = object({
 export const previewSchema = object({
   ...part,
   material: nullable(text),
+  listedFields: arrayOf(text),
   supplierId: nullable(text),
   openRequests: arrayOf(object({ id: text, supplierId: text, dueAt: instant })),
 });

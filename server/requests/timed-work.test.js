@@ -1,14 +1,8 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import {
-  cap,
-  openPage,
-  postAnswer,
-  skuWith,
-  useMailingServer,
-  workspaceWithCap,
-} from '../testing/requests.js';
+import { openPage, postAnswer, useMailingServer, workspaceWithCap } from '../testing/requests.js';
 import { QUIET_DAY } from '../testing/server.js';
+import { addDocuments } from '../testing/documents.js';
 import { describeOnBoth } from '../testing/storage.js';
 import { acceptAnswer } from './review.js';
 
@@ -72,9 +66,7 @@ describeOnBoth('requests over time', (engine) => {
 
   test('nobody is chased once the gap has closed another way', async () => {
     const { admin, supplier, day, reminders, now } = await asked();
-    await server.save(admin.workspaceId, [
-      skuWith('S1', [cap(supplier, { missingFields: ['weight'] })]),
-    ]);
+    await addDocuments(server, admin, [{ supplier: supplier.name, kind: 'substance' }]);
     for (const days of [7, 12, 14]) await server.setClock(day(days));
     assert.deepEqual([reminders(), (await now()).timeline.length], [0, 2]);
     assert.deepEqual(await admin.all('/notifications'), []);

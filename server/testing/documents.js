@@ -5,7 +5,19 @@ import { stringify } from 'csv-stringify/sync';
 import { importDocuments } from '../documents/import-documents.js';
 import { renderPdf } from '../platform/pdf/render.js';
 
-const COLUMNS = ['sku_code', 'kind', 'file', 'title', 'language', 'issued_at', 'component'];
+const COLUMNS = [
+  'sku_code',
+  'kind',
+  'file',
+  'title',
+  'language',
+  'issued_at',
+  'valid_until',
+  'component',
+  'supplier',
+  'part_code',
+  'covers',
+];
 
 /** A one-page PDF. The same text gives the same bytes. */
 export const pdfSaying = (text) =>

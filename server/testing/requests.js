@@ -48,6 +48,7 @@ export const skuWith = (code, components, more) => ({
   grade: 'A',
   markets: ['DE'],
   docState: 'issued',
+  foodContact: false,
   components,
   ...more,
 });

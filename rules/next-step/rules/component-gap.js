@@ -1,3 +1,5 @@
+import { hasGap } from '../../evidence/coverage.js';
+
 const STAGES = ['review', 'ask', 'waiting'];
 const MOST_SKUS = 999_999_999;
 
@@ -7,7 +9,7 @@ const stageOf = (progress) => progress?.stage ?? 'ask';
 export default {
   id: 'component-gap',
   article: '16(1)',
-  isGap: (component) => component.missingFields.length > 0,
+  isGap: hasGap,
   priority({ skuCount, progress }) {
     const stage = stageOf(progress);
     return STAGES.indexOf(stage) * (MOST_SKUS + 1) + (stage === 'ask' ? MOST_SKUS - skuCount : 0);

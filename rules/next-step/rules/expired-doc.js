@@ -1,4 +1,5 @@
 import { docStateOn } from '../../doc-state.js';
+import { hasGaps } from '../../evidence/coverage.js';
 import { thenMostEuMarkets } from '../priority.js';
 
 const AFTER_EVERY_DATE = 99_999_999;
@@ -18,7 +19,7 @@ export default {
     const date = lapsedOn(sku, today);
     return thenMostEuMarkets(date ? asNumber(date) : AFTER_EVERY_DATE, sku);
   },
-  makesCompliant: (sku) => sku.components.every((part) => part.missingFields.length === 0),
+  makesCompliant: (sku, today) => !hasGaps(sku, today),
   explain({ sku }, { today, format }) {
     const date = lapsedOn(sku, today);
     return {

@@ -9,13 +9,13 @@ export default (program) =>
   ).action(async (file, options) => {
     const { importDocuments } = await import('../../documents/import-documents.js');
     const source = await tableSource(file, options);
-    const { created, unchanged, ...remarks } = await withContext((context) =>
+    const { created, updated, unchanged, ...remarks } = await withContext((context) =>
       importDocuments(context, options.workspace, source),
     );
     printNotices(remarks);
     printResult(
       options,
-      { created, unchanged },
-      `Documents created: ${created}. Unchanged: ${unchanged}.`,
+      { created, updated, unchanged },
+      `Documents created: ${created}. ${updated > 0 ? `Updated: ${updated}. ` : ''}Unchanged: ${unchanged}.`,
     );
   });

@@ -1,6 +1,7 @@
 import { REQUEST_STATES } from '@packaging-tracker/rules/requests/states';
-import { Option } from 'commander';
+import { InvalidArgumentError, Option } from 'commander';
 import { InputError } from '../../platform/errors.js';
+import { BY_OPTION } from '../reviewer.js';
 import { defineCommand, printResult, withContext, WORKSPACE_OPTION } from '../run.js';
 
 const ADVICE = {
@@ -9,6 +10,12 @@ const ADVICE = {
 };
 
 const WHOLE_ANSWER_OPTION = ['--whole-answer', 'also every other part that the same answer covers'];
+
+function asDate(value) {
+  if (!/^\d{4}-\d\d-\d\d$/.test(value) || new Date(value).toJSON()?.slice(0, 10) !== value)
+    throw new InvalidArgumentError('Give a date, such as 2027-12-31.');
+  return value;
+}
 
 async function giveVerdict(operation, id, options) {
   const operations = await import('../../requests/review.js');
@@ -40,6 +47,9 @@ export default (program) => {
   defineCommand(program, 'request accept <id>', "Accept a supplier's answer, and close its gaps")
     .option(...WHOLE_ANSWER_OPTION)
     .option('--override', 'accept values that do not show conformity with Article 5')
+    .option('--reason <text>', 'the reason for the override, for the record')
+    .option('--valid-until <date>', "the answer's last day, in place of the supplier's", asDate)
+    .option(...BY_OPTION)
     .action(async (id, options) => {
       const { describeAcceptance } = await import('../../requests/listing.js');
       const request = await giveVerdict('acceptAnswer', id, options);
@@ -48,6 +58,7 @@ export default (program) => {
 
   defineCommand(program, 'request reject <id>', "Reject a supplier's answer, and tell them why")
     .requiredOption('--reason <text>', 'the reason, which the supplier will read')
+    .option(...BY_OPTION)
     .option(...WHOLE_ANSWER_OPTION)
     .action(async (id, options) => {
       const { describeRejection } = await import('../../requests/listing.js');

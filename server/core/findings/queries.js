@@ -1,27 +1,10 @@
-import { groupBy, selectAll } from '../../platform/db/helpers.js';
-import { componentsBySku, readSku } from '../skus/queries.js';
+import { selectAll } from '../../platform/db/helpers.js';
+import { skusById } from '../skus/queries.js';
+import { withStanding } from '../skus/standing.js';
 
 /** SKUs in the shape that the rules assess. */
-export async function loadSkusToAssess(db, skuIds) {
-  const rows = await selectAll(skuIds, (ids) =>
-    db.selectFrom('skus').selectAll().where('id', 'in', ids),
-  );
-  const components = await componentsBySku(db, skuIds);
-  const declarations = await selectAll(skuIds, (ids) =>
-    db
-      .selectFrom('documents')
-      .select(['skuId', 'kind', 'status', 'partKey'])
-      .where('skuId', 'in', ids)
-      .where('kind', '=', 'substance'),
-  );
-  const documents = groupBy(declarations, (document) => document.skuId);
-  return rows.map((row) =>
-    Object.assign(readSku(row), {
-      components: components.get(row.id) ?? [],
-      documents: documents.get(row.id) ?? [],
-    }),
-  );
-}
+export const loadSkusToAssess = async (db, skuIds, today) =>
+  withStanding(db, [...(await skusById(db, skuIds)).values()], today);
 
 /** Where the asking about each part stands, by part key. */
 export async function loadPartProgress(db, partKeys) {

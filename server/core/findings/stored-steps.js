@@ -7,17 +7,26 @@ import {
 } from '@packaging-tracker/rules/next-step/steps';
 import { findingsIn, loadPartProgress, loadSkusToAssess, ruleQueue } from './queries.js';
 
-const factsById = async (db, skuIds) =>
-  new Map((await loadSkusToAssess(db, [...new Set(skuIds)])).map((sku) => [sku.id, sku]));
+const assessedById = async ({ db, today }, skuIds) =>
+  new Map((await loadSkusToAssess(db, skuIds, today)).map((sku) => [sku.id, sku]));
 
 /** The first SKUs, as `{ id, code, name, rank }`, that a part holds back. */
-export const skusHeldBy = (db, partKey) =>
+const skusHeldBy = (db, partKey) =>
   db
     .selectFrom('findings')
     .innerJoin('skus', 'id', 'skuId')
     .select(['id', 'code', 'name', 'rank'])
     .where('queue', '=', partKey)
     .orderBy('rank');
+
+/** The SKUs of the step about this part or SKU, after the one with the rank `after`. */
+export function skusOfStep(db, workspaceId, { ruleId, subject, after, limit }) {
+  const skus =
+    ruleId === PART_RULE.id
+      ? skusHeldBy(db, subject).where('rank', '>', after)
+      : db.selectFrom('skus').select(['id', 'code', 'name']).where('id', '=', subject);
+  return skus.where('workspaceId', '=', workspaceId).limit(limit).execute();
+}
 
 /** Stored part steps, each with its progress and the SKUs that it names. */
 export async function withProgressAndSkus(db, parts) {
@@ -33,13 +42,14 @@ export async function withProgressAndSkus(db, parts) {
   return result;
 }
 
-async function skuRuleSteps({ db, workspace }, ruleId, [rank], limit) {
+async function skuRuleSteps(view, ruleId, [rank], limit) {
+  const { db, workspace } = view;
   const findings = await findingsIn(db, ruleQueue(workspace.id, ruleId))
     .where('rank', '>', rank)
     .limit(limit)
     .execute();
-  const skus = await factsById(
-    db,
+  const skus = await assessedById(
+    view,
     findings.map(({ skuId }) => skuId),
   );
   return findings.map((finding) => ({
@@ -48,7 +58,8 @@ async function skuRuleSteps({ db, workspace }, ruleId, [rank], limit) {
   }));
 }
 
-async function partRuleSteps({ db, workspace }, ruleId, place, limit) {
+async function partRuleSteps(view, ruleId, place, limit) {
+  const { db, workspace } = view;
   const rows = await db
     .selectFrom('partSteps')
     .selectAll()
@@ -59,8 +70,8 @@ async function partRuleSteps({ db, workspace }, ruleId, place, limit) {
     .limit(limit)
     .execute();
   const parts = await withProgressAndSkus(db, rows);
-  const skus = await factsById(
-    db,
+  const skus = await assessedById(
+    view,
     parts.map((part) => part.skus[0].id),
   );
   return parts.map((part) => ({ ...partStep(part, skus.get(part.skus[0].id)), rank: part.rank }));

@@ -1,20 +1,44 @@
-import { findingsOf, countersOn } from '@packaging-tracker/rules/next-step/assess-sku';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { countersOn, findingsOf } from '@packaging-tracker/rules/next-step/assess-sku';
 import { PART_RULE } from '@packaging-tracker/rules/next-step/ruleset';
-import { groupBy, insertAll } from '../../platform/db/helpers.js';
+import { chunksOf, groupBy, insertAll } from '../../platform/db/helpers.js';
 import { countersOf, joinCounters } from './counted-in.js';
-import { loadSkusToAssess, ruleQueue } from './queries.js';
 import { createPartStepsWriter } from './part-steps-writer.js';
+import { loadSkusToAssess, ruleQueue } from './queries.js';
+
+// SQLite never yields to the event loop, so other requests get a turn after each chunk.
+const SKUS_AT_ONCE = 250;
 
 const fingerprint = ({ ruleId, subject, rank, newlyCompliant }) =>
   `${ruleId} ${subject} ${newlyCompliant} ${rank}`;
 const isAboutPart = (finding) => finding.ruleId === PART_RULE.id;
 
+/** Takes `[{ id, values }]`, and makes one statement for all the rows that get the same values. */
+async function updateAlike(trx, table, updates) {
+  for (const alike of groupBy(updates, ({ values }) => JSON.stringify(values)).values()) {
+    for (const ids of chunksOf(alike.map(({ id }) => id)))
+      await trx.updateTable(table).set(alike[0].values).where('id', 'in', ids).execute();
+  }
+}
+
+function gapUpdates({ components, archivedAt }) {
+  return components.flatMap(({ id, missingFields, owedFields, stored }) => {
+    const values = {
+      missingFields: JSON.stringify(missingFields),
+      owedFields: archivedAt || owedFields.length === 0 ? null : JSON.stringify(owedFields),
+    };
+    const isStored =
+      values.missingFields === JSON.stringify(stored.missingFields) &&
+      values.owedFields === stored.owedFields;
+    return isStored ? [] : [{ id, values }];
+  });
+}
+
 /**
  * Keeps a workspace's stored findings and counts equal to a fresh assessment, by applying only
  * each changed SKU's difference. Reading the next step then never walks the portfolio.
  */
-export function createFindingsWriter({ trx, workspace, workspaceId, today, now, revision }) {
-  const counters = countersOn(today);
+export function createFindingsWriter({ trx, workspace, workspaceId, now, revision }) {
   const parts = createPartStepsWriter(trx, workspaceId);
   let counts = JSON.parse(workspace.counts);
 
@@ -22,7 +46,7 @@ export function createFindingsWriter({ trx, workspace, workspaceId, today, now, 
     for (const id of countersOf(row)) counts[id] = (counts[id] ?? 0) + step;
   }
 
-  async function replaceFindings(skus) {
+  async function replaceFindings(skus, today) {
     const ids = skus.map(({ id }) => id);
     const rows = await trx.selectFrom('findings').selectAll().where('skuId', 'in', ids).execute();
     const stored = groupBy(rows, (row) => row.skuId);
@@ -31,10 +55,10 @@ export function createFindingsWriter({ trx, workspace, workspaceId, today, now, 
     for (const sku of skus) {
       const before = stored.get(sku.id) ?? [];
       const after = sku.archivedAt ? [] : findingsOf(sku, today);
-      const known = before.map(fingerprint);
+      const known = new Set(before.map(fingerprint));
       if (
         after.length === before.length &&
-        after.every((finding) => known.includes(fingerprint(finding)))
+        after.every((finding) => known.has(fingerprint(finding)))
       )
         continue;
       if (before.length > 0) outdatedIds.push(sku.id);
@@ -52,29 +76,40 @@ export function createFindingsWriter({ trx, workspace, workspaceId, today, now, 
     await insertAll(trx, 'findings', fresh);
   }
 
+  async function recount(skus, today, isEdit) {
+    const counters = countersOn(today);
+    const updates = skus.map((sku) => {
+      const { id, evidenceLastDay, changedOn, changesOn } = sku;
+      const countedIn = joinCounters(
+        counters.filter(({ test }) => !sku.archivedAt && test(sku)).map(({ id }) => id),
+      );
+      count(sku.stored, -1);
+      count({ countedIn }, 1);
+      return {
+        id,
+        values: {
+          countedIn,
+          evidenceLastDay,
+          changedOn,
+          changesOn,
+          revision,
+          ...(isEdit && { updatedAt: now }),
+        },
+      };
+    });
+    await updateAlike(trx, 'skus', updates);
+  }
+
   return {
-    /** Takes up to 1,000 ids. With `onlyIfDifferent`, a SKU that counts as before keeps its revision. */
-    async reassess(skuIds, { onlyIfDifferent = false } = {}) {
-      const skus = await loadSkusToAssess(trx, skuIds);
-      await replaceFindings(skus);
-      const countedInOf = (sku) =>
-        joinCounters(
-          counters.filter(({ test }) => !sku.archivedAt && test(sku)).map(({ id }) => id),
-        );
-      for (const [countedIn, alike] of groupBy(skus, countedInOf)) {
-        const changed = alike.filter((sku) => !onlyIfDifferent || sku.countedIn !== countedIn);
-        if (changed.length === 0) continue;
-        for (const sku of changed) count(sku, -1);
-        count({ countedIn }, changed.length);
-        await trx
-          .updateTable('skus')
-          .set({ countedIn, revision, updatedAt: now })
-          .where(
-            'id',
-            'in',
-            changed.map(({ id }) => id),
-          )
-          .execute();
+    /** Assesses SKUs as of `today`, and has phones fetch them. `onAssessed` hears of each. */
+    async reassess(skuIds, today, { isEdit, onAssessed } = {}) {
+      for (const ids of chunksOf(skuIds, SKUS_AT_ONCE)) {
+        const skus = await loadSkusToAssess(trx, ids, today);
+        await replaceFindings(skus, today);
+        await recount(skus, today, isEdit);
+        await updateAlike(trx, 'components', skus.flatMap(gapUpdates));
+        if (onAssessed) skus.forEach(onAssessed);
+        await letOthersRun();
       }
     },
 

@@ -1,23 +1,29 @@
+import { matchKey } from '@packaging-tracker/rules/codes';
 import { inSnapshot } from '../../platform/db/helpers.js';
-import { suppliedByPart, weightInForce } from '../parts/values.js';
-import { componentsBySku, presentSku, requireSku } from './queries.js';
+import { InputError } from '../../platform/errors.js';
+import { translator } from '../../platform/i18n.js';
+import { upToDate } from '../change.js';
+import { presentDocuments } from '../evidence/present.js';
+import { weightInForce } from '../parts/weights.js';
+import { requireWorkspace } from '../workspaces.js';
+import { liveSkusAmong, requireSku, skusByCode } from './queries.js';
+import { withStanding } from './standing.js';
 
-/** Stored SKUs in full: their components, and the section that each feature adds. */
+/** Stored SKUs as the API shows them, with their components and documents. */
+async function presentInFull(db, rows, { workspace, t }) {
+  const skus = await withStanding(db, rows, workspace.assessedOn, { everyDocument: true });
+  for (const sku of skus) {
+    sku.qrPayload ??= sku.code;
+    sku.documents = presentDocuments(sku, t);
+    for (const component of sku.components)
+      component.weightG = weightInForce(component, component.results);
+  }
+  return skus;
+}
+
+/** Stored SKUs in full, with the section that each feature adds. */
 export async function detailSkus(context, rows, caller) {
-  const components = await componentsBySku(
-    context.db,
-    rows.map(({ id }) => id),
-  );
-  const partKeys = new Set([...components.values()].flat().map(({ partKey }) => partKey));
-  const supplied = await suppliedByPart(context.db, partKeys);
-  const skus = rows.map((row) => ({
-    ...presentSku(row, caller.workspace.assessedOn),
-    components: (components.get(row.id) ?? []).map((component) => ({
-      ...component,
-      weightG: weightInForce(component, supplied.get(component.partKey)),
-      supplied: supplied.get(component.partKey) ?? [],
-    })),
-  }));
+  const skus = await presentInFull(context.db, rows, caller);
   for (const { name, load } of context.hooks.skuSection) {
     const lists = await load(context, skus, caller);
     for (const sku of skus) sku[name] = lists.get(sku.id) ?? [];
@@ -30,3 +36,20 @@ export const skuDetail = (context, id, caller) =>
     const row = await requireSku(db, caller.workspace.id, id);
     return (await detailSkus({ ...context, db }, [row], caller))[0];
   });
+
+/**
+ * Many SKUs in full, as they all stood at one moment, by code. Ids that are not the workspace's
+ * are left out.
+ */
+export const skuDetails = (context, ids, caller) =>
+  inSnapshot(context.db, async (db) =>
+    detailSkus({ ...context, db }, await liveSkusAmong(db, caller.workspace.id, ids), caller),
+  );
+
+/** Every version of the documents of the SKU with this code, archived or not. */
+export async function listDocuments(context, workspaceId, code) {
+  const workspace = await upToDate(context, await requireWorkspace(context.db, workspaceId));
+  const row = (await skusByCode(context.db, workspaceId, [code])).get(matchKey(code));
+  if (!row) throw new InputError(`That workspace has no SKU ${code}.`);
+  return (await presentInFull(context.db, [row], { workspace, t: translator('en') }))[0].documents;
+}

@@ -1,22 +1,31 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
 import { groupBy } from '../../platform/db/helpers.js';
+import { isAnotherPart } from '../parts/place-parts.js';
 
-/** The key that a part has in every SKU, or null for a component that is never shared. */
-export const sharedPartKey = ({ supplierId, partCode }) =>
-  supplierId && partCode ? `${supplierId}:${matchKey(partCode)}` : null;
+const key = (...texts) => texts.map((text) => matchKey(text ?? '')).join('\n');
+const codeOf = ({ supplierId, partCode }) => partCode && key(supplierId, partCode);
 
-const identity = ({ supplierId, partCode, name, material }) =>
-  partCode
-    ? `code\n${supplierId}\n${matchKey(partCode)}`
-    : `name\n${matchKey(name)}\n${matchKey(material ?? '')}`;
+const areOtherCodedParts = (stored, incoming) =>
+  stored.partCode && incoming.partCode && isAnotherPart(stored, incoming);
+
+/** From the surest sign that two components are the same to the least. Each gives a key, or null. */
+const SIGNS = [
+  (one) => key(one.name, one.material, one.supplierId, one.partCode),
+  (one) => codeOf(one) && key(codeOf(one), one.material),
+  codeOf,
+  (one) => key(one.name, one.material, one.supplierId),
+  (one) => key(one.name, one.material),
+  (one) => key(one.name, one.supplierId),
+  (one) => key(one.name),
+];
 
 /**
  * Pairs a SKU's incoming components with its stored ones; equals pair up in order. A value that
- * the incoming component leaves undefined plays no part. Gives `{ pairs: [[incoming, stored?]],
+ * the incoming components leave undefined plays no part. Gives `{ pairs: [[incoming, stored?]],
  * retired }`.
  */
 export function pairComponents(incoming, stored) {
-  if (stored.length === 0) return { pairs: incoming.map((component) => [component]), retired: [] };
+  const pairs = incoming.map((component) => [component]);
   const [sample = {}] = incoming;
   const comparable = (component) => ({
     name: component.name,
@@ -24,10 +33,17 @@ export function pairComponents(incoming, stored) {
     partCode: sample.partCode === undefined ? null : component.partCode,
     supplierId: sample.supplierId === undefined ? null : component.supplierId,
   });
-  const waiting = groupBy(stored, (component) => identity(comparable(component)));
-  const pairs = incoming.map((component) => [
-    component,
-    waiting.get(identity(comparable(component)))?.shift(),
-  ]);
-  return { pairs, retired: [...waiting.values()].flat() };
+  const waiting = new Set(stored);
+  for (const sign of SIGNS) {
+    const open = pairs.filter((pair) => pair.length === 1);
+    if (open.length === 0 || waiting.size === 0) break;
+    const candidates = groupBy(waiting, (component) => sign(comparable(component)));
+    for (const pair of open) {
+      const wanted = sign(comparable(pair[0]));
+      const alike = (wanted && candidates.get(wanted)) || [];
+      const match = alike.find((one) => waiting.has(one) && !areOtherCodedParts(one, pair[0]));
+      if (waiting.delete(match)) pair.push(match);
+    }
+  }
+  return { pairs, retired: [...waiting] };
 }

@@ -1,11 +1,10 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
 import { docStateOn } from '@packaging-tracker/rules/doc-state';
-import { PART_RULE } from '@packaging-tracker/rules/next-step/ruleset';
 import { groupBy, selectAll } from '../../platform/db/helpers.js';
 import { notFound } from '../../platform/errors.js';
 import { isCountedIn } from '../findings/counted-in.js';
 
-/** A stored SKU with its values as they were imported. */
+/** A stored SKU with its lists and flags read. */
 export const readSku = (row) => ({
   ...row,
   markets: JSON.parse(row.markets),
@@ -15,10 +14,12 @@ export const readSku = (row) => ({
 
 /** A stored SKU as the API shows it on `today`. */
 export function presentSku(row, today) {
-  const { codeKey, countedIn, archivedAt, ...sku } = readSku(row);
+  const sku = readSku(row);
   sku.docState = docStateOn(row, today);
   sku.qrPayload ??= row.code;
-  sku.hasGaps = isCountedIn(row, PART_RULE.id);
+  sku.hasGaps = isCountedIn(row, 'with-gaps');
+  sku.beyondLimit = isCountedIn(row, 'beyond-limit');
+  sku.docFileMissing = isCountedIn(row, 'doc-file-missing');
   return sku;
 }
 
@@ -36,8 +37,8 @@ export async function requireSku(db, workspaceId, id) {
   return row;
 }
 
-/** The current components of some SKUs, in order, by SKU id. */
-export async function componentsBySku(db, skuIds) {
+/** The components of some SKUs, in order, by SKU id. */
+export async function componentsBySku(db, skuIds, { withRetired = false } = {}) {
   const rows = await selectAll(skuIds, (ids) =>
     db
       .selectFrom('components')
@@ -45,7 +46,7 @@ export async function componentsBySku(db, skuIds) {
       .selectAll('components')
       .select('suppliers.name as supplierName')
       .where('skuId', 'in', ids)
-      .where('retiredAt', 'is', null),
+      .$if(!withRetired, (query) => query.where('retiredAt', 'is', null)),
   );
   for (const row of rows) {
     row.listedFields = JSON.parse(row.listedFields);

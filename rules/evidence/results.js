@@ -1,0 +1,57 @@
+import { closesGap } from '../requests/answer.js';
+import { article5Flags } from '../requests/article5.js';
+import { fitsMaterial, hasEnded } from './coverage.js';
+
+export const RESULT_STANDINGS = [
+  'current',
+  'waiver',
+  'expired',
+  'beyond_limit',
+  'unproven',
+  'unconfirmed',
+  'pending',
+  'set_aside',
+];
+
+/** The ways in which a reviewer ends a result beyond a limit. */
+export const RESOLUTIONS = ['override', 'not_this_part'];
+
+export const isInForce = ({ standing }) => standing === 'current' || standing === 'waiver';
+
+export const flagsOfResult = ({ field, value }, mayTouchFood) =>
+  article5Flags([{ field, ...value }], { mayTouchFood });
+
+export const excessesOf = (result, mayTouchFood) =>
+  flagsOfResult(result, mayTouchFood).filter(({ kind }) => kind === 'beyond_limit');
+
+const isAccepted = ({ review, resolution }) =>
+  review === 'accepted' && resolution?.kind !== 'not_this_part';
+
+const passes = (result, mayTouchFood) =>
+  closesGap(result.value) &&
+  (result.resolution?.kind === 'override' || flagsOfResult(result, mayTouchFood).length === 0);
+
+/** A passing result ends an earlier failure for good: that it lapses later brings none back. */
+function isOvertaken(failure, component, mayTouchFood) {
+  const since = failure.standsSince ?? failure.arrivedAt;
+  return component.results.some(
+    (other) =>
+      other.field === failure.field &&
+      other.arrivedAt > since &&
+      isAccepted(other) &&
+      passes(other, mayTouchFood) &&
+      fitsMaterial(other, component),
+  );
+}
+
+/** What one of a component's `results` is worth today. */
+export function resultStanding(result, component, { mayTouchFood, today }) {
+  if (!result.resolution && excessesOf(result, mayTouchFood).length > 0)
+    return isOvertaken(result, component, mayTouchFood) ? 'set_aside' : 'beyond_limit';
+  if (result.review === 'pending') return 'pending';
+  if (!isAccepted(result)) return 'set_aside';
+  if (!passes(result, mayTouchFood)) return 'unproven';
+  if (!fitsMaterial(result, component)) return 'unconfirmed';
+  if (hasEnded(result, today)) return 'expired';
+  return result.value.status === 'not_applicable' ? 'waiver' : 'current';
+}

@@ -1,0 +1,65 @@
+import { groupBy, selectAll, upsertAll } from '../../platform/db/helpers.js';
+
+const LISTS = ['covers', 'countsFor', 'coveredParts'];
+
+export function readDocument(row) {
+  for (const column of LISTS) row[column] = JSON.parse(row[column]);
+  return row;
+}
+
+function writeDocument(document) {
+  const row = { ...document };
+  for (const column of LISTS) row[column] = row[column] && JSON.stringify(row[column]);
+  return row;
+}
+
+export const saveDocuments = (db, documents) =>
+  upsertAll(db, 'documents', documents.map(writeDocument), ['id']);
+
+/** Stored documents by their value in a column, in the order of filing. `refine` narrows the query. */
+export async function documentsBy(db, column, values, refine = (query) => query) {
+  const rows = await selectAll(new Set(values), (some) =>
+    refine(db.selectFrom('documents').selectAll().where(column, 'in', some)),
+  );
+  rows.sort((a, b) => (a.id < b.id ? -1 : 1));
+  return groupBy(rows.map(readDocument), (row) => row[column]);
+}
+
+/** The document with this id, or the one that a copy with this id was merged into. */
+export async function findDocument(db, id) {
+  const alias = await db
+    .selectFrom('documentAliases')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  const documentId = alias?.documentId ?? id;
+  return (await documentsBy(db, 'id', [documentId])).get(documentId)?.[0];
+}
+
+/** The workspace's latest document with this file that is not withdrawn. */
+export async function findServedDocument(db, workspaceId, fileKey) {
+  const row = await db
+    .selectFrom('documents')
+    .selectAll()
+    .where('fileKey', '=', fileKey)
+    .where('workspaceId', '=', workspaceId)
+    .where('status', '!=', 'withdrawn')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row && readDocument(row);
+}
+
+/** The stored SKU that a document is about, or for a part's the first that used the part. */
+export function skuOfDocument(db, { skuId, partKey }) {
+  const firstUse = db
+    .selectFrom('components')
+    .select('skuId')
+    .where('partKey', '=', partKey)
+    .limit(1);
+  return db
+    .selectFrom('skus')
+    .selectAll()
+    .where('id', '=', skuId ?? firstUse)
+    .executeTakeFirst();
+}

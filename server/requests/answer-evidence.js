@@ -1,0 +1,149 @@
+// How an answer enters the record: its values when it arrives, and its files when it is accepted.
+import path from 'node:path';
+import { SUBSTANCE_FIELDS } from '@packaging-tracker/rules/evidence/coverage';
+import { flagsOfResult } from '@packaging-tracker/rules/evidence/results';
+import { closesGap } from '@packaging-tracker/rules/requests/answer';
+import { fileDocuments } from '../core/evidence/file-documents.js';
+import {
+  mayFail,
+  newResult,
+  recordResult,
+  resultsBy,
+  saveResults,
+} from '../core/evidence/results.js';
+import { withdrawDocumentsFrom } from '../core/evidence/withdraw.js';
+import { coveredPart, firstComponents } from '../core/parts/queries.js';
+import { describePerson } from '../core/people.js';
+import { inEnglish } from './wording.js';
+
+const resultsOf = (change, requests) =>
+  resultsBy(
+    change.trx,
+    'requestId',
+    requests.map(({ id }) => id),
+  );
+
+/** A value beyond a limit counts from this moment, and the others once they are accepted. */
+export async function recordArrival(change, requests) {
+  const components = await firstComponents(
+    change.trx,
+    requests.map(({ partKey }) => partKey),
+  );
+  const results = requests.flatMap(({ id: requestId, partKey, partName, answer }) =>
+    answer.entries
+      .filter(({ status }) => status !== 'not_available')
+      .map(({ field, ...value }) => {
+        const given = { field, value, requestId, givenBy: describePerson(answer.respondent) };
+        const result = newResult(change, coveredPart(components.get(partKey)), given);
+        if (mayFail(result)) recordResult(change, 'result_recorded', result, partName);
+        return result;
+      }),
+  );
+  await saveResults(change.trx, results);
+  change.touchParts(results.filter(mayFail).map(({ partKey }) => partKey));
+}
+
+/** A report covers what was asked, as far as its values would hold in any pack. */
+const coversOf = (results) =>
+  SUBSTANCE_FIELDS.filter((field) =>
+    results.some(
+      (result) =>
+        result.field === field &&
+        closesGap(result.value) &&
+        (result.resolution?.kind === 'override' || flagsOfResult(result, true).length === 0),
+    ),
+  );
+
+const isSubstanceValue = ({ field, value }) =>
+  SUBSTANCE_FIELDS.includes(field) && value.status === 'provided';
+
+/**
+ * Files are filed for the request's part, and for any that has since been split from it. Their title
+ * names the fields, so that a later "report.pdf" about something else does not supersede them.
+ */
+function filingsOf({ id: requestId, partKey, fields, answer }, results, terms) {
+  const stated = fields.filter((field) => terms.covers?.includes(field));
+  const covers = SUBSTANCE_FIELDS.filter(
+    (field) => stated.includes(field) || coversOf(results).includes(field),
+  );
+  const supplied = results.filter(({ value }) => closesGap(value)).map(({ field }) => field);
+  const subject = fields.filter((field) => supplied.includes(field) || covers.includes(field));
+  const isDeclaration =
+    results.some(isSubstanceValue) || covers.some((field) => stated.includes(field));
+  const parts = new Map([[partKey, undefined]]);
+  for (const { partKey: key, material } of results) parts.set(key, [{ partKey: key, material }]);
+  return [...parts].flatMap(([key, coveredParts]) =>
+    answer.files.map(({ fileKey, fileName, mime, bytes }) => ({
+      partKey: key,
+      coveredParts,
+      filingId: `${answer.id}/${fileKey}`,
+      kind: isDeclaration ? 'substance' : 'dossier',
+      title: [subject.map(inEnglish.fieldLabel).join(', ').slice(0, 80), path.parse(fileName).name]
+        .filter(Boolean)
+        .join(': '),
+      covers,
+      validUntil: terms.validUntil,
+      fileKey,
+      mime,
+      bytes,
+      requestId,
+      givenBy: describePerson(answer.respondent),
+      acceptedBy: terms.by,
+    })),
+  );
+}
+
+/**
+ * Lets accepted answers count. Each is `{ request, overridden, validUntil }`, where `overridden`
+ * lists the fields whose flags the reviewer overrode. `covers` is their word on what files cover.
+ */
+export async function recordAcceptance(change, accepted, { by, reason, covers }) {
+  const { now } = change;
+  const stored = await resultsOf(
+    change,
+    accepted.map(({ request }) => request),
+  );
+  const filings = accepted.flatMap(({ request, overridden, validUntil }) => {
+    const results = stored.get(request.id) ?? [];
+    for (const result of results) {
+      Object.assign(result, { review: 'accepted', acceptedAt: now, acceptedBy: by, validUntil });
+      if (overridden.includes(result.field))
+        result.resolution = { kind: 'override', reason, by, at: now };
+    }
+    return filingsOf(request, results, { by, covers, validUntil });
+  });
+  const results = [...stored.values()].flat();
+  await saveResults(change.trx, results);
+  change.touchParts(results.map(({ partKey }) => partKey));
+  await fileDocuments(change, filings);
+}
+
+/** What rejected answers supplied stops counting. A value beyond a limit stands, override or not. */
+export async function recordRejection(change, requests, by) {
+  const results = [...(await resultsOf(change, requests)).values()].flat();
+  const counted = results.filter(({ review }) => review === 'accepted');
+  for (const result of counted)
+    if (result.resolution?.kind === 'override') result.resolution = null;
+  await saveResults(
+    change.trx,
+    results.map((result) => ({ ...result, review: 'rejected' })),
+  );
+  change.touchParts(counted.map(({ partKey }) => partKey));
+  await withdrawDocumentsFrom(
+    change,
+    requests.map(({ id }) => id),
+    by,
+  );
+}
+
+/** Takes back the acceptance of the values that hold only where no pack touches food. */
+export async function reopenFoodResults(change, request) {
+  const results = ((await resultsOf(change, [request])).get(request.id) ?? []).filter(
+    (result) => !result.resolution && flagsOfResult(result, true).length > 0,
+  );
+  await saveResults(
+    change.trx,
+    results.map((result) => ({ ...result, review: 'pending' })),
+  );
+  change.touchParts(results.map(({ partKey }) => partKey));
+}
