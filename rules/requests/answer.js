@@ -98,3 +98,19 @@ export const unansweredFields = (fields, entries) =>
 /** The fields whose gaps stay open even if the answer is accepted. */
 export const unsuppliedFields = (fields, entries) =>
   unansweredFields(fields, entries.filter(closesGap));
+
+export const isStatementAlone = ({ entries }) => entries.length === 0;
+
+/**
+ * The fields that an answer did not supply, and that a reviewer may find its files to cover.
+ * A weight or a recycled share needs its figure.
+ */
+export const coverableFields = (fields, { entries, files }) =>
+  unsuppliedFields(fields, entries).filter((field) => {
+    const { substance, measures } = fieldDefinition(field);
+    return files.length > 0 && (substance || measures.length === 0);
+  });
+
+/** The fields that an accepted answer leaves open, given what its reviewer found it to cover. */
+export const fieldsLeftOpen = (fields, { entries, review }) =>
+  unsuppliedFields(fields, entries).filter((field) => !review.covers?.includes(field));

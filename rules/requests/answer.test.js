@@ -28,6 +28,13 @@ test('a detection limit proves conformity only up to the legal limit', () => {
   ]);
 });
 
+test('"at most" the limit proves conformity only where the limit itself passes', () => {
+  assert.deepEqual(flagsOf('heavy_metals', { heavy_metals: '≤100' }), []);
+  assert.deepEqual(flagsOf('pfas', { pfas_single: '≤25' }), [
+    'pfas_single detection_limit_too_high',
+  ]);
+});
+
 test('"not applicable" is flagged wherever Article 5 applies', () => {
   const entries = ['heavy_metals', 'pfas', 'weight'].map((field) => ({
     field,

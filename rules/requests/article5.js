@@ -24,9 +24,10 @@ export const FLAG_KINDS = [
   'plainly_applies',
 ];
 
-function flagKind({ value, belowLimit }, { limit, failsAtLimit }) {
-  if (belowLimit) return value > limit ? 'detection_limit_too_high' : null;
-  return value > limit || (failsAtLimit && value === limit) ? 'beyond_limit' : null;
+function flagKind({ value, belowLimit, orEqual }, { limit, failsAtLimit }) {
+  const mayReach = !belowLimit || orEqual;
+  if (value < limit || (value === limit && !(failsAtLimit && mayReach))) return null;
+  return belowLimit ? 'detection_limit_too_high' : 'beyond_limit';
 }
 
 /**

@@ -12,6 +12,7 @@ export const REQUEST_LIMITS = {
   filesPerSubmission: 10,
   filesPerLink: 50,
   bytesPerLink: 200 * MEGABYTE,
+  correctionsPerLink: 10,
   referralsPerLink: 5,
   visitsPerWindow: 600,
   visitWindowMs: 15 * 60_000,

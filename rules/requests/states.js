@@ -49,6 +49,10 @@ export function nextState(request, event, now) {
 
 export const takesAnswer = (request, now) => nextState(request, 'answer', now) !== null;
 
+/** Whether a second answer, from a form that was opened before the first came, is still taken. */
+export const takesCorrection = ({ answer, dueAt }, now) =>
+  Boolean(answer) && !answer.corrects && toMs(now) < toMs(lastAnswerAt(dueAt));
+
 export const nextReview = (review, verdict) => REVIEWS[review]?.[verdict] ?? null;
 
 /** Calendar days in Brussels until the due date: 0 on the day itself. */

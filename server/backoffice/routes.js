@@ -3,22 +3,12 @@ import { addMember, removeMember } from '../accounts/users.js';
 import { nextStep } from '../next-step/plan.js';
 import { nextStepSchema } from '../next-step/schemas.js';
 import { notFound } from '../platform/errors.js';
-import {
-  date,
-  flag,
-  idParams,
-  noContent,
-  object,
-  oneOf,
-  text,
-  textUpTo,
-} from '../platform/schemas.js';
+import { flag, noContent, object, oneOf, text } from '../platform/schemas.js';
 import { upToDate } from '../core/change.js';
-import { acceptAnswer, rejectAnswer } from '../requests/review.js';
-import { requestSchema } from '../requests/schemas.js';
 import { operatorKey, workspaceKey } from './access.js';
 import importRoutes from './import-routes.js';
 import { createWorkspaceWithKey } from './keys.js';
+import requestRoutes from './request-routes.js';
 import sharingRoutes from './sharing-routes.js';
 
 const HOW_TO_JOIN = `If you know that it is this person's, send its password, or "existingAccount": true and no password.`;
@@ -52,58 +42,6 @@ function memberRoutes(app, context, config) {
   });
 }
 
-const reviewer = { ...textUpTo(254), format: 'email', description: "The reviewer's address" };
-
-const scopeOf = ({ caller, body: { wholeAnswer, by } }) => ({
-  workspaceId: caller.workspace.id,
-  wholeAnswer,
-  by: by && { email: by.toLowerCase() },
-});
-
-function reviewRoutes(app, context, config) {
-  const options = (summary, body) => ({
-    schema: { summary, params: idParams, body, response: { 200: requestSchema } },
-    config,
-    async preValidation(request) {
-      request.body ??= {};
-    },
-  });
-  app.post(
-    '/backoffice/supplier-requests/:id/accept',
-    options(
-      "Accepts a supplier's answer",
-      object({
-        override: flag,
-        reason: text,
-        validUntil: { ...date, format: 'date' },
-        wholeAnswer: flag,
-        by: reviewer,
-      }),
-    ),
-    (request) => {
-      const { override, reason, validUntil } = request.body;
-      return acceptAnswer(context, request.params.id, {
-        ...scopeOf(request),
-        override,
-        reason,
-        validUntil,
-      });
-    },
-  );
-  app.post(
-    '/backoffice/supplier-requests/:id/reject',
-    options(
-      "Rejects a supplier's answer, and tells them why",
-      object({ reason: text, wholeAnswer: flag, by: reviewer }, ['reason']),
-    ),
-    (request) =>
-      rejectAnswer(context, request.params.id, {
-        ...scopeOf(request),
-        reason: request.body.reason,
-      }),
-  );
-}
-
 export default async function routes(app, context) {
   const create = {
     summary: "Creates a workspace and its key. Takes an operator's key",
@@ -124,7 +62,7 @@ export default async function routes(app, context) {
   );
 
   memberRoutes(app, context, config);
-  reviewRoutes(app, context, config);
+  requestRoutes(app, context, config);
   sharingRoutes(app, context, config);
   await importRoutes(app, context, config);
 }

@@ -93,18 +93,38 @@ function filingsOf({ id: requestId, partKey, fields, answer }, results, terms) {
   );
 }
 
+/** A field that is answered in words, and that the files cover, has their names as its answer. */
+function resultsFromFiles(change, { id: requestId, answer }, covers, component) {
+  const text = answer.files.map(({ fileName }) => fileName).join(', ');
+  const given = {
+    requestId,
+    value: { status: 'provided', text },
+    givenBy: describePerson(answer.respondent),
+  };
+  return covers
+    .filter((field) => !SUBSTANCE_FIELDS.includes(field))
+    .map((field) => newResult(change, coveredPart(component), { ...given, field }));
+}
+
 /**
- * Lets accepted answers count. Each is `{ request, overridden, validUntil }`, where `overridden`
- * lists the fields whose flags the reviewer overrode. `covers` is their word on what files cover.
+ * Lets accepted answers count. Each is `{ request, overridden, validUntil, covers }`: `overridden`
+ * lists the fields whose flags the reviewer overrode, and `covers` is their word on its files.
  */
-export async function recordAcceptance(change, accepted, { by, reason, covers }) {
+export async function recordAcceptance(change, accepted, { by, reason }) {
   const { now } = change;
   const stored = await resultsOf(
     change,
     accepted.map(({ request }) => request),
   );
-  const filings = accepted.flatMap(({ request, overridden, validUntil }) => {
+  const components = await firstComponents(
+    change.trx,
+    accepted.filter(({ covers }) => covers.length > 0).map(({ request }) => request.partKey),
+  );
+  const filings = accepted.flatMap(({ request, overridden, validUntil, covers }) => {
     const results = stored.get(request.id) ?? [];
+    const added = covers.filter((field) => !results.some((result) => result.field === field));
+    results.push(...resultsFromFiles(change, request, added, components.get(request.partKey)));
+    stored.set(request.id, results);
     for (const result of results) {
       Object.assign(result, { review: 'accepted', acceptedAt: now, acceptedBy: by, validUntil });
       if (overridden.includes(result.field))

@@ -27,7 +27,8 @@ describeOnBoth("the supplier's page for a range", (engine) => {
       'weight-excuse': 'not_available',
       'weight-reason': 'Not weighed',
     };
-    await postAnswer(url, inputs, { 'range.pdf': await pdfSaying('Range') });
+    const report = await pdfSaying('Range');
+    await postAnswer(url, inputs, { 'range.pdf': report });
 
     const after = await requests();
     const weightOf = (code) => after.get(code).answer.entries[1];
@@ -41,7 +42,8 @@ describeOnBoth("the supplier's page for a range", (engine) => {
     const { body } = await openPage(url);
     assert.ok(body.includes('CAP-40') && body.includes('range.pdf') && !body.includes('CAP-39'));
     assert.ok(body.includes('value="4,5"') && !body.includes('value="12"'));
-    assert.equal((await postAnswer(url, inputs)).status, 409);
+    const again = await postAnswer(url, inputs, { 'range.pdf': report });
+    assert.match(again.headers.get('location'), /done=sent&repeated=39$/);
     assert.equal((await openPage(url)).body, body);
     assert.deepEqual([after.get('CAP-40').state, ticked(body, 'evidence')], ['opened', []]);
   });
@@ -70,7 +72,7 @@ describeOnBoth("the supplier's page for a range", (engine) => {
     const refused = await postAnswer(url, { part: ticked(first, 'part'), heavy_metals: '<5' });
     assert.ok(refused.body.includes('value="heavy"') && refused.body.includes('Write one number'));
 
-    await onSecond('2,5', 'send');
+    await onSecond('2,5', 'confirm');
     const after = await requests();
     assert.deepEqual(
       [...after.values()].filter(({ answer }) => !answer).map(({ partCode }) => partCode),

@@ -4,6 +4,7 @@ import { sendSoon } from '../mail/outbox.js';
 import { newId } from '../platform/ids.js';
 import { changePortfolio } from '../core/change.js';
 import { recordArrival } from './answer-evidence.js';
+import { correctionOf, sortAnswers } from './corrections.js';
 import { filesOfLink, markFilesSent } from './evidence-files.js';
 import { flagsOf } from './flags.js';
 import { receiptLetter } from './letters.js';
@@ -11,8 +12,16 @@ import { findLink, mailSupplier, tellAuthor, updateLink } from './links.js';
 import { advance, recordOnParts, requestsOfLink, saveRequests } from './rows.js';
 import { wordingFor } from './wording.js';
 
-export const saveDraft = (db, link, draft) =>
-  updateLink(db, link, { draft: JSON.stringify(draft) });
+/** Stores a draft in place of the one that `link` was read with. False if that has changed since. */
+export async function replaceDraft(db, link, draft) {
+  const { numUpdatedRows } = await db
+    .updateTable('answerLinks')
+    .set({ draft: JSON.stringify(draft) })
+    .where('id', '=', link.id)
+    .where('draft', link.draft ? '=' : 'is', link.draft)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
 
 /** A person has started on the form. `requests` are the link's, as last read. */
 export async function markOpened(context, link, requests) {
@@ -28,57 +37,69 @@ export async function markOpened(context, link, requests) {
 }
 
 /** A flagged part leads the notification, since it matters even where its gap has closed. */
-async function announceAnswer({ trx, context }, link, answered) {
+async function announceAnswer({ trx, context }, link, answered, [plain, flagged]) {
   for (const request of answered) {
     if ((await flagsOf(trx, request)).length > 0)
-      return tellAuthor(context, link, 'flagged', [request]);
+      return tellAuthor(context, link, flagged, [request]);
   }
-  return tellAuthor(context, link, 'answered', answered);
+  if (answered.length > 0) await tellAuthor(context, link, plain, answered);
+}
+
+/** Stores one answer, given `whole` and with its parts as `sortAnswers` sorted them. */
+async function storeAnswer(change, link, whole, sorted) {
+  const { now: answeredAt } = change;
+  const detail = { by: whole.respondent.name };
+  const shared = {
+    ...whole,
+    id: newId(),
+    partCount: sorted.answered.length + sorted.corrected.length,
+  };
+  const withAnswer = (request, more) => ({
+    ...request,
+    answeredAt,
+    answer: { ...shared, ...more },
+    review: 'pending',
+  });
+  const first = sorted.answered.map(({ request, entries }) =>
+    withAnswer(advance(request, 'answer', answeredAt, detail), { entries }),
+  );
+  const corrections = sorted.corrected.map(({ request, entries }) =>
+    withAnswer(correctionOf(request, answeredAt, detail), { entries, corrects: request.id }),
+  );
+  const answered = [...first, ...corrections];
+  await saveRequests(change, link, answered);
+  await recordArrival(change, answered);
+  await markFilesSent(change, whole.files);
+  recordOnParts(change, link, 'request_answered', answered);
+  await announceAnswer(change, link, first, ['answered', 'flagged']);
+  await announceAnswer(change, link, corrections, ['corrected', 'correctedFlagged']);
 }
 
 /**
- * Stores an answer for each of `answers` (`[{ request, entries }]`) that still takes one, and
- * gives their number. One that was cancelled or answered meanwhile is left as it is.
+ * Stores an answer for each of `answers` (`[{ request, entries }]`), as a correction where one has
+ * come already. Gives the numbers of parts `answered`, `corrected`, `repeated` and `closed`.
+ * `nextDraft` starts the form afresh. An answer `enteredBy` a member sends the supplier no receipt.
  */
-export async function recordAnswers(
-  context,
-  link,
-  { answers, respondent, comment, validUntil, fileIds, unused },
-) {
-  const count = await changePortfolio(context, link.workspaceId, async (change) => {
-    const { trx, now: answeredAt } = change;
-    const current = new Map(
-      (await requestsOfLink(trx, link.id)).map((request) => [request.id, request]),
-    );
-    const taken = answers.filter(({ request }) => takesAnswer(current.get(request.id), answeredAt));
-    if (taken.length === 0) return 0;
-
+export async function recordAnswers(context, link, given) {
+  const { answers, respondent, comment, validUntil = null, enteredBy, fileIds, nextDraft } = given;
+  const sorted = await changePortfolio(context, link.workspaceId, async (change) => {
+    const { trx, now } = change;
     const files = (await filesOfLink(trx, link)).filter(({ id }) => fileIds.includes(id));
-    const whole = { id: newId(), partCount: taken.length, respondent, comment, validUntil, files };
-    const answered = taken.map(({ request, entries }) => ({
-      ...advance(current.get(request.id), 'answer', answeredAt, { by: respondent.name }),
-      answeredAt,
-      answer: { ...whole, entries },
-      review: 'pending',
-    }));
-    await saveRequests(change, link, answered);
-    await recordArrival(change, answered);
-    await markFilesSent(change, files);
-    await saveDraft(trx, link, { texts: { ...unused, ...respondent } });
-    recordOnParts(change, link, 'request_answered', answered);
-    await announceAnswer(change, link, answered);
-    const receipt = receiptLetter(wordingFor(link), {
-      answers: taken,
-      respondent,
-      comment,
-      files,
-      answeredAt,
-    });
-    await mailSupplier(change.context, link, receipt, { to: respondent.email });
-    return taken.length;
+    const whole = { respondent, comment, validUntil, enteredBy, files };
+    const fates = sortAnswers(answers, whole, await requestsOfLink(trx, link.id), now);
+    const taken = [...fates.answered, ...fates.corrected];
+    if (taken.length === 0) return fates;
+
+    await storeAnswer(change, link, whole, fates);
+    if (nextDraft && fates.answered.length > 0)
+      await updateLink(trx, link, { draft: JSON.stringify(nextDraft) });
+    if (enteredBy) return fates;
+    const receipt = receiptLetter(wordingFor(link), { ...whole, answers: taken, answeredAt: now });
+    await mailSupplier(change.context, link, receipt, { to: respondent.email, urgent: true });
+    return fates;
   });
   sendSoon(context);
-  return count;
+  return Object.fromEntries(Object.entries(sorted).map(([fate, { length }]) => [fate, length]));
 }
 
 /** Tells the author whom the supplier names instead. Gives false once too many were named. */

@@ -1,24 +1,27 @@
+import { instantOn } from '@packaging-tracker/rules/calendar';
 import { unansweredFields } from '@packaging-tracker/rules/requests/answer';
 import { fieldDefinition } from '@packaging-tracker/rules/fields';
 import { renderLetter } from '../mail/letter.js';
 import { groupBy } from '../platform/db/helpers.js';
+import { onceEach } from '../platform/once-each.js';
 
 const LISTED_PARTS = 200;
 /** A longer list would push the link off a phone's screen. */
 const LINES_ABOVE_LINK = 8;
 
-function shortList({ t }, lines, most = LISTED_PARTS) {
-  const more = lines.length - most;
-  return { list: more > 0 ? [...lines.slice(0, most), t('mail.more', { count: more })] : lines };
+/** The first `most` items, each in the words of `lineOf`, and a line that counts the rest. */
+export function shortList({ t }, items, lineOf, most = LISTED_PARTS) {
+  const [list, more] = [items.slice(0, most).map((item) => lineOf(item)), items.length - most];
+  return { list: more > 0 ? [...list, t('mail.more', { count: more })] : list };
 }
 
-const partList = (wording, requests) => shortList(wording, requests.map(wording.partLabel));
+const partList = (wording, requests) => shortList(wording, requests, wording.partLabel);
 
 function neededList(wording, requests) {
   const { t, partLabel, fieldList } = wording;
   const line = (request) =>
     t('mail.partNeeds', { part: partLabel(request), fields: fieldList(request.fields) });
-  return shortList(wording, requests.map(line));
+  return shortList(wording, requests, line);
 }
 
 function neededSummary(wording, requests) {
@@ -26,10 +29,9 @@ function neededSummary(wording, requests) {
     requests.flatMap(({ fields }) => fields),
     (field) => field,
   );
-  const lines = [...asked].map(([field, { length: count }]) =>
-    wording.t('mail.fieldCount', { field: wording.fieldLabel(field), count }),
-  );
-  return shortList(wording, lines, LINES_ABOVE_LINK);
+  const line = ([field, { length: count }]) =>
+    wording.t('mail.fieldCount', { field: wording.fieldLabel(field), count });
+  return shortList(wording, [...asked], line, LINES_ABOVE_LINK);
 }
 
 function letter({ t, language }, subject, blocks) {
@@ -95,19 +97,23 @@ export function rejectionLetter(wording, requests, reason) {
   ]);
 }
 
-function statedLines({ t, fieldLabel, measureLabel, language }, entry, part) {
+const exactNumbers = onceEach(
+  (language) =>
+    new Intl.NumberFormat(language, { maximumSignificantDigits: 15, useGrouping: false }),
+);
+
+/** An entry in words. With `part`, its values are named as that part's own. */
+export function statedLines({ t, fieldLabel, measureLabel, language }, entry, part) {
   const line = (label, value) => t('mail.receipt.line', { label, value });
   const label = fieldLabel(entry.field);
-  const number = new Intl.NumberFormat(language, {
-    maximumSignificantDigits: 15,
-    useGrouping: false,
-  });
   return [
-    ...(entry.measures ?? []).map(({ id, value, unit, belowLimit }) => {
-      const amount = `${number.format(value)} ${unit}`;
+    ...(entry.measures ?? []).map(({ id, value, unit, belowLimit, orEqual }) => {
+      const amount = `${exactNumbers(language).format(value)} ${unit}`;
       return line(
         measureLabel(id, part),
-        belowLimit ? t('mail.receipt.below', { value: amount }) : amount,
+        belowLimit
+          ? t(orEqual ? 'mail.receipt.atMost' : 'mail.receipt.below', { value: amount })
+          : amount,
       );
     }),
     entry.text && line(label, entry.text),
@@ -121,27 +127,35 @@ function statedLines({ t, fieldLabel, measureLabel, language }, entry, part) {
   ].filter(Boolean);
 }
 
-export function receiptLetter(wording, { answers, respondent, comment, files, answeredAt }) {
+export function receiptLetter(wording, answer) {
+  const { answers, respondent, comment, validUntil, files, answeredAt } = answer;
   const { t, day, fieldList } = wording;
   const unanswered = new Set(
     answers.flatMap(({ request, entries }) => unansweredFields(request.fields, entries)),
   );
-  const stated = answers.flatMap(({ request, entries }) =>
-    entries.flatMap((entry) =>
-      statedLines(
-        wording,
+  // Parts share the entry of a field that was asked once.
+  const stated = new Map(
+    answers.flatMap(({ request, entries }) =>
+      entries.map((entry) => [
         entry,
         answers.length > 1 && fieldDefinition(entry.field).perPart && request,
-      ),
+      ]),
     ),
   );
+  const lines = shortList(wording, [...stated], (one) => statedLines(wording, ...one)).list.flat();
+  const lacking = shortList(wording, [...unanswered], (field) => field, LINES_ABOVE_LINK).list;
   return letter(wording, t('mail.receipt.subject'), [
     { text: t('mail.receipt.intro', { name: respondent.name, date: day(answeredAt) }) },
-    { text: t('mail.receipt.values') },
-    shortList(wording, [...new Set(stated)]),
-    unanswered.size > 0 && {
-      text: t('mail.receipt.unanswered', { fields: fieldList([...unanswered]) }),
-    },
+    ...(lines.length > 0
+      ? [
+          { text: t('mail.receipt.values') },
+          { list: [...new Set(lines)] },
+          lacking.length > 0 && {
+            text: t('mail.receipt.unanswered', { fields: fieldList(lacking) }),
+          },
+        ]
+      : [{ text: t('mail.receipt.statement') }]),
+    validUntil && { text: t('mail.receipt.validUntil', { date: day(instantOn(validUntil)) }) },
     ...quoted(t('mail.receipt.comment'), comment),
     files.length > 0 && { text: t('mail.receipt.files') },
     files.length > 0 && { list: files.map(({ fileName }) => fileName) },

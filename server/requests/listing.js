@@ -1,6 +1,8 @@
-import { unsuppliedFields } from '@packaging-tracker/rules/requests/answer';
+import { fieldsLeftOpen } from '@packaging-tracker/rules/requests/answer';
+import { writeMeasurement } from '@packaging-tracker/rules/requests/measurement';
 import { oneLine } from '../mail/letter.js';
 import { changePortfolio } from '../core/change.js';
+import { describePerson } from '../core/people.js';
 import { describeFlag } from './flags.js';
 import { listRequests } from './present.js';
 
@@ -18,21 +20,29 @@ export async function allRequests(context, workspaceId, state) {
 }
 
 function describeEntry({ field, status, measures, text, reason }) {
-  const amount = ({ id, value, unit, belowLimit }) =>
-    `${id} ${belowLimit ? '<' : ''}${value} ${unit}`;
-  if (measures) return measures.map(amount).join(', ');
-  return oneLine(`${field}: ${text ?? `${status.replace('_', ' ')} (${reason})`}`);
+  const amount = (measure) => `${measure.id} ${writeMeasurement(measure)} ${measure.unit}`;
+  const said = measures?.map(amount).join(', ') ?? `${field}: ${text ?? status.replace('_', ' ')}`;
+  return reason ? `${said} (${reason})` : said;
 }
 
 /** What a reviewer must know of an answer before giving a verdict. */
-const describeAnswer = ({ entries, unanswered, files, flags, partCount }) =>
+const describeAnswer = (answer) =>
   [
-    ...entries.map(describeEntry),
-    unanswered.length > 0 && oneLine(`Unanswered: ${unanswered.join(', ')}`),
-    `Evidence: ${files.map(({ fileName }) => fileName).join(', ') || 'none'}`,
-    ...flags.map((flag) => `FLAGGED: ${describeFlag(flag)}`),
-    partCount > 1 && `One answer for ${partCount} parts`,
-  ].filter(Boolean);
+    answer.corrects && `CORRECTION of the answer to ${answer.corrects}`,
+    `From: ${describePerson(answer.respondent)}`,
+    answer.enteredBy && `Entered by: ${answer.enteredBy}`,
+    ...answer.entries.map(describeEntry),
+    answer.unanswered.length > 0 && `Unanswered: ${answer.unanswered.join(', ')}`,
+    answer.comment && `Comment: ${answer.comment}`,
+    `Evidence: ${answer.files.map(({ fileName }) => fileName).join(', ') || 'none'}`,
+    answer.coverable.length > 0 &&
+      `Say with --covers what it covers of: ${answer.coverable.join(', ')}`,
+    answer.validUntil && `Valid until: ${answer.validUntil}`,
+    ...answer.flags.map((flag) => `FLAGGED: ${describeFlag(flag)}`),
+    answer.partCount > 1 && `One answer for ${answer.partCount} parts`,
+  ]
+    .filter(Boolean)
+    .map(oneLine);
 
 export function describeRequest({ id, state, partName, partCode, supplierName, answer }) {
   const standing = answer ? `${state}, ${answer.review.status}` : state;
@@ -53,7 +63,7 @@ export function describeAcceptance(request) {
   if (reviewedCount === 0) return 'Already accepted.';
   if (reviewedCount > 1)
     return `Accepted for ${reviewedCount} parts. What it did not supply stays a gap.`;
-  const left = unsuppliedFields(fields, answer.entries);
+  const left = fieldsLeftOpen(fields, answer);
   const closed = fields.filter((field) => !left.includes(field));
   return [
     'Accepted.',

@@ -1,4 +1,4 @@
-import { unansweredFields } from '@packaging-tracker/rules/requests/answer';
+import { coverableFields, unansweredFields } from '@packaging-tracker/rules/requests/answer';
 import { searchWordsOf } from '@packaging-tracker/rules/search';
 import { may } from '@packaging-tracker/rules/roles';
 import { sql } from 'kysely';
@@ -21,6 +21,7 @@ async function presentAnswer(db, request, presentFile) {
     validUntil: review === 'accepted' ? (verdict.validUntil ?? null) : (answer.validUntil ?? null),
     late: state === 'expired',
     unanswered: unansweredFields(fields, answer.entries),
+    coverable: coverableFields(fields, answer),
     flags: await flagsOf(db, request),
     files: answer.files.map((file) => presentFile(request, file)),
     review: {
@@ -29,6 +30,7 @@ async function presentAnswer(db, request, presentFile) {
       by: verdict?.by ?? null,
       reason: verdict?.reason ?? null,
       overridden: verdict?.overridden ?? false,
+      covers: verdict?.covers ?? [],
     },
   };
 }
@@ -114,6 +116,9 @@ export async function showRequestsOfLink(context, linkId, caller) {
   );
 }
 
+// A late answer leaves its request expired. Written out, to match the partial index.
+const isAnswered = sql`("state" = 'answered' or "answeredAt" is not null)`;
+
 const containing = (word) =>
   sql`"searchText" like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 
@@ -127,6 +132,7 @@ export async function listRequests(
   let query = requestRows(context.db).where('workspaceId', '=', workspaceId);
   if (state === 'open') query = query.where(stateIsOpen);
   else if (state === 'review') query = query.where('review', '=', 'pending');
+  else if (state === 'answered') query = query.where(isAnswered);
   else if (state) query = query.where('state', '=', state);
   for (const word of searchWordsOf(search)) query = query.where(containing(word));
   const place = decodeCursor(cursor, ['string', 'string']);

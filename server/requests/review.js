@@ -1,3 +1,8 @@
+import {
+  closesGap,
+  coverableFields,
+  isStatementAlone,
+} from '@packaging-tracker/rules/requests/answer';
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { article5Flags } from '@packaging-tracker/rules/requests/article5';
 import { nextReview } from '@packaging-tracker/rules/requests/states';
@@ -8,12 +13,12 @@ import { notFound, Refusal } from '../platform/errors.js';
 import { recordAcceptance, recordRejection } from './answer-evidence.js';
 import { describeFlag, flagsOf } from './flags.js';
 import { loadSkuCounts } from './gaps.js';
-import { rejectionLetter } from './letters.js';
+import { rejectionLetter, shortList } from './letters.js';
 import { findLink, mailSupplier } from './links.js';
 import { showRequest } from './present.js';
 import { findRequest, recordOnParts, requestsOfLink, saveRequests, withEvent } from './rows.js';
 import { cleanText } from './text.js';
-import { wordingFor } from './wording.js';
+import { inEnglish, wordingFor } from './wording.js';
 
 /** The requests that take this verdict: this one, or every part of the same answer. */
 async function chooseForReview(db, request, [verdict, outcome], wholeAnswer) {
@@ -62,25 +67,66 @@ async function review(context, id, { workspaceId, wholeAnswer, by: person }, { v
   return { ...(await showRequest(context, found.workspaceId, id)), reviewedCount };
 }
 
-async function accept(change, requests, { override, validUntil: lastDay, ...terms }) {
+const NAMED_PARTS = 10;
+
+/** Names the flagged parts, since a whole answer can be refused for one part among many. */
+function overrideNeeded(flagged) {
+  const describe = ({ request, flags }) =>
+    `${inEnglish.partLabel(request)}: ${flags.map(describeFlag).join(' ')}`;
+  const [{ request, flags }] = flagged;
+  return new Refusal(409, 'requests:errors.override_needed', {
+    values: { flags: shortList(inEnglish, flagged, describe, NAMED_PARTS).list.join('\n') },
+    details: { flags, requestId: request.id, flaggedIds: flagged.map((one) => one.request.id) },
+  });
+}
+
+/** A statement alone counts only for what the reviewer says that it covers, and they must say. */
+function checkCovers(requests, covers) {
+  const refuse = (status, name, fields) =>
+    new Refusal(status, `requests:errors.${name}`, {
+      values: { fields: [...new Set(fields)].slice(0, NAMED_PARTS).join(', ') },
+    });
+  const coverable = ({ fields, answer }) => coverableFields(fields, answer);
+  if (!covers) {
+    const open = requests.filter(({ answer }) => isStatementAlone(answer)).flatMap(coverable);
+    if (open.length > 0) throw refuse(409, 'covers_needed', open);
+    return;
+  }
+  // Naming a field that the values supply anyway does no harm.
+  const possible = new Set(
+    requests.flatMap((request) => [
+      ...coverable(request),
+      ...request.answer.entries.filter(closesGap).map(({ field }) => field),
+    ]),
+  );
+  const others = covers.filter((field) => !possible.has(field));
+  if (others.length > 0) throw refuse(400, 'cannot_cover', others);
+}
+
+async function accept(change, requests, { override, validUntil: lastDay, covers: said, ...terms }) {
+  checkCovers(requests, said);
   const skuCountOf = await loadSkuCounts(
     change.trx,
     requests.map(({ partKey }) => partKey),
   );
   const accepted = [];
   for (const request of requests) {
+    const { fields, answer, timeline } = request;
     const flags = await flagsOf(change.trx, request);
-    if (flags.length > 0 && !override) {
-      throw new Refusal(409, 'requests:errors.override_needed', {
-        values: { flags: flags.map(describeFlag).join(' ') },
-        details: { flags, requestId: request.id },
-      });
-    }
-    const validUntil = lastDay === undefined ? (request.answer.validUntil ?? null) : lastDay;
-    accepted.push({ request, validUntil, overridden: flags.map(({ field }) => field) });
+    // An answer that went back to review keeps what its files were found to cover.
+    const named = said ?? timeline.findLast(({ kind }) => kind === 'accepted')?.covers ?? [];
+    accepted.push({
+      request,
+      flags,
+      overridden: flags.map(({ field }) => field),
+      validUntil: lastDay === undefined ? (answer.validUntil ?? null) : lastDay,
+      covers: coverableFields(fields, answer).filter((field) => named.includes(field)),
+    });
   }
+  const flagged = accepted.filter(({ flags }) => flags.length > 0);
+  if (flagged.length > 0 && !override) throw overrideNeeded(flagged);
   await recordAcceptance(change, accepted, terms);
-  return accepted.map(({ request: { partKey, answer }, validUntil, overridden }) => ({
+  return accepted.map(({ request: { partKey, answer }, validUntil, overridden, covers }) => ({
     helpedCount: skuCountOf(partKey),
     nonFoodOnly:
       article5Flags(answer.entries, { mayTouchFood: true }).length > overridden.length ? 1 : null,
@@ -88,6 +134,7 @@ async function accept(change, requests, { override, validUntil: lastDay, ...term
       overridden: overridden.length > 0,
       reason: overridden.length > 0 ? terms.reason : null,
       validUntil,
+      covers,
       waivers: answer.entries
         .filter(({ status }) => status === 'not_applicable')
         .map(({ field, reason }) => ({ field, reason })),
@@ -106,7 +153,8 @@ function reasonOf(typed = '', { isNeeded }) {
  * Lets an answer's values and files count for its part, in every SKU that uses it. With
  * `workspaceId`, another workspace's request is not found. With `wholeAnswer`, the same holds for
  * each part that the supplier's answer covered. `validUntil` takes the place of the supplier's last
- * day, `reason` is that for an `override`, and `by` is the reviewer as `{ name?, email }`.
+ * day, `covers` lists the unanswered fields that its files cover, `reason` is that for an
+ * `override`, and `by` is the reviewer as `{ name?, email }`.
  */
 export async function acceptAnswer(
   context,

@@ -92,6 +92,7 @@ describeOnBoth('reviewing an answer', (engine) => {
       total_fluorine: '20',
       'recycled_content-excuse': 'not_applicable',
       'recycled_content-reason': 'Not plastic',
+      intent: 'confirm',
     };
     const { admin, id } = await answered({ part }, inputs, { 'note.pdf': await pdfSaying('Note') });
     await acceptAnswer(server.context, id);

@@ -1,20 +1,16 @@
-import { REQUEST_STATES } from '@packaging-tracker/rules/requests/states';
 import { wholeList } from '../platform/paging.js';
-import {
-  flag,
-  idParams,
-  integer,
-  listOf,
-  object,
-  oneOf,
-  pageQuery,
-  textUpTo,
-} from '../platform/schemas.js';
+import { flag, idParams, integer, listOf, object } from '../platform/schemas.js';
 import { askForEverything, askSupplier, countOwedParts, previewRequest } from './ask.js';
 import { cancelRequest } from './cancel.js';
 import pageRoutes from './page/routes.js';
 import { listRequests, showRequest, showRequestsOfLink } from './present.js';
-import { askSchema, batchSchema, previewSchema, requestSchema } from './schemas.js';
+import {
+  askSchema,
+  batchSchema,
+  previewSchema,
+  requestListQuery,
+  requestSchema,
+} from './schemas.js';
 
 const config = { action: 'askSupplier' };
 const createdOrRepeated = (schema) => ({ 200: schema, 201: schema });
@@ -50,10 +46,7 @@ export default async function routes(app, context) {
 
   const list = {
     summary: 'Supplier requests, newest first',
-    querystring: pageQuery(50, 500, {
-      state: oneOf([...REQUEST_STATES, 'open', 'review']),
-      search: textUpTo(200),
-    }),
+    querystring: requestListQuery,
     response: { 200: listOf(requestSchema) },
   };
   app.get('/supplier-requests', { schema: list }, ({ caller, query }) =>

@@ -15,6 +15,7 @@ import {
   number,
   object,
   oneOf,
+  pageQuery,
   text,
   textUpTo,
 } from '../platform/schemas.js';
@@ -24,6 +25,9 @@ const answer = object({
   partCount: integer,
   answeredAt: instant,
   late: flag,
+  corrects: { ...text, description: 'The request that holds the answer which this one corrects' },
+  enteredBy: { ...text, description: 'The member who entered an answer that came by mail' },
+  coverable: { ...arrayOf(text), description: 'The fields that its files may be said to cover' },
   validUntil: nullable(date),
   respondent: object({ name: text, email: text, jobTitle: nullable(text) }),
   comment: nullable(text),
@@ -31,7 +35,9 @@ const answer = object({
     object({
       field: text,
       status: oneOf(['provided', 'incomplete', ...EXCUSES]),
-      measures: arrayOf(object({ id: text, value: number, unit: text, belowLimit: flag })),
+      measures: arrayOf(
+        object({ id: text, value: number, unit: text, belowLimit: flag, orEqual: flag }),
+      ),
       text,
       reason: text,
     }),
@@ -67,6 +73,7 @@ const answer = object({
     by: nullable(text),
     reason: nullable(text),
     overridden: flag,
+    covers: arrayOf(text),
   }),
 });
 
@@ -104,6 +111,11 @@ export const requestSchema = object({
   timeline: arrayOf(
     object({ kind: text, at: instant, by: text, contact: object({ name: text, email: text }) }),
   ),
+});
+
+export const requestListQuery = pageQuery(50, 500, {
+  state: oneOf([...REQUEST_STATES, 'open', 'review']),
+  search: textUpTo(200),
 });
 
 export const previewSchema = object({

@@ -1,3 +1,5 @@
+import { SUBSTANCE_FIELDS } from '@packaging-tracker/rules/evidence/coverage';
+import { isKnownField } from '@packaging-tracker/rules/fields';
 import { REQUEST_STATES } from '@packaging-tracker/rules/requests/states';
 import { InvalidArgumentError, Option } from 'commander';
 import { InputError } from '../../platform/errors.js';
@@ -7,6 +9,7 @@ import { defineCommand, printResult, withContext, WORKSPACE_OPTION } from '../ru
 const ADVICE = {
   not_found: (id) => `There is no request ${id}. "request list" shows a workspace's requests.`,
   override_needed: (id, { message }) => `${message}\nTo accept it all the same, add --override.`,
+  covers_needed: (id, { message }) => `${message}\nName them with --covers, or give --covers none.`,
 };
 
 const WHOLE_ANSWER_OPTION = ['--whole-answer', 'also every other part that the same answer covers'];
@@ -15,6 +18,14 @@ function asDate(value) {
   if (!/^\d{4}-\d\d-\d\d$/.test(value) || new Date(value).toJSON()?.slice(0, 10) !== value)
     throw new InvalidArgumentError('Give a date, such as 2027-12-31.');
   return value;
+}
+
+/** A field in the company's own words may hold a comma, so the option is repeated instead. */
+function addCovered(value, earlier = []) {
+  const named = value.split(',').map((field) => field.trim());
+  const lists = { none: [], both: SUBSTANCE_FIELDS };
+  if (Object.hasOwn(lists, value)) return [...earlier, ...lists[value]];
+  return [...earlier, ...(named.every(isKnownField) ? named : [value])];
 }
 
 async function giveVerdict(operation, id, options) {
@@ -48,6 +59,11 @@ export default (program) => {
     .option(...WHOLE_ANSWER_OPTION)
     .option('--override', 'accept values that do not show conformity with Article 5')
     .option('--reason <text>', 'the reason for the override, for the record')
+    .option(
+      '--covers <field>',
+      'what its files cover, such as heavy_metals, both or none; repeatable',
+      addCovered,
+    )
     .option('--valid-until <date>', "the answer's last day, in place of the supplier's", asDate)
     .option(...BY_OPTION)
     .action(async (id, options) => {

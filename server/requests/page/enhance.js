@@ -1,4 +1,4 @@
-/* global document, DOMParser */
+/* global document, DOMParser, location, window */
 // Runs in the supplier's browser. The form works without it.
 const form = document.forms.answer;
 const byId = (id) => document.getElementById(id);
@@ -24,17 +24,28 @@ function post(work) {
 function draft() {
   const body = new FormData(form);
   body.delete('files');
-  body.set('intent', 'save');
+  body.set('intent', 'autosave');
   return body;
+}
+
+// The reply says how the save went, and holds the list of files after an upload.
+async function store(options) {
+  const html = await (await fetch(form.action, { method: 'POST', ...options })).text();
+  const reply = new DOMParser().parseFromString(html, 'text/html');
+  const saved = reply.getElementById('saved');
+  if (!saved) return say('failed');
+  form.elements.seen.value = saved.dataset.seen || form.elements.seen.value;
+  byId('progress').textContent = saved.textContent;
+  const evidence = reply.getElementById('evidence');
+  if (!evidence) return;
+  const focused = document.activeElement === byId('files');
+  byId('evidence').replaceWith(evidence);
+  if (focused) byId('files').focus();
 }
 
 function save() {
   timer = clearTimeout(timer);
-  post(async () => {
-    const body = new URLSearchParams(draft());
-    const options = { method: 'POST', body, redirect: 'manual', keepalive: true };
-    say((await fetch(form.action, options)).type === 'opaqueredirect' ? 'saved' : 'failed');
-  });
+  post(() => store({ body: new URLSearchParams(draft()), keepalive: true }));
 }
 
 function changed() {
@@ -49,13 +60,7 @@ function upload(files) {
     say('uploading');
     const body = draft();
     for (const file of files) body.append('files', file);
-    const html = await (await fetch(form.action, { method: 'POST', body })).text();
-    const evidence = new DOMParser().parseFromString(html, 'text/html').getElementById('evidence');
-    if (!evidence) return say('failed');
-    const focused = document.activeElement === byId('files');
-    byId('evidence').replaceWith(evidence);
-    if (focused) byId('files').focus();
-    say(evidence.querySelector('.error') ? 'refused' : 'saved');
+    await store({ body });
   });
 }
 
@@ -90,4 +95,8 @@ form.addEventListener('submit', (event) => {
 });
 
 document.addEventListener('visibilitychange', () => timer && save());
+// A page that Back brings out of the browser's cache may be about parts that were answered since.
+window.addEventListener('pageshow', ({ persisted }) => {
+  if (persisted) queue.then(() => location.replace(form.action));
+});
 byId('finder')?.removeAttribute('hidden');

@@ -1,6 +1,6 @@
 import { groupBy } from '../../platform/db/helpers.js';
+import { coveredParts } from './read-draft.js';
 import { needsKey } from './sheet.js';
-import { coveredParts } from './typed.js';
 
 /** A longer list scrolls in a box of its own, and can be searched. */
 const SHORT_LIST = 6;

@@ -1,4 +1,5 @@
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
+import { outageOf } from '../../platform/errors.js';
 import { keepEvidenceFile } from '../evidence-files.js';
 
 const { fileBytes, filesPerSubmission } = REQUEST_LIMITS;
@@ -42,13 +43,14 @@ export async function readPostedForm(context, link, request) {
     : null;
 }
 
-/** Adds the files that were stored to the draft's evidence. Gives the problems with the others. */
-export function addUploads({ uploads, tooMany }, draft) {
+/** The `fileIds` of the files that were stored, and the `problems` with the others. */
+export function sortUploads({ uploads, tooMany }) {
   const problems = tooMany ? [{ name: 'files', error: 'tooManyFiles' }] : [];
+  const fileIds = [];
   for (const { id, failure, ...problem } of uploads) {
-    if (failure) throw failure;
-    if (id) draft.fileIds.push(id);
-    else problems.push({ name: 'files', ...problem });
+    if (failure && !outageOf(failure)) throw failure;
+    if (id) fileIds.push(id);
+    else problems.push({ name: 'files', ...(failure ? { error: 'unavailable' } : problem) });
   }
-  return problems;
+  return { fileIds, problems, any: uploads.length > 0 };
 }

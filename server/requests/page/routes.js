@@ -14,7 +14,14 @@ const optionsFor = (summary) => ({
   schema: {
     summary,
     params: object({ token: text }, ['token']),
-    querystring: object({ page: integer, done: text, language: oneOf(LANGUAGES) }),
+    querystring: object({
+      page: integer,
+      language: oneOf(LANGUAGES),
+      done: text,
+      corrected: integer,
+      repeated: integer,
+      closed: integer,
+    }),
   },
 });
 
@@ -43,7 +50,7 @@ export default async function pageRoutes(app, context) {
     '/answer/:token',
     optionsFor("The supplier's page"),
     withVisit((visit, { query }, reply) =>
-      showVisit(context, reply, visit, { notices: noticesFor(visit, query.done) }),
+      showVisit(context, reply, visit, { notices: noticesFor(visit, query) }),
     ),
   );
   app.post(

@@ -77,3 +77,23 @@
 #wrong-contact {
   margin-top: 40px;
 }
+button.link {
+  width: auto;
+  min-height: 44px;
+  margin: 0;
+  border: 0;
+  background: none;
+  text-decoration: underline;
+}
+summary {
+  min-height: 44px;
+  margin-top: 4px;
+  padding: 10px 0;
+  color: var(--green);
+  font-weight: 600;
+  cursor: pointer;
+}
+ul {
+  margin: 8px 0;
+  padding-left: 20px;
+}

@@ -1,20 +1,17 @@
+import { takesCorrection } from '@packaging-tracker/rules/requests/states';
 import { outageOf } from '../../platform/errors.js';
-import { markOpened, recordAnswers, referElsewhere, saveDraft } from '../answering.js';
-import { findLink } from '../links.js';
-import { addUploads, MOST_BYTES, readPostedForm } from './posted-form.js';
-import { draftFrom, inputNames, readDraft, readReferral, tickedIn } from './typed.js';
-import { addressOf } from './view.js';
-import { loadVisit, showNotice, showVisit } from './visit.js';
+import { markOpened, recordAnswers, referElsewhere, replaceDraft } from '../answering.js';
+import { withLastAnswer } from './last-answers.js';
+import { mergeDraft, ownDraft, seenAfterSaving, ticksIn } from './merge-draft.js';
+import { MOST_BYTES, readPostedForm, sortUploads } from './posted-form.js';
+import { readDraft } from './read-draft.js';
+import { goOn, refuseAsClosed, showProblems, tellScript } from './replies.js';
+import { readSeen, seenOf, UNSAVED } from './seen.js';
+import { planSheet } from './sheet.js';
+import { readReferral } from './typed.js';
+import { reloadVisit, showNotice, showVisit } from './visit.js';
 
-/** Buttons that save the draft and stay at the list of parts, with the pages that each turns. */
-const LIST_BUTTONS = new Map([
-  ['all', 0],
-  ['none', 0],
-  ['next', 1],
-  ['previous', -1],
-]);
-
-const goOn = (reply, visit, query) => reply.redirect(addressOf(visit, query), 303);
+const PAGE_TURNS = { next: 1, previous: -1 };
 
 async function refer(context, reply, visit, form) {
   const { texts, contact, problems } = readReferral(form);
@@ -28,64 +25,142 @@ async function refer(context, reply, visit, form) {
   return showVisit(context, reply.code(400), { ...visit, draft }, { problems });
 }
 
-/** Turns to the first page that has a problem, and leaves those of later pages for the next try. */
-function showProblems(context, reply, visit, problems) {
-  const { pages, questions } = visit.sheet;
-  const asked = new Set(inputNames(questions));
-  const on = (page) => {
-    const shown = new Set(inputNames(page.questions));
-    return problems.filter(({ name }) => shown.has(name) || !asked.has(name));
-  };
-  const page = [visit.page, ...pages].find((one) => on(one).length > 0);
-  return showVisit(context, reply.code(400), { ...visit, page }, { problems: on(page) });
+async function send(context, reply, visit, { intent, closedCount }) {
+  const { problems, unweighed, unused, ...answer } = readDraft(visit.draft, visit.sheet);
+  if (problems.length > 0) return showProblems(context, reply.code(400), visit, problems);
+  if (unweighed.length > 0 && intent !== 'confirm')
+    return showVisit(context, reply.code(400), visit, { unweighed });
+
+  const round = (JSON.parse(visit.link.draft)?.round ?? 0) + 1;
+  const nextDraft = { round, texts: { ...unused, ...answer.respondent } };
+  const { answered, ...others } = await recordAnswers(context, visit.link, {
+    ...answer,
+    nextDraft,
+  });
+  if (answered + others.corrected + others.repeated === 0)
+    return refuseAsClosed(context, reply, visit);
+  const counts = Object.entries({ ...others, closed: others.closed + closedCount });
+  const query = [
+    ['done', answered > 0 ? 'received' : 'sent'],
+    ...counts.filter(([, count]) => count),
+  ];
+  return goOn(reply, visit, new URLSearchParams(query));
 }
 
-async function refuseAsClosed(context, reply, { link, wording, browserLanguage }) {
-  const current = await findLink(context.db, 'id', link.id);
-  const visit = await loadVisit(context, current, { wording, browserLanguage });
-  const problems = [{ name: 'part', error: 'partsClosed' }];
-  return showVisit(context, reply.code(409), visit, { problems });
+/** What a button does to the draft, besides saving it. */
+function afterButton(draft, intent, { sheet, lastAnswers }) {
+  if (intent === 'all') return { ...draft, parts: undefined };
+  if (intent === 'none') return { ...draft, parts: [] };
+  const alike = lastAnswers.find(([{ part }]) => intent === `repeat-${part.position}`);
+  return alike ? withLastAnswer(draft, alike, sheet) : draft;
 }
 
-async function saveOrSend(context, reply, visit, posted) {
-  const { link, sheet, page, draft } = visit;
-  const intent = posted.form.get('intent');
-  const sending = intent !== 'save' && !LIST_BUTTONS.has(intent);
-  const fileProblems = addUploads(posted, draft);
-  await saveDraft(context.db, link, draft);
-  await markOpened(context, link, visit.requests);
+const pageAfter = (page, intent) =>
+  page.number + (Object.hasOwn(PAGE_TURNS, intent) ? PAGE_TURNS[intent] : 0);
 
-  const read = sending ? readDraft(draft, sheet) : { problems: [] };
-  const problems = [...read.problems, ...fileProblems];
-  if (problems.length > 0) return showProblems(context, reply, visit, problems);
-  if (LIST_BUTTONS.has(intent))
-    return goOn(reply, visit, `page=${page.number + LIST_BUTTONS.get(intent)}&done=listed#part`);
-  if (!sending) return goOn(reply, visit, `page=${page.number}&done=saved`);
+/** A form about parts that have been answered since. It stays out of the draft for the others. */
+function correct(context, reply, visit, post) {
+  const { intent, own, uploaded } = post;
+  if (post.inBackground) return tellScript(context, reply, visit, post, { progress: 'answered' });
+  const draft = { ...afterButton(own, intent, visit), round: UNSAVED };
+  const page = visit.sheet.pages[pageAfter(visit.page, intent) - 1] ?? visit.page;
+  const typed = { ...visit, draft, page, isCorrection: true };
+  return post.sending && uploaded.problems.length === 0
+    ? send(context, reply, typed, post)
+    : showVisit(context, reply.code(409), typed, { problems: uploaded.problems });
+}
 
-  const count = await recordAnswers(context, link, { ...read, fileIds: draft.fileIds });
-  return count > 0 ? goOn(reply, visit, 'done=received') : refuseAsClosed(context, reply, visit);
+async function saveOrSend(context, reply, visit, post) {
+  const { intent, own, seen, uploaded, sending } = post;
+  const merged = mergeDraft(visit, own, seen, post);
+  const draft = afterButton(merged.draft, intent, visit);
+  if (!(await replaceDraft(context.db, visit.link, draft)))
+    return act(context, reply, await reloadVisit(context, visit), post);
+  await markOpened(context, visit.link, visit.requests);
+
+  const { clashes, differs } = merged;
+  if (post.inBackground) {
+    const progress = clashes.length > 0 ? 'clash' : differs ? 'merged' : 'saved';
+    return tellScript(context, reply, visit, post, {
+      progress,
+      seen: seenAfterSaving(seen, own, merged),
+    });
+  }
+  const typed = { ...visit, draft, isRenewal: false };
+  // Nothing is sent that the sender has not had on screen.
+  if (clashes.length > 0 || (sending && differs)) {
+    return showProblems(context, reply.code(409), typed, [
+      { name: 'answer', error: 'changedElsewhere' },
+      ...clashes.map((clash) => ({ ...clash, error: 'clash' })),
+      ...uploaded.problems,
+    ]);
+  }
+  if (uploaded.problems.length > 0) {
+    const others = sending ? readDraft(draft, visit.sheet).problems : [];
+    return showProblems(context, reply.code(400), typed, [...others, ...uploaded.problems]);
+  }
+  if (sending) return send(context, reply, typed, post);
+  const place = { save: 'done=saved', language: 'done=translated' }[intent] ?? 'done=listed#part';
+  return goOn(reply, visit, `page=${pageAfter(visit.page, intent)}&${place}`);
+}
+
+/** The visit as the posted form saw it: on its page, and with its parts that were answered since. */
+function asPosted(visit, seen, isTicked) {
+  const { requests, now } = visit;
+  const waiting = new Set(visit.sheet.waiting);
+  const asked = requests.filter(
+    (request) =>
+      waiting.has(request) || (isTicked(request.position) && takesCorrection(request, now)),
+  );
+  const corrects = asked.length > waiting.size;
+  const sheet = corrects ? planSheet(requests, asked) : visit.sheet;
+  const page = sheet.pages.find(({ parts }) => parts.at(-1).position >= seen.first);
+  return { ...visit, sheet, page: page ?? sheet.pages.at(-1), corrects };
+}
+
+async function act(context, reply, current, posted) {
+  const { form, seen, uploaded } = posted;
+  const isTicked = ticksIn(form, seen);
+  const visit = asPosted(current, seen, isTicked);
+  const own = ownDraft(form, seen, visit.sheet, uploaded.fileIds);
+  const ticked = new Set(visit.requests.map(({ position }) => position).filter(isTicked));
+  const post = { ...posted, own, closedCount: ticked.size - own.parts.length };
+
+  // What was typed for closed parts must not become the draft for the others.
+  if (!visit.page || (own.parts.length === 0 && ticked.size > 0)) {
+    return post.inBackground
+      ? tellScript(context, reply, visit, post, { progress: 'closed' })
+      : refuseAsClosed(context, reply, visit);
+  }
+  try {
+    return await (visit.corrects ? correct : saveOrSend)(context, reply, visit, post);
+  } catch (error) {
+    if (!outageOf(error)) throw error;
+    const draft = { ...own, texts: { ...visit.draft.texts, ...own.texts }, round: UNSAVED };
+    const problems = [{ name: 'answer', error: 'unavailable' }];
+    return showVisit(context, reply.code(503), { ...visit, draft }, { problems });
+  }
 }
 
 /** Acts on a posted form, and answers with the next page to see. */
 export async function takePost(context, reply, visit, request) {
   const unreadable = (status) => showNotice(reply.code(status), visit.wording, 'unreadable');
   if (Number(request.headers['content-length']) > MOST_BYTES) return unreadable(413);
-  if (!visit.page) return refuseAsClosed(context, reply, visit);
+  if (!visit.page && !visit.requests.some((one) => takesCorrection(one, visit.now)))
+    return refuseAsClosed(context, reply, visit);
   const posted = await readPostedForm(context, visit.link, request);
   if (!posted) return unreadable(400);
-  if (posted.form.get('intent') === 'refer') return refer(context, reply, visit, posted.form);
+  const { form } = posted;
+  const intent = form.get('intent') ?? 'send';
+  if (intent === 'refer') return refer(context, reply, visit, form);
 
-  // A form sent twice must not leave its values as the draft for other parts.
-  const ticked = tickedIn(posted.form);
-  if (ticked.size > 0 && !visit.sheet.waiting.some(({ position }) => ticked.has(position)))
-    return refuseAsClosed(context, reply, visit);
-
-  const typed = { ...visit, draft: draftFrom(posted.form, visit) };
-  try {
-    return await saveOrSend(context, reply, typed, posted);
-  } catch (error) {
-    if (!outageOf(error)) throw error;
-    const problems = [{ name: 'answer', error: 'unavailable' }];
-    return showVisit(context, reply.code(503), typed, { problems });
-  }
+  return act(context, reply, visit, {
+    form,
+    intent,
+    sending: ['send', 'confirm'].includes(intent),
+    inBackground: intent === 'autosave',
+    // A form with no fingerprint is taken to show the draft as it stands.
+    seen: readSeen(form.get('seen')) ?? readSeen(seenOf(visit)),
+    uploaded: sortUploads(posted),
+  });
 }

@@ -1,93 +1,16 @@
-import { EXCUSES } from '@packaging-tracker/rules/requests/answer';
-import { fieldDefinition, MEASURES } from '@packaging-tracker/rules/fields';
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { lastAnswerAt, stateAt } from '@packaging-tracker/rules/requests/states';
+import { shortList, statedLines } from '../letters.js';
+import { inputMaker, questionViews } from './inputs-view.js';
+import { outcomesOf } from './outcomes.js';
 import { partsView } from './parts-view.js';
-import { excuseName, maxLengthOf, reasonName } from './typed.js';
+import { seenOf } from './seen.js';
+import { isPerPart } from './sheet.js';
+import { maxLengthOf } from './typed.js';
 
-const FILE_LIMITS = {
-  megabytes: REQUEST_LIMITS.fileBytes / 2 ** 20,
-  megapixels: REQUEST_LIMITS.imagePixels / 1e6,
-  files: REQUEST_LIMITS.filesPerSubmission,
-  filesInAll: REQUEST_LIMITS.filesPerLink,
-  megabytesInAll: REQUEST_LIMITS.bytesPerLink / 2 ** 20,
-};
-
-/** Makes the form's inputs, each with what was typed and its error, and lists those errors. */
-function inputMaker(t, texts, problems) {
-  const labels = new Map();
-  const messageOf = ({ error, ...details }) =>
-    t(`page.errors.${error}`, { ...FILE_LIMITS, ...details });
-  return {
-    input(name, label, { attributes, listedAs = label, ...options } = {}) {
-      labels.set(name, listedAs);
-      const error = problems
-        .filter((problem) => problem.name === name)
-        .map(messageOf)
-        .join(' ');
-      attributes ??= { maxlength: maxLengthOf(name) };
-      return { name, label, value: texts[name] ?? '', error, attributes, ...options };
-    },
-    listProblems: () =>
-      problems.map((problem) => {
-        const [label, message] = [labels.get(problem.name), messageOf(problem)];
-        return {
-          name: problem.name,
-          text: label ? t('page.errorLine', { label, message }) : message,
-        };
-      }),
-  };
-}
-
-function boxLabel({ t, measureLabel, partLabel }, measure, part) {
-  const { unit, optional } = MEASURES[measure];
-  const label = t('page.withUnit', { label: part ? partLabel(part) : measureLabel(measure), unit });
-  return optional ? t('page.optional', { label }) : label;
-}
-
-function questionView(wording, question, sheet, input) {
-  const { t, fieldLabel } = wording;
-  const title = fieldLabel(question.field);
-  const hintId = `${question.key}-hint`;
-  const excuse = input(excuseName(question), title);
-  const count = question.parts.length;
-  const { perPart } = fieldDefinition(question.field);
-  const box = ({ name, measure, part }) => {
-    if (!measure) return input(name, title, { hintId, multiline: true });
-    // A phone's number pad has no "<", which a detection limit needs.
-    const attributes = { inputmode: !MEASURES[measure].detectable && 'decimal' };
-    const label = boxLabel(wording, measure, sheet.waiting.length > 1 && part);
-    return input(name, label, { hintId, attributes });
-  };
-  return {
-    title,
-    hintId,
-    hint: [
-      count < sheet.waiting.length && t('page.neededFor', { count }),
-      perPart && question.inputs.length < count && t('page.boxesElsewhere'),
-      wording.fieldHint(question.field),
-    ]
-      .filter(Boolean)
-      .join(' '),
-    inputs: question.inputs.map(box),
-    excuse: {
-      ...excuse,
-      options: ['', ...EXCUSES].map((value) => ({
-        type: 'radio',
-        name: excuse.name,
-        value,
-        label: t(value ? `excuses.${value}` : 'page.noExcuse'),
-        checked: value === excuse.value,
-      })),
-    },
-    reason: input(reasonName(question), t('page.reason'), {
-      minor: true,
-      listedAs: title,
-      // The styles tell an empty box by its placeholder.
-      attributes: { maxlength: REQUEST_LIMITS.answerLength, placeholder: ' ' },
-    }),
-  };
-}
+const LISTED = 8;
+/** Further ones take their place as these are answered. */
+const LAST_ANSWERS_SHOWN = 3;
 
 /** Relative, to work behind any proxy. It keeps the language that the visitor chose. */
 export const addressOf = ({ link, wording: { language } }, query) =>
@@ -99,33 +22,31 @@ const otherLanguages = ({ link, wording, browserLanguage }) =>
     .filter((code) => code !== wording.language)
     .map((code) => ({ code, name: new Intl.DisplayNames(code, { type: 'language' }).of(code) }));
 
-/** Everything that the form's template prints. */
-export function formView(visit) {
-  const { wording, link, sheet, page, draft, files, problems, notices, now, sendsMail } = visit;
-  const { t, day } = wording;
-  const { input, listProblems } = inputMaker(t, draft.texts, problems);
-  const { dueAt } = page.parts[0];
-  const heading = t('page.title');
-  const personal = (name, attributes) =>
-    input(name, t(`page.${name}`), { attributes: { maxlength: maxLengthOf(name), ...attributes } });
-  const late = stateAt(page.parts[0], now) === 'expired';
+function lastAnswerViews({ wording, lastAnswers, isRenewal, sheet }) {
+  const { t, day, partLabel } = wording;
+  return lastAnswers.slice(0, LAST_ANSWERS_SHOWN).map((alike) => {
+    const [{ part, entries, answeredAt, fileNames }] = alike;
+    const shown = entries.filter(({ field }) => alike.length === 1 || !isPerPart(field));
+    const parts = shortList(wording, alike, (one) => partLabel(one.part), LISTED).list;
+    return {
+      title: t('page.lastAnswer.title', { date: day(answeredAt) }),
+      lines: shown.flatMap((entry) => statedLines(wording, entry)),
+      notes: [
+        fileNames.length > 0 && t('page.lastAnswer.files', { files: fileNames.join(', ') }),
+        alike.length < sheet.waiting.length &&
+          t('page.lastAnswer.parts', { parts: parts.join('; ') }),
+        isRenewal && entries.length > 0 && t('page.lastAnswer.filledIn'),
+      ].filter(Boolean),
+      intent: !isRenewal && `repeat-${part.position}`,
+    };
+  });
+}
 
+/** The files of the form, which its script also fetches alone after an upload. */
+export function evidenceView({ wording, draft }, files, problems, maker) {
+  const { t } = wording;
+  const { input } = maker ?? inputMaker(wording, draft.texts, problems);
   return {
-    t,
-    heading,
-    title: problems.length > 0 ? t('page.titleWithErrors', { title: heading }) : heading,
-    from: t('page.from', { date: day(dueAt) }),
-    message: link.message,
-    notices: [
-      ...notices,
-      ...(late ? [t('page.late', { date: day(dueAt), lastDate: day(lastAnswerAt(dueAt)) })] : []),
-    ],
-    action: addressOf(visit, `page=${page.number}`),
-    languages: otherLanguages(visit),
-    startAction: `${link.token}/start`,
-    ...partsView(visit),
-    questions: page.questions.map((question) => questionView(wording, question, sheet, input)),
-    filesHint: t('page.filesHint', FILE_LIMITS),
     upload: input('files', t('page.addFiles'), {
       hintId: 'files-hint',
       listedAs: null,
@@ -137,6 +58,54 @@ export function formView(visit) {
       label: fileName,
       checked: draft.fileIds?.includes(id),
     })),
+  };
+}
+
+/** Everything that the form's template prints. */
+export function formView(visit) {
+  const { wording, link, sheet, page, draft, files, notices, now, sendsMail } = visit;
+  const { problems = [], unweighed = [], isCorrection } = visit;
+  const { t, day, partLabel } = wording;
+  const maker = inputMaker(wording, draft.texts, problems);
+  const { input, listProblems } = maker;
+  const { dueAt } = page.parts[0];
+  const heading = t('page.title');
+  const personal = (name, attributes) =>
+    input(name, t(`page.${name}`), { attributes: { maxlength: maxLengthOf(name), ...attributes } });
+  const late = stateAt(page.parts[0], now) === 'expired';
+  const isHeldBack = problems.length + unweighed.length > 0;
+
+  return {
+    t,
+    heading,
+    title: isHeldBack ? t('page.titleWithErrors', { title: heading }) : heading,
+    from: t('page.from', { date: day(dueAt) }),
+    message: link.message,
+    notices: [
+      ...notices,
+      isCorrection && t('page.progress.answered'),
+      late && t('page.late', { date: day(dueAt), lastDate: day(lastAnswerAt(dueAt)) }),
+    ].filter(Boolean),
+    unweighed: shortList(wording, unweighed, partLabel, LISTED).list,
+    outcomes: outcomesOf(visit)
+      .filter(({ kind }) => kind === 'rejected')
+      .slice(0, LAST_ANSWERS_SHOWN),
+    lastAnswers: lastAnswerViews(visit),
+    action: addressOf(visit, `page=${page.number}`),
+    seen: seenOf(visit),
+    languages: otherLanguages(visit),
+    startAction: `${link.token}/start`,
+    ...partsView(visit),
+    questions: questionViews(wording, sheet, page.parts, input),
+    filesHint: t('page.filesHint', {
+      megabytes: REQUEST_LIMITS.fileBytes / 2 ** 20,
+      files: REQUEST_LIMITS.filesPerSubmission,
+    }),
+    evidence: evidenceView(visit, files, problems, maker),
+    validUntil: input('validUntil', t('page.validUntil'), {
+      hintId: 'validUntil-hint',
+      attributes: { type: 'date' },
+    }),
     sendsMail,
     respondent: [
       personal('name', { autocomplete: 'name', required: 'required' }),

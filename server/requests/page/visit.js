@@ -1,5 +1,9 @@
+import { takesAnswer } from '@packaging-tracker/rules/requests/states';
 import { filesOfLink } from '../evidence-files.js';
+import { findLink } from '../links.js';
 import { requestsOfLink } from '../rows.js';
+import { loadLastAnswers, withLastAnswer } from './last-answers.js';
+import { outcomesOf } from './outcomes.js';
 import { sendPage } from './render.js';
 import { planSheet } from './sheet.js';
 import { formView } from './view.js';
@@ -11,52 +15,77 @@ export async function loadVisit(
   { wording, browserLanguage, page = 1 },
 ) {
   const [requests, now] = [await requestsOfLink(db, link.id), clock.instant()];
-  const sheet = planSheet(requests, now);
+  const waiting = requests.filter((request) => takesAnswer(request, now));
+  const sheet = planSheet(requests, waiting);
+  const lastAnswers = await loadLastAnswers(db, link, sheet);
+  const blank = { texts: { email: link.contactEmail } };
+  // Filled in unasked only where it cannot be taken for the answer about another part.
+  const isRenewal = !link.draft && lastAnswers[0]?.length === waiting.length;
   return {
     link,
     requests,
     now,
     sheet,
     page: sheet.pages[page - 1] ?? sheet.pages[0],
-    draft: JSON.parse(link.draft) ?? { texts: { email: link.contactEmail } },
+    draft:
+      JSON.parse(link.draft) ?? (isRenewal ? withLastAnswer(blank, lastAnswers[0], sheet) : blank),
+    lastAnswers,
+    isRenewal,
     wording,
     browserLanguage,
     sendsMail: Boolean(config.smtpUrl),
   };
 }
 
-export function showNotice(reply, wording, name, notices = []) {
-  const { t } = wording;
-  const view = {
-    title: t(`page.closed.${name}.title`),
-    text: t(`page.closed.${name}.text`),
+/** The same page, after what others have done since. */
+export const reloadVisit = async (context, { link, wording, browserLanguage, page }) =>
+  loadVisit(context, await findLink(context.db, 'id', link.id), {
+    wording,
+    browserLanguage,
+    page: page?.number,
+  });
+
+export function showNotice(reply, wording, name) {
+  const [title, text] = ['title', 'text'].map((key) => wording.t(`page.closed.${name}.${key}`));
+  return sendPage(reply, './closed', wording, { title, notices: [], outcomes: [{ text }] });
+}
+
+function showClosed(reply, visit, notices) {
+  const { wording } = visit;
+  const outcomes = outcomesOf(visit);
+  const [only] = outcomes.length === 1 ? outcomes : [];
+  return sendPage(reply, './closed', wording, {
+    t: wording.t,
+    title: only?.title ?? wording.t('page.closed.severalTitle'),
     notices,
-  };
-  return sendPage(reply, './closed', wording, view);
+    outcomes: only ? [{ ...only, title: null }] : outcomes,
+  });
 }
 
-function closedReason(requests) {
-  if (requests.some(({ answer }) => answer)) return 'answered';
-  return requests.every(({ state }) => state === 'cancelled') ? 'cancelled' : 'expired';
-}
-
-/** What to say at the top, where `done` names what the visitor has just done. */
-export function noticesFor({ wording: { t, day }, sheet, requests, draft, sendsMail }, done) {
+/**
+ * What to say at the top. `done` names what the visitor has just done, and after an answer the
+ * counts say for how many of its parts that was a correction, a repeat or too late.
+ */
+export function noticesFor(visit, { done, corrected, repeated, closed }) {
+  const { wording, sheet, requests, draft, sendsMail } = visit;
+  const { t, day } = wording;
   const count = sheet.waiting.length;
   const answered = requests.some(({ answer }) => answer);
-  const justAnswered = answered && done === 'received';
+  const justSent = answered && ['received', 'sent'].includes(done);
   return [
     ['saved', 'referred'].includes(done) && t(`page.${done}`),
-    justAnswered && t(sendsMail ? 'page.received' : 'page.receivedNoMail'),
-    answered && count > 0 && (justAnswered || !done) && t('page.remaining', { count }),
+    justSent && done === 'received' && t(sendsMail ? 'page.received' : 'page.receivedNoMail'),
+    ...Object.entries(justSent ? { corrected, repeated, closed } : {}).map(
+      ([fate, parts]) => parts > 0 && t(`page.sent.${fate}`, { parts }),
+    ),
+    answered && count > 0 && (justSent || !done) && t('page.remaining', { count }),
     !done && count > 0 && draft.savedAt && t('page.draftFound', { date: day(draft.savedAt) }),
   ].filter(Boolean);
 }
 
 /** The form, or why there is none. */
-export async function showVisit({ db }, reply, visit, { problems = [], notices = [] }) {
-  const { wording, page, link, requests } = visit;
-  if (!page) return showNotice(reply, wording, closedReason(requests), notices);
-  const files = await filesOfLink(db, link);
-  return sendPage(reply, './form', wording, formView({ ...visit, files, problems, notices }));
+export async function showVisit({ db }, reply, visit, { notices = [], ...shown }) {
+  if (!visit.page) return showClosed(reply, visit, notices);
+  const files = await filesOfLink(db, visit.link);
+  return sendPage(reply, './form', visit.wording, formView({ ...visit, files, notices, ...shown }));
 }
