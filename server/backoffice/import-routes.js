@@ -7,6 +7,7 @@ import { importUpload, UPLOAD_LIMITS } from './document-upload.js';
 
 const bodyLimit = 10 * MEGABYTE;
 const rows = { ...arrayOf(anyObject), maxItems: 10_000 };
+const weightsFrom = { ...integer, description: 'The year from which these weights hold' };
 
 const outcome = (counts) => ({
   200: object({ ...counts, ignoredColumns: arrayOf(text), notices: arrayOf(text) }),
@@ -15,11 +16,16 @@ const outcome = (counts) => ({
 export default async function importRoutes(app, context, config) {
   const skus = {
     summary: "Adds and updates SKUs, all or none, from rows in the import's columns",
-    body: object({ rows, dryRun: flag }, ['rows']),
+    body: object({ rows, dryRun: flag, weightsFrom }, ['rows']),
     response: outcome({ created: integer, updated: integer, unchanged: integer }),
   };
   app.put('/backoffice/skus', { schema: skus, config, bodyLimit }, ({ caller, body }) =>
-    importSkus(context, caller.workspace.id, { rows: body.rows }, { dryRun: body.dryRun }),
+    importSkus(
+      context,
+      caller.workspace.id,
+      { rows: body.rows },
+      { dryRun: body.dryRun, weightsFrom: body.weightsFrom },
+    ),
   );
 
   const volumes = {

@@ -1,5 +1,5 @@
 import { hasEnded } from '@packaging-tracker/rules/evidence/coverage';
-import { someOf } from '../platform/tables/some-of.js';
+import { firstFew } from '../platform/tables/problems.js';
 
 /** Outcomes of `fileDocuments` that the person importing may not expect. */
 export function filingNotices({ created, updated, unchanged, severalDeclarations }, today) {
@@ -44,6 +44,6 @@ export function filingNotices({ created, updated, unchanged, severalDeclarations
     tell(updated, () => true, 'On file already, and given a new valid_until or covers'),
     tell(unchanged, ({ status }) => status === 'withdrawn', 'Withdrawn earlier, and left so'),
     severalDeclarations.length > 0 &&
-      `Another whole-pack declaration stays current beside the new one, since it has another title or covers more. Withdraw it if it no longer holds: ${someOf(severalDeclarations)}.`,
+      `Another whole-pack declaration stays current beside the new one, since it has another title or covers more. Withdraw it if it no longer holds: ${firstFew(severalDeclarations)}.`,
   ].filter(Boolean);
 }

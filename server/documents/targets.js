@@ -30,7 +30,7 @@ function targetsInSkus(row, skus, refuse) {
     if (!row.component) return { skuId: sku.id };
     const { parts, problem } = namedParts(sku, row.component);
     return problem
-      ? refuse('component', row.component, problem)
+      ? refuse('component', row.component, problem, 'unknown')
       : parts.map(({ partKey }) => ({ partKey }));
   });
 }
@@ -52,7 +52,7 @@ async function targetsOfSupplier(row, { db, workspaceId, suppliers, ranges }, re
     const partKey = partKeys.get(supplierCode(partCode));
     return partKey
       ? { partKey }
-      : refuse('part_code', partCode, `is not a part of ${supplier.name}.`);
+      : refuse('part_code', partCode, `is not a part of ${supplier.name}.`, 'unknown');
   });
 }
 

@@ -1,6 +1,6 @@
 // What a SKU import did to evidence and DoCs, where the sheet alone would not show it.
 import { groupBy } from '../platform/db/helpers.js';
-import { someOf } from '../platform/tables/some-of.js';
+import { firstFew } from '../platform/tables/problems.js';
 
 const CAUSES = {
   material:
@@ -35,13 +35,14 @@ const stoppedNotices = (stopped) =>
       (item) => `${evidenceName(item)} does not count for ${item.component}\n${item.cause}`,
     ),
     ([key, items]) =>
-      `${key.split('\n')[0]} in ${someOf([...new Set(items.map(({ skuCode }) => skuCode))])}: ${CAUSES[items[0].cause]}.`,
+      `${key.split('\n')[0]} in ${firstFew([...new Set(items.map(({ skuCode }) => skuCode))])}: ${CAUSES[items[0].cause]}.`,
   );
 
 const docNotices = (remarks) =>
   Array.from(
     groupBy(remarks, ({ remark }) => remark),
-    ([remark, items]) => `${DOC_REMARKS[remark]}: ${someOf(items.map(({ skuCode }) => skuCode))}.`,
+    ([remark, items]) =>
+      `${DOC_REMARKS[remark]}: ${firstFew(items.map(({ skuCode }) => skuCode))}.`,
   );
 
 const RESULT_REMARKS = {
@@ -54,7 +55,7 @@ const resultNotices = (remarks) =>
   Array.from(
     groupBy(remarks, ({ standing }) => standing),
     ([standing, items]) =>
-      `${RESULT_REMARKS[standing]}: ${someOf(items.map(({ field, component, skuCode }) => `${field} of ${component} in ${skuCode}`))}.`,
+      `${RESULT_REMARKS[standing]}: ${firstFew(items.map(({ field, component, skuCode }) => `${field} of ${component} in ${skuCode}`))}.`,
   );
 
 export const evidenceNotices = ({ stoppedEvidence, docRemarks, resultRemarks }) => [

@@ -6,7 +6,7 @@ import { componentsBySku, readSku, skuPages } from '../core/skus/queries.js';
 import { allSuppliers } from '../core/suppliers.js';
 import { resultsBy } from '../core/evidence/results.js';
 import { resultCells, unambiguous } from './result-cells.js';
-import { COMPONENT_LEVEL, SKU_COLUMNS, SKU_LEVEL, SUPPLIER_LEVEL } from './sku-columns.js';
+import { COMPONENT_LEVEL, SKU_LEVEL, STORED_COLUMNS, SUPPLIER_LEVEL } from './sku-columns.js';
 import { guardFormula } from '../platform/tables/formula-guard.js';
 
 const PAGE = 1000;
@@ -70,7 +70,7 @@ export const exportSkus = ({ db }, workspaceId, output) =>
     const csv = stringify({
       bom: true,
       header: true,
-      columns: Object.keys(SKU_COLUMNS),
+      columns: Object.keys(STORED_COLUMNS),
       quoted_match: /;/,
     });
     await pipeline(rowsOf(snapshot, workspaceId), csv, output);

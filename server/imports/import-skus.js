@@ -3,9 +3,11 @@ import { requireWorkspace } from '../core/workspaces.js';
 import { changeUnlessDryRun } from '../core/dry-run.js';
 import { saveSkus } from '../core/skus/save.js';
 import { skusByCode } from '../core/skus/queries.js';
+import { checkRows } from './row-checks.js';
 import { SKU_COLUMNS } from './sku-columns.js';
 import { idleColumns, skuRecords } from './sku-records.js';
 import { noticesOf } from './sku-report.js';
+import { ImportError } from '../platform/tables/problems.js';
 import { readTable } from '../platform/tables/read-table.js';
 
 async function checkNames(db, workspaceId, records, problems) {
@@ -17,16 +19,23 @@ async function checkNames(db, workspaceId, records, problems) {
   );
   for (const { code, name, row } of nameless) {
     if (!stored.has(matchKey(code))) {
-      problems.add(row, 'sku_name', null, `SKU ${code} is new and has no name. Expected one.`);
+      problems.add(
+        row,
+        'sku_name',
+        null,
+        `SKU ${code} is new and has no name. Expected one.`,
+        'new',
+      );
     } else if (name === null) {
       const message = `The cell is empty, and the name of SKU ${code} cannot be cleared. Fill it in, or leave the column out.`;
-      problems.add(row, 'sku_name', null, message);
+      problems.add(row, 'sku_name', null, message, 'cleared');
     }
   }
 }
 
 async function readRecords({ db }, workspaceId, source) {
   const table = await readTable(source, SKU_COLUMNS);
+  checkRows(table);
   const records = skuRecords(table);
   await checkNames(db, workspaceId, records, table.problems);
   table.problems.throwIfAny();
@@ -37,17 +46,28 @@ async function readRecords({ db }, workspaceId, source) {
   return { records, ignoredColumns: [...table.ignoredColumns, ...idle], notices: table.notices };
 }
 
+function checkWeightsFrom(year, { clock }, records) {
+  const running = Number(clock.today().slice(0, 4));
+  if (!Number.isInteger(year) || year < 2000 || year > running) {
+    throw new ImportError(`Weights can hold from a year between 2000 and ${running}.`);
+  }
+  if (!records.some(({ components }) => components)) {
+    throw new ImportError('The file has no components, and so no weights to hold from a year.');
+  }
+}
+
 /**
  * Adds and updates SKUs from a table, as `readTable` takes its `source`; all or nothing. `byHand`,
- * `onChange` and `onProgress` are those of `saveSkus`.
+ * `weightsFrom`, `onChange` and `onProgress` are those of `saveSkus`.
  *
  * Gives `{ created, updated, unchanged, ignoredColumns, notices }`.
  */
-export async function importSkus(context, workspaceId, source, { dryRun, ...observers } = {}) {
+export async function importSkus(context, workspaceId, source, { dryRun, ...options } = {}) {
   await requireWorkspace(context.db, workspaceId);
   const { records, ignoredColumns, notices } = await readRecords(context, workspaceId, source);
+  if (options.weightsFrom !== undefined) checkWeightsFrom(options.weightsFrom, context, records);
   const saved = await changeUnlessDryRun(context, workspaceId, { dryRun }, (change) =>
-    saveSkus(change, records, observers),
+    saveSkus(change, records, options),
   );
   const { created, updated, unchanged } = saved;
   return {

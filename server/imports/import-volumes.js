@@ -1,4 +1,5 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
+import { overlap } from '@packaging-tracker/rules/periods';
 import { changePortfolio } from '../core/change.js';
 import { skusByCode } from '../core/skus/queries.js';
 import { requireWorkspace } from '../core/workspaces.js';
@@ -8,7 +9,7 @@ import { firstFew } from '../platform/tables/problems.js';
 import { readTable } from '../platform/tables/read-table.js';
 import { labelsTotals } from '../platform/tables/totals-rows.js';
 import { market } from './market-cells.js';
-import { isPeriodHeading, overlap, period } from './periods.js';
+import { isPeriodHeading, period } from './period-cells.js';
 import { saveVolumes, volumeKey } from './save-volumes.js';
 
 export const VOLUME_COLUMNS = {
@@ -64,7 +65,7 @@ function replacementNotices(volumes) {
   if (volumes.length === 0) return [];
   const names = volumes.map(({ code, market, year }) => `${code} ${market} ${year}`);
   return [
-    `The file's figures replace earlier ones for a longer or shorter period, which no longer count: ${firstFew(names, '; ')}.`,
+    `The file's figures replace earlier ones for a longer or shorter period, which no longer count: ${firstFew(names)}.`,
   ];
 }
 

@@ -2,6 +2,7 @@ import { DOC_STATES } from '@packaging-tracker/rules/doc-state';
 import { KNOWN_FIELDS } from '@packaging-tracker/rules/fields';
 import { GRADES } from '@packaging-tracker/rules/grades';
 import { toGtin14 } from '@packaging-tracker/rules/gtin';
+import { PACKAGING_LEVELS } from '@packaging-tracker/rules/packaging-levels';
 import { isPublicEmailAddress } from '../platform/email-address.js';
 import { Invalid, lostDigits, oneOf, text, yesOrNo } from '../platform/tables/cells.js';
 import {
@@ -12,9 +13,10 @@ import {
 } from '../platform/tables/placeholders.js';
 import { synonymsFrom, wordKey } from '../platform/tables/words.js';
 
-export { market, markets } from './market-cells.js';
-
 export const productName = withPlaceholders(text(300), isEmptyMark);
+
+/** A component or a material that the company does not know may well be called "Unknown". */
+export const partName = withPlaceholders(text(300), meansNothing);
 
 export const grade = oneOf(
   GRADES,
@@ -36,8 +38,6 @@ export const docState = oneOf(
       'abgelaufen, expirée, expiré, périmée, caducada, caducado, vencida, scaduta, scaduto, verlopen, vervallen, wygasła, wygasło, nieważna, expirada, expirado',
   }),
 );
-
-export const PACKAGING_LEVELS = ['sales', 'grouped', 'transport'];
 
 export const packagingLevel = oneOf(
   PACKAGING_LEVELS,

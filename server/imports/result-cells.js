@@ -2,11 +2,12 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
 import { fieldDefinition } from '@packaging-tracker/rules/fields';
 import { readFieldAnswer } from '@packaging-tracker/rules/requests/answer';
-import { parseMeasurement } from '@packaging-tracker/rules/requests/measurement';
+import { parseMeasurement, writeMeasurement } from '@packaging-tracker/rules/requests/measurement';
 import { isInSheet, OWN_RESULT_FIELDS } from '../core/evidence/own-results.js';
 import { translator } from '../platform/i18n.js';
 import { Invalid } from '../platform/tables/cells.js';
 import { date } from '../platform/tables/dates.js';
+import { isEmptyMark } from '../platform/tables/placeholders.js';
 import { quoted } from '../platform/tables/problems.js';
 
 const MEASURE_COLUMNS = [
@@ -21,14 +22,24 @@ const LAST_DAY = 'results_valid_until';
 /** A fourth decimal keeps 1.234 from ever being read as a thousand and more. */
 export const unambiguous = (number) => String(number).replace(/^[1-9]\d{0,2}\.\d{3}$/, '$&0');
 
-const written = ({ value, belowLimit }) => `${belowLimit ? '<' : ''}${unambiguous(value)}`;
 const explain = ({ error, ...values }) => translator('en')(`requests:page.errors.${error}`, values);
 
+const unitIn = (heading) => /(?<![a-z])(?:pp[mb]|[mµμu]?g\/kg)(?![a-z])|%/i.exec(heading)?.[0];
+
+// "N/D" and "none" say that nothing was detected, which is a result that lacks its limit.
+const isPlaceholder = (cell) => (isEmptyMark(cell) && !/^n\/d$/i.test(cell)) || /^nan$/i.test(cell);
+
 /** Gives the result in one spelling, so that rows which say the same compare equal. */
-const result = (id) => (cell) => {
-  const measure = parseMeasurement(typeof cell === 'number' ? unambiguous(cell) : String(cell), id);
-  return measure.error ? new Invalid(`is not a result. ${explain(measure)}`) : written(measure);
-};
+function result(id) {
+  function read(cell, _, { ofColumn = '' }) {
+    const typed = typeof cell === 'number' ? unambiguous(cell) : String(cell);
+    const measure = parseMeasurement(/\d\)?$/.test(typed) ? `${typed} ${ofColumn}` : typed, id);
+    return measure.error
+      ? new Invalid(`is not a result. ${explain(measure)}`)
+      : writeMeasurement(measure);
+  }
+  return Object.assign(read, { unitIn, isPlaceholder });
+}
 
 export const RESULT_COLUMNS = {
   ...Object.fromEntries(MEASURE_COLUMNS.map((id) => [id, { read: result(id) }])),
@@ -40,7 +51,7 @@ export function resultCells(results) {
   const held = results.filter(isInSheet);
   const measures = held.flatMap(({ value }) => value.measures);
   return {
-    ...Object.fromEntries(measures.map((measure) => [measure.id, written(measure)])),
+    ...Object.fromEntries(measures.map((measure) => [measure.id, writeMeasurement(measure)])),
     [LAST_DAY]: held
       .map(({ validUntil }) => validUntil)
       .filter(Boolean)
@@ -82,7 +93,7 @@ export function gatherResults({ has, problems }) {
         if (cells[column] == null) [cells[column], rows[column]] = [row[column], row.row];
         else if (row[column] !== null && row[column] !== cells[column]) {
           const message = `disagrees with ${quoted(cells[column])} in row ${rows[column]}. Expected the same result in every row of the part ${row.part_code}.`;
-          problems.add(row.row, column, row[column], message);
+          problems.add(row.row, column, row[column], message, 'disagreement');
         }
       }
       return results;

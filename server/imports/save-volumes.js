@@ -1,5 +1,5 @@
+import { hasEnded, overlap } from '@packaging-tracker/rules/periods';
 import { chunksOf, selectAll, upsertAll } from '../platform/db/helpers.js';
-import { hasEnded, overlap } from './periods.js';
 
 export const volumeKey = ({ skuId, market, year }) => `${skuId} ${market} ${year}`;
 

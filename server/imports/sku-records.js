@@ -10,9 +10,9 @@ const MOST_COMPONENTS = 500;
 const SKU_FIELDS = Object.entries(SKU_LEVEL);
 const COMPONENT_FIELDS = Object.entries(COMPONENT_LEVEL);
 const SUPPLIER_FIELDS = Object.entries(SUPPLIER_LEVEL);
-// Sheets often fill a quantity of 1 and a share of 100% all the way down, so those two don't count.
+// Sheets often fill a quantity of 1, a share of 100% and a level all the way down, so those don't count.
 const PART_DETAILS = Object.keys({ ...COMPONENT_LEVEL, ...RESULT_COLUMNS }).filter(
-  (column) => column !== 'quantity' && column !== 'weight_share',
+  (column) => !['quantity', 'weight_share', 'packaging_level'].includes(column),
 );
 
 const isEmpty = (row, column) => row[column] == null && !row.faulty?.has(column);
@@ -29,7 +29,7 @@ function absorb(target, fields, row, problems, describe) {
     } else if (!sameValue(known, value)) {
       const other = target.laterRows?.[field] ?? target.row;
       const message = `disagrees with ${quoted(shown(known))} in row ${other}. Expected the same value in every row of ${describe(target)}.`;
-      problems.add(row.row, column, shown(value), message);
+      problems.add(row.row, column, shown(value), message, 'disagreement');
     }
   }
 }
@@ -47,7 +47,7 @@ function refuseOrphans(row, owner, columns, problems) {
   const filled = columns.filter((column) => row[column] != null);
   if (filled.length === 0 || !isEmpty(row, owner)) return;
   const message = `The cell is empty, but the row fills ${filled.join(', ')}. Expected the ${owner}'s name.`;
-  problems.add(row.row, owner, null, message);
+  problems.add(row.row, owner, null, message, 'no owner');
 }
 
 /** The columns that a table has but that have no effect without the column that they describe. */

@@ -1,5 +1,5 @@
 import { SKU_LEVEL } from './sku-columns.js';
-import { someOf } from '../platform/tables/some-of.js';
+import { firstFew } from '../platform/tables/problems.js';
 import { evidenceNotices } from './evidence-notices.js';
 
 const COLUMN_OF = Object.fromEntries(
@@ -9,6 +9,16 @@ const COLUMN_OF = Object.fromEntries(
 export function shown(value) {
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
   return String(value ?? '') || '(empty)';
+}
+
+function pastYearNotices({ lastYear, weightsFrom, kept, changed }) {
+  return [
+    kept.length > 0 &&
+      !weightsFrom &&
+      `The EPR figures for ${lastYear} and earlier stay as they were, and the new components or weights count from ${lastYear + 1}: ${firstFew(kept)}. If this is a correction, import the file again with --weights-from ${lastYear}.`,
+    changed.length > 0 &&
+      `The EPR figures from ${weightsFrom} on now follow this file: ${firstFew(changed)}.`,
+  ];
 }
 
 /** What someone should know after `saveSkus`, beyond the counts. */
@@ -23,11 +33,12 @@ export function noticesOf(saved) {
   );
   return [
     ...evidenceNotices(saved),
+    ...pastYearNotices(saved.pastYears),
     supplied.length > 0 &&
-      `Listed as missing, but already supplied by evidence about the part, and kept as supplied: ${someOf(supplied)}.`,
+      `Listed as missing, but already supplied by evidence about the part, and kept as supplied: ${firstFew(supplied)}.`,
     archivedCodes.length > 0 &&
-      `These SKUs are archived and stay so, until "sku restore" brings them back: ${someOf(archivedCodes)}.`,
-    contacts.length > 0 && `New contact details for: ${someOf(contacts)}.`,
+      `These SKUs are archived and stay so, until "sku restore" brings them back: ${firstFew(archivedCodes)}.`,
+    contacts.length > 0 && `New contact details for: ${firstFew(contacts)}.`,
   ].filter(Boolean);
 }
 

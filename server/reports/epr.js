@@ -1,7 +1,8 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { stringify } from 'csv-stringify/sync';
+import { PACKAGING_LEVELS } from '@packaging-tracker/rules/packaging-levels';
 import { guardFormula } from '../platform/tables/formula-guard.js';
 import { translator, wordingIn } from '../platform/i18n.js';
+import { csvFor } from './csv.js';
 
 const OMISSIONS_LISTED = 100;
 const COLUMNS = [
@@ -12,19 +13,19 @@ const COLUMNS = [
 // No row of totals: whoever adds up the weights would count it twice.
 function csvOf({ market, year, partial, rows, omittedCount }, { workspace, language }) {
   const t = translator(language);
-  const [decimal, delimiter] = language === 'en' ? ['.', ','] : [',', ';'];
+  const csv = csvFor(language);
   const lines = rows.map(({ category, material, weightKg }) => [
     category,
     material,
-    weightKg.toFixed(3).replace('.', decimal),
+    csv.fixed(weightKg, 3),
   ]);
   if (omittedCount > 0) {
     lines.push(['omitted', t('reports:omitted.count', { number: omittedCount }), '']);
   }
   const period = partial ? 'partial_year' : 'full_year';
   const about = [period, guardFormula(workspace.name), workspace.assessedOn];
-  const table = [COLUMNS, ...lines.map((line) => [market, year, ...line, ...about])];
-  return Buffer.from(stringify(table, { bom: true, delimiter, record_delimiter: 'windows' }));
+  const table = lines.map((line) => [market, year, ...line, ...about]);
+  return Buffer.from(csv.header(COLUMNS) + csv.rows(table));
 }
 
 function eprReport(market, sheet, setting) {
@@ -45,10 +46,18 @@ function eprReport(market, sheet, setting) {
     title: t('reports:epr', { market: country, year }),
     mime: 'text/csv',
     fileName: `${['EPR', market, year, ...marks].join('_')}.csv`,
+    workings: {
+      mime: 'text/csv',
+      fileName: `${['EPR', market, year, ...marks, 'workings'].join('_')}.csv`,
+    },
     rows: weights.map(([category, grams]) => ({
       category,
       material: t(`reports:categories.${category}`),
       weightKg: grams / 1000,
+    })),
+    levels: PACKAGING_LEVELS.filter((level) => sheet.gramsByLevel.has(level)).map((level) => ({
+      level,
+      weightKg: Math.round(sheet.gramsByLevel.get(level)) / 1000,
     })),
     totalKg: unknown ? null : weights.reduce((sum, [, grams]) => sum + grams, 0) / 1000,
     omittedCount: omitted.length,

@@ -11,13 +11,13 @@ const PAGE_SIZE = 50;
 const STEPS_LISTED = 25;
 
 /** All that the reports say, from one snapshot, read in small pages so that others get a turn. */
-export const loadReportData = (context, caller) =>
+export const loadReportData = (context, caller, workings) =>
   inSnapshot(context.db, async (db) => {
     const workspace = await requireWorkspace(db, caller.workspace.id);
     const sheets = await openSheets(db, workspace);
     const skus = [];
     for await (const page of skuPages(db, workspace.id, PAGE_SIZE)) {
-      await sheets.add(page);
+      await workings.add(await sheets.add(page));
       for (const row of page.filter(({ archivedAt }) => !archivedAt)) {
         const lacksDeclaration = isCountedIn(row, substanceRule.id);
         skus.push({ ...presentSku(row, workspace.assessedOn), lacksDeclaration });

@@ -2,8 +2,11 @@ import { insertAll } from '../platform/db/helpers.js';
 import { baselineReport } from './baseline.js';
 import { eprReports } from './epr.js';
 import { loadReportData } from './report-data.js';
+import { withWorkings } from './workings.js';
 
 const KEPT_MS = 24 * 3_600_000;
+// The position of a file that belongs to a report. It has a row so that it is kept and served.
+const UNLISTED = -1;
 
 /** Every change, and every new day, raises the revision and so calls for a new edition. */
 export const editionOf = ({ workspace, language }) =>
@@ -12,22 +15,28 @@ export const editionOf = ({ workspace, language }) =>
 const reportsOf = (db, { workspace }) =>
   db.selectFrom('reports').select('detail').where('workspaceId', '=', workspace.id);
 
-async function makeEdition(context, caller) {
+async function makeEdition(context, caller, workings) {
   const { language } = caller;
-  const data = await loadReportData(context, caller);
+  const data = await loadReportData(context, caller, workings);
   const { workspace, generatedAt } = data;
   const edition = editionOf({ workspace, language });
   const made = [await baselineReport(data, language), ...(await eprReports(data, language))];
   const rows = [];
-  for (const [position, { content, ...report }] of made.entries()) {
+  function addRow(id, position, file) {
+    const keys = { id, workspaceId: workspace.id, fileKey: file.fileKey, generatedAt };
+    rows.push({ ...keys, edition, position, detail: JSON.stringify({ ...file, ...keys }) });
+  }
+  async function stored(file, content) {
     const { fileKey, bytes } = await context.files.put(content);
-    const keys = { id: `${edition}-${position}`, workspaceId: workspace.id, fileKey, generatedAt };
-    rows.push({
-      ...keys,
-      edition,
-      position,
-      detail: JSON.stringify({ ...report, ...keys, bytes }),
-    });
+    return { ...file, fileKey, bytes };
+  }
+  for (const [position, { content, ...report }] of made.entries()) {
+    const id = `${edition}-${position}`;
+    if (report.workings) {
+      report.workings = await stored(report.workings, await workings.read(report.market));
+      addRow(`${id}-workings`, UNLISTED, report.workings);
+    }
+    addRow(id, position, await stored(report, content));
   }
   await insertAll(context.db, 'reports', rows, (query) =>
     query.onConflict((conflict) => conflict.doNothing()),
@@ -38,9 +47,14 @@ async function makeEdition(context, caller) {
 /** The reports for the workspace as it stands, made first if need be. */
 export async function currentReports(context, caller) {
   const stored = (edition) =>
-    reportsOf(context.db, caller).where('edition', '=', edition).orderBy('position').execute();
+    reportsOf(context.db, caller)
+      .where('edition', '=', edition)
+      .where('position', '<>', UNLISTED)
+      .orderBy('position')
+      .execute();
+  const make = (workings) => makeEdition(context, caller, workings);
   let rows = await stored(editionOf(caller));
-  if (rows.length === 0) rows = await stored(await makeEdition(context, caller));
+  if (rows.length === 0) rows = await stored(await withWorkings(caller.language, make));
   return rows.map(({ detail }) => JSON.parse(detail));
 }
 

@@ -1,3 +1,4 @@
+import { PACKAGING_LEVELS } from '@packaging-tracker/rules/packaging-levels';
 import {
   arrayOf,
   flag,
@@ -22,8 +23,13 @@ export const reportSchema = object({
   mime: text,
   bytes: integer,
   year: integer,
-  partial: { ...flag, description: 'Some volumes were imported before the year had ended' },
+  partial: { ...flag, description: 'The volumes may not cover the whole year' },
   rows: arrayOf(object({ category: text, material: text, weightKg: number })),
+  levels: arrayOf(object({ level: oneOf(PACKAGING_LEVELS), weightKg: number })),
+  workings: {
+    ...object({ fileKey: text, fileName: text, mime: text, bytes: integer }),
+    description: 'A CSV with a row for each SKU and component, which add up to the totals',
+  },
   totalKg: nullable(number),
   omittedCount: { ...integer, description: 'SKUs that lack a volume or a weight' },
   omitted: arrayOf(object({ skuId: nullable(text), code: text, note: text })),

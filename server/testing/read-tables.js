@@ -1,21 +1,9 @@
-import * as cells from '../imports/product-cells.js';
 import { SKU_COLUMNS } from '../imports/sku-columns.js';
-import { list } from '../platform/tables/cells.js';
 import { wholeNumber } from '../platform/tables/numbers.js';
 import { readTable } from '../platform/tables/read-table.js';
-import { grams, isWeightHeading, weightUnit } from '../platform/tables/weights.js';
 import { csvFile } from './table-files.js';
 
-const COLUMNS = {
-  ...SKU_COLUMNS,
-  sku_name: { read: cells.productName },
-  markets: { read: cells.markets },
-  doc_state: { read: cells.docState },
-  missing_fields: { read: list(cells.missingField) },
-  weight_g: { read: grams({ max: 1e7 }), isHeading: isWeightHeading },
-  weight_unit: { read: weightUnit, unitOf: 'weight_g' },
-  units: { read: wholeNumber({ max: 1e9 }) },
-};
+const COLUMNS = { ...SKU_COLUMNS, units: { read: wholeNumber({ max: 1e9 }) } };
 
 /** Reads a table of SKUs from a path or a source, and rejects if it has problems. */
 export async function read(source) {

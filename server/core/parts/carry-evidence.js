@@ -156,7 +156,8 @@ export async function mergeParts(change, from, to, { skuIds, rename = unchanged 
   await mergeDocuments(change, move);
   for (const ids of chunksOf(skuIds ?? (await skuIdsUsing(trx, [from]))))
     await followInPacks(change, ids, move);
-  await trx.updateTable('components').set({ partKey: to }).where('partKey', '=', from).execute();
+  for (const table of ['components', 'pastComponents'])
+    await trx.updateTable(table).set({ partKey: to }).where('partKey', '=', from).execute();
   await trx.updateTable('events').set({ subject: to }).where('subject', '=', from).execute();
   change.touchParts([to]);
   for (const merged of change.context.hooks.partsMerged) await merged(change, from, to);

@@ -14,6 +14,7 @@ const COMPONENT_DEFAULTS = {
   weightG: null,
   quantity: null,
   weightShare: null,
+  packagingLevel: null,
 };
 
 const IDENTIFYING = ['material', 'partCode', 'supplierId'];

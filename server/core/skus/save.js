@@ -6,6 +6,7 @@ import { createOwnResultsWriter } from '../evidence/own-results.js';
 import { placeParts } from '../parts/place-parts.js';
 import { coveredPartsOf } from '../parts/queries.js';
 import { saveSuppliers } from '../suppliers.js';
+import { keepPastComponents } from './past-components.js';
 import { planSku, questionsDoc } from './plan-sku.js';
 import { componentsBySku, readSku, skusByCode } from './queries.js';
 import { watchEvidence } from './stopped-evidence.js';
@@ -77,6 +78,19 @@ async function closedGaps({ trx }, typedGaps) {
   );
 }
 
+async function keepPastYears(change, entries, { stored }, pastYears) {
+  const { weightsFrom } = pastYears;
+  const skus = entries
+    .filter(({ row, record, difference }) => row && (weightsFrom ? record : difference)?.components)
+    .map(({ row: { id, code } }) => {
+      const before = (stored.get(id) ?? []).filter(({ retiredAt }) => !retiredAt);
+      return { id, code, before };
+    });
+  const { kept, changed } = await keepPastComponents(change, skus, weightsFrom);
+  pastYears.kept.push(...kept);
+  pastYears.changed.push(...changed);
+}
+
 async function saveBatch(change, records, run) {
   const { result, onChange } = run;
   const skus = await skusByCode(
@@ -96,6 +110,7 @@ async function saveBatch(change, records, run) {
   const stoppedEvidence = await watchEvidence(change, rebuilt);
   const { newKeys, carryEvidence } = await placeParts(change, batch.placements);
   await writeBatch(change, batch);
+  await keepPastYears(change, entries, batch, result.pastYears);
   await carryEvidence();
   await coverFirstParts(change, rebuilt, batch);
   result.stoppedEvidence.push(...(await stoppedEvidence()));
@@ -126,9 +141,11 @@ async function saveBatch(change, records, run) {
  * An archived SKU takes its new values and stays archived.
  *
  * `byHand` marks a person's edit: its DoC state holds even where it repeats the last sheet.
+ * `weightsFrom` is the year from which the records' components count, if not the running one.
  * `onChange` hears of each SKU that differs, and `onProgress(done, total)` of each batch.
  */
-export async function saveSkus(change, records, { byHand, onChange, onProgress } = {}) {
+export async function saveSkus(change, records, options = {}) {
+  const { byHand, weightsFrom, onChange, onProgress } = options;
   const named = new Set();
   for (const { components = [] } of records) {
     for (const { supplier } of components) if (supplier) named.add(supplier);
@@ -149,6 +166,7 @@ export async function saveSkus(change, records, { byHand, onChange, onProgress }
     resultRemarks: [],
     archivedCodes: [],
     changedSuppliers,
+    pastYears: { lastYear: change.today.slice(0, 4) - 1, weightsFrom, kept: [], changed: [] },
   };
   const saveOwnResults = createOwnResultsWriter(change, result);
   for (const chunk of chunksOf(records)) {

@@ -3,6 +3,7 @@ import { DOCUMENT_KINDS } from '@packaging-tracker/rules/documents/kinds';
 import { RESOLUTIONS, RESULT_STANDINGS } from '@packaging-tracker/rules/evidence/results';
 import { DOCUMENT_STANDINGS } from '@packaging-tracker/rules/evidence/standing';
 import { GRADES } from '@packaging-tracker/rules/grades';
+import { PACKAGING_LEVELS } from '@packaging-tracker/rules/packaging-levels';
 import {
   arrayOf,
   date,
@@ -114,6 +115,7 @@ const component = object({
   weightG: nullable(number),
   quantity: nullable(number),
   weightShare: nullable(number),
+  packagingLevel: { ...nullable(oneOf(PACKAGING_LEVELS)), description: 'With none, sales' },
   listedFields: fields,
   missingFields: fields,
   undeclaredFields: fields,

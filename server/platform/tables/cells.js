@@ -9,8 +9,6 @@ import { meansNoValue, withPlaceholders } from './placeholders.js';
 import { wordKey, wordSet } from './words.js';
 import { DateCell } from './workbook-cells.js';
 
-export { wordKey };
-
 /** `message` continues a sentence that starts with the cell's value. */
 export class Invalid {
   constructor(message, value) {
@@ -108,14 +106,14 @@ export const yesOrNo = fromFixedWords((cell) => {
  * Distinct entries, split on commas, semicolons, bars or line breaks. Placeholders among them are
  * dropped, and an entry that reads as a list stands for all of that list.
  */
-export function list(readEntry, { maxEntries = 250, separators = /[,;|\r\n]/ } = {}) {
+export function list(readEntry, { maxEntries = 250 } = {}) {
   const { isPlaceholder, takesShownText } = readEntry;
   function read(cell) {
     const lost = lostDigits(cell);
     if (lost) return lost;
     const entries = [cell]
       .flat()
-      .flatMap((part) => (typeof part === 'string' ? part.split(separators).map(tidy) : [part]))
+      .flatMap((part) => (typeof part === 'string' ? part.split(/[,;|\r\n]/).map(tidy) : [part]))
       .filter((entry) => entry !== '' && !isPlaceholder?.(entry));
     const tooMany = () => new Invalid(`has too many entries. Expected at most ${maxEntries}.`);
     if (entries.length > maxEntries) return tooMany();

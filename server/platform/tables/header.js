@@ -21,7 +21,7 @@ export function checkMap(map, columns) {
   const unknown = Object.keys(map).filter((name) => !Object.hasOwn(columns, name));
   if (unknown.length > 0) {
     throw new ImportError(
-      `The map names ${firstFew(unknown.map(quoted))}, which the import does not have. Its keys are our column names: ${Object.keys(columns).join(', ')}.`,
+      `The map names ${firstFew(unknown.map(quoted), ', ')}, which the import does not have. Its keys are our column names: ${Object.keys(columns).join(', ')}.`,
     );
   }
 }

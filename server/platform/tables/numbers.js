@@ -37,17 +37,13 @@ export function readNumber(cell, conventions, isValid, invalid) {
   return isValid(point) ? point : comma;
 }
 
-/** A number from 0 to `max`. `unit` may follow it in the cell, as in "12,5 g". */
-export function decimal({ max, unit }) {
+/** A number from 0 to `max`. */
+export function decimal({ max }) {
   const invalid = new Invalid(
     `is not valid. Expected a number from 0 to ${figure(max)}, such as 12.5 or 12,5.`,
   );
   const isValid = (number) => number >= 0 && number <= max;
-  const suffix = unit && new RegExp(` ?${unit}$`, 'i');
-  return withPlaceholders((cell, conventions) => {
-    const bare = suffix && typeof cell === 'string' ? cell.replace(suffix, '') : cell;
-    return readNumber(bare, conventions, isValid, invalid);
-  });
+  return withPlaceholders((cell, conventions) => readNumber(cell, conventions, isValid, invalid));
 }
 
 export function wholeNumber({ min = 0, max }) {

@@ -20,7 +20,7 @@ export function shortened(value, length = SHOWN_CHARACTERS) {
 export const quoted = (value) => JSON.stringify(shortened(value));
 
 /** The first of a long list, and how many more there are. */
-export function firstFew(names, separator = ', ') {
+export function firstFew(names, separator = '; ') {
   const more = names.length - NAMED;
   return [...names.slice(0, NAMED), ...(more > 0 ? [`and ${figure(more)} more`] : [])].join(
     separator,
@@ -94,7 +94,8 @@ export class Problems {
     if ((group.count += 1) <= EXAMPLES_OF_A_CAUSE) group.first.push(problem);
   }
 
-  throwIfAny() {
+  /** `advice` ends the message. */
+  throwIfAny(advice) {
     if (this.#count === 0) return;
     const causes = Array.from(this.#causes.values(), ({ count, first }) => {
       const [{ column, message }] = first.sort(byRow);
@@ -113,6 +114,9 @@ export class Problems {
             ...causes.flatMap(causeLines),
             ...(unlisted > 0 ? [`… and ${figure(unlisted)} more.`] : []),
           ];
-    throw new ImportError(lines.join('\n  '), { problems, causes });
+    throw new ImportError([lines.join('\n  '), advice].filter(Boolean).join('\n'), {
+      problems,
+      causes,
+    });
   }
 }

@@ -74,7 +74,10 @@ function tableOf(layout, rows, { encoding = null, merges = new Map() } = {}) {
 function sheetNotices(sheet, sheets) {
   const others = sheets.filter(({ name, top }) => name !== sheet.name && top.length > 0);
   if (others.length === 0) return [];
-  const names = firstFew(others.map(({ name }) => quoted(name)));
+  const names = firstFew(
+    others.map(({ name }) => quoted(name)),
+    ', ',
+  );
   return [`Read the sheet ${quoted(sheet.name)}, and not ${names}. Choose another with --sheet.`];
 }
 
@@ -119,7 +122,8 @@ export async function readBelowHeader(header, columns, map) {
     else records.push(reader.read(cells, index + 1));
   }
   reader.resolveAmbiguous();
-  if (totalsRows.length > 0) notices.push(`Skipped the totals in row ${firstFew(totalsRows)}.`);
+  if (totalsRows.length > 0)
+    notices.push(`Skipped the totals in row ${firstFew(totalsRows, ', ')}.`);
   return tableOf(layout, records, { encoding: sheet.encoding, merges });
 }
 
@@ -137,7 +141,7 @@ const isScalar = (value) => typeof value !== 'object';
 const isCell = (value) =>
   value === null || isScalar(value) || (Array.isArray(value) && value.every(isScalar));
 
-function readObjectTable(objects, columns) {
+function readObjectTable({ rows: objects, firstRow = 1 }, columns) {
   if (!Array.isArray(objects) || objects.some((object) => object?.constructor !== Object)) {
     throw new ImportError('Expected a list of rows, each an object keyed by column name.');
   }
@@ -152,15 +156,21 @@ function readObjectTable(objects, columns) {
   const records = [];
   rows.forEach((cells, index) => {
     const nested = layout.used.find((position) => !isCell(cells[position]));
-    if (nested === undefined) records.push(reader.read(cells, index + 1, true));
-    else layout.problems.add(index + 1, keys[nested], null, 'Expected text, a number or a list.');
+    if (nested === undefined) records.push(reader.read(cells, firstRow + index, true));
+    else
+      layout.problems.add(
+        firstRow + index,
+        keys[nested],
+        null,
+        'Expected text, a number or a list.',
+      );
   });
   reader.resolveAmbiguous();
   return tableOf(layout, records);
 }
 
 /**
- * Reads `{ path, map?, sheet?, encoding? }` (CSV or XLSX) or `{ rows }` (objects keyed by column).
+ * Reads `{ path, map?, sheet?, encoding? }` (CSV or XLSX) or `{ rows, firstRow? }` (objects).
  * `columns` is `{ name: { read, required?, mayBeEmpty?, unitOf?, isHeading? } }`, with readers such
  * as those in cells.js. The first column is the one that tells a row from a row of totals.
  *
@@ -171,5 +181,5 @@ function readObjectTable(objects, columns) {
  * call `problems.throwIfAny()`.
  */
 export async function readTable(source, columns) {
-  return 'rows' in source ? readObjectTable(source.rows, columns) : readFileTable(source, columns);
+  return 'rows' in source ? readObjectTable(source, columns) : readFileTable(source, columns);
 }

@@ -39,6 +39,11 @@ describe('placeholders', () => {
     assert.deepEqual(await column('doc_state', ['brak']), ['missing']);
   });
 
+  it('do not hide a result that says nothing was detected', async () => {
+    assert.deepEqual(await column('heavy_metals', ['-', 'n/a', '<5']), [null, null, '<5']);
+    await assert.rejects(column('heavy_metals', ['n.d.', 'N/D', 'none']), /3 problems/);
+  });
+
   it('never take an unknown gap for none', async () => {
     const cells = ['pfas, -', 'unknown', 'no', '?'];
     assert.deepEqual(await column('missing_fields', cells), [['pfas'], ['unknown'], null, ['?']]);
@@ -86,6 +91,17 @@ describe('the unit of a weight', () => {
   it('is shown with examples of how the numbers were read', async () => {
     const { asRead } = await read(csvFile('sku_code;Weight (kg)', 'A;0,25'));
     assert.deepEqual(asRead.numbers, [{ column: 'weight_g', written: '0,25', value: 250 }]);
+  });
+});
+
+describe('the unit of a result', () => {
+  it('may stand in its heading, or in a row of units', async () => {
+    const path = csvFile('sku_code;Metals (%);pfas_sum', ';;ppm', 'A;0,002;≤0,1', 'B;7 ppm;');
+    const rows = await valuesIn({ path, map: { heavy_metals: 'Metals (%)' } });
+    assert.deepEqual(rows.map(Object.values), [
+      ['A', '20', '≤100'],
+      ['B', '7', null],
+    ]);
   });
 });
 

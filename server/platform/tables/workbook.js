@@ -88,7 +88,10 @@ function sheetsToTry(sheets, wanted) {
   if (!wanted) return sheets.filter(({ isHidden }) => !isHidden);
   const named = sheets.filter(({ name }) => name.toLowerCase() === wanted.toLowerCase());
   if (named.length > 0) return named;
-  const names = firstFew(sheets.map(({ name }) => quoted(name)));
+  const names = firstFew(
+    sheets.map(({ name }) => quoted(name)),
+    ', ',
+  );
   throw new ImportError(`The workbook has no sheet ${quoted(wanted)}. Its sheets are ${names}.`);
 }
 
