@@ -84,7 +84,7 @@ describeInBrowser('sharing', ({ server, open }) => {
     const downloads = [];
     page.on('download', (download) => downloads.push(download));
     for (const [row, question] of [
-      ['Expired', 'Share an expired declaration?'],
+      ['Expired', 'Share an expired document?'],
       ['Draft', 'Share a draft?'],
       ['Current', 'Share a confidential document?'],
     ]) {

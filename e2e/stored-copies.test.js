@@ -2,24 +2,11 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { setArchived } from '../server/core/skus/archive.js';
 import { filesOnDevice } from './support/documents.js';
-import {
-  appInstalled,
-  button,
-  describeInBrowser,
-  openTab,
-  see,
-  storedText,
-} from './support/index.js';
+import { appInstalled, button, describeInBrowser, openTab, see } from './support/index.js';
 import { SMALL_PORTFOLIO } from './support/records.js';
+import { untilStored } from './support/stored.js';
 
 const row = (page, name) => page.getByTestId('sku-row').filter({ hasText: name });
-
-async function until(holds, tries = 300) {
-  if (await holds()) return;
-  assert.ok(tries > 0, `Never came true: ${holds}`);
-  await new Promise((resolve) => setTimeout(resolve, 100));
-  await until(holds, tries - 1);
-}
 
 describeInBrowser('what the device holds', ({ server, open }) => {
   it('loses an archived SKU from every copy, also after a restart offline', async () => {
@@ -35,10 +22,7 @@ describeInBrowser('what the device holds', ({ server, open }) => {
     await setArchived(server.context, user.workspaceId, ['SKU-12'], true);
     await button(page, 'Back').click();
     await see(page, /^4 SKUs$/);
-    await until(async () => {
-      const stored = await storedText(page);
-      return stored.includes('action-plan') && !stored.includes('SKU-12');
-    });
+    await untilStored(page, (text) => text.includes('action-plan') && !text.includes('SKU-12'));
     assert.deepEqual(await filesOnDevice(page), []);
 
     await page.context().setOffline(true);

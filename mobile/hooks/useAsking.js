@@ -12,7 +12,7 @@ const ALWAYS_FRESH = { persist: false, staleTime: 0, gcTime: 0 };
 
 export const useSuppliers = () => useWorkspaceQuery(keys.suppliers, suppliers.list);
 
-/** How many of a supplier's parts have a gap that nobody has asked about. */
+/** How many of a supplier's parts owe something that nobody has asked about. */
 export const useOwedCount = (id) =>
   useWorkspaceQuery(keys.owedBySupplier(id), () => suppliers.owed(id), {
     ...ALWAYS_FRESH,
@@ -29,8 +29,10 @@ export function usePartToAsk(componentId, skuId) {
   const stored = useSku(skuId, { enabled: Boolean(skuId) }).data?.components.find(
     ({ id }) => id === componentId,
   );
-  if (query.data || !query.error || !stored) return query;
-  const { name: partName, missingFields: fields } = stored;
+  const lapsingFields = stored?.lapsingFields;
+  if (query.data) return { ...query, data: { ...query.data, lapsingFields } };
+  if (!query.error || !stored) return query;
+  const { name: partName, owedFields: fields } = stored;
   return { ...query, data: { ...stored, componentId, partName, fields, openRequests: [] } };
 }
 

@@ -1,6 +1,6 @@
 import { MAX_PACK_SKUS } from '@packaging-tracker/rules/documents/limits';
-import { isExpiredDoc } from '@packaging-tracker/rules/documents/sharing';
 import { missingEvidence } from '@packaging-tracker/rules/documents/shelf';
+import { documentStanding } from '@packaging-tracker/rules/evidence/standing';
 import { router } from 'expo-router';
 
 import { i18n } from '../localization';
@@ -21,11 +21,14 @@ function summarise(skus, today) {
   const entries = skus.map((sku) => ({
     ...sku,
     documents: sku.documents.filter(({ status }) => status === 'current'),
-    missing: missingEvidence(sku),
-    expired: sku.documents.some((document) => isExpiredDoc(document, sku, today)),
+    missing: missingEvidence(sku, today),
+    expired: sku.documents.filter(
+      (document) => documentStanding(document, sku, today) === 'expired',
+    ),
   }));
   const included = entries.flatMap((entry) => entry.documents);
-  const lacking = (entry) => entry.expired || entry.missing.length > 0;
+  const lacking = ({ beyondLimit, expired, missing }) =>
+    beyondLimit || expired.length + missing.length > 0;
   return {
     skus: [...entries.filter(lacking), ...entries.filter((entry) => !lacking(entry))],
     lackingCount: entries.filter(lacking).length,

@@ -1,4 +1,5 @@
 import { freshnessOf } from '@packaging-tracker/rules/documents/freshness';
+import { skuOn } from '@packaging-tracker/rules/evidence/standing';
 import { useMemo } from 'react';
 
 import { keys } from '../services/keys';
@@ -12,25 +13,30 @@ import { usePortfolio } from './usePortfolio';
 import { useStoredRequests } from './useRequests';
 import { useWorkspaceQuery } from './useServerData';
 
-function useDetail(id, options) {
+const hasLapsed = ({ evidenceLastDay, docState, docValidUntil }, today) =>
+  [evidenceLastDay, docState === 'issued' && docValidUntil].some((day) => day && day < today);
+
+function useDetail(id, today, options) {
   const cache = useCache();
   const load = (context) => loadDetail(cache, id, context);
   const query = useWorkspaceQuery(keys.sku(id), load, { persist: false, ...options });
   const copies = useStoredRequests((state) => state.copies);
   const stored = query.data;
   const data = useMemo(
-    () => stored && { ...stored, requests: requestsAbout(stored, copies) },
-    [stored, copies],
+    () => stored && { ...skuOn(stored, today), requests: requestsAbout(stored, copies) },
+    [stored, copies, today],
   );
-  return { ...query, data };
+  return { ...query, data, lapsedSince: Boolean(stored) && hasLapsed(stored, today) };
 }
 
 /**
- * A query for a SKU in full, which also has the SKU's `entry` in the portfolio and the `staleness`
- * of `freshnessOf`. Its `dataUpdatedAt` is when the server last confirmed what the device holds.
+ * A query for a SKU in full, as it stands today. It also has the SKU's `entry` in the portfolio, the
+ * `staleness` of `freshnessOf`, and whether something has `lapsedSince` the server assessed it. Its
+ * `dataUpdatedAt` is when the server last confirmed what the device holds.
  */
 export function useSku(id, options) {
-  const query = useDetail(id, options);
+  const today = useToday();
+  const query = useDetail(id, today, options);
   const portfolio = usePortfolio();
   const entries = portfolio.data?.entries;
   const entry = useMemo(() => entries?.find(({ sku }) => sku.id === id), [entries, id]);
@@ -39,7 +45,7 @@ export function useSku(id, options) {
     row: { sku: entry?.sku, at: portfolio.dataUpdatedAt },
     reachable: useOnline() && !query.error,
     now: useNow(),
-    today: useToday(),
+    today,
   });
   return { ...query, data: sku, dataUpdatedAt: confirmedAt, entry, staleness };
 }

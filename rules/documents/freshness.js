@@ -13,8 +13,8 @@ const TRUSTED_MS = 2 * 60_000;
 export function freshnessOf({ detail, row, reachable, now, today }) {
   if (row.sku?.revision > detail.sku?.revision) {
     // Bad news holds for the old files too. Good news may rest on a file that isn't here.
-    const lapsed = docStateOn(row.sku, today) === 'expired';
-    const sku = lapsed ? { ...detail.sku, docState: 'expired' } : detail.sku;
+    const docState = docStateOn(row.sku, today);
+    const sku = docState === 'issued' ? detail.sku : { ...detail.sku, docState };
     return { sku, confirmedAt: detail.at, staleness: 'changed' };
   }
   const listAgrees = row.sku && (!detail.sku || row.sku.revision === detail.sku.revision);

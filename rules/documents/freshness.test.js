@@ -38,3 +38,8 @@ test('a newer row can expire the stored DoC, but never renew it', () => {
   const renewed = judge({ sku: { ...SKU, revision: 5 }, at: NOW }, { detail });
   assert.deepEqual([renewed.staleness, renewed.sku.docState], ['changed', 'expired']);
 });
+
+test('a newer row that is no longer issued holds for the stored DoC too', () => {
+  const { sku } = judge({ sku: { ...SKU, revision: 5, docState: 'draft' }, at: NOW });
+  assert.equal(sku.docState, 'draft');
+});

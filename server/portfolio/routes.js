@@ -10,16 +10,17 @@ import {
   textUpTo,
 } from '../platform/schemas.js';
 import { skuHistory } from '../core/history.js';
-import { skuDetailSchema, skuSchema, supplierSchema } from '../core/skus/schemas.js';
+import { skuDetailSchema, supplierSchema } from '../core/skus/schemas.js';
 import { skuDetail } from '../core/skus/detail.js';
 import { listSuppliers } from '../core/suppliers.js';
+import { listRowSchema } from '../core/skus/list-rows.js';
 import { syncSkus } from '../core/skus/sync.js';
 
 export default async function routes(app, context) {
   const sync = {
     summary: 'Every SKU, or with `since` those that changed',
     querystring: pageQuery(1000, 5000, { since: textUpTo(200) }),
-    response: { 200: listOf(skuSchema, { removed: arrayOf(text), syncToken: text }) },
+    response: { 200: listOf(listRowSchema, { removed: arrayOf(text), syncToken: text }) },
   };
   app.get('/skus', { schema: sync }, ({ caller, query }) =>
     syncSkus(context, caller.workspace, query),

@@ -19,7 +19,7 @@ const DocumentKind = ({ query, kind, shown, older, absence }) => {
   const warns = absence && EVIDENCE_KINDS.includes(kind);
   return (
     <Card testID={`documents-${kind}`} icon={KIND_ICONS[kind]} title={t(`kinds.${kind}`)}>
-      {warns && <Callout tone="warning" message={absenceText(absence)} />}
+      {warns && <Callout tone="warning" message={absenceText({ kind, ...absence }, query.data)} />}
       {(isEmpty || (absence && !warns)) && <Text color="secondary">{t('absence.none')}</Text>}
       {shown.length > 0 && <Column gap="sm">{shown.map(row)}</Column>}
       {older.length > 0 && (

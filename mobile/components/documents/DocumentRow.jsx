@@ -1,11 +1,15 @@
+import { documentStanding } from '@packaging-tracker/rules/evidence/standing';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { openDocument, useShareDocument } from '../../hooks/useDocuments';
 import { useOnDevice } from '../../hooks/useFiles';
 import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useNextStep';
 import { makeStyles } from '../../styles';
+import LapseChip from '../evidence/LapseChip';
 import { Chip, IconButton, Row, Tappable, Text } from '../ui';
+import DocumentTerms, { lastDayOf } from './DocumentTerms';
 import Standing from './Standing';
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
@@ -22,9 +26,11 @@ const DocumentRow = ({ query, document }) => {
   const { t } = useTranslation('documents');
   const styles = useStyles();
   const format = useFormat();
+  const today = useToday();
   const share = useShareDocument(query);
   const onDevice = useOnDevice(document.fileKey);
-  const { title, version, issuedOn, language, bytes, component, status } = document;
+  const { title, version, issuedOn, language, bytes, status } = document;
+  const sku = query.data;
   const usable = status !== 'withdrawn';
   const Body = usable ? Tappable : View;
   // The card already names the kind, so a document with no title of its own leads with its version.
@@ -40,10 +46,13 @@ const DocumentRow = ({ query, document }) => {
     <Row gap="xs" testID="document" style={styles.row}>
       <Body style={styles.body} {...(usable && { onPress: () => openDocument(document) })}>
         <Text variant="strong">{titled ? title : t('version', { version })}</Text>
-        {component ? <Text color="secondary">{t('covers', { component })}</Text> : null}
         <Text color="secondary">{facts.filter(Boolean).join(' · ')}</Text>
+        <DocumentTerms document={document} sku={sku} today={today} />
         <Row gap="xs" wrap>
           <Standing document={document} query={query} />
+          {documentStanding(document, sku, today) === 'current' && (
+            <LapseChip lastDay={lastDayOf(document, sku)} today={today} />
+          )}
           {usable && (
             <Chip
               tone={onDevice ? 'info' : 'neutral'}

@@ -2,6 +2,7 @@ import { shelveDocuments } from '@packaging-tracker/rules/documents/shelf';
 import { useTranslation } from 'react-i18next';
 
 import { openEvidencePack } from '../../hooks/useEvidencePack';
+import { useToday } from '../../hooks/useNextStep';
 import { QueryView } from '../common';
 import KeepSkuRow from '../offline/KeepSkuRow';
 import { Callout, Column, Menu, MenuRow } from '../ui';
@@ -9,13 +10,14 @@ import DocumentKind from './DocumentKind';
 
 const DocumentsTab = ({ query }) => {
   const { t } = useTranslation('documents');
+  const today = useToday();
   const outdated = query.staleness === 'changed' && !query.isFetching;
   return (
     <QueryView query={query} rows={2}>
       {(sku) => (
         <Column>
           {outdated && <Callout tone="warning" message={t('outdated')} />}
-          {shelveDocuments(sku).map((shelf) => (
+          {shelveDocuments(sku, today).map((shelf) => (
             <DocumentKind key={shelf.kind} query={query} {...shelf} />
           ))}
           <Menu>

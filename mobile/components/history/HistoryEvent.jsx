@@ -13,14 +13,15 @@ const useStyles = makeStyles(({ colors, space }) => ({
   spaced: { paddingBottom: space.xl },
 }));
 
-const HistoryEvent = ({ event, last }) => {
+const HistoryEvent = ({ event, sku, last }) => {
   const { t } = useTranslation('history');
   const styles = useStyles();
   const format = useFormat();
-  const { icon, tone, title, lines } = describeEvent(event, t, format);
+  const { icon, tone, title, lines } = describeEvent(event, t, format, sku);
   // A lapse happens on a day, not at a time.
-  const when =
-    event.kind === 'doc_lapsed' ? format.day(event.at.slice(0, 10)) : format.moment(event.at);
+  const when = event.kind.endsWith('_lapsed')
+    ? format.day(event.at.slice(0, 10))
+    : format.moment(event.at);
   return (
     <View role="listitem" style={styles.event}>
       <View style={styles.rail}>

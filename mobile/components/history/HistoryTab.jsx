@@ -15,7 +15,12 @@ const HistoryTab = ({ sku }) => {
           <Card>
             <Column gap={null} role="list">
               {events.map((event, index) => (
-                <HistoryEvent key={event.id} event={event} last={index === events.length - 1} />
+                <HistoryEvent
+                  key={event.id}
+                  event={event}
+                  sku={sku}
+                  last={index === events.length - 1}
+                />
               ))}
             </Column>
             {query.hasNextPage && (

@@ -1,4 +1,8 @@
 import { fieldNames } from '@packaging-tracker/rules/field-names';
+import { mayTouchFood } from '@packaging-tracker/rules/evidence/coverage';
+import { excessesOf } from '@packaging-tracker/rules/evidence/results';
+
+import { evidenceWording } from '../evidence/wording';
 
 const LOOKS = {
   sku_created: ['plus', 'success'],
@@ -8,7 +12,12 @@ const LOOKS = {
   components_changed: ['puzzle-outline', 'info'],
   doc_lapsed: ['calendar-remove-outline', 'danger'],
   document_filed: ['file-plus-outline', 'success'],
+  document_amended: ['file-edit-outline', 'info'],
   document_withdrawn: ['file-cancel-outline', 'warning'],
+  evidence_lapsed: ['calendar-remove-outline', 'danger'],
+  evidence_confirmed: ['check', 'success'],
+  result_recorded: ['flask-outline', 'info'],
+  result_resolved: ['account-alert-outline', 'warning'],
   request_sent: ['send-outline', 'violet'],
   request_answered: ['email-check-outline', 'violet'],
   request_cancelled: ['email-remove-outline', 'neutral'],
@@ -52,30 +61,68 @@ const aboutDocument = ({ kind, title, version, language, component, draft }, t) 
   component && t('documents:covers', { component }),
 ];
 
-function aboutRequest({ part, supplier, fields }, t, format) {
-  const { name } = fieldNames((key) => t(`rules:${key}`));
+const namesFor = (t) => fieldNames((key) => t(`rules:${key}`));
+
+const endedOn = ({ validUntil }, t, format) => t('validUntil', { day: format.day(validUntil) });
+
+const aboutRequest = ({ part, supplier, fields }, t, format) => [
+  `${part} · ${supplier}`,
+  fields.length > 0 && t('asked', { fields: format.list(fields.map(namesFor(t).name)) }),
+];
+
+function aboutReview(detail, t, format) {
+  const { waivers = [], overridden, reason, validUntil, by } = detail;
   return [
-    `${part} · ${supplier}`,
-    fields.length > 0 && t('asked', { fields: format.list(fields.map(name)) }),
+    ...aboutRequest(detail, t, format),
+    ...waivers.map((waiver) => t('waived', { ...waiver, field: namesFor(t).title(waiver.field) })),
+    overridden && t('evidence:resolutions.override'),
+    reason && t('evidence:reason', { reason }),
+    validUntil && t('evidence:validUntil', { day: format.day(validUntil) }),
+    by && t('evidence:decidedBy', { who: by }),
   ];
+}
+
+function aboutResult({ part, field, value, resolution }, t, format, sku) {
+  const wording = evidenceWording(t, format);
+  const excesses = excessesOf({ field, value }, mayTouchFood(sku));
+  return [
+    `${part} · ${namesFor(t).title(field)}`,
+    ...(excesses.length > 0 ? excesses.map(wording.breach) : wording.value(value)),
+    ...(resolution ? wording.resolution(resolution) : []),
+  ];
+}
+
+function aboutEvidence(detail, t, format, sku) {
+  const { part, material, by, resultId, validUntil } = detail;
+  if (!validUntil)
+    return [
+      [part, material].filter(Boolean).join(' · '),
+      by && t('evidence:decidedBy', { who: by }),
+    ];
+  const about = resultId ? aboutResult : aboutDocument;
+  return [...about(detail, t, format, sku), endedOn(detail, t, format)];
 }
 
 // By the first word of the kind.
 const LINES = {
   sku: (detail, ...wording) => (detail.changes ? changedFields(detail, ...wording) : []),
   components: changedComponents,
-  doc: ({ validUntil }, t, format) => [t('validUntil', { day: format.day(validUntil) })],
+  doc: (...about) => [endedOn(...about)],
   document: aboutDocument,
   request: aboutRequest,
-  answer: aboutRequest,
+  answer: aboutReview,
+  result: aboutResult,
+  evidence: aboutEvidence,
   photo: ({ caption, author }, t) => [caption, author && t('photoBy', { author })],
 };
 
 /** An event's icon, tone, title and lines. A newer server's unknown kind still gets a place. */
-export function describeEvent({ kind, detail }, t, format) {
+export function describeEvent({ kind, detail }, t, format, sku) {
   if (!LOOKS[kind])
     return { icon: 'dots-horizontal', tone: 'neutral', title: t('events.other'), lines: [] };
   const [icon, tone] = LOOKS[kind];
-  const lines = LINES[kind.split('_')[0]](detail, t, format).filter(Boolean);
+  const lines = LINES[kind.split('_')[0]](detail, t, format, sku).filter(Boolean);
+  if (kind === 'result_recorded' && excessesOf(detail, mayTouchFood(sku)).length > 0)
+    return { icon: 'alert-octagon', tone: 'danger', title: t('events.result_failed'), lines };
   return { icon, tone, title: t(`events.${kind}`), lines };
 }

@@ -9,6 +9,7 @@ function words(kind, detail = {}) {
     { kind, detail },
     i18n.getFixedT('en', 'history'),
     formatsFor('en'),
+    { foodContact: true },
   );
   return [title, ...lines];
 }
@@ -48,3 +49,36 @@ it.each([
   ],
   ['something_new', {}, ['Another change was recorded']],
 ])('words %s', (kind, detail, expected) => expect(words(kind, detail)).toEqual(expected));
+
+it('gives a failing result with its value, limit and article', () => {
+  const measures = [{ id: 'heavy_metals', value: 140, unit: 'mg/kg' }];
+  const result = { part: 'Cap', field: 'heavy_metals', value: { status: 'given', measures } };
+  expect(words('result_recorded', result)).toEqual([
+    'Result beyond a legal limit',
+    'Cap · Heavy metals',
+    'Heavy metals, sum of all four: 140 mg/kg. The limit in Article 5(4) is 100 mg/kg.',
+  ]);
+  const resolution = { kind: 'not_this_part', reason: 'Wrong sample', by: 'Ana' };
+  expect(words('result_resolved', { ...result, resolution }).slice(3)).toEqual([
+    'A reviewer found that it is not about this part.',
+    'Reason: Wrong sample',
+    'Reviewed by Ana',
+  ]);
+});
+
+it('names a waiver as such, with its reason', () => {
+  const waivers = [{ field: 'pfas', reason: 'Outer carton' }];
+  expect(words('answer_accepted', { ...REQUEST, waivers })).toContain(
+    'Waiver for PFAS: Outer carton',
+  );
+});
+
+it('says what lapsed, and when', () => {
+  const declaration = { kind: 'substance', title: 'Lab report', version: 1 };
+  expect(words('evidence_lapsed', { ...declaration, validUntil: '2027-05-31' })).toEqual([
+    'Evidence expired',
+    'Lab report',
+    'Version 1',
+    'It was valid until 31 May 2027.',
+  ]);
+});

@@ -2,7 +2,7 @@ import { DOC_STATES } from '@packaging-tracker/rules/doc-state';
 import { GRADES } from '@packaging-tracker/rules/grades';
 import { useTranslation } from 'react-i18next';
 
-import { NO_FILTER, toggleFilter } from '../../services/portfolio/search';
+import { FLAGS, NO_FILTER, toggleFilter } from '../../services/portfolio/search';
 import { Button, ChoiceChip, Column, Row, Sheet, Text } from '../ui';
 import { useFilterLabel } from './useFilterLabel';
 
@@ -15,7 +15,7 @@ const Choices = ({ filter, markets, onChange }) => {
   const groups = {
     grades: [...GRADES, null],
     docStates: DOC_STATES,
-    flags: ['has-gaps', 'doc-lapsing'],
+    flags: FLAGS,
     markets: [...markets].sort(byName),
   };
 

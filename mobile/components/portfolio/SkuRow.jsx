@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useLargeText } from '../../hooks/useLayout';
 import { matchedSources } from '../../services/portfolio/search';
+import { useEvidenceWording } from '../evidence/useEvidenceWording';
 import { Card, Chip, Column, GradeChip, Icon, Row, Text } from '../ui';
 import DocChip from './DocChip';
+import EvidenceChips from './EvidenceChips';
 
 const MARKETS_SHOWN = 4;
 
@@ -13,6 +15,22 @@ function marketsIn({ markets }) {
   const shown = markets.slice(0, MARKETS_SHOWN).join(', ');
   return markets.length > MARKETS_SHOWN ? `${shown} +${markets.length - MARKETS_SHOWN}` : shown;
 }
+
+const Breach = ({ breach }) => {
+  const { t } = useTranslation('evidence');
+  const wording = useEvidenceWording();
+  return (
+    <Row style={{ alignItems: 'flex-start' }}>
+      <Icon name="alert-octagon" size={20} color="danger" />
+      <Column gap={null} grow>
+        <Text variant="strong" color="danger">
+          {t('breachIn', breach)}
+        </Text>
+        <Text color="danger">{wording.breach(breach)}</Text>
+      </Column>
+    </Row>
+  );
+};
 
 /** `ticked` is undefined outside selection mode. */
 const SkuRow = ({ sku, today, search, open, ticked, onPress, onLongPress }) => {
@@ -53,10 +71,11 @@ const SkuRow = ({ sku, today, search, open, ticked, onPress, onLongPress }) => {
           />
         )}
       </Row>
+      {sku.breach && <Breach breach={sku.breach} />}
       <Row gap="xs" wrap>
         {largeText && grade}
         <DocChip state={docStateOn(sku, today)} />
-        {sku.hasGaps && <Chip tone="warning" icon="alert-outline" label={t('hasGaps')} />}
+        <EvidenceChips sku={sku} today={today} />
         {!sku.grade && <Chip label={t('common:grade.none')} />}
       </Row>
     </Card>

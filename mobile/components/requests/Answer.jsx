@@ -1,40 +1,62 @@
+import { hasEnded } from '@packaging-tracker/rules/evidence/coverage';
 import { unsuppliedFields } from '@packaging-tracker/rules/requests/answer';
 import { useTranslation } from 'react-i18next';
 
 import { useFieldNames } from '../../hooks/useFieldNames';
-import { openFile } from '../../hooks/useFiles';
 import { useFormat } from '../../hooks/useFormat';
-import { Callout, Card, Column, Menu, MenuRow, Text } from '../ui';
+import { useToday } from '../../hooks/useNextStep';
+import { useEvidenceWording } from '../evidence/useEvidenceWording';
+import { Callout, Card, Column, DetailRow, Text } from '../ui';
 import AnsweredField from './AnsweredField';
+import AnswerFiles from './AnswerFiles';
 
-const Review = ({ fields, answer: { review, flags, entries } }) => {
+const PendingReview = ({ flags }) => {
+  const { t } = useTranslation('requests');
+  const flagged = flags.some(({ article }) => article) ? 'pendingFlagged' : 'pendingWaiver';
+  return (
+    <Callout
+      tone={flags.length > 0 ? 'warning' : 'info'}
+      title={t('answer.pendingTitle')}
+      message={t(`answer.${flags.length > 0 ? flagged : 'pendingMessage'}`)}
+    />
+  );
+};
+
+const sentences = (lines) => lines.filter(Boolean).join('\n');
+
+const Review = ({ fields, answer }) => {
   const { t } = useTranslation('requests');
   const format = useFormat();
   const fieldNames = useFieldNames();
-  if (review.status === 'pending') {
-    const message = t(flags.length > 0 ? 'answer.pendingFlagged' : 'answer.pendingMessage');
+  const wording = useEvidenceWording();
+  const today = useToday();
+  const { review, flags, entries } = answer;
+  if (review.status === 'pending') return <PendingReview flags={flags} />;
+
+  const title = t(`answer.${review.status}Title`, { date: format.day(review.at) });
+  const reviewer = review.by && t('evidence:decidedBy', { who: review.by });
+  if (review.status === 'rejected') {
+    const failed = flags.some(({ kind }) => kind === 'beyond_limit') && t('answer.failureStays');
     return (
-      <Callout
-        tone={flags.length > 0 ? 'warning' : 'info'}
-        title={t('answer.pendingTitle')}
-        message={message}
-      />
+      <Callout tone="danger" title={title} message={sentences([review.reason, reviewer, failed])} />
     );
   }
-  const title = t(`answer.${review.status}Title`, { date: format.day(review.at) });
-  if (review.status === 'rejected')
-    return <Callout tone="danger" title={title} message={review.reason} />;
 
   const left = unsuppliedFields(fields, entries);
+  const waived = entries.filter(({ status }) => status === 'not_applicable');
   const remarks = [
-    review.overridden && t('answer.acceptedOverridden'),
+    review.overridden && t('evidence:resolutions.override'),
+    review.reason && t('evidence:reason', { reason: review.reason }),
+    waived.length > 0 &&
+      t('answer.waived', { fields: fieldNames.list(waived.map(({ field }) => field)) }),
     left.length > 0 && t('answer.acceptedPartly', { fields: fieldNames.list(left) }),
+    hasEnded(answer, today) && wording.lastDay(answer.validUntil, today),
   ].filter(Boolean);
   return (
     <Callout
       tone={remarks.length > 0 ? 'warning' : 'success'}
       title={title}
-      message={remarks.join(' ')}
+      message={sentences([...remarks, reviewer])}
     />
   );
 };
@@ -42,7 +64,7 @@ const Review = ({ fields, answer: { review, flags, entries } }) => {
 const Answer = ({ request: { fields, answer } }) => {
   const { t } = useTranslation('requests');
   const format = useFormat();
-  const { respondent, entries, flags, comment, files, partCount } = answer;
+  const { respondent, entries, flags, comment, files, partCount, review, validUntil } = answer;
   const who = [respondent.name, respondent.jobTitle, respondent.email].filter(Boolean).join(', ');
   return (
     <>
@@ -53,12 +75,16 @@ const Answer = ({ request: { fields, answer } }) => {
         subtitle={t('answer.from', { who })}
       >
         {partCount > 1 && <Text color="secondary">{t('answer.range', { total: partCount })}</Text>}
+        {validUntil && (
+          <DetailRow label={t('portfolio:sku.validUntil')} value={format.day(validUntil)} />
+        )}
         {fields.map((field) => (
           <AnsweredField
             key={field}
             field={field}
             entry={entries.find((entry) => entry.field === field)}
             flags={flags}
+            accepted={review.status === 'accepted'}
           />
         ))}
         {comment && (
@@ -68,23 +94,7 @@ const Answer = ({ request: { fields, answer } }) => {
           </Column>
         )}
       </Card>
-      {files.length === 0 ? (
-        <Callout tone="neutral" icon="paperclip-off" message={t('answer.noFiles')} />
-      ) : (
-        <Menu>
-          {files.map((file) => (
-            <MenuRow
-              key={file.id}
-              icon={
-                file.mime === 'application/pdf' ? 'file-document-outline' : 'file-image-outline'
-              }
-              title={file.fileName}
-              subtitle={`${t('answer.evidence')} · ${format.bytes(file.bytes)}`}
-              onPress={() => openFile(file)}
-            />
-          ))}
-        </Menu>
-      )}
+      <AnswerFiles files={files} />
     </>
   );
 };

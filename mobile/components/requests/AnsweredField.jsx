@@ -8,7 +8,7 @@ import { Callout, Chip, Column, DetailRow, Row, Text } from '../ui';
 
 const STATUS_TONES = {
   incomplete: 'warning',
-  not_applicable: 'neutral',
+  not_applicable: 'violet',
   not_available: 'warning',
   unanswered: 'warning',
 };
@@ -46,11 +46,12 @@ const Measure = ({ measure: { id, value, unit, belowLimit }, flag }) => {
 };
 
 /** What the supplier said about one field. With no `entry`, they left it unanswered. */
-const AnsweredField = ({ field, entry = { status: 'unanswered' }, flags }) => {
+const AnsweredField = ({ field, entry = { status: 'unanswered' }, flags, accepted }) => {
   const { t } = useTranslation('requests');
   const styles = useStyles();
   const fieldNames = useFieldNames();
   const { status, measures = [], text, reason } = entry;
+  const isWaiver = accepted && status === 'not_applicable';
   const exemption = flags.find((flag) => flag.field === field && !flag.measure);
   return (
     <Column gap="sm" style={styles.field}>
@@ -59,7 +60,10 @@ const AnsweredField = ({ field, entry = { status: 'unanswered' }, flags }) => {
           {fieldNames.title(field)}
         </Text>
         {status in STATUS_TONES && (
-          <Chip tone={STATUS_TONES[status]} label={t(`answer.${status}`)} />
+          <Chip
+            tone={STATUS_TONES[status]}
+            label={t(isWaiver ? 'evidence:standings.waiver' : `answer.${status}`)}
+          />
         )}
       </Row>
       {measures.map((measure) => (
@@ -70,8 +74,8 @@ const AnsweredField = ({ field, entry = { status: 'unanswered' }, flags }) => {
         />
       ))}
       {text && <Text selectable>{text}</Text>}
-      {reason && <Text selectable>{reason}</Text>}
-      {exemption && <Callout tone="danger" message={t('answer.exemption_claimed', exemption)} />}
+      {reason && <Text selectable>{isWaiver ? t('evidence:waiver', { reason }) : reason}</Text>}
+      {exemption && <Callout tone="danger" message={t(`answer.${exemption.kind}`, exemption)} />}
       {status === 'incomplete' && <Text color="warning">{t('answer.incompleteNote')}</Text>}
     </Column>
   );

@@ -13,16 +13,20 @@ import { toast } from '../../stores/toast';
 import { Screen } from '../common';
 import { useDiscardGuard } from '../navigation';
 import { Button, Callout, Card, Text, TextField } from '../ui';
-import PartToAsk from './PartToAsk';
+import PartToAsk, { chosenFields } from './PartToAsk';
 import { requestRoute } from './RequestCard';
 import SupplierField from './SupplierField';
 
 const max = REQUEST_LIMITS.messageLength;
 
-const schemaFor = (t, part) =>
+const schemaFor = (t, part, everything) =>
   object({
     supplierId: string().required(t('form.supplierNeeded')),
-    leftOut: array().max(part.fields.length - 1, t('form.fieldsNeeded')),
+    ticks: array().test(
+      'some',
+      t('form.fieldsNeeded'),
+      (ticks) => everything || chosenFields(part, ticks).length > 0,
+    ),
     message: string().max(max, t('form.messageTooLong', { max })),
   });
 
@@ -48,11 +52,11 @@ const AskForm = ({ header, part, supplierId: initialSupplierId }) => {
   const everything = useRef(false);
 
   const formik = useFormik({
-    initialValues: { supplierId: initialSupplierId ?? '', leftOut: [], message: '' },
-    validationSchema: schemaFor(t, part),
-    async onSubmit({ leftOut, ...values }) {
-      const fields =
-        leftOut.length > 0 ? part.fields.filter((field) => !leftOut.includes(field)) : undefined;
+    initialValues: { supplierId: initialSupplierId ?? '', ticks: [], message: '' },
+    validationSchema: () => schemaFor(t, part, everything.current),
+    async onSubmit({ ticks, ...values }) {
+      // Left as it was, it asks for whatever is owed when it arrives.
+      const fields = ticks.length > 0 ? chosenFields(part, ticks) : undefined;
       const subject = everything.current
         ? { everything: true }
         : { componentId: part.componentId, fields };

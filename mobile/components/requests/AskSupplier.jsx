@@ -11,19 +11,20 @@ const AskSupplier = ({ componentId, skuId, supplierId }) => {
   const query = usePartToAsk(componentId, skuId);
   const part = query.error?.status === 404 ? null : query.data;
   const header = <Hero back title={t('ask')} />;
-  if (mayAsk && part?.fields.length > 0) {
+  if (mayAsk && part) {
     return <AskForm header={header} part={part} supplierId={supplierId ?? part.supplierId} />;
   }
 
-  const notice = (name, icon) => (
-    <Notice icon={icon} title={t(`form.${name}.title`)} message={t(`form.${name}.message`)} />
-  );
   return (
     <Screen header={header}>
       {mayAsk ? (
-        <QueryView query={query}>{() => notice('noGap', 'check-circle-outline')}</QueryView>
+        <QueryView query={query} />
       ) : (
-        notice('viewer', 'eye-outline')
+        <Notice
+          icon="eye-outline"
+          title={t('form.viewer.title')}
+          message={t('form.viewer.message')}
+        />
       )}
     </Screen>
   );

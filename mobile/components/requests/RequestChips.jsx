@@ -17,6 +17,7 @@ const LOOKS = {
   accepted: { tone: 'success', icon: 'check' },
   rejected: { tone: 'danger', icon: 'close' },
   flagged: { tone: 'danger', icon: 'alert-outline' },
+  waiver: { tone: 'violet', icon: 'minus-circle-outline' },
   failed: { tone: 'danger', icon: 'email-alert-outline' },
   not_configured: { tone: 'warning', icon: 'email-off-outline' },
   gapClosed: { tone: 'success', icon: 'check' },
@@ -24,8 +25,16 @@ const LOOKS = {
 };
 
 function marksOf({ answer, delivery, timeline, gapOpen }, open) {
-  if (answer)
-    return [answer.late && 'late', answer.review.status, answer.flags.length > 0 && 'flagged'];
+  if (answer) {
+    const { late, review, flags, entries } = answer;
+    const waives = entries.some(({ status }) => status === 'not_applicable');
+    return [
+      late && 'late',
+      review.status,
+      flags.some(({ article }) => article) && 'flagged',
+      waives && review.status !== 'rejected' && 'waiver',
+    ];
+  }
   if (!open) return [];
   if (!gapOpen) return ['gapClosed'];
   return [

@@ -2,22 +2,32 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useAbsenceText } from '../documents/useAbsenceText';
+import { breachesOf } from '../evidence/Breaches';
+import { useEvidenceWording } from '../evidence/useEvidenceWording';
 import DocChip from '../portfolio/DocChip';
 import { Card, Chip, Column, Icon, Row, Text } from '../ui';
 
-const Shortfall = ({ title, message }) => (
+const Shortfall = ({ title, message, failed }) => (
   <Row style={{ alignItems: 'flex-start' }}>
-    <Icon name="alert-outline" size={20} color="warning" />
+    <Icon
+      name={failed ? 'alert-octagon' : 'alert-outline'}
+      size={20}
+      color={failed ? 'danger' : 'warning'}
+    />
     <Column gap={null} grow>
-      <Text variant="strong">{title}</Text>
+      <Text variant="strong" color={failed ? 'danger' : 'text'}>
+        {title}
+      </Text>
       <Text color="secondary">{message}</Text>
     </Column>
   </Row>
 );
 
-const PackEntry = ({ id, name, code, docState, documents, missing, expired }) => {
+const PackEntry = (sku) => {
+  const { id, name, code, docState, beyondLimit, hasGaps, documents, missing, expired } = sku;
   const { t } = useTranslation('pack');
   const absenceText = useAbsenceText();
+  const wording = useEvidenceWording();
   const declarations = documents.filter(({ kind }) => kind === 'doc');
   return (
     <Card onPress={() => router.push(`/sku/${id}`)}>
@@ -38,16 +48,27 @@ const PackEntry = ({ id, name, code, docState, documents, missing, expired }) =>
               .join(' · ')}
           />
         ))}
-        {docState === 'issued' && missing.length === 0 && (
-          <Chip tone="success" icon="check" label={t('complete')} />
-        )}
+        {docState === 'issued' &&
+          missing.length + expired.length === 0 &&
+          !beyondLimit &&
+          !hasGaps && <Chip tone="success" icon="check" label={t('complete')} />}
       </Row>
-      {expired && <Shortfall title={t('documents:kinds.doc')} message={t('expired')} />}
+      {breachesOf(sku).map((breach) => (
+        <Shortfall
+          key={breach.resultId + breach.measure}
+          failed
+          title={t('evidence:breachIn', breach)}
+          message={wording.breach(breach)}
+        />
+      ))}
+      {[...new Set(expired.map(({ title }) => title))].map((title) => (
+        <Shortfall key={title} title={title} message={t('expired')} />
+      ))}
       {missing.map((absence) => (
         <Shortfall
           key={absence.kind}
           title={t(`documents:kinds.${absence.kind}`)}
-          message={absenceText(absence)}
+          message={absenceText(absence, sku)}
         />
       ))}
     </Card>

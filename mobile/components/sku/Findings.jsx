@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import StepFacts from '../steps/StepFacts';
 import StepIcon from '../steps/StepIcon';
 import WebsiteNote from '../steps/WebsiteNote';
-import { Card, Column, Icon, Row, Tappable, Text } from '../ui';
+import { Callout, Card, Column, Icon, Row, Tappable, Text } from '../ui';
 
 const Finding = ({ step, first }) => {
   const [expanded, setExpanded] = useState(first);
@@ -34,11 +34,13 @@ const Finding = ({ step, first }) => {
   );
 };
 
-const Findings = ({ sku: { findings } }) => {
+/** The steps are the server's, so it alone can add those for what has `lapsedSince` it was asked. */
+const Findings = ({ sku: { findings }, lapsedSince }) => {
   const { t } = useTranslation('portfolio');
   return (
-    findings.length > 0 && (
+    (findings.length > 0 || lapsedSince) && (
       <Card testID="findings" icon="format-list-checks" title={t('sku.findings')}>
+        {lapsedSince && <Callout tone="warning" message={t('sku.lapsedSince')} />}
         {findings.map((step, index) => (
           <Finding key={step.id} step={step} first={index === 0} />
         ))}

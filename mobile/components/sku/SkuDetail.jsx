@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useScrollTarget } from '../../hooks/useScrollTarget';
 import { useSku } from '../../hooks/useSku';
 import { Hero, LastSynced, Notice, QueryView, Screen } from '../common';
+import Breaches from '../evidence/Breaches';
 import UnsentPhotosOf from '../photos/UnsentPhotosOf';
 import SkuRequests from '../requests/SkuRequests';
 import { Callout, IconButton } from '../ui';
@@ -65,11 +66,12 @@ const SkuDetail = ({ id, componentId, initialTab, scanned }) => {
       onRefresh={query.refetch}
     >
       <LastSynced query={query} />
+      {sku && <Breaches sku={behind ? listed : sku} />}
       {sku && <SkuSummary sku={behind ? listed : sku} documents={detail?.documents} />}
       {behind && !query.isFetching && <Callout tone="warning" message={t('sku.behind')} />}
       {detail && (
         <>
-          <Findings sku={detail} />
+          <Findings sku={detail} lapsedSince={query.lapsedSince && !query.isFetching} />
           <Components sku={detail} linkedId={componentId} link={linked} />
           <SkuRequests requests={detail.requests} />
         </>

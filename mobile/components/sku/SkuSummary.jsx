@@ -5,12 +5,13 @@ import { openDocument } from '../../hooks/useDocuments';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNextStep';
 import DocChip from '../portfolio/DocChip';
-import { Button, Card, Column, DetailRow, GradeChip, Row, Text } from '../ui';
+import { Button, Callout, Card, Column, DetailRow, GradeChip, Row, Text } from '../ui';
 
 const SkuSummary = ({ sku, documents = [] }) => {
   const { t, i18n } = useTranslation('portfolio');
   const format = useFormat();
-  const docState = docStateOn(sku, useToday());
+  const today = useToday();
+  const docState = docStateOn(sku, today);
   const foodContact = { true: 'yes', false: 'no' }[sku.foodContact] ?? 'unknown';
   const declarations = documents.filter(
     ({ kind, status }) => kind === 'doc' && status === 'current',
@@ -31,8 +32,14 @@ const SkuSummary = ({ sku, documents = [] }) => {
       <DetailRow label={t('filter.docStates')}>
         <DocChip state={docState} />
       </DetailRow>
+      {sku.docFileMissing && docState === 'issued' && (
+        <Callout tone="warning" message={t('documents:absence.issued-without-file')} />
+      )}
       {sku.docValidUntil ? (
         <DetailRow label={t('sku.validUntil')} value={format.day(sku.docValidUntil)} />
+      ) : null}
+      {sku.evidenceLastDay ? (
+        <DetailRow label={t('sku.evidenceUntil')} value={format.day(sku.evidenceLastDay)} />
       ) : null}
       <DetailRow
         label={t('sku.markets')}

@@ -55,7 +55,7 @@ const DocumentViewer = ({ skuId, documentId }) => {
       {openNewer}
     </Callout>
   ) : (
-    query.staleness && (
+    (query.staleness || (document.unconfirmed && document.partKey)) && (
       <Standing document={document} query={query} style={{ alignSelf: 'center' }} />
     )
   );

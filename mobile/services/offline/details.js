@@ -15,10 +15,21 @@ const queryKeyOf = (cache, id) => [workspaceScope(cache.workspaceId), ...keys.sk
 const openedKey = (cache) => `${workspaceScope(cache.workspaceId)}opened-skus`;
 const openedIds = async (cache) => new Set(await storage.get(openedKey(cache)));
 
+// What release 1.0 kept offline has no evidence in it, and is shown until a sync replaces it.
+const withNoEvidence = (component) => ({
+  results: [],
+  breaches: [],
+  undeclaredFields: [],
+  lapsingFields: [],
+  owedFields: component.missingFields,
+  ...component,
+});
+
 /** A SKU's requests are records of their own, and are stored with the others. */
 async function withoutRequests(cache, { requests, ...sku }, fetchedAt) {
-  if (requests) await requestStore(cache).put(requests, fetchedAt);
-  return sku;
+  if (!requests) return sku;
+  await requestStore(cache).put(requests, fetchedAt);
+  return { ...sku, components: sku.components.map(withNoEvidence) };
 }
 
 const writeDetail = (cache, sku, fetchedAt) =>

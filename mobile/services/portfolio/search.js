@@ -152,11 +152,19 @@ export function findFiltered(entries, filtered, text) {
 /** Within grades, DoC states and markets any value may match; every flag must. */
 export const NO_FILTER = { grades: [], docStates: [], markets: [], flags: [] };
 
+/** Besides `has-gaps`, each is an advisory. */
+export const FLAGS = [
+  'beyond-limit',
+  'has-gaps',
+  'evidence-lapsing',
+  'doc-lapsing',
+  'doc-file-missing',
+];
+
 const LINKED_FILTERS = {
   'doc-not-issued': { docStates: ['missing', 'draft'] },
-  'doc-lapsing': { flags: ['doc-lapsing'] },
   'not-graded': { grades: [null] },
-  'has-gaps': { flags: ['has-gaps'] },
+  ...Object.fromEntries(FLAGS.map((flag) => [flag, { flags: [flag] }])),
 };
 
 /** The filter that a link names, such as an advisory's. */

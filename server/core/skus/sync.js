@@ -1,6 +1,6 @@
 import { Refusal } from '../../platform/errors.js';
 import { decodeCursor, encodeCursor, pageOf } from '../../platform/paging.js';
-import { presentSku } from './queries.js';
+import { presentListRows } from './list-rows.js';
 
 function revisionIn(token, workspace) {
   const [epoch, revision] = decodeCursor(token, ['string', 'integer']);
@@ -38,9 +38,11 @@ export async function syncSkus({ db }, workspace, { since, cursor, limit }) {
     row.id,
   ]);
   return {
-    items: items
-      .filter((row) => !row.archivedAt)
-      .map((row) => presentSku(row, workspace.assessedOn)),
+    items: await presentListRows(
+      db,
+      items.filter((row) => !row.archivedAt),
+      workspace.assessedOn,
+    ),
     removed: items.filter((row) => row.archivedAt).map((row) => row.id),
     nextCursor,
     syncToken: nextCursor ? undefined : encodeCursor([workspace.syncEpoch, workspace.revision]),
