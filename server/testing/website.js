@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { File } from 'node:buffer';
 import { workspacePath } from '@packaging-tracker/rules/website';
 import { DomUtils, parseDocument } from 'htmlparser2';
 import { call } from './client.js';
@@ -78,6 +79,18 @@ export async function onWebsite(server, { email, password, workspaceId }, header
   const { status, text } = await page.submit('/sign-in', { email, password });
   assert.equal(status, 200, text);
   return { ...browser, at: (...segments) => browser.open(workspacePath(workspaceId, ...segments)) };
+}
+
+export const fileNamed = (name, content) => new File([content], name);
+
+/** An upload's page, once the server has done its part. */
+export async function settled(server, browser, page) {
+  let now = page;
+  while (now.body.includes('<progress')) {
+    await server.context.jobs.runDue();
+    now = await browser.open(page.path);
+  }
+  return now;
 }
 
 export const websiteLinkIn = (text) => /http\S+\/manage\/\w+\/[\w-]{43}/.exec(text)?.[0];

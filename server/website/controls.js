@@ -61,7 +61,15 @@ export function controlsFor(visit, fragment) {
       const { done, ...query } = request.query;
       return cursor ? piece('more', { href: withQuery('', { ...query, cursor }) }) : '';
     },
-    search: (label) => piece('search', { label, value: visit.query.text('q') }),
+    /** `filters`, as `[value, label]`, are offered beside the words. */
+    search: (label, filters) =>
+      piece('search', {
+        label,
+        filters,
+        value: visit.query.text('q'),
+        filter: visit.query.text('filter'),
+      }),
+    values: (rows) => piece('values', { rows }),
     copy: (label, value) => piece('copy', { label, value }),
   };
 }

@@ -7,7 +7,7 @@ import { withQuery } from './visit.js';
 const sendPage = createPages(new URL('views/', import.meta.url), {
   style: 'style.css',
   script: 'enhance.js',
-  policy: { 'img-src': "'self' data:", 'frame-src': "'self'" },
+  policy: { 'img-src': "'self' data:", 'object-src': "'self'", 'frame-src': "'self'" },
 });
 
 /** Each part of a workspace's menu, with what a role must allow to see it. */

@@ -6,19 +6,37 @@ import { notFound } from '../platform/errors.js';
 import { cookieOptions, LANGUAGE_COOKIE } from './cookies.js';
 import { foreignForm, installFailurePages } from './failures.js';
 import account from './pages/account.js';
+import documents from './pages/documents.js';
+import files from './pages/files.js';
+import imports from './pages/import.js';
 import joining from './pages/joining.js';
+import links from './pages/links.js';
 import overview from './pages/overview.js';
 import people from './pages/people.js';
+import review from './pages/review.js';
 import signIn from './pages/sign-in.js';
+import skus from './pages/skus.js';
 import workspaces from './pages/workspaces.js';
 import { createSite } from './site.js';
-import { fieldsOf } from './visit.js';
 
-const PAGES = [signIn, joining, workspaces, account, overview, people];
+const PAGES = [
+  signIn,
+  joining,
+  workspaces,
+  account,
+  overview,
+  review,
+  skus,
+  files,
+  imports,
+  documents,
+  links,
+  people,
+];
 
 const YEAR_SECONDS = 365 * 86_400;
 
-const tokenOf = ({ body, query }) => fieldsOf(body).raw('_csrf') || fieldsOf(query).raw('_csrf');
+const tokenOf = ({ body, query }) => String(body?._csrf ?? query._csrf);
 
 /** The website. Its pages call the same operations as the commands and the back office. */
 export default async function websiteRoutes(app, context) {

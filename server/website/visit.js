@@ -5,8 +5,8 @@ import { wordingIn } from '../platform/i18n.js';
 import { onceEach } from '../platform/once-each.js';
 
 /** Reads a form or a query, in which any name may be missing or repeated. */
-export function fieldsOf(values) {
-  const list = (name) => [values?.[name] ?? []].flat();
+function fieldsOf(read) {
+  const list = (name) => [read()?.[name] ?? []].flat();
   const raw = (name) => list(name)[0] ?? '';
   return { list, raw, text: (name) => raw(name).trim(), has: (name) => list(name).length > 0 };
 }
@@ -22,6 +22,8 @@ const formatsIn = onceEach((language) => {
   return {
     ...wordingIn(language).format,
     moment: (instant) => moments.format(new Date(instant)),
+    /** With no thousands marks, which could be taken for a decimal mark. */
+    plainNumber: (value) => String(value).replace('.', numbers.format(0.5)[1]),
     number: (value) => numbers.format(value),
   };
 });
@@ -35,8 +37,9 @@ export function visitOf(request, reply) {
     workspaceId: workspace?.id,
     /** The user, as the record keeps the name of someone who reviewed or changed it. */
     by: user && { name: user.displayName, email: user.email },
-    query: fieldsOf(request.query),
-    form: fieldsOf(request.body),
+    query: fieldsOf(() => request.query),
+    // A multipart form's fields are there only once its files have been read.
+    form: fieldsOf(() => request.body),
     t: (key, values) => caller.t(key, { ns: 'website', ...values }),
     format: formatsIn(language),
     may: (action) => may(caller.role, action),

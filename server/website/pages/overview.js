@@ -1,8 +1,28 @@
 import { levelOf } from '../../core/workspaces.js';
 import { nextStep } from '../../next-step/plan.js';
+import { listRequests } from '../../requests/present.js';
+import { TABLES } from '../uploads/kinds.js';
+import { listUploads } from '../uploads/rows.js';
+import { skuLists } from '../waiting.js';
+
+async function answersWaiting(context, { workspaceId, t, path }) {
+  const { items } = await listRequests(context, workspaceId, { state: 'review', limit: 1 });
+  return items.map(() => ({ label: t('review.waiting'), href: path('review') }));
+}
+
+async function uploadsWaiting(context, { workspaceId, may, t, path }) {
+  const kinds = ['documents', ...(may('editRecords') ? Object.keys(TABLES) : [])];
+  return (await listUploads(context, workspaceId, kinds))
+    .filter(({ state }) => state !== 'done')
+    .map(({ id, kind, name, state }) => ({
+      label: `${name} · ${t(`uploads.states.${state}`)}`,
+      href: path(kind === 'documents' ? 'documents' : 'import', id),
+    }));
+}
 
 export default function declare({ workspace: site }, context) {
-  site.page('', async ({ caller, workspace }) => {
+  site.page('', async (visit) => {
+    const { caller, workspace } = visit;
     // Whoever is on this website finishes the step here, even if the company has another.
     const config = { ...context.config, websiteUrl: null };
     const step = await nextStep({ ...context, config }, caller);
@@ -12,7 +32,11 @@ export default function declare({ workspace: site }, context) {
       level: levelOf(workspace),
       step,
       stepPath: step.websiteUrl?.slice(config.publicUrl.length),
-      waiting: [],
+      waiting: [
+        ...(await answersWaiting(context, visit)),
+        ...(await uploadsWaiting(context, visit)),
+        ...skuLists(visit),
+      ],
     };
   });
 }

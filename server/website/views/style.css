@@ -141,7 +141,7 @@ footer [aria-current] {
 }
 .grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(100%, 11rem), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 10rem), 1fr));
   align-items: start;
   column-gap: 12px;
 }
@@ -195,6 +195,42 @@ footer [aria-current] {
 }
 .lines {
   white-space: pre-line;
+}
+
+table {
+  width: 100%;
+  margin: 8px 0;
+  border-collapse: collapse;
+}
+th,
+td {
+  padding: 8px 0;
+  border-top: 1px solid var(--border);
+  font-weight: 400;
+  text-align: left;
+  vertical-align: top;
+}
+td {
+  padding-left: 12px;
+  text-align: right;
+}
+.chips {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 6px;
+}
+.changes > li {
+  padding: 6px 0;
+  font-size: 0.875rem;
+}
+.counts {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px 40px;
+  margin: 12px 0;
+}
+.counts dd {
+  margin: 0;
 }
 
 /* Pieces */
@@ -285,7 +321,7 @@ progress:indeterminate {
   border: 1px solid var(--border);
   border-radius: 12px;
 }
-iframe.evidence {
+object.evidence {
   height: min(44rem, 80vh);
 }
 
@@ -318,11 +354,20 @@ fieldset:not(.card) > legend {
 [type='file'].box {
   background: var(--page);
 }
-[type='file'][multiple].tall {
+[data-drop].box {
   padding: 48px 24px;
 }
 .link {
   min-width: 44px;
+}
+.link.stacked {
+  flex-direction: column;
+  align-items: start;
+  justify-content: center;
+  text-decoration: none;
+}
+.link.stacked:hover {
+  text-decoration: underline;
 }
 button,
 .button,
