@@ -1,10 +1,19 @@
 const { version } = require('./package.json');
-const { withLargerStorage, withOptionalCamera } = require('./plugins/android');
-const { withoutRemotePush, withSourceMap } = require('./plugins/ios');
+const { withLargerStorage, withOptionalCamera, withReleaseSigning } = require('./plugins/android');
+const { withoutRemotePush, withRubyCheck, withSourceMap } = require('./plugins/ios');
+const { privacyManifest } = require('./plugins/privacy');
 const texts = require('./plugins/texts');
 const { androidStrings, widgetPlugins } = require('./plugins/widgets');
 
 const appId = process.env.APP_ID ?? 'eu.packagingtracker.app';
+const buildNumber = process.env.BUILD_NUMBER || '1';
+// Google Play takes up to 2,100,000,000.
+if (!/^[1-9]\d*$/.test(buildNumber) || Number(buildNumber) > 2.1e9) {
+  throw new Error(
+    `BUILD_NUMBER must be a whole number from 1 to 2100000000, not "${buildNumber}".`,
+  );
+}
+
 const green = '#047857';
 const darkGreen = '#065F46';
 
@@ -30,6 +39,9 @@ module.exports = {
   ),
   ios: {
     bundleIdentifier: appId,
+    buildNumber,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    privacyManifests: privacyManifest,
     supportsTablet: true,
     icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
     config: { usesNonExemptEncryption: false },
@@ -37,6 +49,7 @@ module.exports = {
   },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
     // A backup would carry company data off the device, and secrets that can't be decrypted.
     allowBackup: false,
     adaptiveIcon: {
@@ -60,7 +73,9 @@ module.exports = {
   plugins: [
     withLargerStorage,
     withOptionalCamera,
+    withReleaseSigning,
     withoutRemotePush,
+    withRubyCheck,
     withSourceMap,
     ['expo-router', { sitemap: false }],
     'expo-secure-store',

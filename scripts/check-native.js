@@ -17,17 +17,24 @@ const EXPECTED = {
     explained('NSCameraUsageDescription', 'packaging labels'),
     explained('NSPhotoLibraryUsageDescription', 'packaging photo'),
     explained('NSFaceIDUsageDescription', 'unlocks the app'),
+    /<key>CFBundleVersion<\/key>\s*<string>42</,
     /<key>NSSupportsLiveActivities<\/key>\s*<true\/>/,
   ],
+  'ios/Podfile': [/^if Gem::Version.new\(RUBY_VERSION\) </],
+  'ios/PackagingTracker/PrivacyInfo.xcprivacy': [/CategoryDiskSpace/, /TypePhotosorVideos/],
   'ios/PackagingTracker/Supporting/de.lproj/InfoPlist.strings': [/NSCamera\w+ = "Die Kamera/],
   'ios/PackagingTracker/PackagingTracker.entitlements': [APP_GROUP],
   'ios/PackagingTracker.xcodeproj/project.pbxproj': [
     /product-type\.app-extension/,
     /SOURCEMAP_FILE = /,
+    /CURRENT_PROJECT_VERSION = "?42/,
+    // Once for the app, and once for its widget.
+    /(PrivacyInfo\.xcprivacy in Resources \*\/,[^]*){2}/,
     `${widget}.swift`,
     /Localizable\.xcstrings in Resources \*\/,/,
   ],
   'ios/ExpoWidgetsTarget/Localizable.xcstrings': [/Nächster Stichtag/],
+  'ios/ExpoWidgetsTarget/PrivacyInfo.xcprivacy': [/1C8F\.1/],
   'ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements': [APP_GROUP],
   'ios/ExpoWidgetsTarget/index.swift': [`${widget}\\(\\)`, /WidgetLiveActivity\(\)/],
   [`ios/ExpoWidgetsTarget/${widget}.swift`]: [/\.systemSmall/, /\.accessoryRectangular/],
@@ -40,6 +47,7 @@ const EXPECTED = {
     /permission\.USE_BIOMETRIC"\/>/,
     /permission\.SCHEDULE_EXACT_ALARM"\/>/,
   ],
+  'android/app/build.gradle': [/versionCode 42$/m, /storeFile file\(System\.getenv/],
   'android/gradle.properties': [/^AsyncStorage_db_size_in_MB=256$/m],
   'android/app/src/main/res/values-b+de/strings.xml': [/widget_name">"Nächster Stichtag/],
   [`android/app/src/main/res/xml/widgetprovider_${widget.toLowerCase()}.xml`]: [
@@ -51,6 +59,7 @@ const FORBIDDEN = {
   // Expo's stock wording gives no reason, which App Review refuses.
   'ios/PackagingTracker/Info.plist': [/Allow \$\(PRODUCT_NAME\)/, /NSMicrophoneUsageDescription/],
   'ios/PackagingTracker/PackagingTracker.entitlements': [/aps-environment/],
+  'android/app/build.gradle': [/release \{[^}]*signingConfigs\.debug/],
   'android/app/src/main/AndroidManifest.xml': [
     /usesCleartextTraffic/,
     // Any permission but these, unless it is marked for removal.
@@ -81,7 +90,9 @@ function checkNativeProjects(scratch) {
       }
     }
   }
-  console.log('The native projects have their widget targets, permissions and translations.');
+  console.log(
+    'The native projects have their widget targets, permissions, translations and store settings.',
+  );
 }
 
 const scratch = fs.mkdtempSync(path.join(tmpdir(), 'tracker-native-'));

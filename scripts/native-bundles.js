@@ -15,6 +15,7 @@ const env = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_GIT_STATUS: '1',
+  BUILD_NUMBER: '42',
   EXPO_PUBLIC_SERVER_URL: 'https://tracker.example',
 };
 

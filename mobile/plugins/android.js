@@ -1,4 +1,8 @@
-const { withAndroidManifest, withGradleProperties } = require('expo/config-plugins');
+const {
+  withAndroidManifest,
+  withAppBuildGradle,
+  withGradleProperties,
+} = require('expo/config-plugins');
 
 /** Android caps AsyncStorage at 6 MB, which a large portfolio outgrows. */
 exports.withLargerStorage = (config) =>
@@ -18,4 +22,34 @@ exports.withOptionalCamera = (config) =>
       $: { 'android:name': `android.hardware.${name}`, 'android:required': 'false' },
     }));
     return android;
+  });
+
+const RELEASE_KEY = `signingConfigs {
+        release {
+            if (System.getenv('ANDROID_KEYSTORE')) {
+                storeFile file(System.getenv('ANDROID_KEYSTORE'))
+                storePassword System.getenv('ANDROID_KEYSTORE_PASSWORD')
+                keyAlias System.getenv('ANDROID_KEY_ALIAS')
+                keyPassword System.getenv('ANDROID_KEY_PASSWORD')
+            }
+        }`;
+const RELEASE_SIGNING =
+  "signingConfig = System.getenv('ANDROID_KEYSTORE') ? signingConfigs.release : null";
+const DEBUG_KEY_IN_RELEASE = /(\brelease \{\s*)(?:\/\/.*\s*)*signingConfig signingConfigs\.debug/;
+
+/**
+ * Expo's template signs a release with a debug key that everybody has. Gradle reads the real one
+ * from its environment, so no secret is written into the project. Without one it signs nothing.
+ */
+exports.withReleaseSigning = (config) =>
+  withAppBuildGradle(config, (gradle) => {
+    const { contents } = gradle.modResults;
+    if (contents.includes(RELEASE_SIGNING)) return gradle;
+    if (!DEBUG_KEY_IN_RELEASE.test(contents)) {
+      throw new Error('app/build.gradle has changed, and its release signing could not be set.');
+    }
+    gradle.modResults.contents = contents
+      .replace(DEBUG_KEY_IN_RELEASE, `$1${RELEASE_SIGNING}`)
+      .replace('signingConfigs {', RELEASE_KEY);
+    return gradle;
   });

@@ -1,5 +1,6 @@
 const { writeFileSync } = require('node:fs');
 const path = require('node:path');
+const { default: plist } = require('@expo/plist');
 const {
   AndroidConfig,
   IOSConfig,
@@ -8,10 +9,10 @@ const {
 } = require('expo/config-plugins');
 
 const names = require('../widgets/names.json');
+const { widgetPrivacyManifest } = require('./privacy');
 const texts = require('./texts');
 
 const IOS_TARGET = 'ExpoWidgetsTarget';
-const CATALOGUE = 'Localizable.xcstrings';
 
 const androidStrings = (words) => ({ widget_name: words.widgetName, widget_about: words.widget });
 
@@ -38,33 +39,48 @@ function stringCatalogue() {
   return { sourceLanguage: 'en', strings: Object.fromEntries(strings), version: '1.0' };
 }
 
-/** iOS looks the English words up in the extension's own bundle, which Expo's `locales` miss. */
-const withIosNames = (config) =>
+/**
+ * The extension is a bundle of its own, which Expo's `locales` and `privacyManifests` miss. iOS
+ * looks the English words up in its catalogue.
+ */
+const IOS_RESOURCES = [
+  {
+    name: 'Localizable.xcstrings',
+    type: 'text.json.xcstrings',
+    text: JSON.stringify(stringCatalogue(), null, 2),
+  },
+  { name: 'PrivacyInfo.xcprivacy', type: 'text.xml', text: plist.build(widgetPrivacyManifest) },
+];
+
+const withIosResources = (config) =>
   withXcodeProject(config, (ios) => {
     const project = ios.modResults;
-    const file = path.join(ios.modRequest.platformProjectRoot, IOS_TARGET, CATALOGUE);
-    writeFileSync(file, JSON.stringify(stringCatalogue(), null, 2));
-    if (project.hasFile(CATALOGUE)) return ios;
+    for (const { name, text } of IOS_RESOURCES) {
+      writeFileSync(path.join(ios.modRequest.platformProjectRoot, IOS_TARGET, name), text);
+    }
+    if (project.hasFile(IOS_RESOURCES[0].name)) return ios;
 
     const [targetUuid] = IOSConfig.Target.findNativeTargetByName(project, IOS_TARGET);
     project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);
-    IOSConfig.XcodeUtils.addResourceFileToGroup({
-      project,
-      targetUuid,
-      groupName: IOS_TARGET,
-      filepath: CATALOGUE,
-      isBuildFile: true,
-    });
-    const reference = Object.values(project.pbxFileReferenceSection()).find(
-      (entry) => entry.path === `"${CATALOGUE}"`,
-    );
-    reference.lastKnownFileType = 'text.json.xcstrings';
+    for (const { name, type } of IOS_RESOURCES) {
+      IOSConfig.XcodeUtils.addResourceFileToGroup({
+        project,
+        targetUuid,
+        groupName: IOS_TARGET,
+        filepath: name,
+        isBuildFile: true,
+      });
+      const reference = Object.values(project.pbxFileReferenceSection()).find(
+        (entry) => entry.path === `"${name}"`,
+      );
+      reference.lastKnownFileType = type;
+    }
     return ios;
   });
 
 /** The config plugins that add the widget targets to the native projects. */
 const widgetPlugins = (appId) => [
-  withIosNames,
+  withIosResources,
   withAndroidNames,
   [
     'expo-widgets',
