@@ -2,13 +2,14 @@ import { MAX_SIZED_SKUS } from '@packaging-tracker/rules/documents/limits';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { documents } from '../services/api/documents';
 import { files } from '../services/device/files';
 import { sharing } from '../services/device/sharing';
 import { coveredBy, withChoice, withoutChoice } from '../services/offline/choices';
-import { keepInStep } from '../services/offline/keeper';
-import { clearOpened, spaceUsed } from '../services/offline/space';
+import { keepInStep, release } from '../services/offline/keeper';
+import { clearOpened, openedSpace } from '../services/offline/space';
 import { confirm } from '../stores/confirm';
 import { toast } from '../stores/toast';
 import { useCache } from './useFiles';
@@ -19,6 +20,12 @@ import { usePortfolio } from './usePortfolio';
 import { messageOf } from './useServerData';
 
 export const useCacheState = (select) => useStore(useCache().store, select);
+
+/** The revision at which all of a SKU is on the device, if it is. */
+export function useHeldRevision(id) {
+  const { store, holdings } = useCache();
+  return useStore(store, () => holdings.revisionOf(id));
+}
 
 export const useChoices = () => useCacheState((state) => state.choices);
 
@@ -121,14 +128,16 @@ export function useKeepOffline() {
 /** The space that documents take in this workspace, and ways to give it back. */
 export function useStorage() {
   const cache = useCache();
-  const opened = useCacheState((state) => state.opened);
-  const held = useCacheState((state) => state.held);
+  const kept = useCacheState((state) => state.kept);
+  const opened = useCacheState(useShallow(() => openedSpace(cache)));
   const clear = () => Promise.all([clearOpened(cache), sharing.removeCopies()]);
   return {
-    ...useMemo(() => spaceUsed({ opened, held }), [opened, held]),
+    kept,
+    opened,
     clearOpened: clear,
     async clearAll() {
-      await cache.save({ choices: [], held: {} });
+      await cache.save({ choices: [] });
+      await release(cache, cache.holdings.ids());
       await clear();
     },
   };

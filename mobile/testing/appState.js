@@ -7,5 +7,9 @@ export function controlAppState() {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
   });
-  return (...states) => states.forEach((state) => [...listeners].forEach((tell) => tell(state)));
+  return (...states) =>
+    states.forEach((state) => {
+      AppState.currentState = state;
+      [...listeners].forEach((tell) => tell(state));
+    });
 }

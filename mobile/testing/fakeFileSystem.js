@@ -1,4 +1,4 @@
-// Stands in for expo-file-system, its legacy download and react-native-blob-util, with the habits
+// Stands in for expo-file-system, its legacy calls and react-native-blob-util, with the habits
 // of their iOS and Android sources. Paths are joined and encoded by expo-file-system's own code.
 const { Platform } = require('react-native');
 
@@ -18,6 +18,12 @@ const system = {
     Object.assign(system, {
       home: '/app/install 1',
       capacity: 10e9,
+      /** The part of the free space that iOS has filled with files that it would purge. */
+      purgeable: 0,
+      /** What holds up the JavaScript thread: URLs that it parses, and bytes that it copies. */
+      blocking: { urls: 0, bytes: 0 },
+      /** How many files and folders the system has been asked about. */
+      touched: 0,
       entries: new Map(),
       notBackedUp: [],
       progressListeners: 0,
@@ -57,6 +63,7 @@ function put(path, bytes) {
 
 class Entry {
   constructor(...parts) {
+    system.blocking.urls += 1;
     this.uri = PathUtilities.join(...parts);
   }
   get path() {
@@ -118,6 +125,7 @@ class File extends Entry {
     });
   }
   copy(target) {
+    system.blocking.bytes += this.size;
     if (target.exists) throw new Error('The destination already exists');
     put(target.path, system.entries.get(this.path));
   }
@@ -140,8 +148,60 @@ const Paths = {
     return folder('cache');
   },
   get availableDiskSpace() {
-    return system.free();
+    return system.free() - (android ? 0 : system.purgeable);
   },
+};
+
+/** A call that the system answers off the JavaScript thread. */
+const queued =
+  (work) =>
+  async (...values) => {
+    system.touched += 1;
+    return work(...values);
+  };
+
+function bytesAt(uri) {
+  if (!system.read(uri)) throw new Error(`File '${uri}' could not be read`);
+  return system.read(uri);
+}
+
+function makeFolder(path, intermediates) {
+  if (intermediates && !system.entries.has(parentOf(path)) && parentOf(path)) {
+    makeFolder(parentOf(path), true);
+  }
+  if (!intermediates && system.entries.has(path)) throw new Error('It already exists');
+  system.entries.set(path, null);
+}
+
+const legacy = {
+  getInfoAsync: queued((uri) => ({
+    exists: system.entries.has(pathOf(uri)),
+    size: system.read(uri)?.length,
+  })),
+  readAsStringAsync: queued((uri) => bytesAt(uri).toString()),
+  writeAsStringAsync: queued((uri, text) => put(pathOf(uri), Buffer.from(text))),
+  copyAsync: queued(({ from, to }) => put(pathOf(to), bytesAt(from))),
+  moveAsync: queued(({ from, to }) => {
+    const bytes = bytesAt(from);
+    for (const uri of [from, to]) system.entries.delete(pathOf(uri));
+    put(pathOf(to), bytes);
+  }),
+  makeDirectoryAsync: queued((uri, options) => makeFolder(pathOf(uri), options?.intermediates)),
+  deleteAsync: queued((uri, options) => {
+    const doomed = pathOf(uri);
+    if (!system.entries.has(doomed) && !options?.idempotent) throw new Error('It does not exist');
+    for (const path of system.entries.keys()) {
+      if (`${path}/`.startsWith(`${doomed}/`)) system.entries.delete(path);
+    }
+  }),
+  readDirectoryAsync: queued((uri) => {
+    const folder = pathOf(uri);
+    if (system.entries.get(folder) !== null) throw new Error('The directory could not be read');
+    const inside = [...system.entries.keys()].filter((path) => parentOf(path) === folder);
+    system.touched += inside.length;
+    return inside.map((path) => path.slice(folder.length + 1));
+  }),
+  getFreeDiskStorageAsync: async () => system.free(),
 };
 
 const FileSystemSessionType = { BACKGROUND: 0, FOREGROUND: 1 };
@@ -172,6 +232,7 @@ function createDownloadResumable(url, uri, { headers, sessionType }, onProgress)
 
 const blobUtil = {
   fs: {
+    exists: async (path) => system.entries.has(path),
     // It takes a plain path, not an address.
     hash: async (path, algorithm) =>
       require('node:crypto').createHash(algorithm).update(system.entries.get(path)).digest('hex'),
@@ -181,6 +242,12 @@ const blobUtil = {
 };
 
 module.exports = {
+  get documentDirectory() {
+    return `file://${encodeURI(system.home)}/documents/`;
+  },
+  get cacheDirectory() {
+    return `file://${encodeURI(system.home)}/cache/`;
+  },
   system,
   Directory,
   File,
@@ -189,3 +256,4 @@ module.exports = {
   createDownloadResumable,
   blobUtil,
 };
+Object.assign(module.exports, legacy);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../hooks/useNextStep';
-import { useCacheState, useChoices, useKeepOffline } from '../../hooks/useOffline';
+import { useChoices, useHeldRevision, useKeepOffline } from '../../hooks/useOffline';
 import { coveredBy } from '../../services/offline/choices';
 import { MenuRow, SwitchRow } from '../ui';
 import { useProgressText } from './useProgressText';
@@ -12,7 +12,7 @@ const KeepSkuRow = ({ sku, entry }) => {
   const today = useToday();
   const { keep, stop, sizing } = useKeepOffline();
   const latest = Math.max(sku.revision, entry?.sku.revision ?? 0);
-  const ready = useCacheState(({ held }) => held[sku.id]?.revision >= latest);
+  const ready = useHeldRevision(sku.id) >= latest;
   const waiting = useProgressText();
   const covering = useChoices().filter(
     (choice) => coveredBy(choice, [entry ?? { sku }], today).length > 0,

@@ -1,27 +1,47 @@
-import { Directory, File, Paths } from 'expo-file-system';
-import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system/legacy';
+import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
+import {
+  copyAsync,
+  createDownloadResumable,
+  deleteAsync,
+  documentDirectory,
+  FileSystemSessionType,
+  getFreeDiskStorageAsync,
+  getInfoAsync,
+  makeDirectoryAsync,
+  moveAsync,
+  readAsStringAsync,
+  readDirectoryAsync,
+  writeAsStringAsync,
+} from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import { FileError } from './fileError';
+
+// The library's `File` and `Directory` work on the JavaScript thread, and parse a URL there for each
+// entry, which takes milliseconds on Hermes. Its older calls take text, and work off that thread.
 
 // iOS words its errors in the user's language, so a nearly full disk is also taken as the cause.
 const NO_SPACE_MESSAGE = /ENOSPC|no space left/i;
 const NEARLY_FULL_BYTES = 5 * 1024 * 1024;
 
 // Callers hold relative paths only, because iOS moves the app's folder at every update.
-const root = () => new Directory(Paths.document, 'files');
-const fileAt = (path) => new File(root(), path);
-export const plainPath = (entry) => decodeURIComponent(entry.uri.replace('file://', ''));
+const root = () => `${documentDirectory}files`;
+const uriOf = (path) => [root(), ...path.split('/').map(encodeURIComponent)].join('/');
+export const plainPath = (uri) => decodeURIComponent(uri.replace('file://', ''));
+
+export const makeFolder = (uri) => makeDirectoryAsync(uri, { intermediates: true });
+export const removeEntry = (uri) => deleteAsync(uri, { idempotent: true });
 
 async function prepare(path) {
-  if (!root().exists) {
-    root().create();
-    if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(plainPath(root()));
+  if (Platform.OS === 'ios' && !(await BlobUtil.fs.exists(plainPath(root())))) {
+    await makeFolder(root());
+    await BlobUtil.ios.excludeFromBackupKey(plainPath(root()));
   }
-  const file = fileAt(path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
+  const uri = uriOf(path);
+  await makeFolder(uri.slice(0, uri.lastIndexOf('/')));
+  return uri;
 }
 
 /** Runs a write, and names a full disk as such. */
@@ -30,36 +50,25 @@ export async function writing(write) {
     return await write();
   } catch (cause) {
     const full =
-      NO_SPACE_MESSAGE.test(cause.message) || Paths.availableDiskSpace < NEARLY_FULL_BYTES;
+      NO_SPACE_MESSAGE.test(cause.message) || (await files.freeBytes()) < NEARLY_FULL_BYTES;
     throw full ? new FileError('disk-full', { cause }) : cause;
   }
 }
 
-function replace(source, target) {
-  if (target.exists) target.delete();
-  source.move(target);
-}
-
 /** The app's private files, by relative path. Writing makes the folders on the way. */
 export const files = {
-  exists: async (path) => fileAt(path).exists,
+  exists: async (path) => (await getInfoAsync(uriOf(path))).exists,
 
-  size: async (path) => fileAt(path).size,
+  size: async (path) => (await getInfoAsync(uriOf(path))).size ?? 0,
 
-  /** The names directly inside a folder. */
-  async list(path) {
-    const folder = new Directory(root(), path);
-    return folder.exists ? folder.list().map((entry) => entry.name) : [];
-  },
+  /** The names directly inside a folder, and none for one that isn't there. */
+  list: (path) => readDirectoryAsync(uriOf(path)).catch(() => []),
 
   /** The text, or null if there is no such file. */
-  async readText(path) {
-    const file = fileAt(path);
-    return file.exists ? file.text() : null;
-  },
+  readText: async (path) => ((await files.exists(path)) ? readAsStringAsync(uriOf(path)) : null),
 
   async readTail(path, length) {
-    const handle = fileAt(path).open();
+    const handle = new File(uriOf(path)).open();
     try {
       handle.offset = Math.max(0, handle.size - length);
       return handle.readBytes(length);
@@ -69,39 +78,35 @@ export const files = {
   },
 
   /** A write that fails leaves the earlier text in place. */
-  writeText: (path, text) =>
-    writing(async () => {
-      const draft = await prepare(`${path}.draft`);
-      draft.write(text);
-      replace(draft, fileAt(path));
-    }),
-
-  /** Copies in a file that a picker or the camera gave. */
-  copyFrom: (uri, path) =>
-    writing(async () => {
-      const target = await prepare(path);
-      if (target.exists) target.delete();
-      new File(uri).copy(target);
-    }),
-
-  move: async (from, to) => replace(fileAt(from), await prepare(to)),
-
-  /** Removes a file, or a folder with all that is in it. */
-  async remove(path) {
-    const file = fileAt(path);
-    const entry = file.exists ? file : new Directory(root(), path);
-    if (entry.exists) entry.delete();
+  async writeText(path, text) {
+    const draft = `${path}.${randomUUID()}`;
+    try {
+      await writing(async () => writeAsStringAsync(await prepare(draft), text));
+      await moveAsync({ from: uriOf(draft), to: uriOf(path) });
+    } catch (error) {
+      await files.remove(draft);
+      throw error;
+    }
   },
 
-  /** An address for image and PDF views and for uploads. Call `release` when done with it. */
-  open: async (path) => ({ uri: fileAt(path).uri, release() {} }),
+  /** Copies in a file that a picker or the camera gave. */
+  copyFrom: (uri, path) => writing(async () => copyAsync({ from: uri, to: await prepare(path) })),
 
-  sha256: (path) => BlobUtil.fs.hash(plainPath(fileAt(path)), 'sha256'),
+  move: async (from, to) => moveAsync({ from: uriOf(from), to: await prepare(to) }),
+
+  /** Removes a file, or a folder with all that is in it. */
+  remove: (path) => removeEntry(uriOf(path)),
+
+  /** An address for image and PDF views and for uploads. Call `release` when done with it. */
+  open: async (path) => ({ uri: uriOf(path), release() {} }),
+
+  sha256: (path) => BlobUtil.fs.hash(plainPath(uriOf(path)), 'sha256'),
 
   /** A phone never clears the app's documents by itself. */
   async protect() {},
 
-  freeBytes: async () => Paths.availableDiskSpace,
+  /** Unlike `Paths.availableDiskSpace`, it counts what iOS would purge to make room. */
+  freeBytes: () => getFreeDiskStorageAsync(),
 
   /** Saves the reply's body whatever its status, and gives the status. */
   download: (url, path, { headers, signal, onProgress }) =>
@@ -112,7 +117,7 @@ export const files = {
       // background session, would wait for a connection without ever failing.
       const task = createDownloadResumable(
         url,
-        target.uri,
+        target,
         { headers, sessionType: FileSystemSessionType.FOREGROUND },
         ({ totalBytesWritten }) => onProgress(totalBytesWritten),
       );

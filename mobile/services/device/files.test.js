@@ -2,11 +2,17 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
+import { useSessionStore } from '../../stores/session';
+import { useSettingsStore } from '../../stores/settings';
+import { controlAppState } from '../../testing/appState';
 import { system } from '../../testing/fakeFileSystem';
+import { startLock, unlock } from '../lock';
 import { files } from './files';
 import { sharing } from './sharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('./biometrics', () => ({ biometrics: { verify: async () => 'passed' } }));
+jest.mock('./appSwitcher', () => ({ hideFromAppSwitcher: async () => {} }));
 
 const PDF = { fileName: 'SKU-1_Declaration-of-Conformity_v3_de.pdf', mime: 'application/pdf' };
 const sharedUri = () => shareAsync.mock.lastCall[0];
@@ -44,6 +50,19 @@ describe('files', () => {
     expect(system.notBackedUp).toEqual(
       Platform.OS === 'ios' ? [`${system.home}/documents/files`] : [],
     );
+  });
+
+  it('count the space that iOS would purge as free', async () => {
+    system.purgeable = system.capacity - 1000;
+    expect(await files.freeBytes()).toBe(system.capacity);
+    await expect(files.copyFrom('file:///gone.jpg', 'photo')).rejects.toThrow(/could not be read/);
+  });
+
+  it('are listed and copied without holding up the JavaScript thread', async () => {
+    for (const name of ['a', 'b']) await files.writeText(`content/${name}`, 'a large pack');
+    await files.list('content');
+    await sharing.share('content/a', PDF);
+    expect(system.blocking).toEqual({ urls: 0, bytes: 0 });
   });
 
   it('name a full disk, whatever the system’s language, and keep the earlier text', async () => {
@@ -97,5 +116,43 @@ describe('sharing', () => {
       Platform.OS === 'android' ? intent : [],
     );
     expect(shareAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+  });
+});
+
+describe('a share that is ready while the app is away', () => {
+  const settle = () => new Promise((resolve) => setTimeout(resolve));
+  let stopLock;
+  let sharingDone;
+
+  beforeEach(async () => {
+    await files.writeText('content/0a1b', 'version 3');
+    const moveApp = controlAppState();
+    useSessionStore.setState({ status: 'signedIn' });
+    useSettingsStore.setState({ lockEnabled: true });
+    stopLock = startLock();
+    await unlock();
+
+    moveApp('inactive', 'background');
+    sharingDone = sharing.share('content/0a1b', PDF);
+    await settle();
+    const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 6 * 60_000);
+    moveApp('active');
+    later.mockRestore();
+    await settle();
+  });
+  afterEach(() => stopLock());
+
+  it('waits until the lock has been opened', async () => {
+    expect(shareAsync).not.toHaveBeenCalled();
+    await unlock();
+    await sharingDone;
+    expect(shareAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('is dropped by a sign-out from the lock screen', async () => {
+    await sharing.removeCopies();
+    useSessionStore.setState({ status: 'signedOut' });
+    await sharingDone;
+    expect(shareAsync).not.toHaveBeenCalled();
   });
 });

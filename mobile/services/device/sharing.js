@@ -1,30 +1,31 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { cacheDirectory, copyAsync, getInfoAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import { FileError } from './fileError';
-import { files, plainPath, writing } from './files';
+import { files, makeFolder, plainPath, removeEntry, writing } from './files';
+import { whenInSight } from './inSight';
 
-// No folders, and none of the signs that expo-file-system leaves unescaped and Android then refuses.
-const UNSAFE_IN_NAME = /^\.+|[/\\[\]^|]/g;
+const UNSAFE_IN_NAME = /^\.+|[/\\]/g;
 
-const copies = () => new Directory(Paths.cache, 'shared');
+const copies = () => `${cacheDirectory}shared`;
 
 /**
  * The recipient sees the name on disk. A folder for each copy keeps a later share of the same name
  * from replacing a file that another app is still reading.
  */
 async function copyAs(path, fileName) {
-  const folder = new Directory(copies(), randomUUID());
-  const copy = new File(folder, fileName.replace(UNSAFE_IN_NAME, '-'));
-  const { uri } = await files.open(path);
-  await writing(() => {
-    folder.create({ intermediates: true });
-    new File(uri).copy(copy);
+  const folder = `${copies()}/${randomUUID()}`;
+  const name = fileName.replace(UNSAFE_IN_NAME, '-');
+  const uri = `${folder}/${encodeURIComponent(name)}`;
+  const source = await files.open(path);
+  await writing(async () => {
+    await makeFolder(folder);
+    await copyAsync({ from: source.uri, to: uri });
   });
-  return copy;
+  return { uri, name };
 }
 
 // These return once the other app is asked for. On iOS the sheet's own promise may never settle,
@@ -33,6 +34,9 @@ const handingOverBy =
   (present) =>
   async (path, { fileName, mime }, onFailure) => {
     const copy = await copyAs(path, fileName);
+    await whenInSight();
+    // Signing out from the lock screen lifts the lock too, after it has removed the copies.
+    if (!(await getInfoAsync(copy.uri)).exists) return;
     present(copy, mime).catch((cause) => onFailure(new FileError('cannot-share', { cause })));
   };
 
@@ -41,15 +45,12 @@ const showSheet = (copy, mimeType) => shareAsync(copy.uri, { mimeType, dialogTit
 // The share sheet of iOS lists the apps that open a file; Android's lists only those that send it.
 const showApps = (copy, mime) =>
   Platform.OS === 'android'
-    ? BlobUtil.android.actionViewIntent(plainPath(copy), mime)
+    ? BlobUtil.android.actionViewIntent(plainPath(copy.uri), mime)
     : showSheet(copy, mime);
 
 /** Offers one of the app's files to other apps: `share(path, { fileName, mime }, onFailure)`. */
 export const sharing = {
   share: handingOverBy(showSheet),
   openElsewhere: handingOverBy(showApps),
-
-  async removeCopies() {
-    if (copies().exists) copies().delete();
-  },
+  removeCopies: () => removeEntry(copies()),
 };

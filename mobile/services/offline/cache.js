@@ -4,6 +4,7 @@ import { useSessionStore } from '../../stores/session';
 import { files } from '../device/files';
 import { storage } from '../device/storage';
 import { workspaceScope } from '../scope';
+import { createHoldings } from './holdings';
 
 const STORED = {
   /** By SHA-256: `{ bytes, usedAt, page }`. */
@@ -12,8 +13,6 @@ const STORED = {
   choices: [],
   /** By market, or `baseline`: the last edition of that report whose file arrived. */
   editions: {},
-  /** By SKU id: `{ revision, files: { [sha256]: bytes } }`, once all of it is on the device. */
-  held: {},
 };
 
 const caches = new Map();
@@ -27,6 +26,8 @@ function createCache(folder, userId, workspaceId) {
   const store = createStore(() => ({
     ...STORED,
     loaded: false,
+    /** The number and size of the files in `holdings`. */
+    kept: { count: 0, bytes: 0 },
     /** The hashes of the batch that is being kept, which isn't yet recorded as held. */
     pinned: [],
     arrivals: 0,
@@ -34,30 +35,54 @@ function createCache(folder, userId, workspaceId) {
     failure: null,
   }));
   const jobs = new Set();
-  const unsaved = new Set();
+  const unsaved = new Map();
   let saving = Promise.resolve();
+
+  // Changes that come while one is being stored, as when pages fly by, are stored together.
+  async function flush() {
+    const records = closing.signal.aborted ? [] : [...unsaved];
+    unsaved.clear();
+    const write = ([name, value]) =>
+      // On a full disk the record stays in memory, and is stored with the next change.
+      storage.set(keyOf(name), value).catch(() => unsaved.has(name) || unsaved.set(name, value));
+    await Promise.all(records.map(write));
+  }
+
+  function remember(records) {
+    for (const [name, value] of records) unsaved.set(name, value);
+    return (saving = saving.then(flush));
+  }
+
+  const holdings = createHoldings((pages, kept) => {
+    store.setState({ kept });
+    return remember(pages.map(([number, page]) => [`held/${number}`, page]));
+  });
+
+  async function loadHoldings() {
+    const prefix = keyOf('held/');
+    for (const key of (await storage.keys()).filter((each) => each.startsWith(prefix))) {
+      holdings.restore(Number(key.slice(prefix.length)), (await storage.get(key)) ?? {});
+    }
+    // Release 1.0 stored them all as one value.
+    const asOne = await storage.get(keyOf('held'));
+    if (!asOne) return;
+    await holdings.hold(asOne);
+    await storage.remove(keyOf('held'));
+  }
 
   async function load() {
     const read = async (name) => [name, (await storage.get(keyOf(name))) ?? STORED[name]];
     const stored = await Promise.all(Object.keys(STORED).map(read));
+    await loadHoldings().catch(() => {});
     await files.remove(`${folder}/partial`).catch(() => {});
-    store.setState({ ...Object.fromEntries(stored), loaded: true });
-  }
-
-  // Changes that come while one is being stored, as when pages fly by, are stored together.
-  async function flush() {
-    const names = closing.signal.aborted ? [] : [...unsaved];
-    unsaved.clear();
-    const write = (name) =>
-      // On a full disk the record stays in memory, and is stored with the next change.
-      storage.set(keyOf(name), store.getState()[name]).catch(() => unsaved.add(name));
-    await Promise.all(names.map(write));
+    store.setState({ ...Object.fromEntries(stored), kept: holdings.totals(), loaded: true });
   }
 
   return {
     folder,
     workspaceId,
     store,
+    holdings,
     signal: closing.signal,
     downloads: new Map(),
     ready: load(),
@@ -65,12 +90,13 @@ function createCache(folder, userId, workspaceId) {
     /** By SKU id, the revision whose files the server couldn't deliver intact. */
     faulty: new Map(),
     /** By SKU id, how many runs have broken off in its batch. */
-    setbacks: new Map(),
+    interruptions: new Map(),
+    /** Whether the folders have been searched, since the app started, for what a crash left. */
+    swept: false,
 
     save(changes) {
       store.setState(changes);
-      for (const name of Object.keys(changes)) unsaved.add(name);
-      return (saving = saving.then(flush));
+      return remember(Object.entries(changes));
     },
 
     /**

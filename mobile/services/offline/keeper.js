@@ -2,8 +2,9 @@ import { isKeptOffline } from '@packaging-tracker/rules/documents/shelf';
 
 import { documents } from '../api/documents';
 import { fetchFile } from './content';
-import { removeDetailsExcept, saveDetail } from './details';
-import { sweep } from './space';
+import { releaseDetails, removeDetailsExcept, saveDetail } from './details';
+import { filterInTurns } from './filterInTurns';
+import { removeLooseFiles, sweep } from './space';
 
 const SKUS_PER_BATCH = 50;
 const PARALLEL_SKUS = 4;
@@ -12,7 +13,7 @@ const REPORT_MS = 250;
 /** One file's fault mustn't hold up the rest, as a lost connection or a full disk does. */
 const isOwnFault = (error) => error.code === 'damaged' || error.status === 404;
 
-const setbacksOf = (cache, id) => cache.setbacks.get(id) ?? 0;
+const interruptionsOf = (cache, id) => cache.interruptions.get(id) ?? 0;
 
 async function holdBatch(cache, rows, signal, onHeld) {
   const revisions = new Map(rows.map(({ id, revision }) => [id, revision]));
@@ -24,6 +25,8 @@ async function holdBatch(cache, rows, signal, onHeld) {
     sku.documents.filter(isKeptOffline).map(({ fileKey }) => fileKey),
   );
   cache.store.setState({ pinned });
+  // Those of a SKU that doesn't arrive whole are held by nothing.
+  for (const sha256 of pinned) cache.holdings.loose.add(sha256);
 
   async function hold(sku) {
     // The detail comes first, so that an old file is known as superseded even if the new one fails.
@@ -48,30 +51,41 @@ async function holdBatch(cache, rows, signal, onHeld) {
   }
 
   const results = await Promise.allSettled(Array.from({ length: PARALLEL_SKUS }, work));
-  await cache.save({ held: { ...cache.store.getState().held, ...arrived } });
+  await cache.holdings.hold(arrived);
   cache.store.setState({ pinned: [] });
   const failed = results.find(({ status }) => status === 'rejected');
   if (!failed) return;
-  for (const { id } of rows) cache.setbacks.set(id, setbacksOf(cache, id) + 1);
+  for (const { id } of rows) cache.interruptions.set(id, interruptionsOf(cache, id) + 1);
   throw failed.reason;
 }
 
-async function release(cache, wanted) {
-  const held = Object.entries(cache.store.getState().held);
-  const staying = held.filter(([id]) => wanted.has(id));
-  if (staying.length === held.length && wanted.size > 0) return;
-  await cache.save({ held: Object.fromEntries(staying) });
+/** Stops keeping these SKUs, and removes what only they needed. */
+export async function release(cache, ids) {
+  if (ids.length === 0) return;
+  await cache.holdings.release(ids);
+  await releaseDetails(cache, ids);
+  await removeLooseFiles(cache);
+}
+
+async function tidyUp(cache, wanted) {
+  await removeLooseFiles(cache);
+  if (cache.swept && wanted.size > 0) return;
   await removeDetailsExcept(cache, wanted);
   await sweep(cache);
+  cache.swept = true;
 }
 
 async function catchUp(cache, { wanted, online, signal, isOutdated }) {
-  await release(cache, wanted);
-  const { held } = cache.store.getState();
-  const behind = [...wanted.values()].filter(({ id, revision }) => held[id]?.revision !== revision);
+  const { holdings } = cache;
+  const isBehind = ({ id, revision }) => holdings.revisionOf(id) !== revision;
+  const behind = await filterInTurns(Array.from(wanted.values()), isBehind);
+  const lacking = behind.filter(({ id }) => holdings.revisionOf(id) === undefined);
+  if (holdings.skuCount() > wanted.size - lacking.length) {
+    await release(cache, await filterInTurns(holdings.ids(), (id) => !wanted.has(id)));
+  }
   const due = behind.filter(({ id, revision }) => cache.faulty.get(id) !== revision);
   // A file too large for a weak signal mustn't stand in front of all the others at every run.
-  due.sort((a, b) => setbacksOf(cache, a.id) - setbacksOf(cache, b.id));
+  due.sort((a, b) => interruptionsOf(cache, a.id) - interruptionsOf(cache, b.id));
   let done = wanted.size - behind.length;
   let reportedAt;
   function report(running) {
@@ -92,7 +106,7 @@ async function catchUp(cache, { wanted, online, signal, isOutdated }) {
   } finally {
     report(false);
   }
-  if (online && due.length > 0) await sweep(cache);
+  if (online || due.length === 0) await tidyUp(cache, wanted);
 }
 
 /**

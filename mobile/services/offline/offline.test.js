@@ -3,8 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { system } from '../../testing/fakeFileSystem';
 import { signedInPhone } from '../../testing/signedInPhone';
 import { files } from '../device/files';
+import { storage } from '../device/storage';
 import { chooseWorkspace, signOut } from '../session';
-import { activeCache } from './cache';
+import { activeCache, cacheOf } from './cache';
 import { withChoice, withoutChoice } from './choices';
 import { hasFile, obtainFile } from './content';
 import { readDetail } from './details';
@@ -153,6 +154,48 @@ describe('keeping offline', () => {
     await keep();
     expect(phone.calls.at(-1).body).toEqual({ ids: ['a'] });
     expect(await onDevice(unread, read, ...newer)).toEqual([false, true, true, true]);
+  });
+
+  it('does as much for one changed SKU among 400 as among 100', async () => {
+    const costs = [];
+    for (const count of [100, 400]) {
+      for (let id = skus.size; id < count; id += 1) publishSku(`sku-${id}`, 1, `doc ${id}`);
+      await keep();
+      publishSku('sku-7', count, `new at ${count}`);
+      system.touched = 0;
+      AsyncStorage.multiSet.mockClear();
+      await keep();
+      costs.push([system.touched, JSON.stringify(AsyncStorage.multiSet.mock.calls).length]);
+    }
+    expect(costs[1]).toEqual(costs[0]);
+    expect(await files.list(`${cache.folder}/content`)).toHaveLength(400);
+  });
+
+  it('keeps a shared file until its last SKU lets go', async () => {
+    const [shared] = publishSku('a', 1, 'shared');
+    publishSku('b', 1, 'shared');
+    expect((await keep()).kept).toEqual({ count: 1, bytes: 6 });
+    await keep(['b']);
+    expect(await onDevice(shared)).toEqual([true]);
+    publishSku('b', 2, 'own');
+    expect((await keep(['b'])).kept).toEqual({ count: 1, bytes: 3 });
+    expect(await onDevice(shared)).toEqual([false]);
+  });
+
+  it('knows after a restart what it holds, and clears what a crash left', async () => {
+    for (let id = 0; id < 120; id += 1) publishSku(`sku-${id}`, 1, 'shared');
+    await keep();
+    await keep([...skus.keys()].slice(10));
+    // The same records under another workspace's name are read afresh.
+    for (const key of (await storage.keys()).filter((each) => each.includes('|w1|'))) {
+      await storage.set(key.replace('|w1|', '|w2|'), await storage.get(key));
+    }
+    cache = cacheOf('ana', 'w2');
+    const orphan = phone.publish('orphan');
+    await files.writeText(`${cache.folder}/content/${orphan.fileKey}`, 'orphan');
+    phone.calls.length = 0;
+    expect((await keep([...skus.keys()].slice(10))).progress).toMatchObject({ done: 110 });
+    expect([phone.calls, await onDevice(orphan)]).toEqual([[], [false]]);
   });
 
   it('learns of a new version even when its file can’t be fetched', async () => {

@@ -1,5 +1,6 @@
 import { FileError } from '../device/fileError';
 import { files } from '../device/files';
+import { filterInTurns } from './filterInTurns';
 
 /** Opened files may take this much in a workspace. Kept files come on top, with no limit. */
 export const OPENED_BYTES_LIMIT = 500e6;
@@ -14,28 +15,32 @@ export function contentPath(cache, sha256) {
   return `${cache.folder}/content/${sha256}`;
 }
 
-const keptFiles = ({ held }) =>
-  new Map(Object.values(held).flatMap((sku) => Object.entries(sku.files)));
-
 /** Opened files that aren't kept, the least recently used first. */
-function evictable(state) {
-  const kept = new Set([...keptFiles(state).keys(), ...(state.pinned ?? [])]);
-  return Object.entries(state.opened)
-    .filter(([sha256]) => !kept.has(sha256))
+function evictable({ store, holdings }) {
+  const { opened, pinned } = store.getState();
+  return Object.entries(opened)
+    .filter(([sha256]) => !holdings.hasFile(sha256) && !pinned.includes(sha256))
     .sort(([, a], [, b]) => a.usedAt - b.usedAt);
 }
 
-export function spaceUsed(state) {
-  const kept = keptFiles(state);
-  const opened = evictable(state);
-  return {
-    kept: { count: kept.size, bytes: sum([...kept.values()]) },
-    opened: { count: opened.length, bytes: bytesOf(opened) },
-  };
+export function openedSpace(cache) {
+  const opened = evictable(cache);
+  return { count: opened.length, bytes: bytesOf(opened) };
+}
+
+function isNeeded({ store, holdings, downloads }, sha256) {
+  const { opened, pinned } = store.getState();
+  return (
+    holdings.hasFile(sha256) || sha256 in opened || downloads.has(sha256) || pinned.includes(sha256)
+  );
 }
 
 async function removeFiles(cache, hashes) {
-  for (const sha256 of hashes) await cache.write(() => files.remove(contentPath(cache, sha256)));
+  if (hashes.length === 0) return;
+  for (const sha256 of hashes) {
+    // Someone may open a file while those before it are being removed.
+    if (!isNeeded(cache, sha256)) await cache.write(() => files.remove(contentPath(cache, sha256)));
+  }
   cache.store.setState(({ arrivals }) => ({ arrivals: arrivals + 1 }));
 }
 
@@ -52,7 +57,7 @@ async function evict(cache, candidates, bytesWanted) {
   await removeFiles(cache, doomed);
 }
 
-export const clearOpened = (cache) => evict(cache, evictable(cache.store.getState()), Infinity);
+export const clearOpened = (cache) => evict(cache, evictable(cache), Infinity);
 
 export function rememberPage(cache, sha256, page) {
   const { opened } = cache.store.getState();
@@ -66,7 +71,7 @@ export async function noteOpened(cache, sha256, bytes) {
 
   const state = cache.store.getState();
   if (bytesOf(Object.entries(state.opened)) <= OPENED_BYTES_LIMIT) return;
-  const candidates = evictable(state);
+  const candidates = evictable(cache);
   const others = candidates.filter(([other]) => other !== sha256);
   await evict(cache, others, bytesOf(candidates) - OPENED_BYTES_LIMIT);
 }
@@ -75,20 +80,20 @@ export async function noteOpened(cache, sha256, bytes) {
 export async function makeRoom(cache, bytes = 0) {
   const lacking = bytes + SPARE_BYTES - (await files.freeBytes());
   if (lacking <= 0) return;
-  const candidates = evictable(cache.store.getState());
+  const candidates = evictable(cache);
   if (bytesOf(candidates) < lacking) throw new FileError('disk-full');
   await evict(cache, candidates, lacking);
 }
 
-/** Removes the files that are neither kept nor opened, such as versions since replaced. */
+/** Removes the files that kept SKUs have let go of, such as versions since replaced. */
+export async function removeLooseFiles(cache) {
+  const hashes = [...cache.holdings.loose];
+  cache.holdings.loose.clear();
+  await removeFiles(cache, hashes);
+}
+
+/** Removes every file that is neither kept nor opened. It lists them all, so it is done seldom. */
 export async function sweep(cache) {
   const hashes = await files.list(`${cache.folder}/content`);
-  const state = cache.store.getState();
-  const kept = keptFiles(state);
-  const inUse = (sha256) =>
-    kept.has(sha256) || sha256 in state.opened || cache.downloads.has(sha256);
-  await removeFiles(
-    cache,
-    hashes.filter((sha256) => !inUse(sha256)),
-  );
+  await removeFiles(cache, await filterInTurns(hashes, (sha256) => !isNeeded(cache, sha256)));
 }
