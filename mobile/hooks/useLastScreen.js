@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { storage } from '../services/device/storage';
 import { workspaceScope } from '../services/scope';
 import { useLockStore } from '../stores/lock';
+import { usePendingTargetStore } from '../stores/pendingTarget';
 import { useSettingsStore } from '../stores/settings';
 
 const HOME = '/';
@@ -13,7 +14,7 @@ let launching = true;
 
 /**
  * With the lock on, unlocking a cold start opens the last screen. A phone launches the app at its
- * root, so the screen is stored. A link that launched the app comes first.
+ * root, so the screen is stored. A link or notification that launched the app comes first.
  */
 export function useLastScreen() {
   const [key] = useState(() => `${workspaceScope()}last-screen`);
@@ -24,6 +25,8 @@ export function useLastScreen() {
     .join('/')}`;
   const screen = JSON.stringify({ pathname, params: useGlobalSearchParams() });
   const [restoring, setRestoring] = useState(launching && enabled);
+  const tapped = usePendingTargetStore((state) => state.target !== null);
+  if (restoring && tapped) setRestoring(false);
 
   // Not behind the lock, where the scanner would read codes and ask for the camera.
   useEffect(() => {

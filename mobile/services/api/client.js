@@ -32,7 +32,7 @@ http.interceptors.response.use((response) => {
 const isRepeatable = ({ method, data, repeatable }) =>
   repeatable ?? (method === 'post' ? Boolean(data?.id) : method !== 'get');
 
-/** A write waits out a long change to its workspace, such as an import, for about a minute. */
+/** A write waits out a long change to its workspace, such as an import, for a minute or two. */
 async function sendWhenFree(config) {
   for (const wait of isRepeatable(config) ? BUSY_WAITS_MS : []) {
     try {
