@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
+import { it } from 'node:test';
 import { cap, newSupplier, postAnswer, skuWith, workspaceWithCap } from '../testing/requests.js';
 import { useServer } from '../testing/server.js';
+import { describeOnBoth } from '../testing/storage.js';
 
-describe('a row of the list', () => {
-  const server = useServer();
+describeOnBoth('a row of the list', (engine) => {
+  const server = useServer({ engine });
 
   it('names its suppliers and part codes, and syncs a change of them in under 2 KB', async () => {
     const [capsula, glassworks] = [newSupplier(), newSupplier({ name: 'Glassworks' })];

@@ -1,7 +1,9 @@
 import { coverableFields, unansweredFields } from '@packaging-tracker/rules/requests/answer';
+import { isOpen } from '@packaging-tracker/rules/requests/states';
 import { searchWordsOf } from '@packaging-tracker/rules/search';
 import { may } from '@packaging-tracker/rules/roles';
 import { sql } from 'kysely';
+import { partKeysOwingAmong } from '../core/parts/owing-among.js';
 import { deliveryOf } from '../mail/outbox.js';
 import { groupBy, selectAll } from '../platform/db/helpers.js';
 import { notFound } from '../platform/errors.js';
@@ -65,7 +67,11 @@ async function present(context, rows, caller) {
   const requests = rows.map(readRequest);
   const presentFile = await loadFileStandings(context, requests);
   const links = await loadLinks(db, new Set(rows.map(({ linkId }) => linkId)));
-  const skuCountOf = await loadSkuCounts(db, new Set(rows.map(({ partKey }) => partKey)));
+  const partKeys = new Set(rows.map(({ partKey }) => partKey));
+  const skuCountOf = await loadSkuCounts(db, partKeys);
+  const owing = await partKeysOwingAmong(db, partKeys);
+  const isWanted = ({ partKey, state, extraFields }) =>
+    owing.has(partKey) || (isOpen(state) && extraFields.length > 0);
   const presented = [];
   for (const request of requests) {
     const { linkId, position, searchText, review, helpedCount, nonFoodOnly, ...shown } = request;
@@ -81,7 +87,7 @@ async function present(context, rows, caller) {
         delivery: deliveryOf(config, status),
         deliveryError: error,
         affectedCount: review === 'accepted' ? helpedCount : skuCountOf(request.partKey),
-        gapOpen: skuCountOf(request.partKey) > 0,
+        gapOpen: isWanted(request),
         answerUrl: seesLink(caller, link.authorId) ? answerUrl(config, token) : null,
         answer: request.answer && (await presentAnswer(db, request, presentFile)),
         timeline: [...request.timeline, ...referred].sort((a, b) => a.at.localeCompare(b.at)),
