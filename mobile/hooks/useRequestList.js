@@ -26,6 +26,8 @@ async function refreshList(store, signal) {
 
 function isIn(state, request, now) {
   if (state === 'review') return request.answer?.review.status === 'pending';
+  // A late answer leaves its request expired.
+  if (state === 'answered' && request.answer) return true;
   const current = stateAt(request, now);
   return !state || (state === 'open' ? isOpen(current) : current === state);
 }

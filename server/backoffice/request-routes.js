@@ -6,6 +6,7 @@ import {
   flag,
   idParams,
   listOf,
+  nullable,
   object,
   text,
   textUpTo,
@@ -23,7 +24,7 @@ const verdict = {
 const acceptance = {
   ...verdict,
   override: flag,
-  validUntil: { ...date, format: 'date' },
+  validUntil: nullable({ ...date, format: 'date' }),
   covers: {
     ...arrayOf(text),
     maxItems: 100,

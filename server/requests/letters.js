@@ -1,4 +1,3 @@
-import { instantOn } from '@packaging-tracker/rules/calendar';
 import { unansweredFields } from '@packaging-tracker/rules/requests/answer';
 import { fieldDefinition } from '@packaging-tracker/rules/fields';
 import { renderLetter } from '../mail/letter.js';
@@ -155,7 +154,7 @@ export function receiptLetter(wording, answer) {
           },
         ]
       : [{ text: t('mail.receipt.statement') }]),
-    validUntil && { text: t('mail.receipt.validUntil', { date: day(instantOn(validUntil)) }) },
+    validUntil && { text: t('mail.receipt.validUntil', { date: day(validUntil) }) },
     ...quoted(t('mail.receipt.comment'), comment),
     files.length > 0 && { text: t('mail.receipt.files') },
     files.length > 0 && { list: files.map(({ fileName }) => fileName) },

@@ -49,7 +49,11 @@ describeOnBoth('reading and reviewing answers', (engine) => {
 
   test('the commands show the comment, and take what a statement covers', async () => {
     const { admin, request, form, cap } = await asked();
-    await form.press('send', { name: 'Desk', comment: 'Blue\ncaps only' }, await statement());
+    await form.press(
+      'send',
+      { name: 'Desk', comment: 'Blue\ncaps only', validUntil: '2020-01-01' },
+      await statement(),
+    );
     const listed = await server.command(['request', 'list', '--workspace', admin.workspaceId]);
     assert.match(
       listed.stdout,
@@ -61,6 +65,8 @@ describeOnBoth('reading and reviewing answers', (engine) => {
       request.id,
       '--covers',
       'heavy_metals',
+      '--valid-until',
+      'none',
     ]);
     assert.match(accepted.stdout, /Supplied for 1 SKU: heavy_metals/);
     assert.deepEqual((await cap()).missingFields, []);

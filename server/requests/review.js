@@ -119,7 +119,7 @@ async function accept(change, requests, { override, validUntil: lastDay, covers:
       request,
       flags,
       overridden: flags.map(({ field }) => field),
-      validUntil: lastDay === undefined ? (answer.validUntil ?? null) : lastDay,
+      validUntil: (lastDay === undefined ? answer.validUntil : lastDay) || null,
       covers: coverableFields(fields, answer).filter((field) => named.includes(field)),
     });
   }

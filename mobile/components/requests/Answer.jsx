@@ -1,5 +1,5 @@
 import { hasEnded } from '@packaging-tracker/rules/evidence/coverage';
-import { unsuppliedFields } from '@packaging-tracker/rules/requests/answer';
+import { fieldsLeftOpen, isStatementAlone } from '@packaging-tracker/rules/requests/answer';
 import { useTranslation } from 'react-i18next';
 
 import { useFieldNames } from '../../hooks/useFieldNames';
@@ -10,14 +10,16 @@ import { Callout, Card, Column, DetailRow, Text } from '../ui';
 import AnsweredField from './AnsweredField';
 import AnswerFiles from './AnswerFiles';
 
-const PendingReview = ({ flags }) => {
+const PendingReview = ({ answer }) => {
   const { t } = useTranslation('requests');
+  const { flags } = answer;
+  const unflagged = isStatementAlone(answer) ? 'pendingStatement' : 'pendingMessage';
   const flagged = flags.some(({ article }) => article) ? 'pendingFlagged' : 'pendingWaiver';
   return (
     <Callout
       tone={flags.length > 0 ? 'warning' : 'info'}
       title={t('answer.pendingTitle')}
-      message={t(`answer.${flags.length > 0 ? flagged : 'pendingMessage'}`)}
+      message={t(`answer.${flags.length > 0 ? flagged : unflagged}`)}
     />
   );
 };
@@ -31,7 +33,7 @@ const Review = ({ fields, answer }) => {
   const wording = useEvidenceWording();
   const today = useToday();
   const { review, flags, entries } = answer;
-  if (review.status === 'pending') return <PendingReview flags={flags} />;
+  if (review.status === 'pending') return <PendingReview answer={answer} />;
 
   const title = t(`answer.${review.status}Title`, { date: format.day(review.at) });
   const reviewer = review.by && t('evidence:decidedBy', { who: review.by });
@@ -42,7 +44,7 @@ const Review = ({ fields, answer }) => {
     );
   }
 
-  const left = unsuppliedFields(fields, entries);
+  const left = fieldsLeftOpen(fields, answer);
   const waived = entries.filter(({ status }) => status === 'not_applicable');
   const remarks = [
     review.overridden && t('evidence:resolutions.override'),
@@ -61,10 +63,21 @@ const Review = ({ fields, answer }) => {
   );
 };
 
+function statusWithoutEntry(answer, field) {
+  if (answer.review.covers?.includes(field)) return 'covered';
+  const awaitsReading = answer.review.status === 'pending' && isStatementAlone(answer);
+  return awaitsReading && answer.coverable.includes(field) ? 'statement' : 'unanswered';
+}
+
 const Answer = ({ request: { fields, answer } }) => {
   const { t } = useTranslation('requests');
   const format = useFormat();
   const { respondent, entries, flags, comment, files, partCount, review, validUntil } = answer;
+  const facts = [
+    answer.corrects && t('answer.correction'),
+    answer.enteredBy && t('answer.enteredBy', { who: answer.enteredBy }),
+    partCount > 1 && t('answer.range', { total: partCount }),
+  ].filter(Boolean);
   const who = [respondent.name, respondent.jobTitle, respondent.email].filter(Boolean).join(', ');
   return (
     <>
@@ -74,7 +87,7 @@ const Answer = ({ request: { fields, answer } }) => {
         title={t('answer.title')}
         subtitle={t('answer.from', { who })}
       >
-        {partCount > 1 && <Text color="secondary">{t('answer.range', { total: partCount })}</Text>}
+        {facts.length > 0 && <Text color="secondary">{sentences(facts)}</Text>}
         {validUntil && (
           <DetailRow label={t('portfolio:sku.validUntil')} value={format.day(validUntil)} />
         )}
@@ -82,7 +95,11 @@ const Answer = ({ request: { fields, answer } }) => {
           <AnsweredField
             key={field}
             field={field}
-            entry={entries.find((entry) => entry.field === field)}
+            entry={
+              entries.find((entry) => entry.field === field) ?? {
+                status: statusWithoutEntry(answer, field),
+              }
+            }
             flags={flags}
             accepted={review.status === 'accepted'}
           />

@@ -11,6 +11,8 @@ const STATUS_TONES = {
   not_applicable: 'violet',
   not_available: 'warning',
   unanswered: 'warning',
+  statement: 'info',
+  covered: 'success',
 };
 
 const useStyles = makeStyles(({ colors, space }) => ({
@@ -19,18 +21,20 @@ const useStyles = makeStyles(({ colors, space }) => ({
   note: { textAlign: 'right' },
 }));
 
-const Measure = ({ measure: { id, value, unit, belowLimit }, flag }) => {
+const Measure = ({ measure: { id, value, unit, belowLimit, orEqual }, flag }) => {
   const { t } = useTranslation('requests');
   const styles = useStyles();
   const format = useFormat();
   const stacked = useLargeText();
   const fieldNames = useFieldNames();
-  const note = id === 'total_fluorine' ? 'fluorineNote' : belowLimit && 'belowLimitNote';
+  const note =
+    id === 'total_fluorine' ? 'fluorineNote' : belowLimit && !orEqual && 'belowLimitNote';
+  const bound = orEqual ? 'atMost' : 'belowLimit';
   return (
     <Column gap="xs">
       <DetailRow
         label={fieldNames.measureUnderField(id)}
-        value={t(belowLimit ? 'answer.belowLimit' : 'answer.amount', {
+        value={t(belowLimit ? `answer.${bound}` : 'answer.amount', {
           value: format.exact(value),
           unit,
         })}
@@ -45,8 +49,8 @@ const Measure = ({ measure: { id, value, unit, belowLimit }, flag }) => {
   );
 };
 
-/** What the supplier said about one field. With no `entry`, they left it unanswered. */
-const AnsweredField = ({ field, entry = { status: 'unanswered' }, flags, accepted }) => {
+/** What the supplier said about one field. */
+const AnsweredField = ({ field, entry, flags, accepted }) => {
   const { t } = useTranslation('requests');
   const styles = useStyles();
   const fieldNames = useFieldNames();

@@ -13,6 +13,7 @@ const LOOKS = {
   cancelled: { tone: 'neutral', icon: 'cancel' },
   expired: { tone: 'danger', icon: 'timer-off-outline' },
   late: { tone: 'neutral', icon: 'email-check-outline' },
+  correction: { tone: 'violet', icon: 'pencil-outline' },
   pending: { tone: 'warning', icon: 'eye-outline' },
   accepted: { tone: 'success', icon: 'check' },
   rejected: { tone: 'danger', icon: 'close' },
@@ -29,6 +30,7 @@ function marksOf({ answer, delivery, timeline, gapOpen }, open) {
     const { late, review, flags, entries } = answer;
     const waives = entries.some(({ status }) => status === 'not_applicable');
     return [
+      answer.corrects && 'correction',
       late && 'late',
       review.status,
       flags.some(({ article }) => article) && 'flagged',

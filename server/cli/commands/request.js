@@ -14,9 +14,10 @@ const ADVICE = {
 
 const WHOLE_ANSWER_OPTION = ['--whole-answer', 'also every other part that the same answer covers'];
 
-function asDate(value) {
+function asLastDay(value) {
+  if (value === 'none') return false;
   if (!/^\d{4}-\d\d-\d\d$/.test(value) || new Date(value).toJSON()?.slice(0, 10) !== value)
-    throw new InvalidArgumentError('Give a date, such as 2027-12-31.');
+    throw new InvalidArgumentError('Give a date, such as 2027-12-31, or none.');
   return value;
 }
 
@@ -64,7 +65,11 @@ export default (program) => {
       'what its files cover, such as heavy_metals, both or none; repeatable',
       addCovered,
     )
-    .option('--valid-until <date>', "the answer's last day, in place of the supplier's", asDate)
+    .option(
+      '--valid-until <date>',
+      "the answer's last day, in place of the supplier's, or none",
+      asLastDay,
+    )
     .option(...BY_OPTION)
     .action(async (id, options) => {
       const { describeAcceptance } = await import('../../requests/listing.js');
