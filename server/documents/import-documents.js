@@ -4,7 +4,7 @@ import { DOCUMENT_KINDS } from '@packaging-tracker/rules/documents/kinds';
 import { MAX_TITLE_LENGTH } from '@packaging-tracker/rules/documents/limits';
 import { SUBSTANCE_FIELDS } from '@packaging-tracker/rules/evidence/coverage';
 import { requireWorkspace } from '../core/workspaces.js';
-import { code, language, list, oneOf, text } from '../platform/tables/cells.js';
+import { code, language, list, oneOf, rowCode, text } from '../platform/tables/cells.js';
 import { date } from '../platform/tables/dates.js';
 import { ImportError, quoted } from '../platform/tables/problems.js';
 import { readTable } from '../platform/tables/read-table.js';
@@ -28,7 +28,7 @@ function covers(cell) {
 }
 
 export const DOCUMENT_COLUMNS = {
-  sku_code: { read: list(code(), { maxEntries: 5000 }) },
+  sku_code: { read: list(rowCode, { maxEntries: 5000 }) },
   kind: { read: oneOf(DOCUMENT_KINDS, { passport: 'dpp' }), required: true },
   // A file's name is taken letter for letter, with any double spaces.
   file: { read: Object.assign(text(1000), { keepsLineBreaks: true }), required: true },

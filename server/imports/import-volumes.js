@@ -1,9 +1,9 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
 import { overlap } from '@packaging-tracker/rules/periods';
-import { changePortfolio } from '../core/change.js';
+import { changeUnlessDryRun } from '../core/dry-run.js';
 import { skusByCode } from '../core/skus/queries.js';
 import { requireWorkspace } from '../core/workspaces.js';
-import { code } from '../platform/tables/cells.js';
+import { rowCode } from '../platform/tables/cells.js';
 import { wholeNumber } from '../platform/tables/numbers.js';
 import { firstFew } from '../platform/tables/problems.js';
 import { readTable } from '../platform/tables/read-table.js';
@@ -13,7 +13,7 @@ import { isPeriodHeading, period } from './period-cells.js';
 import { saveVolumes, volumeKey } from './save-volumes.js';
 
 export const VOLUME_COLUMNS = {
-  sku_code: { read: code(), required: true },
+  sku_code: { read: rowCode, required: true },
   market: { read: market, required: true },
   year: { read: wholeNumber({ min: 2000, max: 2100 }), required: true },
   period: { read: period, isHeading: isPeriodHeading },
@@ -69,16 +69,22 @@ function replacementNotices(volumes) {
   ];
 }
 
-/** Stores units sold by SKU, market, year and period. Gives `{ rows, ignoredColumns, notices }`. */
-export async function importVolumes(context, workspaceId, source) {
+/**
+ * Stores units sold by SKU, market, year and period. Gives `{ rows, ignoredColumns, notices }`, and
+ * how many of the years' totals were `created`, `updated` and `unchanged`.
+ */
+export async function importVolumes(context, workspaceId, source, { dryRun } = {}) {
   await requireWorkspace(context.db, workspaceId);
   const table = await readTable(source, VOLUME_COLUMNS);
   const codes = table.rows.map((row) => row.sku_code).filter(Boolean);
   const volumes = volumesOf(table, await skusByCode(context.db, workspaceId, codes));
   table.problems.throwIfAny();
-  const replacing = await changePortfolio(context, workspaceId, (change) =>
-    saveVolumes(change, volumes),
+  const { replacing, ...counts } = await changeUnlessDryRun(
+    context,
+    workspaceId,
+    { dryRun },
+    (change) => saveVolumes(change, volumes),
   );
   const notices = [...table.notices, ...replacementNotices(replacing)];
-  return { rows: table.rows.length, ignoredColumns: table.ignoredColumns, notices };
+  return { rows: table.rows.length, ...counts, ignoredColumns: table.ignoredColumns, notices };
 }

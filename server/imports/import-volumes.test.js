@@ -73,6 +73,23 @@ describeOnBoth('importing volumes', (engine) => {
     assert.equal(await unitsAfter(id, '12;8'), 8);
   });
 
+  it('counts what a dry run would change, and stores nothing', async () => {
+    const id = await company();
+    await load(id, 'A;DE;2026;5', 'A;FR;2026;5');
+    const path = sheet('A;DE;2026;5', 'A;FR;2026;6', 'A;IT;2026;7');
+    const { created, updated, unchanged } = await importVolumes(
+      server.context,
+      id,
+      { path },
+      { dryRun: true },
+    );
+    assert.deepEqual([created, updated, unchanged], [1, 1, 1]);
+    assert.deepEqual(await stored(id), [
+      ['DE', 2026, 5],
+      ['FR', 2026, 5],
+    ]);
+  });
+
   it('refuses a period beside one that holds it, or in another year', async () => {
     const id = await company();
     await assert.rejects(loadPeriods(id, ';700', '3;10'), /Row 3.*month 3, and row 2 the whole/);

@@ -27,7 +27,7 @@ const explain = ({ error, ...values }) => translator('en')(`requests:page.errors
 const unitIn = (heading) => /(?<![a-z])(?:pp[mb]|[mµμu]?g\/kg)(?![a-z])|%/i.exec(heading)?.[0];
 
 // "N/D" and "none" say that nothing was detected, which is a result that lacks its limit.
-const isPlaceholder = (cell) => (isEmptyMark(cell) && !/^n\/d$/i.test(cell)) || /^nan$/i.test(cell);
+const isPlaceholder = (cell) => isEmptyMark(cell) && !/^n\/d$/i.test(cell);
 
 /** Gives the result in one spelling, so that rows which say the same compare equal. */
 function result(id) {

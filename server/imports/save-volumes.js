@@ -26,11 +26,12 @@ function merged({ year, figures }, stored, today) {
 
 /**
  * Stores `{ skuId, market, year, figures: [{ period, units }] }`, whose periods do not overlap. A
- * figure replaces all that it overlaps. Gives the volumes that so lost a figure for another period.
+ * figure replaces all that it overlaps. Gives how many were `created`, `updated` and `unchanged`, and
+ * as `replacing` those that lost a figure for a longer or shorter period.
  */
 export async function saveVolumes(change, volumes) {
   const { trx, workspaceId, today } = change;
-  const replacing = [];
+  const result = { created: 0, updated: 0, unchanged: 0, replacing: [] };
   for (const chunk of chunksOf(volumes)) {
     const before = await selectAll(new Set(chunk.map(({ skuId }) => skuId)), (ids) =>
       trx.selectFrom('volumes').selectAll().where('skuId', 'in', ids),
@@ -40,12 +41,13 @@ export async function saveVolumes(change, volumes) {
       const { skuId, market, year } = volume;
       const stored = storedByKey.get(volumeKey(volume));
       const { values, drops } = merged(volume, stored, today);
-      if (drops) replacing.push(volume);
+      if (drops) result.replacing.push(volume);
       const isSame = Object.entries(values).every(([name, value]) => stored?.[name] === value);
+      result[isSame ? 'unchanged' : stored ? 'updated' : 'created'] += 1;
       return isSame ? [] : { workspaceId, skuId, market, year, ...values };
     });
     await upsertAll(trx, 'volumes', rows, ['skuId', 'market', 'year']);
     if (rows.length > 0) change.touchWorkspace();
   }
-  return replacing;
+  return result;
 }

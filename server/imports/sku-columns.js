@@ -1,4 +1,4 @@
-import { code, language, list, text, yesOrNo } from '../platform/tables/cells.js';
+import { code, language, list, rowCode, text, yesOrNo } from '../platform/tables/cells.js';
 import { date } from '../platform/tables/dates.js';
 import { decimal, percentage, wholeNumber } from '../platform/tables/numbers.js';
 import { grams, isWeightHeading, weightUnit } from '../platform/tables/weights.js';
@@ -49,7 +49,7 @@ const { missing_fields, packaging_level, ...beforeSupplier } = COMPONENT_LEVEL;
 
 /** The columns that hold stored values, in the order of an export. */
 export const STORED_COLUMNS = {
-  sku_code: { read: code(), required: true, mayBeEmpty: true },
+  sku_code: { read: rowCode, required: true, mayBeEmpty: true },
   ...SKU_LEVEL,
   ...beforeSupplier,
   ...SUPPLIER_LEVEL,

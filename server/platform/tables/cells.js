@@ -5,7 +5,7 @@
 //   takesShownText       it gets a workbook's number as its format shows it
 //   unitIn(text)         the unit that a heading or a row of units gives, which it then gets too
 import { LANGUAGES } from '@packaging-tracker/rules/languages';
-import { meansNoValue, withPlaceholders } from './placeholders.js';
+import { isEmptyMark, meansNoValue, withPlaceholders } from './placeholders.js';
 import { wordKey, wordSet } from './words.js';
 import { DateCell } from './workbook-cells.js';
 
@@ -78,6 +78,9 @@ export function code(maxLength = 100) {
       : (lostDigits(cell) ?? asText(cell)),
   );
 }
+
+/** The code that a row is about. Any word may be one, since the row is nothing without it. */
+export const rowCode = withPlaceholders(code(), isEmptyMark);
 
 /** For a reader of a fixed set of words: one that it knows, such as the market NA, stays a value. */
 export const fromFixedWords = (read) =>

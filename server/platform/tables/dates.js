@@ -6,20 +6,24 @@ import { wordKey } from './words.js';
 const DATE_ORDER = 'date order';
 
 // Polish names a month in one way within a date, and in another on its own.
-const MONTH_NAMES = Array.from({ length: 12 }, (_, index) =>
-  LANGUAGES.flatMap((language) =>
-    [{ month: 'long' }, { month: 'long', day: 'numeric' }, { month: 'short' }].flatMap((style) =>
-      new Intl.DateTimeFormat(language, style)
-        .formatToParts(new Date(2000, index, 15))
-        .flatMap(({ type, value }) => (type === 'month' ? wordKey(value) : [])),
-    ),
-  ),
-);
+const MONTH_STYLES = [{ month: 'long' }, { month: 'long', day: 'numeric' }, { month: 'short' }];
+let monthNames;
+
+function namesOfEachMonth() {
+  const formats = LANGUAGES.flatMap((language) =>
+    MONTH_STYLES.map((style) => new Intl.DateTimeFormat(language, style)),
+  );
+  return Array.from({ length: 12 }, (_, index) =>
+    formats
+      .flatMap((format) => format.formatToParts(new Date(2000, index, 15)))
+      .flatMap(({ type, value }) => (type === 'month' ? wordKey(value) : [])),
+  );
+}
 
 /** 1 to 12 for a month's name in one of our languages, or its first three letters or more. */
 export function monthNamed(word) {
   const key = wordKey(word);
-  const months = MONTH_NAMES.flatMap((names, index) =>
+  const months = (monthNames ??= namesOfEachMonth()).flatMap((names, index) =>
     names.some((name) => name.startsWith(key)) ? index + 1 : [],
   );
   return key.length >= 3 && months.length === 1 ? months[0] : null;
@@ -39,7 +43,7 @@ const SERIAL_NUMBER = new Invalid(
   `looks like a spreadsheet's serial number for a day. Format the column as dates. ${EXPECTED}`,
 );
 
-export function calendarDate(year, month, day) {
+function calendarDate(year, month, day) {
   const instant = new Date(Date.UTC(year, month - 1, day));
   const exists = instant.getUTCMonth() === month - 1 && instant.getUTCDate() === Number(day);
   return exists && year >= 1950 ? instant.toISOString().slice(0, 10) : null;

@@ -42,8 +42,10 @@ const among =
     return sets.some((set) => set.has(key));
   };
 
-/** For a product's name, which may well be "Nan" or "Nada". */
-export const isEmptyMark = among(MARKS);
+const isMark = among(MARKS);
+
+/** For a product's name or code, which may well be "NAN" or "Nada". */
+export const isEmptyMark = (cell) => isMark(cell) || cell === 'NaN' || cell === 'nan';
 
 /** For a list of what is lacking, where "unknown" must not pass for "nothing". */
 export const meansNothing = among(MARKS, NOTHING);

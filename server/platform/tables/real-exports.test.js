@@ -39,6 +39,16 @@ describe('placeholders', () => {
     assert.deepEqual(await column('doc_state', ['brak']), ['missing']);
   });
 
+  it("never pass for a SKU's code, which may be any other word", async () => {
+    const rows = await valuesIn(csvFile('sku_code', 'UNKNOWN', 'NONE', 'NA'));
+    assert.deepEqual(
+      rows.map((row) => row.sku_code),
+      ['UNKNOWN', 'NONE', 'NA'],
+    );
+    const path = csvFile('sku_code,component', 'A,Jar', 'n/a,Lid');
+    await assert.rejects(read(path), /Row 3, sku_code: "n\/a" is a placeholder/);
+  });
+
   it('do not hide a result that says nothing was detected', async () => {
     assert.deepEqual(await column('heavy_metals', ['-', 'n/a', '<5']), [null, null, '<5']);
     await assert.rejects(column('heavy_metals', ['n.d.', 'N/D', 'none']), /3 problems/);

@@ -8,7 +8,7 @@ const ERROR_CELL = new Invalid(
 );
 const GARBLED = new Invalid('has characters that were lost in saving. Save the file as CSV UTF-8.');
 const NO_VALUE = { message: 'The cell is empty. Expected a value.' };
-const ONLY_A_PLACEHOLDER = { message: 'stands for an empty cell. Expected a value.' };
+const ONLY_A_PLACEHOLDER = { message: 'is a placeholder. Expected a value.' };
 const PLACEHOLDER = Symbol('placeholder');
 const REMEMBERED_CELLS = 5_000;
 
@@ -89,10 +89,9 @@ export function recordReader({ columns, positions, units, problems, asRead, assu
         }
         if (value instanceof Invalid) refuse(record, name, cell, value);
         else if (value instanceof Ambiguous) ambiguous.push({ record, field, cell, value });
-        else if (value === null && required && !mayBeEmpty) {
-          if (isPlaceholder) refuse(record, name, cell, ONLY_A_PLACEHOLDER);
-          else refuse(record, name, null, NO_VALUE);
-        } else if (cell !== undefined || !isSparse) record[name] = value;
+        else if (isPlaceholder && required) refuse(record, name, cell, ONLY_A_PLACEHOLDER);
+        else if (value === null && required && !mayBeEmpty) refuse(record, name, null, NO_VALUE);
+        else if (cell !== undefined || !isSparse) record[name] = value;
       }
       return record;
     },
