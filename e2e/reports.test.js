@@ -41,6 +41,10 @@ describeInBrowser('reports', ({ server, open }) => {
       const { name, bytes } = await receive(page, button(page, 'Share'));
       assert.equal(name, 'EPR_DE_2026.csv');
       assert.match(String(bytes), /Glass,300\.000/);
+      await see(page, 'Sales packaging');
+      const workings = await receive(page, button(page, /Share the workings/));
+      assert.equal(workings.name, 'EPR_DE_2026_workings.csv');
+      assert.match(String(workings.bytes), /SOLD,Jar,,1,sales,1000,150,company,1,100,150\r/);
 
       while (!String(await filesOnDevice(page)).includes(baseline.fileKey));
       await page.context().setOffline(true);

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
-import { reportWarnings } from '../../hooks/useReports';
+import { reportWarnings, shareReport } from '../../hooks/useReports';
 import { Callout, Card, DetailRow, Menu, MenuRow, Text } from '../ui';
 
 const Worksheet = ({ report }) => {
   const { t } = useTranslation('reports');
   const format = useFormat();
-  const { rows, totalKg, omitted, omittedCount } = report;
+  const { rows, levels, workings, totalKg, omitted, omittedCount } = report;
   const weight = (kilograms) => (kilograms === null ? '—' : `${format.number(kilograms)} kg`);
   return (
     <>
@@ -24,6 +24,23 @@ const Worksheet = ({ report }) => {
           />
         ))}
       </Card>
+      {levels?.length > 0 && (
+        <Card title={t('levels.title')}>
+          {levels.map(({ level, weightKg }) => (
+            <DetailRow key={level} label={t(`levels.${level}`)} value={weight(weightKg)} />
+          ))}
+        </Card>
+      )}
+      {workings && (
+        <Menu>
+          <MenuRow
+            icon="table-large"
+            title={t('workings.share')}
+            subtitle={t('workings.hint')}
+            onPress={() => shareReport(report, (current) => current.workings)}
+          />
+        </Menu>
+      )}
       <Text color="secondary">{t('worksheet')}</Text>
       {omitted.length > 0 && (
         <Menu>

@@ -26,8 +26,11 @@ export const reportWarnings = ({ partial, omittedCount }) =>
     .filter(Boolean)
     .map((warning) => ({ ...warning, tone: 'warning' }));
 
-/** Shares the report as the server has it now. The device's copy goes only after a question. */
-export const shareReport = (shown) =>
+/**
+ * Shares the report, or the file that `fileOf` picks from it, as the server has it now. The device's
+ * copy goes only after a question.
+ */
+export const shareReport = (shown, fileOf = (report) => report) =>
   runShare(async (run) => {
     const key = workspaceKey(...keys.reports);
     const current = await checkWithServer(run, { title: t('checking') }, (signal) =>
@@ -38,7 +41,8 @@ export const shareReport = (shown) =>
     const report = current
       ? current.find(({ market }) => market === shown.market)
       : (earlier ?? shown);
-    if (!report) throw new ApiError({ message: t('gone') });
+    const file = report && fileOf(report);
+    if (!file) throw new ApiError({ message: t('gone') });
 
     const notes = reportWarnings(report);
     if (!current) {
@@ -50,9 +54,9 @@ export const shareReport = (shown) =>
       icon: 'alert-outline',
       tone: 'warning',
       title: t(current ? 'shareIncomplete' : 'shareUnchecked'),
-      fileName: report.fileName,
+      fileName: file.fileName,
       notes,
       options: [{ value: true, title: i18n.t('share:shareAnyway') }],
     };
-    if (notes.length === 0 || (await shareDialog.ask(question))) await deliverFile(run, report);
+    if (notes.length === 0 || (await shareDialog.ask(question))) await deliverFile(run, file);
   });
