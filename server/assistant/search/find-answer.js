@@ -22,7 +22,9 @@ const bestSummary = (search, keywords) =>
 
 /** A short question with no subject of its own is read as one more about `earlierSubject`. */
 function followUp(search, keywords, earlierSubject, language) {
-  const asksSomething = keywords.some(({ kind }) => kind === 'aspects' || kind === 'things');
+  const asksSomething = keywords.some(({ kind }) =>
+    ['aspects', 'formats', 'things'].includes(kind),
+  );
   const isShort = keywords.length <= MOST_KEYWORDS_IN_A_FOLLOW_UP;
   if (!isShort || !asksSomething || keywords.some(isSubject)) return null;
   const inherited = earlierSubject.map((term) => keywordFor([term], language));

@@ -9,7 +9,7 @@ import { readWords, spellingsOf } from './words.js';
 
 const SHORTEST_CORRECTED = 4;
 const LONG_WORD = 7;
-const EDITS_PER_LETTER = 0.15;
+const EDITS_PER_LETTER = 0.2;
 const OPENING_LETTERS = 5;
 
 /** The words of one language's summaries, lessons and quizzes. */

@@ -5,13 +5,14 @@ import { readWords } from './words.js';
 
 /** How much a keyword says about what is asked, by its kind. */
 const WEIGHTS = {
-  // What only this field speaks of: PFAS, recycled content.
+  // Terms of the trade: PFAS, recycled content.
   subjects: 3,
-  // What other fields speak of too: fines, deposits, passports.
+  // Subjects that everyday life shares: fines, deposits, passports.
   sharedSubjects: 2,
   // What is asked about a subject: keep, sign, exempt.
   aspects: 1,
-  // What it is asked for: bottles, cardboard, coffee.
+  // What it is asked for: kinds of packaging, and other things such as materials or drinks.
+  formats: 0.5,
   things: 0.5,
   general: 0,
   // Outside the vocabulary, but used in the summaries or lessons.

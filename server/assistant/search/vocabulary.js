@@ -13,7 +13,7 @@ const fileOf = onceEach((language) =>
   JSON.parse(readFileSync(new URL(`../../content/vocabulary/${language}.json`, import.meta.url))),
 );
 
-/** Each concept's kind: `subjects`, `sharedSubjects`, `aspects`, `things` or `general`. */
+/** Each concept's kind: the group that the vocabulary lists it in. */
 export const conceptKinds = onceEach(
   () =>
     new Map([
