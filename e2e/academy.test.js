@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { it } from 'node:test';
+import { LANGUAGE_NAMES } from '@packaging-tracker/rules/languages';
+import { coursesIn, findCourse } from '../server/academy/catalogue.js';
 import { pdfText } from '../server/testing/pdf-text.js';
 import { answersTo } from '../server/testing/quiz.js';
 import { courseCard, fillInQuiz } from './support/academy.js';
@@ -15,6 +17,15 @@ import {
 } from './support/index.js';
 
 const owns = async (user, courseId) => (await user.get(`/courses/${courseId}`)).body.owned;
+
+/** Runs in the page: the words of an element that lie on more than one line. */
+const brokenWords = ({ firstChild: text }) =>
+  [...text.data.matchAll(/\p{L}+/gu)].flatMap(({ 0: word, index }) => {
+    const range = document.createRange();
+    range.setStart(text, index);
+    range.setEnd(text, index + word.length);
+    return range.getClientRects().length > 1 ? [word] : [];
+  });
 
 describeInBrowser('the academy', ({ server, open }) => {
   it('shows a course beside the list on a tablet, and ticks off its lessons', async () => {
@@ -98,7 +109,7 @@ describeInBrowser('the academy', ({ server, open }) => {
     const saved = page.waitForEvent('download');
     await page.getByRole('button', { name: /^Share the certificate/ }).click();
     const file = await saved;
-    assert.equal(file.suggestedFilename(), 'certificate-fundamentals.pdf');
+    assert.equal(file.suggestedFilename(), `Certificate - ${findCourse(courseId, 'en').title}.pdf`);
     assert.match(await pdfText(await readFile(await file.path())), /score of 100%/);
     await screenshots(page, 'academy-certificates');
   });
@@ -121,10 +132,65 @@ describeInBrowser('the academy', ({ server, open }) => {
     await buyWhenIt('Succeeds');
     await see(page, 'without paying again');
     assert.equal(await owns(user, 'labelling'), false);
-    await button(page, 'Restore purchases').click();
-    await see(page, '1 course restored');
+    await button(page, 'Finish unlocking').waitFor();
+    assert.equal(await button(page, 'Buy').count(), 0);
+    await screenshots(page, 'academy-paid', ['small']);
+
+    const secondDevice = await open(user, { path: 'courses/labelling' });
+    await button(secondDevice, 'Restore purchases').click();
+    await see(secondDevice, '1 course restored');
+    await button(secondDevice, 'Start the course').waitFor();
+    await button(page, 'Finish unlocking').click();
     await button(page, 'Start the course').waitFor();
   });
+
+  it('buys once on a double tap', async () => {
+    const page = await open(await server.workspace(), { path: 'courses/epr' });
+    const purchases = [];
+    page.on('request', (one) => one.method() === 'PUT' && purchases.push(one.url()));
+    await button(page, 'Buy').evaluate((buy) => [buy.click(), buy.click()]);
+    await button(page, 'Start the course').waitFor();
+    assert.equal(purchases.length, 1);
+  });
+
+  it('shows the result after a double tap, and leaves no failed result under a pass', async () => {
+    const page = await open(await server.workspace(), { path: 'courses/fundamentals' });
+    await page.getByRole('button', { name: /Quiz/ }).click();
+    await fillInQuiz(page, 'fundamentals', 6);
+    await page.clock.install();
+    await page.clock.pauseAt(Date.now() + 1000);
+    const scored = page.waitForResponse('**/quiz-attempts');
+    await button(page, 'Submit').click();
+    await scored;
+    while ((await button(page, 'Done').count()) === 0) await page.clock.runFor(10);
+    assert.ok(await button(page, 'Done').isDisabled());
+    await page.clock.resume();
+
+    await shown(page, 'Read again: What starts when').click();
+    await button(page, 'Take the quiz').click();
+    await fillInQuiz(page, 'fundamentals', 8);
+    await button(page, 'Submit').click();
+    await see(page, 'You passed');
+    await button(page, 'Done').click();
+    await see(page, 'Best score 80%');
+    assert.equal(await page.getByText('Not passed this time').count(), 0);
+  });
+
+  for (const language of ['nl', 'de']) {
+    it(`breaks no word of a course's title in ${language} on a small phone`, async () => {
+      const user = await server.workspace();
+      const page = await open(user, { path: 'language', size: 'small' });
+      await page.getByRole('radio', { name: LANGUAGE_NAMES[language] }).click();
+      await page.goto('./academy');
+      for (const { title } of coursesIn(language)) {
+        await page.getByRole('button', { name: title }).click();
+        const heading = page.getByRole('heading', { name: title });
+        await heading.waitFor();
+        assert.deepEqual(await heading.evaluate(brokenWords), []);
+        await page.goBack();
+      }
+    });
+  }
 });
 
 describeInBrowser(

@@ -129,6 +129,32 @@ describeOnBoth('quiz attempts', (engine) => {
     for (const words of printed) assert.ok(page.includes(words), words);
     assert.equal((await colleague.get(`/files/${certificate.fileKey}`)).status, 404);
   });
+
+  it("give the one certificate in each reader's language", async () => {
+    const user = await server.workspace();
+    const colleague = await server.member(user.workspaceId);
+    const { certificate } = (await sit(user, 9)).body;
+    const inGerman = async () =>
+      (await user.get('/certificates', { 'accept-language': 'de' })).body.items;
+    const [[german], again] = await Promise.all([inGerman(), inGerman()]);
+    assert.deepEqual(again, [german]);
+    assert.deepEqual([german.id, german.issuedAt], [certificate.id, certificate.issuedAt]);
+    assert.equal(german.fileName, 'Zertifikat - Grundlagen der PPWR.pdf');
+
+    const [page] = await pdfPages((await user.get(`/files/${german.fileKey}`)).body);
+    for (const words of [user.user.displayName, certificate.id, '15. Juni 2027']) {
+      assert.ok(page.includes(words), words);
+    }
+    assert.equal((await colleague.get(`/files/${german.fileKey}`)).status, 404);
+    assert.deepEqual(await user.all('/certificates'), [certificate]);
+  });
+});
+
+it('prints an East Asian name on a certificate, as on other PDFs', async () => {
+  const course = findCourse('epr', 'en');
+  const issuedAt = '2027-06-15T12:00:00.000Z';
+  const facts = { id: 'one', holder: '山田太郎', course, score: 70, issuedAt, language: 'en' };
+  assert.match((await pdfPages(await drawCertificate(facts)))[0], /山田太郎/);
 });
 
 it('keeps a certificate to one page, however long the name', async () => {

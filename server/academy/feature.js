@@ -1,4 +1,5 @@
 import { findCertificateFile } from './certificates.js';
 import routes from './routes.js';
+import { testStoreRoutes } from './test-store.js';
 
-export default { routes, findUserFile: findCertificateFile };
+export default { routes: [routes, testStoreRoutes], findUserFile: findCertificateFile };

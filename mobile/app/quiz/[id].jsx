@@ -3,8 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import Quiz from '../../components/academy/Quiz';
 
 const QuizRoute = () => {
-  const { id } = useLocalSearchParams();
-  return <Quiz key={id} id={id} />;
+  const { id, sitting } = useLocalSearchParams();
+  return <Quiz key={`${id} ${sitting}`} id={id} />;
 };
 
 export default QuizRoute;

@@ -20,13 +20,23 @@ const Checkout = ({ offer, productId }) => {
   const buy = useBuy(offer, productId);
   const price = offer.prices[productId];
   if (!price) return <Callout title={t('buy.unavailable')} message={t('buy.unavailableWhy')} />;
+  if (buy.paid && !buy.busy) {
+    const message = buy.error?.refused ? messageOf(buy.error) : t('buy.paidButLocked');
+    return (
+      <>
+        <Callout tone="warning" message={message} />
+        <RestoreButton variant="primary" title={t('buy.finish')} />
+      </>
+    );
+  }
   return (
     <>
       <Text variant="display" center>
         {price}
       </Text>
       {buy.error && <Callout tone="danger" message={messageOf(buy.error)} />}
-      <Button title={t('buy.action')} busy={buy.isPending} onPress={() => buy.mutate()} />
+      <Button title={t('buy.action')} busy={buy.busy} onPress={buy.start} />
+      <RestoreButton disabled={buy.busy} />
     </>
   );
 };
@@ -52,7 +62,6 @@ const BuyCard = ({ course }) => {
         ) : (
           <Callout tone="warning" icon="cloud-off-outline" message={t('buy.offline')} />
         )}
-        <RestoreButton />
       </Card>
       {query.data?.sandbox && <TestStore />}
     </>

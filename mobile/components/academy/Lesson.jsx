@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,10 @@ import { Hero, QueryView, Screen } from '../common';
 import { Button, Card, Row, Text } from '../ui';
 import LessonText from './LessonText';
 import Missing from './Missing';
+
+// A lesson opened from a quiz's result goes back to that screen for a new sitting, so that the old
+// result is not left underneath.
+const startQuiz = (courseId) => router.dismissTo(`/quiz/${courseId}?sitting=${randomUUID()}`);
 
 const Lesson = ({ id }) => {
   const { t } = useTranslation('academy');
@@ -39,7 +44,7 @@ const Lesson = ({ id }) => {
             </Card>
             <Button
               title={t(next ? 'lesson.next' : 'quiz.start')}
-              onPress={() => router.replace(next ? `/lessons/${next.id}` : `/quiz/${course.id}`)}
+              onPress={() => (next ? router.replace(`/lessons/${next.id}`) : startQuiz(course.id))}
             />
             <Text variant="caption" color="secondary">
               {t('disclaimer')}

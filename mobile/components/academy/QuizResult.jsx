@@ -1,6 +1,7 @@
 import { PASS_SCORE } from '@packaging-tracker/rules/academy/quiz';
 import { levelFor } from '@packaging-tracker/rules/academy/xp';
 import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,6 +17,18 @@ const styles = StyleSheet.create({
   chips: { justifyContent: 'center' },
   button: { flexGrow: 1 },
 });
+
+const DOUBLE_TAP_MS = 600;
+
+/** The buttons appear where Submit was, so they wait out the second tap of a double tap. */
+function useSettled() {
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return settled;
+}
 
 const Mistakes = ({ course, review }) => {
   const { t } = useTranslation('academy');
@@ -43,18 +56,21 @@ const Mistakes = ({ course, review }) => {
 const QuizResult = ({ course, quiz: { result, restart } }) => {
   const { t } = useTranslation('academy');
   const format = useFormat();
+  const settled = useSettled();
   const { passed, score, xp, xpGained, level, certificate } = result;
   const footer = (
     <Row wrap>
       <Button
         variant={passed ? 'secondary' : 'primary'}
         title={t('result.retake')}
+        disabled={!settled}
         style={styles.button}
         onPress={restart}
       />
       <Button
         variant={passed ? 'primary' : 'secondary'}
         title={t('result.done')}
+        disabled={!settled}
         style={styles.button}
         onPress={goBack}
       />

@@ -4,7 +4,7 @@ import { useOnline } from '../../hooks/useOnline';
 import { useOffer, useRestore } from '../../hooks/usePurchases';
 import { Button } from '../ui';
 
-const RestoreButton = () => {
+const RestoreButton = ({ disabled, ...props }) => {
   const { t } = useTranslation('academy');
   const online = useOnline();
   const offer = useOffer().data;
@@ -15,9 +15,10 @@ const RestoreButton = () => {
       variant="quiet"
       icon="restore"
       title={t('restore.action')}
-      disabled={!online}
+      disabled={disabled || !online}
       busy={restore.isPending}
       onPress={() => restore.mutate()}
+      {...props}
     />
   );
 };

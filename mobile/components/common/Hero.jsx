@@ -10,6 +10,8 @@ import { Column, IconButton, Row, Text } from '../ui';
 import Gradient from './Gradient';
 
 const LONG_TITLE = 40;
+// Beside the back button on a small phone, such a word would be broken in the larger type.
+const LONG_WORD = /\S{16}/;
 
 const useStyles = makeStyles(({ colors, radius, shadow, size, space }) => ({
   rounded: {
@@ -46,7 +48,7 @@ const Hero = ({ form = 'rounded', title, subtitle, back, right, alignStart, chil
   const pane = useContext(DetailPane);
   const handleBack = back && !pane?.beside ? (pane?.onClose ?? goBack) : null;
   const large = useLargeText();
-  const pinnedVariant = title?.length > LONG_TITLE ? 'label' : 'heading';
+  const pinnedVariant = title?.length > LONG_TITLE || LONG_WORD.test(title) ? 'label' : 'heading';
   return (
     <Gradient style={[styles[form], { paddingTop: top }]}>
       <Column style={styles.content}>

@@ -3,8 +3,6 @@ import { academy } from '../api/academy';
 import { ApiError } from '../api/errors';
 import { billingFor } from '../device/billing';
 
-const failure = (key) => new ApiError({ message: i18n.t(`academy:buy.${key}`) });
-
 /** What is on sale here, as `{ sandbox, available, prices }`, with prices by product id. */
 export async function loadOffer(productIds) {
   const sandbox = await academy.isSandbox();
@@ -17,25 +15,26 @@ export async function loadOffer(productIds) {
   };
 }
 
-/** True once the course is unlocked, and false if the buyer cancelled. */
-export async function buyCourse(offer, productId) {
+/** True once the course is unlocked, and false if the buyer cancelled. `onPaid` comes in between. */
+export async function buyCourse(offer, productId, onPaid) {
   const purchase = await billingFor(offer)
     .purchase(productId)
-    .catch(() => Promise.reject(failure('failed')));
+    .catch(() => Promise.reject(new ApiError({ message: i18n.t('academy:buy.failed') })));
   if (!purchase) return false;
-  await academy
-    .verifyPurchase(purchase)
-    .catch((error) => Promise.reject(error.refused ? error : failure('paidButLocked')));
+  onPaid();
+  await academy.verifyPurchase(purchase);
   return true;
 }
 
-/** Gives the number of courses restored. One refused receipt does not hold back the others. */
+/**
+ * Has the store's purchases verified, and gives the number of paid courses that the account then
+ * owns. One refused receipt does not hold back the others.
+ */
 export async function restoreCourses(offer) {
   const purchases = await billingFor(offer).restore();
   const results = await Promise.allSettled(purchases.map(academy.verifyPurchase));
   const errors = results.flatMap(({ reason }) => reason ?? []);
-  const courseIds = new Set(results.flatMap(({ value }) => value?.courseId ?? []));
-  const error = errors.find(({ refused }) => !refused || courseIds.size === 0);
+  const error = errors.find(({ refused }) => !refused || errors.length === results.length);
   if (error) throw error;
-  return courseIds.size;
+  return (await academy.courses()).filter(({ owned, free }) => owned && !free).length;
 }

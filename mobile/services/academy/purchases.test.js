@@ -1,20 +1,33 @@
 import { academy } from '../api/academy';
 import { ApiError } from '../api/errors';
 import { useLocalBillingStore } from '../device/localBilling';
-import { storage } from '../device/storage';
 import { buyCourse, loadOffer, restoreCourses } from './purchases';
 
 jest.mock('../api/academy');
 
 const SANDBOX = { sandbox: true };
-const accept = async ({ productId }) => ({ courseId: productId });
 const refuse = () => Promise.reject(new ApiError({ status: 400, message: 'Not yours.' }));
 const dropOut = () => Promise.reject(new ApiError());
 
-beforeEach(async () => {
-  await storage.removeWhere(() => true);
+let owned;
+const onPaid = jest.fn();
+const buy = (productId) => buyCourse(SANDBOX, productId, onPaid);
+
+beforeEach(() => {
+  const bought = [];
+  owned = new Set();
+  jest.resetAllMocks();
   useLocalBillingStore.setState({ outcome: 'succeed' });
-  academy.verifyPurchase.mockReset().mockImplementation(accept);
+  academy.buyInTestStore.mockImplementation(async (productId) => {
+    bought.push({ productId, receipt: `sandbox:${productId}` });
+    return bought.at(-1);
+  });
+  academy.testStorePurchases.mockResolvedValue(bought);
+  academy.verifyPurchase.mockImplementation(async ({ productId }) => owned.add(productId));
+  academy.courses.mockImplementation(async () => [
+    { owned: true, free: true },
+    ...[...owned].map(() => ({ owned: true, free: false })),
+  ]);
 });
 
 it('has prices in the sandbox, and none without a store', async () => {
@@ -25,16 +38,23 @@ it('has prices in the sandbox, and none without a store', async () => {
 
 it('sends no receipt for a purchase that is cancelled or fails', async () => {
   useLocalBillingStore.setState({ outcome: 'cancel' });
-  expect(await buyCourse(SANDBOX, 'epr')).toBe(false);
+  expect(await buy('epr')).toBe(false);
   useLocalBillingStore.setState({ outcome: 'fail' });
-  await expect(buyCourse(SANDBOX, 'epr')).rejects.toThrow('couldn’t complete the purchase');
+  await expect(buy('epr')).rejects.toThrow('couldn’t complete the purchase');
   expect(await restoreCourses(SANDBOX)).toBe(0);
   expect(academy.verifyPurchase).not.toHaveBeenCalled();
+  expect(onPaid).not.toHaveBeenCalled();
+});
+
+it('counts the courses that the account bought in another store', async () => {
+  owned.add('epr');
+  expect(await restoreCourses(SANDBOX)).toBe(1);
 });
 
 it('restores a purchase that the server never heard of, with the same receipt', async () => {
   academy.verifyPurchase.mockImplementationOnce(dropOut);
-  await expect(buyCourse(SANDBOX, 'epr')).rejects.toThrow('Restore purchases');
+  await expect(buy('epr')).rejects.toThrow('can’t be reached');
+  expect(onPaid).toHaveBeenCalledTimes(1);
   expect(await restoreCourses(SANDBOX)).toBe(1);
   const [first, second] = academy.verifyPurchase.mock.calls.map(([{ receipt }]) => receipt);
   expect(first).toMatch(/^sandbox:/);
@@ -42,8 +62,9 @@ it('restores a purchase that the server never heard of, with the same receipt', 
 });
 
 it('restores what it can past a refusal, but never hides a lost connection', async () => {
-  await buyCourse(SANDBOX, 'epr');
-  await buyCourse(SANDBOX, 'labelling');
+  await buy('epr');
+  await buy('labelling');
+  owned.clear();
   academy.verifyPurchase.mockImplementationOnce(refuse);
   expect(await restoreCourses(SANDBOX)).toBe(1);
   academy.verifyPurchase.mockImplementationOnce(dropOut);
