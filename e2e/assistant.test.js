@@ -1,9 +1,18 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { importLawContent, madeUpLaw } from '../server/testing/law.js';
 import { button, describeInBrowser, screenshots, see } from './support/index.js';
 import { SMALL_PORTFOLIO } from './support/records.js';
 
 const field = (page) => page.getByLabel('Your question');
+
+async function citedInView(page) {
+  await page.waitForFunction(() => {
+    const box = document.querySelector('[data-testid=cited]')?.getBoundingClientRect();
+    return box?.height > 0 && box.top > 0 && box.bottom < window.innerHeight;
+  });
+  return page.getByTestId('cited').textContent();
+}
 
 describeInBrowser('the assistant', ({ server, open }) => {
   it('keeps the chat across a citation and a relaunch, until it is cleared', async () => {
@@ -89,5 +98,31 @@ describeInBrowser('the assistant', ({ server, open }) => {
       .first()
       .click();
     await see(page, 'Our summary, not the official text');
+  });
+
+  it('heads an answer with its topic, and opens its citation at that passage', async () => {
+    const user = await server.workspace();
+    await user.post('/assistant', { question: 'Is the Green Dot still allowed?' });
+    const page = await open(user, { path: 'assistant' });
+    await page.getByRole('heading', { name: 'The EPR symbol' }).waitFor();
+    await screenshots(page, 'assistant-heading', ['phone']);
+    await page.getByRole('link', { name: /Article 12/ }).click();
+    assert.match(await citedInView(page), /^The EPR symbol/);
+    await screenshots(page, 'article-passage', ['phone']);
+  });
+
+  it('opens a quotation at its line of the official text, which shows tables as tables', async () => {
+    const quoted = 'The observatory shall publish its almanac at every solstice.';
+    const table =
+      '<table class="oj-table"><tr><td/><td>Format</td></tr><tr><td>1.</td><td>Nets</td></tr></table>';
+    const body = `${'<p>An earlier paragraph.</p>'.repeat(40)}<p>${quoted}</p>${table}`;
+    await importLawContent(server, madeUpLaw({ bodies: { art_31: body } }));
+    const user = await server.workspace();
+    await user.post('/assistant', { question: 'Is there an observatory almanac at solstice?' });
+    const page = await open(user, { path: 'assistant' });
+    await page.getByRole('link', { name: /Article 31/ }).click();
+    assert.equal(await citedInView(page), quoted);
+    await page.getByRole('columnheader', { name: 'Format' }).waitFor();
+    assert.deepEqual(await page.getByRole('cell').allTextContents(), ['', '1.', 'Nets']);
   });
 });

@@ -35,5 +35,9 @@ describeInBrowser('acceptance 9: assistant citation', ({ server, open }) => {
 
     await page.getByRole('tab', { name: 'Summary' }).click();
     await see(page, 'Our summary, not the official text');
+
+    await page.goto('./articles/Annex V');
+    await page.getByRole('columnheader', { name: 'Packaging format' }).scrollIntoViewIfNeeded();
+    await screenshots(page, 'article-table');
   });
 });

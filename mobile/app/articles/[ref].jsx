@@ -2,6 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 
 import Article from '../../components/articles/Article';
 
-const ArticleRoute = () => <Article citation={useLocalSearchParams().ref} />;
+const ArticleRoute = () => {
+  const { ref, passage, line } = useLocalSearchParams();
+  return <Article citation={ref} citedPassage={Number(passage)} citedLine={Number(line)} />;
+};
 
 export default ArticleRoute;

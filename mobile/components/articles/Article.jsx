@@ -8,19 +8,25 @@ import { Hero, QueryView, Screen } from '../common';
 import { Button, Segments } from '../ui';
 import { articleName } from './articleName';
 import OfficialText from './OfficialText';
-import Summary from './Summary';
+import Summary, { Passage } from './Summary';
+import { useScrollToCited } from './useScrollToCited';
 
 const VERSIONS = ['official', 'summary'];
 
-const Article = ({ citation }) => {
+/** `citedPassage` is a place in the summary, and `citedLine` one in the official text. */
+const Article = ({ citation, citedPassage, citedLine }) => {
   const { t } = useTranslation('articles');
   const ref = refOf(citation);
   const query = useArticle(citation);
   const [version, setVersion] = useState('official');
+  const { scrollRef, cited } = useScrollToCited();
   const options = VERSIONS.map((value) => ({ value, label: t(value) }));
 
   return (
-    <Screen header={<Hero back title={ref && articleName(t, ref)} subtitle={t('regulation')} />}>
+    <Screen
+      scrollRef={scrollRef}
+      header={<Hero back title={ref && articleName(t, ref)} subtitle={t('regulation')} />}
+    >
       <QueryView query={query}>
         {(article) => (
           <>
@@ -28,9 +34,18 @@ const Article = ({ citation }) => {
               <Segments options={options} value={version} onChange={setVersion} />
             )}
             {article.official && version === 'official' ? (
-              <OfficialText article={article} />
+              <>
+                {article.summary?.passages[citedPassage] && (
+                  <Passage
+                    selected
+                    passage={article.summary.passages[citedPassage]}
+                    subtitle={t('summaryTitle')}
+                  />
+                )}
+                <OfficialText article={article} citedLine={citedLine} cited={cited} />
+              </>
             ) : (
-              <Summary summary={article.summary} />
+              <Summary summary={article.summary} citedPassage={citedPassage} cited={cited} />
             )}
             <Button
               role="link"

@@ -1,26 +1,36 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { space } from '../../styles';
+import { makeStyles, space } from '../../styles';
 import { Callout, Card, Text } from '../ui';
+import { blocksOf } from './blocks';
+import Table from './Table';
 
-/** The server marks each level of a lettered point with a tab. */
-const Paragraph = ({ line }) => (
-  <Text variant="lead" selectable style={{ marginLeft: line.search(/[^\t]|$/) * space.md }}>
-    {line.trim()}
-  </Text>
-);
+const useStyles = makeStyles(({ colors, radius }) => ({
+  cited: { padding: space.sm, borderRadius: radius.sm, backgroundColor: colors.selected },
+}));
 
-const OfficialText = ({ article }) => {
+/** `cited` are the props that bring the paragraph on `citedLine` into view. */
+const OfficialText = ({ article, citedLine, cited }) => {
   const { t, i18n } = useTranslation('articles');
+  const styles = useStyles();
   return (
     <>
       {article.language !== i18n.language && <Callout message={t('otherLanguage')} />}
       {article.ref.startsWith('Recital') && <Callout message={t('recitalNote')} />}
       <Text color="secondary">{t('credit')}</Text>
       <Card title={article.title}>
-        {article.text.split('\n').map((line, index) => (
-          <Paragraph key={index} line={line} />
-        ))}
+        {blocksOf(article.text).map(({ line, text, depth, rows }) =>
+          rows ? (
+            <Table key={line} rows={rows} label={t('table')} />
+          ) : (
+            <View key={line} {...(line === citedLine && { ...cited, style: styles.cited })}>
+              <Text variant="lead" selectable style={{ marginLeft: depth * space.md }}>
+                {text}
+              </Text>
+            </View>
+          ),
+        )}
       </Card>
     </>
   );

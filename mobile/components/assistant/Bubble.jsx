@@ -20,8 +20,9 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   citations: { marginBottom: -space.sm },
 }));
 
-const Citation = ({ citation: { type, ref, title } }) => {
+const Citation = ({ citation: { type, ref, title, position }, source }) => {
   const { t } = useTranslation('assistant');
+  const at = position >= 0 && { [source === 'official' ? 'line' : 'passage']: position };
   return type === 'lesson' ? (
     <LinkChip
       icon="school-outline"
@@ -30,7 +31,11 @@ const Citation = ({ citation: { type, ref, title } }) => {
       onPress={() => router.push(`/lessons/${ref}`)}
     />
   ) : (
-    <ArticleChip article={ref} label={[articleName(t, ref), title].filter(Boolean).join(' · ')} />
+    <ArticleChip
+      article={ref}
+      at={at}
+      label={[articleName(t, ref), title].filter(Boolean).join(' · ')}
+    />
   );
 };
 
@@ -45,11 +50,16 @@ export const QuestionBubble = ({ text, onLayout }) => {
   );
 };
 
-export const AnswerBubble = ({ text, citations, source }) => {
+export const AnswerBubble = ({ heading, text, citations, source }) => {
   const { t } = useTranslation('assistant');
   const styles = useStyles();
   return (
     <View testID="answer" style={[styles.bubble, styles.answer]}>
+      {heading ? (
+        <Text role="heading" variant="label">
+          {heading}
+        </Text>
+      ) : null}
       <Text variant="lead" selectable>
         {text}
       </Text>
@@ -59,7 +69,7 @@ export const AnswerBubble = ({ text, citations, source }) => {
       {citations.length > 0 && (
         <View style={styles.citations}>
           {citations.map((citation) => (
-            <Citation key={citation.ref} citation={citation} />
+            <Citation key={citation.ref} citation={citation} source={source} />
           ))}
         </View>
       )}
