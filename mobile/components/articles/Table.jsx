@@ -4,7 +4,7 @@ import { makeStyles } from '../../styles';
 import { Text } from '../ui';
 
 const NARROWEST = 56;
-const WIDEST = 280;
+const MOST_LETTERS = 30;
 const POINTS_PER_LETTER = 9;
 
 const useStyles = makeStyles(({ colors, space }) => ({
@@ -23,8 +23,8 @@ const useStyles = makeStyles(({ colors, space }) => ({
 function widthOf(cells) {
   const words = cells.flatMap((cell) => cell.split(' '));
   const longestWord = Math.max(...words.map(({ length }) => length));
-  const longestCell = Math.max(...cells.map(({ length }) => length));
-  const letters = Math.max(longestWord + 2, Math.min(longestCell / 3, WIDEST / POINTS_PER_LETTER));
+  const usualLength = cells.join('').length / cells.length;
+  const letters = Math.max(longestWord + 2, Math.min(Math.sqrt(2 * usualLength), MOST_LETTERS));
   return Math.max(NARROWEST, Math.round(letters * POINTS_PER_LETTER));
 }
 
