@@ -1,4 +1,5 @@
 import { changePortfolio } from '../core/change.js';
+import { NOBODY } from '../core/erase-name.js';
 import { allWorkspaces, workspacesOf } from '../core/workspaces.js';
 import { knownMigrations } from '../platform/db/migrate.js';
 import { tablesWithColumn } from '../platform/db/schema.js';
@@ -19,7 +20,7 @@ async function eraseAccount(context, { id, email }) {
   const personalTables = await tablesWithColumn(await knownMigrations(), 'userId');
   const nobody = {
     email: `${id}@deleted.invalid`,
-    displayName: '—',
+    displayName: NOBODY,
     passwordHash: await hashPassword(newSecret()),
     deletedAt: context.clock.instant(),
   };

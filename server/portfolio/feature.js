@@ -1,5 +1,6 @@
 import { allWorkspaces } from '../core/workspaces.js';
 import { upToDate } from '../core/change.js';
+import { eraseNameFromRecord } from '../core/erase-name.js';
 import routes from './routes.js';
 
 async function catchUpWorkspaces(context) {
@@ -8,5 +9,6 @@ async function catchUpWorkspaces(context) {
 
 export default {
   routes,
+  accountErased: eraseNameFromRecord,
   jobs: [{ name: 'catch-up', everyMs: 30_000, run: catchUpWorkspaces }],
 };

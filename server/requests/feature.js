@@ -1,4 +1,5 @@
 import { findAnswerFile } from './answer-files.js';
+import { eraseNameFromRequests } from './erase-name.js';
 import { followMergedParts, reopenForFoodContact } from './follow-parts.js';
 import { requestsBySku } from './present.js';
 import routes from './routes.js';
@@ -9,6 +10,7 @@ export default {
   routes,
   jobs: [{ name: 'request-reminders', everyMs: 60_000, run: sendReminders }],
   catchUp: expireRequests,
+  accountErased: eraseNameFromRequests,
   mailFailed: reportUndelivered,
   skusSaved: reopenForFoodContact,
   partsMerged: followMergedParts,

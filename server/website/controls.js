@@ -30,12 +30,18 @@ export function controlsFor(visit, fragment) {
     { label = t(`fields.${name}`), hint, options, hideLabel, ...attributes } = {},
   ) {
     const isKept = isRetry && !['password', 'file'].includes(attributes.type);
-    const { value, multiline, ...rest } = attributes;
+    const { value, multiline, error, ...rest } = attributes;
     const id = `${name}-${(fieldCount += 1)}`;
     return piece('field', {
-      ...{ id, label, hint, options, hideLabel, multiline },
+      ...{ id, label, hint, options, hideLabel, multiline, error },
       value: isKept ? typed.raw(name) : String(value ?? ''),
-      attributes: { id, name, 'aria-describedby': hint && `${id}-hint`, ...rest },
+      attributes: {
+        id,
+        name,
+        'aria-describedby': (hint || error) && `${id}-hint`,
+        'aria-invalid': error && 'true',
+        ...rest,
+      },
     });
   }
 

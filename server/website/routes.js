@@ -11,6 +11,7 @@ import files from './pages/files.js';
 import imports from './pages/import.js';
 import joining from './pages/joining.js';
 import links from './pages/links.js';
+import mailedAnswer from './pages/mailed-answer.js';
 import overview from './pages/overview.js';
 import people from './pages/people.js';
 import review from './pages/review.js';
@@ -26,6 +27,7 @@ const PAGES = [
   account,
   overview,
   review,
+  mailedAnswer,
   skus,
   files,
   imports,

@@ -20,7 +20,7 @@ async function actAndRemember({ db, log }, hash, act) {
     return (outcome = await act());
   } finally {
     // A form that was refused may be sent again. This note's failure must not hide what happened.
-    const query = outcome
+    const query = outcome?.location
       ? db.updateTable('sentForms').set({ location: outcome.location })
       : db.deleteFrom('sentForms');
     await query

@@ -15,7 +15,8 @@ const FORM_BYTES = 2 ** 20;
  * - `form(path, act, { action, page })`: `act(visit)` gives `{ to, done, subject, show }`. The browser
  *   goes `to` a page that says the sentence named by `done`; with a `subject`, that also enters the
  *   workspace's activity. `show` is a page to send instead, for a secret that is given only once.
- *   If `act` is refused, `page` is shown again with the reason and what was typed.
+ *   If `act` is refused, `page` is shown again with the reason and what was typed. An `act` that
+ *   words its own problems gives `{ again }`, the page that shows them.
  * - `file(path, send, { action })`: `send(visit)` replies itself.
  */
 function area(app, context, prefix, optionsFor) {
@@ -26,7 +27,8 @@ function area(app, context, prefix, optionsFor) {
     });
 
   async function perform(visit, act) {
-    const { to, done, subject, show } = await act(visit);
+    const { to, done, subject, show, again } = await act(visit);
+    if (again) return { show: again };
     if (subject !== undefined) {
       const entry = { workspaceId: visit.workspaceId, by: visit.user, kind: done, subject };
       await noteActivity(context, entry);
@@ -41,6 +43,7 @@ function area(app, context, prefix, optionsFor) {
       // Without a session, a form's link or limit already lets it act only once.
       const hasSession = request.routeOptions.config.access === 'cookie';
       const { location, show } = await (hasSession ? actOnce(context, request, work) : work());
+      if (!location) reply.code(400);
       return show ? render(visit, show) : reply.redirect(location, 303);
     } catch (error) {
       const again = page && isExpected(error) && (await page(visit));

@@ -1,4 +1,3 @@
-import { SUBSTANCE_FIELDS } from '@packaging-tracker/rules/evidence/coverage';
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { groupBy } from '../../platform/db/helpers.js';
 import { badInput, forbidden, Refusal } from '../../platform/errors.js';
@@ -72,8 +71,7 @@ export default function declare({ workspace: site }, context) {
       statements: statementsOf(visit, parts),
       pending: withStatus('pending'),
       rejectable: withStatus('pending', 'accepted'),
-      coverable:
-        request.answer.coverable ?? request.fields.filter((one) => SUBSTANCE_FIELDS.includes(one)),
+      coverable: [...new Set(withStatus('pending').flatMap(({ answer }) => answer.coverable))],
       reasonLength: REQUEST_LIMITS.messageLength,
     };
   }

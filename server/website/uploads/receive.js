@@ -2,7 +2,7 @@ import { oneLine } from '../../mail/letter.js';
 import { badInput, Refusal, tooLarge } from '../../platform/errors.js';
 
 const LONGEST_NAME = 255;
-const FIELD_LIMITS = { fields: 200, fieldSize: 16 * 1024 };
+const FIELD_LIMITS = { fields: 1000, fieldSize: 16 * 1024 };
 
 /** The browser's name for a file, as text that is told apart from the others. */
 function nameFor({ filename }, files) {
