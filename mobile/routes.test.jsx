@@ -48,6 +48,7 @@ const ADDRESSES = {
     `/sku/${sku.id}`,
     `/sku/${sku.id}?tab=history`,
   ],
+  '/item-steps': ({ item }) => [`/item-steps?item=${encodeURIComponent(item.id)}`],
   '/step-skus': ({ step }) => [`/step-skus?step=${encodeURIComponent(step.id)}`],
   '/viewer': ({ sku }) =>
     ['doc', 'dpp']
@@ -118,6 +119,7 @@ async function findRecords() {
     // One in each state.
     requests: [...new Map(requests.map((request) => [request.state, request])).values()],
     courses: await api.getAll('/courses'),
+    item: (await api.get('/action-plan?grouped=true')).items[0],
     step: (await api.get('/action-plan')).items[0],
   };
 }

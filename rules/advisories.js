@@ -37,6 +37,11 @@ export const ADVISORIES = [
   },
 ];
 
+const [ALARM, ...OTHERS] = ADVISORIES.map(({ id }) => id);
+
+/** By weight: the alarm, then what can be done now, which counts answers and suppliers. */
+export const ADVISORY_IDS = [ALARM, 'answers-to-review', 'suppliers-to-ask', ...OTHERS];
+
 /** The test that one advisory applies to a SKU, for filtering a list. */
 export const advisoryTest = (id, today) =>
   ADVISORIES.find((advisory) => advisory.id === id)?.on(today);

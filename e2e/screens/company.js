@@ -73,6 +73,7 @@ export async function addCompany(server) {
   await removeMember(server.context, outsider);
 
   const [step] = (await user.get('/action-plan')).body.items;
+  const [item] = (await user.get('/action-plan?grouped=true')).body.items;
   const course = (await user.get('/courses/fundamentals')).body;
   return {
     admin: user,
@@ -83,6 +84,7 @@ export async function addCompany(server) {
     sent,
     reminder,
     step,
+    item,
     course,
   };
 }

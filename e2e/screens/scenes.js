@@ -75,7 +75,7 @@ const FORMS = [
  * Every screen, sheet and dialog, as `[name, path, ...steps]`. A step takes the page and a
  * translator. A scene without a path goes on from the one before it.
  */
-export function scenesFor({ sku, answered, sent, reminder, step, course }) {
+export function scenesFor({ sku, answered, sent, reminder, step, item, course }) {
   const document = (kind) =>
     viewerPath(
       sku,
@@ -87,6 +87,8 @@ export function scenesFor({ sku, answered, sent, reminder, step, course }) {
     ['why', 'why'],
     ['action-plan', 'action-plan'],
     ['step-skus', `step-skus?${new URLSearchParams({ step: step.id, title: step.title })}`],
+    ['item-steps', `item-steps?${new URLSearchParams({ item: item.id, title: item.title })}`],
+    ['level', 'level'],
     ['deadlines', 'deadlines'],
     ['notifications', 'notifications'],
     ['reports', 'reports'],

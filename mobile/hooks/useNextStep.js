@@ -8,7 +8,12 @@ import { useWorkspacePages, useWorkspaceQuery } from './useServerData';
 export const useNextStep = (options) => useWorkspaceQuery(keys.nextStep, steps.next, options);
 
 export const useActionPlan = (ruleId) =>
-  useWorkspacePages(keys.actionPlan(ruleId), (cursor) => steps.plan(ruleId, cursor));
+  useWorkspacePages(keys.actionPlan('items', ruleId), (cursor) => steps.plan(ruleId, cursor));
+
+export const useItemSteps = (itemId) =>
+  useWorkspacePages(keys.actionPlan('steps', itemId), (cursor) => steps.ofItem(itemId, cursor));
+
+export const useLevelHistory = () => useWorkspaceQuery(keys.levelHistory, steps.levelHistory);
 
 export const useStepSkus = (stepId) =>
   useWorkspacePages(keys.stepSkus(stepId), (cursor) => steps.skus(stepId, cursor));

@@ -31,6 +31,7 @@ export const keys = {
   owedBySupplier: family('requests', 'owed'),
   suppliers: ['suppliers'],
   nextStep: ['next-step'],
+  levelHistory: ['next-step', 'level-history'],
   actionPlan: family('action-plan'),
   stepSkus: family('step-skus'),
   deadlines: ['deadlines'],

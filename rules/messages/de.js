@@ -148,7 +148,7 @@ export default {
     },
   },
   levelHistory: {
-    title: 'Der Stand im Zeitverlauf',
+    title: 'Das Niveau im Zeitverlauf',
     summary:
       'Von {{from}} am {{fromDate}} auf {{to}} am {{toDate}}. Tiefstwert: {{lowest}}. Höchstwert: {{highest}}.',
   },

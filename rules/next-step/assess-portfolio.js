@@ -1,20 +1,21 @@
 import { skuOn } from '../evidence/standing.js';
 import { partFindings, partRank, skuFinding, countersOn } from './assess-sku.js';
+import { countBySupplier, owedParts } from './owed-parts.js';
 import { byRank } from './priority.js';
 import { DEADLINE_RULE, PART_RULE, SKU_RULES } from './ruleset.js';
 import { deadlineStep, partStep, SKUS_NAMED, skuStep } from './steps.js';
 
 const bySubject = (a, b) => (a.subject < b.subject ? -1 : 1);
 
-function skuSteps(rule, { skus, today }) {
+function skuSteps(rule, { skus, progressOf, today }) {
   return skus
     .filter((sku) => rule.hits(sku, today))
     .map((sku) => ({ ...skuFinding(rule, sku, today), sku }))
     .sort(byRank)
-    .map((finding) => skuStep(finding, finding.sku));
+    .map((finding) => skuStep(finding, finding.sku, progressOf));
 }
 
-function partSteps({ skus, partProgress = {}, today }) {
+function partSteps({ skus, progressOf, today }) {
   const findingsByPart = new Map();
   for (const sku of skus) {
     for (const { subject, rank, newlyCompliant } of partFindings(sku, today)) {
@@ -29,7 +30,7 @@ function partSteps({ skus, partProgress = {}, today }) {
       firstRank: findings[0].rank,
       skuCount: findings.length,
       newlyCompliant: findings.reduce((sum, finding) => sum + finding.newlyCompliant, 0),
-      progress: partProgress[subject] ?? null,
+      progress: progressOf(subject) ?? null,
       skus: findings.slice(0, SKUS_NAMED).map((finding) => finding.sku),
     };
     return { ...part, rank: partRank(part) };
@@ -42,7 +43,7 @@ const deadlineSteps = ({ deadlines = [], today }) =>
   DEADLINE_RULE.due(deadlines, today).map(deadlineStep);
 
 /** The same as the first of `skuSteps`, without ranking the others. */
-function firstSkuStep(rule, { skus, today }) {
+function firstSkuStep(rule, { skus, progressOf, today }) {
   let first = null;
   let lowest = Infinity;
   for (const sku of skus) {
@@ -53,28 +54,38 @@ function firstSkuStep(rule, { skus, today }) {
       lowest = priority;
     }
   }
-  return skuStep(skuFinding(rule, first, today), first);
+  return skuStep(skuFinding(rule, first, today), first, progressOf);
 }
 
-/** SKUs that were read on an earlier day may have evidence that has lapsed since. */
-const upToDate = (portfolio) => ({
-  ...portfolio,
-  skus: portfolio.skus.map((sku) => skuOn(sku, portfolio.today)),
-});
+/** What the rules work from. SKUs that were read on an earlier day may have lapsed evidence. */
+export function prepare(asRead) {
+  const skus = asRead.skus.map((sku) => skuOn(sku, asRead.today));
+  const owed = owedParts({ ...asRead, skus });
+  return { ...asRead, skus, owed, progressOf: (partKey) => owed.get(partKey)?.progress };
+}
+
+/** An answer that covers several parts counts once, if their progress names its `answerId`. */
+function supplierWork({ owed, partProgress = {} }) {
+  const inReview = Object.values(partProgress).filter((progress) => progress?.stage === 'review');
+  const suppliers = [...countBySupplier(owed).values()];
+  return {
+    'answers-to-review': new Set(inReview.map((one) => one.answerId ?? one.requestId)).size,
+    'suppliers-to-ask': suppliers.filter(({ unaskedCount }) => unaskedCount > 0).length,
+  };
+}
+
+export const stepsOf = (portfolio) => [
+  ...SKU_RULES.flatMap((rule) => skuSteps(rule, portfolio)),
+  ...partSteps(portfolio),
+  ...deadlineSteps(portfolio),
+];
 
 /** Every step, in order. Takes `{ skus, partProgress, deadlines, today }`. */
-export function actionPlan(asRead) {
-  const portfolio = upToDate(asRead);
-  return [
-    ...SKU_RULES.flatMap((rule) => skuSteps(rule, portfolio)),
-    ...partSteps(portfolio),
-    ...deadlineSteps(portfolio),
-  ];
-}
+export const actionPlan = (asRead) => stepsOf(prepare(asRead));
 
 /** The portfolio's counts and its first step (null when no rule hits), as `{ counts, step }`. */
 export function assessPortfolio(asRead) {
-  const portfolio = upToDate(asRead);
+  const portfolio = prepare(asRead);
   const counters = countersOn(portfolio.today);
   const totals = counters.map(() => 0);
   for (const sku of portfolio.skus) {
@@ -84,7 +95,7 @@ export function assessPortfolio(asRead) {
   }
   const deadlines = deadlineSteps(portfolio);
   const counts = Object.fromEntries(counters.map(({ id }, index) => [id, totals[index]]));
-  counts[DEADLINE_RULE.id] = deadlines.length;
+  Object.assign(counts, { [DEADLINE_RULE.id]: deadlines.length }, supplierWork(portfolio));
 
   const skuRule = SKU_RULES.find((rule) => counts[rule.id] > 0);
   if (skuRule) return { counts, step: firstSkuStep(skuRule, portfolio) };

@@ -1,16 +1,23 @@
 import { ADVISORIES } from '../advisories.js';
 import { docStateOn } from '../doc-state.js';
 import { hasGaps } from '../evidence/coverage.js';
+import { isAboutParts, partItemId } from './item-ids.js';
 import { rankOf } from './priority.js';
 import { PART_RULE, SKU_RULES } from './ruleset.js';
+import { stepId } from './steps.js';
 
 const isCompliant = (sku, today) => docStateOn(sku, today) === 'issued' && !hasGaps(sku, today);
+
+const hasUnconfirmed = ({ documents, components }) =>
+  documents.some(({ unconfirmed }) => unconfirmed) ||
+  components.some(({ results }) => results?.some(({ standing }) => standing === 'unconfirmed'));
 
 /** Everything that is counted over a portfolio, as `{ id, test(sku) }`. */
 export const countersOn = (today) => [
   { id: 'skus', test: () => true },
   { id: 'compliant', test: (sku) => isCompliant(sku, today) },
   { id: 'with-gaps', test: (sku) => hasGaps(sku, today) },
+  { id: 'evidence-unconfirmed', test: hasUnconfirmed },
   ...SKU_RULES.map((rule) => ({ id: rule.id, test: (sku) => rule.hits(sku, today) })),
   { id: PART_RULE.id, test: (sku) => sku.components.some(PART_RULE.isGap) },
   ...ADVISORIES.map((advisory) => ({ id: advisory.id, test: advisory.on(today) })),
@@ -42,14 +49,37 @@ export function partFindings(sku, today) {
   }));
 }
 
+/** A step is an item of its own, unless its rule names one that it shares. */
+export const skuItemId = (rule, sku, today) =>
+  rule.item?.(sku, today) ?? stepId({ ruleId: rule.id, subject: sku.id });
+
 /**
- * What the rules find on one SKU, in rule order. `newlyCompliant` is 1 where mending that finding alone
- * would make the SKU count towards the compliance level.
+ * What the rules find on one SKU, in rule order. `newlyCompliant` is 1 where mending that finding
+ * alone would make the SKU count towards the compliance level. `itemSkus` and `itemCompliant` add up
+ * to the SKU count and the effect of the finding's `item`, so only a SKU's first in an item has them.
  */
-export const findingsOf = (sku, today) => [
-  ...SKU_RULES.filter((rule) => rule.hits(sku, today)).map((rule) => skuFinding(rule, sku, today)),
-  ...partFindings(sku, today),
-];
+export function findingsOf(sku, today) {
+  const gaps = partFindings(sku, today);
+  for (const gap of gaps)
+    gap.item = partItemId(sku.components.find(({ partKey }) => partKey === gap.subject));
+  const closesEveryGap = (item) =>
+    docStateOn(sku, today) === 'issued' &&
+    gaps.length > 0 &&
+    gaps.every((gap) => gap.item === item);
+
+  const findings = SKU_RULES.filter((rule) => rule.hits(sku, today))
+    .map((rule) => ({ ...skuFinding(rule, sku, today), item: skuItemId(rule, sku, today) }))
+    .concat(gaps);
+  const counted = new Set();
+  for (const finding of findings) {
+    const { item, newlyCompliant } = finding;
+    const effect = isAboutParts(item) ? Number(closesEveryGap(item)) : newlyCompliant;
+    finding.itemSkus = counted.has(item) ? 0 : 1;
+    finding.itemCompliant = finding.itemSkus * effect;
+    counted.add(item);
+  }
+  return findings;
+}
 
 /** A part's place among the parts; `firstRank` is the lowest rank of its findings. */
 export const partRank = (part) => rankOf(PART_RULE.priority(part), part.firstRank);

@@ -1,9 +1,10 @@
-import { ADVISORIES } from '../advisories.js';
+import { ADVISORY_IDS } from '../advisories.js';
 import { instantOn } from '../calendar.js';
 import { complianceLevel } from '../level.js';
 import { DEADLINE_RULE, ruleById, RULES, RULES_VERSION } from './ruleset.js';
+import { stepId } from './steps.js';
 
-function levelChange({ newlyCompliant }, { compliant, skus }) {
+export function levelChange({ newlyCompliant }, { compliant, skus }) {
   const [from, to] = [
     complianceLevel(compliant, skus),
     complianceLevel(compliant + newlyCompliant, skus),
@@ -11,8 +12,16 @@ function levelChange({ newlyCompliant }, { compliant, skus }) {
   return from === to ? null : { from, to };
 }
 
-/** A step as people read it. `setting` is `{ wording, counts, today, websiteUrl }`. */
-export function describeStep(step, { wording: { t, format }, counts, today, websiteUrl }) {
+/** Where work that needs the website is done: at `page`, or with none, not on the website. */
+export const onWebsiteAt = (page, { websiteLink }) => ({
+  onWebsite: Boolean(page),
+  websiteUrl: (page && websiteLink?.(...page)) || null,
+});
+
+/** A step as people read it. `setting` is `{ wording, counts, today, websiteLink(...page) }`. */
+export function describeStep(step, setting) {
+  const { wording, counts, today } = setting;
+  const { t, format } = wording;
   const rule = ruleById(step.ruleId);
   const { sku } = step;
   const told = {
@@ -20,16 +29,16 @@ export function describeStep(step, { wording: { t, format }, counts, today, webs
     reason: 'reason',
     action: 'action',
     article: rule.article,
-    onWebsite: true,
+    page: ['skus', sku?.id],
     target: ['sku', sku?.id],
     ...rule.explain(step, { today, format }),
   };
   const say = (key) => t(`${rule.id}.${key}`, { code: sku?.code, name: sku?.name, ...told.values });
   return {
-    id: `${rule.id}:${step.subject}`,
+    id: stepId(step),
     ruleId: rule.id,
     title: say(told.title),
-    reason: [told.reason, told.closing].filter(Boolean).map(say).join(' '),
+    reason: [told.reason, told.closing].flat().filter(Boolean).map(say).join(' '),
     article: told.article,
     dueAt: told.dueAt ?? (told.dueOn ? instantOn(told.dueOn) : null),
     dueConditional: Boolean(told.dueConditional),
@@ -37,11 +46,11 @@ export function describeStep(step, { wording: { t, format }, counts, today, webs
     targetId: told.target[1],
     skuId: sku?.id ?? null,
     actionLabel: say(told.action),
-    onWebsite: told.onWebsite,
-    websiteUrl: (told.onWebsite && websiteUrl) || null,
+    ...onWebsiteAt(told.page, setting),
+    asking: told.asking ?? null,
     skuCount: step.skuCount,
     skus: step.skus.map(({ id, code }) => ({ id, code })),
-    levelChange: levelChange(step, counts),
+    levelChange: told.fallsShort ? null : levelChange(step, counts),
   };
 }
 
@@ -61,6 +70,7 @@ function nothingDue(t, counts, advisories) {
     actionLabel: null,
     onWebsite: false,
     websiteUrl: null,
+    asking: null,
     skuCount: 0,
     skus: [],
     levelChange: null,
@@ -70,7 +80,7 @@ function nothingDue(t, counts, advisories) {
 /** The card for an assessment: its step, the advisories, and the trace that explains the choice. */
 export function describeNextStep({ counts, step }, setting) {
   const { t } = setting.wording;
-  const advisories = ADVISORIES.filter(({ id }) => counts[id] > 0).map(({ id }) => ({
+  const advisories = ADVISORY_IDS.filter((id) => counts[id] > 0).map((id) => ({
     id,
     count: counts[id],
     label: t(`${id}.label`, { count: counts[id] }),

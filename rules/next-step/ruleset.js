@@ -5,8 +5,8 @@ import missingSubstanceDeclaration from './rules/missing-substance-declaration.j
 import notRecyclable from './rules/not-recyclable.js';
 import upcomingDeadline from './rules/upcoming-deadline.js';
 
-/** Raise this with any change to what hits or how it ranks: servers then rebuild their findings. */
-export const RULES_VERSION = 2;
+/** Raise this with any change to what hits or how it ranks or groups: servers then rebuild their findings. */
+export const RULES_VERSION = 3;
 
 /** Rules that make one step for each SKU that they hit. */
 export const SKU_RULES = [expiredDoc, notRecyclable, missingSubstanceDeclaration];

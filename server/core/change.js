@@ -63,7 +63,7 @@ class Change {
     });
   }
 
-  /** Where the asking about a part stands: `{ stage, requestId, supplierId, dueAt }` or null. */
+  /** Where the asking about a part stands: `{ stage, requestId, supplierId, dueAt, fields }` or null. */
   setPartProgress(partKey, progress) {
     this.#changed = true;
     this.#findings.setProgress(partKey, progress);
@@ -94,7 +94,7 @@ class Change {
   async finish() {
     this.touch(await skuIdsUsing(this.trx, this.#touchedParts));
     await this.flush();
-    const counts = await this.#findings.finish();
+    const counts = await this.#findings.finish(this.today);
     if (!this.#changed && this.#wakeAt === this.workspace.wakeAt) return;
     const state = {
       revision: this.revision,

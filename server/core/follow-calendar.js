@@ -53,6 +53,7 @@ async function passDay(change, findings, day) {
   }
   const turning = await idsOf(skusOf(change).where('changesOn', '=', day));
   await findings.reassess(turning, day, { onAssessed });
+  await findings.closeDay(day);
   if (skus.length === 0) return;
   for (const lapsed of change.context.hooks.evidenceLapsed) await lapsed(change, { lastDay, skus });
 }

@@ -1,15 +1,19 @@
-import { describeNextStep, describeStep } from '@packaging-tracker/rules';
+import { describeItem, describeNextStep, describeStep } from '@packaging-tracker/rules';
 import { skuOn } from '@packaging-tracker/rules/evidence/standing';
 import { findingsOf, countersOn } from '@packaging-tracker/rules/next-step/assess-sku';
 import { DEADLINE_RULE, PART_RULE } from '@packaging-tracker/rules/next-step/ruleset';
 import { partStep, skuStep } from '@packaging-tracker/rules/next-step/steps';
+import { deadlinesIn } from '../core/deadlines.js';
+import { loadPartSteps, loadProgressIn } from '../core/findings/queries.js';
+import { storedItems } from '../core/findings/stored-items.js';
+import { skusOfStep, storedSteps, withProgressAndSkus } from '../core/findings/stored-steps.js';
+import { countSuppliersToAsk } from '../core/findings/supplier-counts.js';
+import { websiteLink } from '../core/website-link.js';
 import { requireWorkspace } from '../core/workspaces.js';
 import { inSnapshot } from '../platform/db/helpers.js';
 import { wordingIn } from '../platform/i18n.js';
 import { decodeCursor, pageOf } from '../platform/paging.js';
-import { deadlinesIn } from '../core/deadlines.js';
-import { loadPartSteps } from '../core/findings/queries.js';
-import { skusOfStep, storedSteps, withProgressAndSkus } from '../core/findings/stored-steps.js';
+import { countAnswersToReview } from '../requests/to-review.js';
 
 /** Gives `read` the workspace's counts and findings as of one moment, and the wording for them. */
 const withFindings = ({ db, config }, { workspace: { id }, language }, read) =>
@@ -22,14 +26,13 @@ const withFindings = ({ db, config }, { workspace: { id }, language }, read) =>
       ...JSON.parse(workspace.counts),
       [DEADLINE_RULE.id]: dueDeadlines.length,
     };
-    const { websiteUrl } = config;
     return read({
       db: snapshot,
       workspace,
       today,
       counts,
       dueDeadlines,
-      websiteUrl,
+      websiteLink: (...page) => websiteLink(config, id, ...page),
       wording: wordingIn(language),
     });
   });
@@ -37,23 +40,31 @@ const withFindings = ({ db, config }, { workspace: { id }, language }, read) =>
 /** `caller` needs only `workspace`, which must be up to date, and `language`. */
 export const nextStep = (context, caller) =>
   withFindings(context, caller, async (view) => {
+    const { db, workspace } = view;
     const [step = null] = await storedSteps(view, { limit: 1 });
-    return {
-      workspaceId: view.workspace.id,
-      ...describeNextStep({ counts: view.counts, step }, view),
+    const counts = {
+      ...view.counts,
+      'answers-to-review': await countAnswersToReview(db, workspace.id),
+      'suppliers-to-ask': await countSuppliersToAsk(db, workspace.id),
     };
+    return { workspaceId: workspace.id, ...describeNextStep({ counts, step }, view) };
   });
 
-export const actionPlanPage = (context, caller, { cursor, limit, rule }) =>
+/** The steps of the whole plan, of one `rule`, or of one `item` of the grouped plan. */
+export const actionPlanPage = (context, caller, { cursor, limit, rule, item }) =>
   withFindings(context, caller, async (view) => {
     const place = decodeCursor(cursor, ['string', 'string', 'string']);
-    const steps = await storedSteps(view, { place, limit: limit + 1, rule });
-    const { items, nextCursor } = pageOf(steps, limit, (step) => [
-      step.ruleId,
-      step.rank,
-      step.subject,
-    ]);
-    return { items: items.map((step) => describeStep(step, view)), nextCursor };
+    const steps = await storedSteps(view, { place, limit: limit + 1, rule, item });
+    const page = pageOf(steps, limit, (step) => [step.ruleId, step.rank, step.subject]);
+    return { ...page, items: page.items.map((step) => describeStep(step, view)) };
+  });
+
+export const groupedPlanPage = (context, caller, { cursor, limit, rule }) =>
+  withFindings(context, caller, async (view) => {
+    const place = decodeCursor(cursor, ['integer', 'string', 'string'])?.slice(0, 3);
+    const items = await storedItems(view, { place, limit: limit + 1, rule });
+    const page = pageOf(items, limit, (item) => [item.ruleOrder, item.rank, item.subject]);
+    return { ...page, items: page.items.map((item) => describeItem(item, view)) };
   });
 
 /** All the SKUs that one step affects. */
@@ -75,10 +86,11 @@ export const stepsBySku = (context, asRead, caller) =>
       ...(await loadPartSteps(view.db, partKeys)).values(),
     ]);
     const parts = new Map(stored.map((part) => [part.subject, part]));
+    const progressOf = await loadProgressIn(view.db, skus);
     const stepOf = (finding, sku) =>
       finding.ruleId === PART_RULE.id
         ? partStep(parts.get(finding.subject), sku)
-        : skuStep(finding, sku);
+        : skuStep(finding, sku, progressOf);
     const stepsOf = (sku) =>
       findingsOf(sku, view.today).map((finding) => describeStep(stepOf(finding, sku), view));
     return new Map(skus.map((sku) => [sku.id, stepsOf(sku)]));

@@ -1,10 +1,11 @@
 import { RULES } from '@packaging-tracker/rules/next-step/ruleset';
 import { LRUCache } from 'lru-cache';
 import { wholeList } from '../platform/paging.js';
-import { listOf, object, oneOf, pageQuery, text, textUpTo } from '../platform/schemas.js';
+import { flag, listOf, object, oneOf, pageQuery, text, textUpTo } from '../platform/schemas.js';
 import { deadlinesIn } from '../core/deadlines.js';
-import { actionPlanPage, nextStep, stepSkus } from './plan.js';
-import { deadlineSchema, nextStepSchema, stepSchema } from './schemas.js';
+import { levelHistory } from '../core/level-history.js';
+import { actionPlanPage, groupedPlanPage, nextStep, stepSkus } from './plan.js';
+import { deadlineSchema, levelDaySchema, nextStepSchema, planEntrySchema } from './schemas.js';
 
 export default function routes(app, context) {
   // Anything that could alter the card raises the revision, which each request has just read.
@@ -18,12 +19,24 @@ export default function routes(app, context) {
   });
 
   const plan = {
-    summary: "Every step, or one rule's, in order",
-    querystring: pageQuery(50, 500, { rule: oneOf(RULES.map(({ id }) => id)) }),
-    response: { 200: listOf(stepSchema) },
+    summary: "Every step, or one rule's or item's, in order; or grouped, each piece of work",
+    querystring: pageQuery(50, 500, {
+      rule: oneOf(RULES.map(({ id }) => id)),
+      grouped: flag,
+      item: textUpTo(1000, 1),
+    }),
+    response: { 200: listOf(planEntrySchema) },
   };
   app.get('/action-plan', { schema: plan }, ({ caller, query }) =>
-    actionPlanPage(context, caller, query),
+    (query.grouped && !query.item ? groupedPlanPage : actionPlanPage)(context, caller, query),
+  );
+
+  const history = {
+    summary: 'The level on each day on which it changed, oldest first',
+    response: { 200: listOf(levelDaySchema) },
+  };
+  app.get('/level-history', { schema: history }, async ({ caller }) =>
+    wholeList(await levelHistory(context.db, caller.workspace)),
   );
 
   const skus = {

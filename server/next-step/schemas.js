@@ -1,3 +1,4 @@
+import { STAGE_COUNTS } from '@packaging-tracker/rules/next-step/asking';
 import { RULES } from '@packaging-tracker/rules/next-step/ruleset';
 import {
   arrayOf,
@@ -25,10 +26,37 @@ export const stepSchema = object({
   actionLabel: nullable(text),
   onWebsite: { ...flag, description: 'Only the website can finish this step' },
   websiteUrl: nullable(text),
+  asking: nullable({
+    ...object({
+      stage: oneOf(Object.keys(STAGE_COUNTS)),
+      componentId: text,
+      supplierId: nullable(text),
+      supplierName: nullable(text),
+      requestId: nullable(text),
+    }),
+    description: 'Where the asking stands, if a supplier can give what is missing',
+  }),
   skuCount: integer,
   skus: arrayOf(object({ id: text, code: text })),
   levelChange: nullable(object({ from: integer, to: integer })),
 });
+
+/** A step, or with `grouped` an item, which alone has the last three. */
+export const planEntrySchema = object({
+  ...stepSchema.properties,
+  stepCount: integer,
+  firstStepId: text,
+  supplier: nullable(
+    object({
+      id: text,
+      name: text,
+      stage: oneOf([...Object.keys(STAGE_COUNTS), 'noAddress']),
+      ...Object.fromEntries(Object.values(STAGE_COUNTS).map((name) => [name, integer])),
+    }),
+  ),
+});
+
+export const levelDaySchema = object({ date, level: nullable(integer) });
 
 export const nextStepSchema = object({
   workspaceId: text,

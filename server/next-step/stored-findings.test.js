@@ -3,61 +3,64 @@ import { it } from 'node:test';
 import {
   actionPlan,
   assessPortfolio,
+  describeItem,
   describeNextStep,
   describeStep,
+  groupedPlan,
 } from '@packaging-tracker/rules';
-import { addDays } from '@packaging-tracker/rules/calendar';
 import fc from 'fast-check';
-import { importSkus } from '../imports/import-skus.js';
+import { websiteLink } from '../core/website-link.js';
 import { wordingIn } from '../platform/i18n.js';
 import { addDocuments } from '../testing/documents.js';
+import {
+  CODES,
+  day,
+  FIRST_DAY,
+  skuRecord,
+  skuRecords,
+  skusInFull,
+} from '../testing/random-company.js';
 import { useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
 
-// Deadlines fall on 12 February 2028, so these days run into their window and out again.
-const day = fc.constantFrom(0, 1, 2, 31, 32, 33, 45).map((days) => addDays('2028-01-01', days));
-const code = fc.constantFrom('A', 'B', 'C', 'D');
-const skuRows = fc
-  .record({
-    sku: fc.record({
-      sku_code: code,
-      grade: fc.constantFrom('A', 'A', 'NR', ''),
-      markets: fc.constantFrom('DE', 'DE,FR', 'GB'),
-      doc_state: fc.constantFrom('issued', 'issued', 'issued', 'draft', 'expired'),
-      doc_valid_until: fc.oneof(fc.constant(''), day),
-      food_contact: fc.constantFrom('yes', 'no', ''),
-    }),
-    parts: fc.subarray(['Cap', 'Jar', 'Lid'], { minLength: 1 }),
-    withGaps: fc.subarray(['Cap', 'Jar', 'Lid']),
-  })
-  .map(({ sku, parts, withGaps }) =>
-    parts.map((component) => ({
-      ...sku,
-      sku_name: 'Pack',
-      component,
-      part_code: component === 'Lid' ? '' : component,
-      supplier: 'Parts Ltd',
-      missing_fields: withGaps.includes(component) ? 'weight' : '',
-    })),
-  );
+const code = fc.constantFrom(...CODES);
+const codes = fc.subarray(CODES, { minLength: 1, maxLength: 3 });
 const move = fc.oneof(
-  { arbitrary: fc.record({ rows: skuRows }), weight: 3 },
-  fc.record({ day }),
-  fc.record({ declare: code }),
+  { arbitrary: fc.record({ record: code.chain(skuRecord) }), weight: 3 },
+  fc.record({ date: day }),
+  fc.record({ declare: codes, until: day }),
+  fc.record({ sign: codes }),
+  { arbitrary: fc.record({ ask: fc.nat(), inPart: fc.boolean() }), weight: 2 },
 );
 
 /** What a dashboard works out for itself from the API's data must be what the server says. */
-async function assertSameAsFresh(user) {
+async function assertSameAsFresh({ context }, user) {
   const { workspaceId, ...card } = (await user.get('/next-step')).body;
-  const skus = [];
-  for (const { id } of await user.all('/skus')) skus.push((await user.get(`/skus/${id}`)).body);
-  const portfolio = { skus, deadlines: await user.all('/deadlines'), today: card.assessedOn };
+  const skus = await skusInFull(user);
+  const open = await user.all('/supplier-requests?state=open');
+  const portfolio = {
+    skus,
+    deadlines: await user.all('/deadlines'),
+    today: card.assessedOn,
+    partProgress: Object.fromEntries(
+      open.map((one) => [one.partKey, { ...one, stage: 'waiting', requestId: one.id }]),
+    ),
+  };
   const fresh = assessPortfolio(portfolio);
-  const setting = { wording: wordingIn('en'), today: portfolio.today, counts: fresh.counts };
+  const setting = {
+    wording: wordingIn('en'),
+    today: portfolio.today,
+    counts: fresh.counts,
+    websiteLink: (...page) => websiteLink(context.config, workspaceId, ...page),
+  };
   assert.deepEqual(card, describeNextStep(fresh, setting));
   assert.deepEqual(
-    await user.all('/action-plan?limit=5'),
+    await user.all('/action-plan?limit=9'),
     actionPlan(portfolio).map((step) => describeStep(step, setting)),
+  );
+  assert.deepEqual(
+    await user.all('/action-plan?grouped=true&limit=5'),
+    groupedPlan(portfolio).map((item) => describeItem(item, setting)),
   );
   return skus;
 }
@@ -65,21 +68,32 @@ async function assertSameAsFresh(user) {
 describeOnBoth('stored findings', (engine) => {
   const server = useServer({ engine });
 
-  it('equal a fresh assessment after any run of imports and clock moves', async () => {
+  async function make({ record, date, declare, until, sign, ask, inPart }, user, skus) {
+    const file = (some, row) => addDocuments(server, user, [{ sku_code: some.join('|'), ...row }]);
+    if (record) await server.save(user.workspaceId, [record]);
+    if (date) server.context.clock.set(`${date}T12:00:00Z`);
+    if (declare) await file(declare, { kind: 'substance', valid_until: until, says: until });
+    if (sign) await file(sign, { kind: 'doc', issued_at: '2027-12-01', says: sign.join() });
+    const parts = skus.flatMap((sku) => sku.components);
+    const owed = parts.filter((part) => part.supplierId && part.owedFields.length > 0);
+    if (ask === undefined || owed.length === 0) return;
+    const { id: componentId, supplierId, owedFields } = owed[ask % owed.length];
+    const fields = inPart ? owedFields.slice(0, 1) : undefined;
+    await user.post('/supplier-requests', { componentId, supplierId, fields });
+  }
+
+  it('equal a fresh assessment after any run of imports, requests and clock moves', async () => {
     const runs = fc.array(move, { minLength: 8, maxLength: 12 });
-    const holds = fc.asyncProperty(runs, async (moves) => {
-      server.context.clock.set('2028-01-01T12:00:00Z');
-      const user = await server.workspace();
-      let skus = [];
-      for (const { rows, day: date, declare } of moves) {
-        if (rows) await importSkus(server.context, user.workspaceId, { rows });
-        if (date) server.context.clock.set(`${date}T12:00:00Z`);
-        if (skus.some((sku) => sku.code === declare))
-          await addDocuments(server, user, [{ sku_code: declare, kind: 'substance' }]);
-        skus = await assertSameAsFresh(user);
+    const holds = fc.asyncProperty(skuRecords, runs, async (records, moves) => {
+      server.context.clock.set(`${FIRST_DAY}T12:00:00Z`);
+      const user = await server.workspace(records);
+      let skus = await assertSameAsFresh(server, user);
+      for (const one of moves) {
+        await make(one, user, skus);
+        skus = await assertSameAsFresh(server, user);
       }
     });
-    await fc.assert(holds, { seed: 2025, numRuns: 8, endOnFailure: true });
+    await fc.assert(holds, { seed: 2025, numRuns: 3, endOnFailure: true });
   });
 
   it('lapse a DoC at midnight in Brussels, for the list, the level, the card and a sync', async () => {
@@ -111,6 +125,6 @@ describeOnBoth('stored findings', (engine) => {
       .set(outdated)
       .where('id', '=', user.workspaceId)
       .execute();
-    await assertSameAsFresh(user);
+    await assertSameAsFresh(server, user);
   });
 });

@@ -69,7 +69,7 @@ export async function updateProgress(change, partKeys) {
   const live = await selectAll(partKeys, (keys) =>
     change.trx
       .selectFrom('requests')
-      .select(['id as requestId', 'partKey', 'supplierId', 'dueAt', 'review'])
+      .select(['id as requestId', 'partKey', 'supplierId', 'dueAt', 'review', 'fields'])
       .where('partKey', 'in', keys)
       .where((is) => is.or([stateIsOpen, is('review', '=', 'pending')]))
       .orderBy('dueAt'),
@@ -78,9 +78,10 @@ export async function updateProgress(change, partKeys) {
   for (const partKey of partKeys) {
     const requests = byPart.get(partKey) ?? [];
     const first = requests.find(({ review }) => review) ?? requests[0];
+    const fields = [...new Set(requests.flatMap((request) => JSON.parse(request.fields)))];
     change.setPartProgress(
       partKey,
-      first ? { ...first, stage: first.review ? 'review' : 'waiting' } : null,
+      first ? { ...first, fields, stage: first.review ? 'review' : 'waiting' } : null,
     );
   }
 }

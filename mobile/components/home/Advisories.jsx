@@ -1,28 +1,83 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { routeFor } from '../../utils/targets';
-import { Menu, MenuRow } from '../ui';
+import { Button, Callout, Menu, MenuRow, Tappable } from '../ui';
 
-const ICONS = {
-  'doc-not-issued': 'file-document-edit-outline',
-  'doc-lapsing': 'timer-sand',
-  'not-graded': 'help-circle-outline',
+const ALARM = 'beyond-limit';
+const SHOWN_AT_FIRST = 3;
+
+const LOOKS = {
+  'answers-to-review': { icon: 'email-check-outline', tone: 'violet' },
+  'suppliers-to-ask': { icon: 'email-fast-outline', tone: 'info' },
+  'doc-not-issued': { icon: 'file-document-edit-outline' },
+  'doc-file-missing': { icon: 'file-question-outline' },
+  'doc-lapsing': { icon: 'timer-sand' },
+  'evidence-lapsing': { icon: 'flask-outline' },
+  'not-graded': { icon: 'help-circle-outline' },
 };
 
-const Advisories = ({ advisories }) =>
-  advisories.length > 0 && (
-    <Menu>
-      {advisories.map(({ id, label }) => (
-        <MenuRow
-          key={id}
-          icon={ICONS[id] ?? 'alert-outline'}
-          tone="warning"
-          title={label}
-          titleVariant="strong"
-          onPress={() => router.navigate(routeFor({ targetType: 'portfolio', targetId: id }))}
-        />
-      ))}
-    </Menu>
+// The others count SKUs, and open the portfolio on those.
+const ROUTES = {
+  'answers-to-review': { pathname: '/requests', params: { show: 'review' } },
+  'suppliers-to-ask': { pathname: '/action-plan', params: { rule: 'component-gap' } },
+};
+
+const open = (id) =>
+  router.navigate(ROUTES[id] ?? routeFor({ targetType: 'portfolio', targetId: id }));
+
+/** A result beyond a legal limit stands apart from the other advisories. */
+const Alarm = ({ advisories }) => {
+  const { t } = useTranslation('home');
+  const alarm = advisories.find(({ id }) => id === ALARM);
+  return (
+    alarm && (
+      <Tappable testID="alarm" onPress={() => open(ALARM)}>
+        <Callout tone="danger" icon="alert-octagon" title={alarm.label} message={t('alarm')} />
+      </Tappable>
+    )
   );
+};
+
+/** The server lists them by weight. The first few show, and the rest are a tap away. */
+const Advisories = ({ advisories }) => {
+  const { t } = useTranslation('home');
+  const [expanded, setExpanded] = useState(false);
+  const rows = advisories.filter(({ id }) => id !== ALARM);
+  // A button that hides one row would take as much room as the row.
+  const folds = rows.length > SHOWN_AT_FIRST + 1;
+  const shown = folds && !expanded ? rows.slice(0, SHOWN_AT_FIRST) : rows;
+  return (
+    <>
+      <Alarm advisories={advisories} />
+      {rows.length > 0 && (
+        <Menu>
+          {shown.map(({ id, label }) => (
+            <MenuRow
+              key={id}
+              icon="alert-outline"
+              tone="warning"
+              {...LOOKS[id]}
+              title={label}
+              titleVariant="strong"
+              onPress={() => open(id)}
+            />
+          ))}
+          {folds && (
+            <Button
+              variant="quiet"
+              size="small"
+              icon={expanded ? 'chevron-up' : 'chevron-down'}
+              title={expanded ? t('fewer') : t('more', { total: rows.length - SHOWN_AT_FIRST })}
+              aria-expanded={expanded}
+              onPress={() => setExpanded(!expanded)}
+            />
+          )}
+        </Menu>
+      )}
+    </>
+  );
+};
 
 export default Advisories;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import { Chip, Column, Meter, Row, Text } from '../ui';
+import LevelProgress from './LevelProgress';
 
 const BAND_TONES = { low: 'danger', medium: 'warning', high: 'success' };
 
@@ -26,6 +27,7 @@ const Level = ({ workspace: { complianceLevel, complianceBand, compliantCount, s
       <Text color="onHero">
         {rated ? t('level.share', { compliant: compliantCount, count: skuCount }) : t('level.none')}
       </Text>
+      {rated && <LevelProgress />}
     </Column>
   );
 };

@@ -16,6 +16,9 @@ const NextStepCard = ({ step }) => {
   const due = step.ruleId !== 'none';
   // Yesterday's all-clear says nothing about what lapsed at midnight.
   const allClear = step.allClear && !outdated;
+  // The card speaks of one part, and the count is of the SKUs with any gap.
+  const counted = step.ruleId === 'component-gap' ? 'withGaps' : 'affected';
+  const reach = step.affectedCount > 0 && t(counted, { count: step.affectedCount });
 
   return (
     <Card variant="feature" selected={allClear} testID="next-step">
@@ -32,7 +35,7 @@ const NextStepCard = ({ step }) => {
       {outdated && (
         <Callout tone="warning" message={t('outdated', { date: format.day(step.assessedOn) })} />
       )}
-      {due && <StepFacts step={step} affectedCount={step.affectedCount} />}
+      {due && <StepFacts step={step} reach={reach} />}
       <WebsiteNote step={step} />
       {due && <StepAction step={step} />}
       <Row wrap gap={null} style={{ justifyContent: 'space-evenly', marginBottom: -8 }}>

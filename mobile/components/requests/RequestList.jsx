@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { useReloadOnReturn } from '../../hooks/useFreshWorkspace';
+import { useLinkParam } from '../../hooks/useLinkParam';
 import { useRequestList } from '../../hooks/useRequestList';
 import { reload } from '../../hooks/useServerData';
 import { keys } from '../../services/keys';
@@ -31,6 +32,7 @@ const RequestList = () => {
   const [search, setSearch] = useState('');
   const [segment, setSegment] = useState('all');
   const query = useRequestList({ state: segment === 'all' ? null : segment, search });
+  useLinkParam('show', setSegment);
   useReloadOnReturn(reloadList);
 
   const segments = [

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionPlan } from '../../hooks/useNextStep';
 import { Hero, LastSynced, Notice, PagedList, Screen } from '../common';
-import PlanStep from './PlanStep';
+import { PlanItem } from './PlanCards';
 import RuleFilter from './RuleFilter';
 
 const ActionPlan = () => {
@@ -23,9 +23,7 @@ const ActionPlan = () => {
             <LastSynced query={query} />
           </>
         }
-        renderItem={({ item, index }) => (
-          <PlanStep step={item} position={rule ? null : index + 1} />
-        )}
+        renderItem={({ item, index }) => <PlanItem item={item} isNext={!rule && index === 0} />}
         empty={
           <Notice
             icon="clipboard-text-outline"

@@ -12,7 +12,7 @@ const SHORT_NAMES = {
   'upcoming-deadline': ['deadlines:title'],
 };
 
-/** Hundreds of steps for the website can stand before the first that the app can do. */
+/** Much work for the website can stand before the first that the app can do. */
 const RuleFilter = ({ chosen }) => {
   const { t } = useTranslation();
   const trace = useNextStep().data?.trace ?? [];

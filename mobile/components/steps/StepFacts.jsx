@@ -10,7 +10,8 @@ import { Chip, Row } from '../ui';
 // The link's 44-point target reaches over the plain chips, so that the rows stay evenly spaced.
 const OVERHANG = { marginVertical: -10, zIndex: 1 };
 
-const StepFacts = ({ step, affectedCount = 0 }) => {
+/** `reach` says how many SKUs are concerned. */
+const StepFacts = ({ step, reach }) => {
   const { t } = useTranslation('steps');
   const format = useFormat();
   const today = useToday();
@@ -33,9 +34,7 @@ const StepFacts = ({ step, affectedCount = 0 }) => {
           <ArticleChip article={article} />
         </View>
       ) : null}
-      {affectedCount > 0 && (
-        <Chip icon="package-variant-closed" label={t('affected', { count: affectedCount })} />
-      )}
+      {reach ? <Chip icon="package-variant-closed" label={reach} /> : null}
       {levelChange && (
         <Chip
           icon="trending-up"

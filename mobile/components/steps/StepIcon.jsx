@@ -6,6 +6,7 @@ const LOOKS = {
   'missing-substance-declaration': { icon: 'flask-outline', tone: 'warning' },
   'component-gap': { icon: 'puzzle-outline', tone: 'warning' },
   'upcoming-deadline': { icon: 'calendar-clock-outline', tone: 'info' },
+  supplier: { icon: 'truck-outline', tone: 'violet' },
   'all-clear': { icon: 'check-decagram', tone: 'success' },
   none: { icon: 'clipboard-text-outline', tone: 'neutral' },
 };

@@ -1,9 +1,8 @@
 import { hasGap } from '../../evidence/coverage.js';
+import { explainAsking, STAGE_COUNTS, stageOf } from '../asking.js';
 
-const STAGES = ['review', 'ask', 'waiting'];
+const STAGES = Object.keys(STAGE_COUNTS);
 const MOST_SKUS = 999_999_999;
-
-const stageOf = (progress) => progress?.stage ?? 'ask';
 
 /** One step a part, however many SKUs use it: one answer from its supplier serves them all. */
 export default {
@@ -15,23 +14,18 @@ export default {
     return STAGES.indexOf(stage) * (MOST_SKUS + 1) + (stage === 'ask' ? MOST_SKUS - skuCount : 0);
   },
   explain({ component, progress, skuCount }, { format }) {
-    const stage = stageOf(progress);
-    const supplier = progress?.supplierName ?? component.supplierName;
-    const variant = stage === 'ask' && !supplier ? 'find' : stage;
+    const asked = explainAsking(component, progress, format);
+    const { stage, supplierName } = asked.asking;
+    const variant = stage === 'ask' && !supplierName ? 'find' : stage;
+    const isOpen = stage === 'waiting' || stage === 'partlyAsked';
     return {
+      ...asked,
       title: `${variant}.title`,
       reason: `${variant}.reason`,
-      action: `${variant}.action`,
+      action: `${isOpen ? 'waiting' : variant}.action`,
       closing: skuCount > 1 ? 'shared' : null,
-      values: {
-        part: component.partCode ? `${component.name} (${component.partCode})` : component.name,
-        supplier,
-        fields: format.fields(component.missingFields),
-        date: progress?.dueAt && format.day(progress.dueAt),
-        count: skuCount,
-      },
-      dueAt: stage === 'waiting' ? progress.dueAt : null,
-      onWebsite: stage === 'review',
+      values: { ...asked.values, fields: format.fields(component.missingFields), count: skuCount },
+      dueAt: isOpen ? progress.dueAt : null,
       target: progress ? ['request', progress.requestId] : ['component', component.id],
     };
   },

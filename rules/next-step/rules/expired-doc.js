@@ -1,5 +1,6 @@
 import { docStateOn } from '../../doc-state.js';
 import { hasGaps } from '../../evidence/coverage.js';
+import { renewalId } from '../item-ids.js';
 import { thenMostEuMarkets } from '../priority.js';
 
 const AFTER_EVERY_DATE = 99_999_999;
@@ -19,6 +20,7 @@ export default {
     const date = lapsedOn(sku, today);
     return thenMostEuMarkets(date ? asNumber(date) : AFTER_EVERY_DATE, sku);
   },
+  item: renewalId,
   makesCompliant: (sku, today) => !hasGaps(sku, today),
   explain({ sku }, { today, format }) {
     const date = lapsedOn(sku, today);

@@ -1,4 +1,5 @@
 import { isEuMarket, marketsInShort } from '../../markets.js';
+import { redesignId } from '../item-ids.js';
 import { thenMostEuMarkets } from '../priority.js';
 
 // More would fill the card, so they are given by their codes.
@@ -16,6 +17,7 @@ export default {
   article: '6(3)',
   hits: (sku) => sku.grade === 'NR' && sku.markets.some(isEuMarket),
   priority: (sku) => thenMostEuMarkets(0, sku),
+  item: redesignId,
   explain: ({ sku }, { format }) => ({
     values: { markets: marketsOf(sku, format) },
     dueOn: '2030-01-01',

@@ -13,7 +13,7 @@ export default {
     article: deadline.article,
     dueOn: deadline.date,
     dueConditional: deadline.conditional,
-    onWebsite: false,
+    page: null,
     target: ['deadline', deadline.id],
   }),
 };

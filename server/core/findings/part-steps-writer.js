@@ -5,7 +5,7 @@ import { findingsIn, loadPartProgress, loadPartSteps } from './queries.js';
 const lower = (a, b) => (a === undefined || b < a ? b : a);
 
 /** Keeps one step for each part with a gap, at a cost that ignores how many SKUs share the part. */
-export function createPartStepsWriter(trx, workspaceId) {
+export function createPartStepsWriter(trx, workspaceId, items) {
   const shifts = new Map();
   const progressChanges = new Map();
 
@@ -16,8 +16,9 @@ export function createPartStepsWriter(trx, workspaceId) {
 
   const counter =
     (sign, lowest) =>
-    ({ subject, rank, newlyCompliant }) => {
+    ({ subject, rank, newlyCompliant, item }) => {
       const shift = shiftOf(subject);
+      if (sign > 0) shift.item = item;
       shift.skuCount += sign;
       shift.newlyCompliant += sign * newlyCompliant;
       shift[lowest] = lower(shift[lowest], rank);
@@ -41,15 +42,17 @@ export function createPartStepsWriter(trx, workspaceId) {
         .execute();
       const rows = entries
         .filter(([, progress]) => progress)
-        .map(([partKey, { stage, requestId, supplierId, dueAt = null }]) => ({
+        .map(([partKey, { stage, requestId, supplierId, dueAt = null, fields }]) => ({
           partKey,
           stage,
           requestId,
           supplierId,
           dueAt,
+          fields: JSON.stringify(fields),
         }));
       await upsertAll(trx, 'partProgress', rows, ['partKey']);
     }
+    return [...progressChanges.keys()];
   }
 
   async function writeSteps(partKeys) {
@@ -60,14 +63,18 @@ export function createPartStepsWriter(trx, workspaceId) {
     for (const subject of partKeys) {
       const [shift, before] = [shifts.get(subject), stored.get(subject)];
       const skuCount = (before?.skuCount ?? 0) + shift.skuCount;
+      if (before) items.countPartStep(before, -1);
       if (skuCount === 0) {
-        closed.push(subject);
+        if (before) closed.push(subject);
         continue;
       }
       const firstRank = await firstRankOf(subject, shift, before);
       const rank = partRank({ skuCount, firstRank, progress: progress.get(subject) });
+      const item = shift.item ?? before.item;
+      items.countPartStep({ item }, 1);
       rows.push({
         subject,
+        item,
         workspaceId,
         skuCount,
         newlyCompliant: (before?.newlyCompliant ?? 0) + shift.newlyCompliant,
@@ -85,10 +92,12 @@ export function createPartStepsWriter(trx, workspaceId) {
     remove: counter(-1, 'lowestRemoved'),
     setProgress(partKey, progress) {
       progressChanges.set(partKey, progress);
-      shiftOf(partKey);
     },
+    /** The part's step, if it has one, is ranked again. */
+    rerank: shiftOf,
+    /** Gives the keys of the parts whose progress was set. */
+    writeProgress,
     async write() {
-      await writeProgress();
       for (const partKeys of chunksOf(shifts.keys())) await writeSteps(partKeys);
     },
   };

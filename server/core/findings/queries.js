@@ -1,3 +1,4 @@
+import { RULES } from '@packaging-tracker/rules/next-step/ruleset';
 import { selectAll } from '../../platform/db/helpers.js';
 import { skusById } from '../skus/queries.js';
 import { withStanding } from '../skus/standing.js';
@@ -11,11 +12,23 @@ export async function loadPartProgress(db, partKeys) {
   const rows = await selectAll(partKeys, (keys) =>
     db
       .selectFrom('partProgress')
-      .innerJoin('suppliers', 'id', 'supplierId')
-      .select(['partKey', 'stage', 'requestId', 'dueAt', 'name as supplierName'])
-      .where('partKey', 'in', keys),
+      .innerJoin('owedParts', 'owedParts.partKey', 'partProgress.partKey')
+      .innerJoin('suppliers', 'id', 'partProgress.supplierId')
+      .select(['owedParts.partKey', 'owedParts.stage', 'unaskedFields', 'requestId', 'dueAt'])
+      .select(['id as supplierId', 'name as supplierName'])
+      .where('partProgress.partKey', 'in', keys),
   );
-  return new Map(rows.map((row) => [row.partKey, row]));
+  return new Map(
+    rows.map((row) => [row.partKey, { ...row, unaskedFields: JSON.parse(row.unaskedFields) }]),
+  );
+}
+
+/** The same as a function of a part's key, for the parts that these SKUs are owed for. */
+export async function loadProgressIn(db, skus) {
+  const parts = skus.flatMap(({ components }) => components);
+  const owed = parts.filter(({ owedFields }) => owedFields.length > 0);
+  const progress = await loadPartProgress(db, new Set(owed.map(({ partKey }) => partKey)));
+  return (partKey) => progress.get(partKey);
 }
 
 export async function loadPartSteps(db, partKeys) {
@@ -30,3 +43,27 @@ export const ruleQueue = (workspaceId, ruleId) => `${workspaceId}/${ruleId}`;
 /** A queue's findings, first in rank first. A part's queue is named by its key. */
 export const findingsIn = (db, queue) =>
   db.selectFrom('findings').selectAll().where('queue', '=', queue).orderBy('rank');
+
+export const ruleOrderOf = (ruleId) => RULES.findIndex(({ id }) => id === ruleId);
+
+export const planItemsOf = (db, workspaceId) =>
+  db.selectFrom('planItems').selectAll().where('workspaceId', '=', workspaceId);
+
+export const skuStepsOfItem = (db, workspaceId, item, ruleId) =>
+  db
+    .selectFrom('findings')
+    .where('queue', '=', ruleQueue(workspaceId, ruleId))
+    .where('item', '=', item)
+    // The condition of the index, which leaves out the findings about parts.
+    .whereRef('findings.subject', '=', 'skuId')
+    .orderBy('findings.rank');
+
+export const partStepsOf = (db, workspaceId) =>
+  db
+    .selectFrom('partSteps')
+    .where('partSteps.workspaceId', '=', workspaceId)
+    .orderBy('partSteps.rank')
+    .orderBy('partSteps.subject');
+
+export const partStepsOfItem = (db, workspaceId, item) =>
+  partStepsOf(db, workspaceId).where('item', '=', item);

@@ -4,8 +4,19 @@ import {
   partStep,
   SKUS_NAMED,
   skuStep,
+  stepId,
 } from '@packaging-tracker/rules/next-step/steps';
-import { findingsIn, loadPartProgress, loadSkusToAssess, ruleQueue } from './queries.js';
+import {
+  findingsIn,
+  loadPartProgress,
+  loadProgressIn,
+  loadSkusToAssess,
+  partStepsOf,
+  partStepsOfItem,
+  ruleOrderOf,
+  ruleQueue,
+  skuStepsOfItem,
+} from './queries.js';
 
 const assessedById = async ({ db, today }, skuIds) =>
   new Map((await loadSkusToAssess(db, skuIds, today)).map((sku) => [sku.id, sku]));
@@ -42,64 +53,65 @@ export async function withProgressAndSkus(db, parts) {
   return result;
 }
 
-async function skuRuleSteps(view, ruleId, [rank], limit) {
-  const { db, workspace } = view;
-  const findings = await findingsIn(db, ruleQueue(workspace.id, ruleId))
-    .where('rank', '>', rank)
-    .limit(limit)
-    .execute();
-  const skus = await assessedById(
-    view,
-    findings.map(({ skuId }) => skuId),
-  );
+/** The steps for stored findings about SKUs. */
+export async function skuStepsFrom(view, findings) {
+  const skus = await assessedById(view, new Set(findings.map(({ subject }) => subject)));
+  const progressOf = await loadProgressIn(view.db, [...skus.values()]);
   return findings.map((finding) => ({
-    ...skuStep(finding, skus.get(finding.skuId)),
+    ...skuStep(finding, skus.get(finding.subject), progressOf),
     rank: finding.rank,
   }));
 }
 
-async function partRuleSteps(view, ruleId, place, limit) {
-  const { db, workspace } = view;
-  const rows = await db
-    .selectFrom('partSteps')
-    .selectAll()
-    .where('workspaceId', '=', workspace.id)
-    .where(({ eb, refTuple, tuple }) => eb(refTuple('rank', 'subject'), '>', tuple(...place)))
-    .orderBy('rank')
-    .orderBy('subject')
-    .limit(limit)
-    .execute();
-  const parts = await withProgressAndSkus(db, rows);
-  const skus = await assessedById(
-    view,
-    parts.map((part) => part.skus[0].id),
-  );
+/** The steps for stored rows of `partSteps`. */
+export async function partStepsFrom(view, rows) {
+  const parts = await withProgressAndSkus(view.db, rows);
+  const skus = await assessedById(view, new Set(parts.map((part) => part.skus[0].id)));
   return parts.map((part) => ({ ...partStep(part, skus.get(part.skus[0].id)), rank: part.rank }));
 }
 
-function deadlineRuleSteps({ dueDeadlines }, ruleId, [, subject], limit) {
-  const start = dueDeadlines.findIndex(({ id }) => id === subject) + 1;
+async function skuRuleSteps(view, { ruleId, item, place: [rank], limit }) {
+  const { db, workspace } = view;
+  const findings = item
+    ? skuStepsOfItem(db, workspace.id, item, ruleId).selectAll()
+    : findingsIn(db, ruleQueue(workspace.id, ruleId));
+  return skuStepsFrom(view, await findings.where('rank', '>', rank).limit(limit).execute());
+}
+
+async function partRuleSteps(view, { item, place, limit }) {
+  const { db, workspace } = view;
+  const rows = await (item ? partStepsOfItem : partStepsOf)(db, workspace.id, item)
+    .selectAll()
+    .where(({ eb, refTuple, tuple }) => eb(refTuple('rank', 'subject'), '>', tuple(...place)))
+    .limit(limit)
+    .execute();
+  return partStepsFrom(view, rows);
+}
+
+export function deadlineRuleSteps({ dueDeadlines }, { item, place: [, subject], limit }) {
   return dueDeadlines
-    .slice(start, start + limit)
-    .map((deadline) => ({ ...deadlineStep(deadline), rank: '' }));
+    .slice(dueDeadlines.findIndex(({ id }) => id === subject) + 1)
+    .map((deadline) => ({ ...deadlineStep(deadline), rank: '' }))
+    .filter((step) => !item || stepId(step) === item)
+    .slice(0, limit);
 }
 
 const READERS = { [PART_RULE.id]: partRuleSteps, [DEADLINE_RULE.id]: deadlineRuleSteps };
 
-/** Up to `limit` steps in order: of one `rule` or all, after any `place` (`[ruleId, rank, subject]`). */
-export async function storedSteps(view, { place, limit, rule }) {
-  const [afterRuleId, ...within] = place ?? [];
-  const first = Math.max(
-    0,
-    RULES.findIndex(({ id }) => id === afterRuleId),
-  );
+/**
+ * Up to `limit` steps in order, after any `place` (`[ruleId, rank, subject]`): all of them, or those
+ * of one `rule` or `item`.
+ */
+export async function storedSteps(view, { place, limit, rule, item }) {
+  const [afterRuleId, ...within] = place?.slice(0, 3) ?? [];
   const steps = [];
-  for (const { id } of RULES.slice(first)) {
+  for (const { id } of RULES.slice(Math.max(0, ruleOrderOf(afterRuleId)))) {
     if (steps.length >= limit) break;
     if (view.counts[id] === 0 || (rule && id !== rule)) continue;
     const read = READERS[id] ?? skuRuleSteps;
+    const from = id === afterRuleId ? within : ['', ''];
     steps.push(
-      ...(await read(view, id, id === afterRuleId ? within : ['', ''], limit - steps.length)),
+      ...(await read(view, { ruleId: id, item, place: from, limit: limit - steps.length })),
     );
   }
   return steps;

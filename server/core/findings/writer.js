@@ -1,16 +1,20 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { complianceLevel } from '@packaging-tracker/rules';
 import { countersOn, findingsOf } from '@packaging-tracker/rules/next-step/assess-sku';
 import { PART_RULE } from '@packaging-tracker/rules/next-step/ruleset';
 import { chunksOf, groupBy, insertAll } from '../../platform/db/helpers.js';
+import { recordLevel } from '../level-history.js';
 import { countersOf, joinCounters } from './counted-in.js';
+import { createOwedPartsWriter } from './owed-parts-writer.js';
 import { createPartStepsWriter } from './part-steps-writer.js';
+import { createPlanItemsWriter } from './plan-items-writer.js';
 import { loadSkusToAssess, ruleQueue } from './queries.js';
 
 // SQLite never yields to the event loop, so other requests get a turn after each chunk.
 const SKUS_AT_ONCE = 250;
 
-const fingerprint = ({ ruleId, subject, rank, newlyCompliant }) =>
-  `${ruleId} ${subject} ${newlyCompliant} ${rank}`;
+const fingerprint = ({ ruleId, subject, rank, newlyCompliant, item, itemSkus, itemCompliant }) =>
+  `${ruleId} ${subject} ${newlyCompliant} ${item} ${itemSkus} ${itemCompliant} ${rank}`;
 const isAboutPart = (finding) => finding.ruleId === PART_RULE.id;
 
 /** Takes `[{ id, values }]`, and makes one statement for all the rows that get the same values. */
@@ -39,13 +43,24 @@ function gapUpdates({ components, archivedAt }) {
  * each changed SKU's difference. Reading the next step then never walks the portfolio.
  */
 export function createFindingsWriter({ trx, workspace, workspaceId, now, revision }) {
-  const parts = createPartStepsWriter(trx, workspaceId);
+  const items = createPlanItemsWriter(trx, workspaceId);
+  const parts = createPartStepsWriter(trx, workspaceId, items);
+  const owed = createOwedPartsWriter(trx, workspaceId, parts.rerank);
   let counts = JSON.parse(workspace.counts);
+  const levelNow = () => complianceLevel(counts.compliant ?? 0, counts.skus ?? 0);
+  let recordedLevel = levelNow();
+
+  async function closeDay(day) {
+    if (levelNow() === recordedLevel) return;
+    recordedLevel = levelNow();
+    await recordLevel(trx, workspaceId, day, recordedLevel);
+  }
 
   function count(row, step) {
     for (const id of countersOf(row)) counts[id] = (counts[id] ?? 0) + step;
   }
 
+  /** Gives the keys of the parts in which these SKUs had gaps until now. */
   async function replaceFindings(skus, today) {
     const ids = skus.map(({ id }) => id);
     const rows = await trx.selectFrom('findings').selectAll().where('skuId', 'in', ids).execute();
@@ -62,8 +77,12 @@ export function createFindingsWriter({ trx, workspace, workspaceId, now, revisio
       )
         continue;
       if (before.length > 0) outdatedIds.push(sku.id);
-      for (const finding of before) if (isAboutPart(finding)) parts.remove(finding);
+      for (const finding of before) {
+        items.countFinding(finding, -1);
+        if (isAboutPart(finding)) parts.remove(finding);
+      }
       for (const finding of after) {
+        items.countFinding(finding, 1);
         if (isAboutPart(finding)) parts.add(finding);
         const queue = isAboutPart(finding)
           ? finding.subject
@@ -74,6 +93,7 @@ export function createFindingsWriter({ trx, workspace, workspaceId, now, revisio
     if (outdatedIds.length > 0)
       await trx.deleteFrom('findings').where('skuId', 'in', outdatedIds).execute();
     await insertAll(trx, 'findings', fresh);
+    return rows.filter(isAboutPart).map(({ subject }) => subject);
   }
 
   async function recount(skus, today, isEdit) {
@@ -105,9 +125,10 @@ export function createFindingsWriter({ trx, workspace, workspaceId, now, revisio
     async reassess(skuIds, today, { isEdit, onAssessed } = {}) {
       for (const ids of chunksOf(skuIds, SKUS_AT_ONCE)) {
         const skus = await loadSkusToAssess(trx, ids, today);
-        await replaceFindings(skus, today);
+        const formerGaps = await replaceFindings(skus, today);
         await recount(skus, today, isEdit);
         await updateAlike(trx, 'components', skus.flatMap(gapUpdates));
+        await owed.followSkus(skus, formerGaps);
         if (onAssessed) skus.forEach(onAssessed);
         await letOthersRun();
       }
@@ -115,21 +136,28 @@ export function createFindingsWriter({ trx, workspace, workspaceId, now, revisio
 
     setProgress: parts.setProgress,
 
+    /** Enters the level as it stands in the history, as that of `day`. */
+    closeDay,
+
     async forgetAll() {
       const skuIds = trx.selectFrom('skus').select('id').where('workspaceId', '=', workspaceId);
       await trx.deleteFrom('findings').where('skuId', 'in', skuIds).execute();
-      await trx.deleteFrom('partSteps').where('workspaceId', '=', workspaceId).execute();
+      for (const table of ['partSteps', 'planItems', 'owedParts', 'supplierCounts'])
+        await trx.deleteFrom(table).where('workspaceId', '=', workspaceId).execute();
       await trx
         .updateTable('skus')
         .set({ countedIn: '' })
         .where('workspaceId', '=', workspaceId)
         .execute();
       counts = {};
+      recordedLevel = undefined;
     },
 
     /** Gives the workspace's new counts. */
-    async finish() {
-      await parts.write();
+    async finish(today) {
+      await owed.followProgress(await parts.writeProgress());
+      for (const writer of [owed, parts, items]) await writer.write();
+      await closeDay(today);
       return counts;
     },
   };

@@ -27,6 +27,9 @@ async function owedListsOf(db, partKey, after = '') {
   return next ? [next.owedFields, ...(await owedListsOf(db, partKey, next.owedFields))] : [];
 }
 
+/** All that is owed for a part, in any SKU. */
+export const owedFieldsOf = async (db, partKey) => fieldsOf(await owedListsOf(db, partKey));
+
 /** A component's part. Its `fields` are all that is owed for it in any SKU, this one's first. */
 export async function requirePart(db, workspaceId, componentId) {
   const { owedFields, listedFields, ...part } = await db

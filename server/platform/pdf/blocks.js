@@ -1,4 +1,5 @@
 import { drawRow } from './row.js';
+import { stepChart } from './step-chart.js';
 import { contentWidth, ensureRoom } from './text.js';
 
 const BODY_SIZE = 9.5;
@@ -77,5 +78,6 @@ export const BLOCKS = {
     ),
   rows,
   table,
+  stepChart,
   pageBreak: (pdf) => pdf.addPage(),
 };
