@@ -8,6 +8,8 @@ import { layersRule } from './scripts/eslint-layers.js';
 
 const serverFolder = fileURLToPath(new URL('server', import.meta.url));
 
+const RECORD_TABLES = 'skus|components|partCodes|partResults|documents|findings';
+
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 const serverCode = { regex: '^(\\.\\./)+server/', message: 'The app reaches the server by HTTP.' };
@@ -78,6 +80,19 @@ export default defineConfig([
     ignores: ['**/*.test.js', 'server/testing/**'],
     plugins: { server: { rules: { layers: layersRule(serverFolder) } } },
     rules: { 'server/layers': 'error' },
+  },
+  {
+    files: ['server/**'],
+    ignores: ['**/*.test.js', 'server/{core,testing,platform/migrations}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `CallExpression[callee.property.name=/From$|Into$|Table$|Join$/] > Literal[value=/^(${RECORD_TABLES})$/]`,
+          message: "Only the core queries the record's tables.",
+        },
+      ],
+    },
   },
   {
     files: ['{mobile,rules}/**/*.{js,jsx}'],

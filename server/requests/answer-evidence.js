@@ -12,7 +12,7 @@ import {
   saveResults,
 } from '../core/evidence/results.js';
 import { withdrawDocumentsFrom } from '../core/evidence/withdraw.js';
-import { coveredPart, firstComponents } from '../core/parts/queries.js';
+import { coveredPart, firstComponents, partsToday } from '../core/parts/queries.js';
 import { describePerson } from '../core/people.js';
 import { inEnglish } from './wording.js';
 
@@ -25,19 +25,18 @@ const resultsOf = (change, requests) =>
 
 /** A value beyond a limit counts from this moment, and the others once they are accepted. */
 export async function recordArrival(change, requests) {
-  const components = await firstComponents(
-    change.trx,
-    requests.map(({ partKey }) => partKey),
-  );
-  const results = requests.flatMap(({ id: requestId, partKey, partName, answer }) =>
+  const parts = await partsToday(change.trx, requests);
+  const results = requests.flatMap(({ id: requestId, partName, answer }, index) =>
     answer.entries
       .filter(({ status }) => status !== 'not_available')
-      .map(({ field, ...value }) => {
-        const given = { field, value, requestId, givenBy: describePerson(answer.respondent) };
-        const result = newResult(change, coveredPart(components.get(partKey)), given);
-        if (mayFail(result)) recordResult(change, 'result_recorded', result, partName);
-        return result;
-      }),
+      .flatMap(({ field, ...value }) =>
+        parts[index].map((part) => {
+          const given = { field, value, requestId, givenBy: describePerson(answer.respondent) };
+          const result = newResult(change, coveredPart(part), given);
+          if (mayFail(result)) recordResult(change, 'result_recorded', result, partName);
+          return result;
+        }),
+      ),
   );
   await saveResults(change.trx, results);
   change.touchParts(results.filter(mayFail).map(({ partKey }) => partKey));

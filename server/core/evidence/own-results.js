@@ -22,20 +22,38 @@ function valueAfter(field, held, measures) {
   return after.length > 0 ? valueOfMeasures(field, after) : null;
 }
 
+/** A row has one last day, so it shows the earliest of its results'. */
+export const lastDayInSheet = (results) =>
+  results
+    .filter(isInSheet)
+    .map(({ validUntil }) => validUntil)
+    .filter(Boolean)
+    .sort()[0] ?? null;
+
+/** A row's last day is that of the results which it has columns for, or with none of them all. */
+function lastDayFor(field, { measures, validUntil }) {
+  const isGiven = (id) => measures[id] !== undefined;
+  const speaksOfField =
+    fieldDefinition(field).measures.some(isGiven) || !Object.keys(measures).some(isGiven);
+  return speaksOfField ? validUntil : undefined;
+}
+
 /** Brings one part's own results in line with its sheet. Gives `{ saved, added, cleared }`. */
-function applyToPart(change, component, stored, { measures, validUntil }) {
+function applyToPart(change, component, stored, row) {
   const outcome = { saved: [], added: [], cleared: [] };
+  const shownDay = lastDayInSheet(stored);
   for (const field of OWN_RESULT_FIELDS) {
     const own = stored.filter((result) => result.field === field && result.requestId === null);
     const held = own.find(isInSheet);
-    const value = valueAfter(field, held, measures);
+    const value = valueAfter(field, held, row.measures);
     // A value dates from when it first arrived, so one that comes back is the same result.
     let result = value && own.find((earlier) => isDeepStrictEqual(earlier.value, value));
     if (held && held !== result) outcome.saved.push({ ...held, review: 'replaced' });
     if (held && !value) outcome.cleared.push(held);
     if (!value) continue;
+    const validUntil = lastDayFor(field, row);
     const lastDay = validUntil === undefined ? ((result ?? held)?.validUntil ?? null) : validUntil;
-    if (held && held === result && held.validUntil === lastDay) continue;
+    if (held && held === result && (lastDay === held.validUntil || lastDay === shownDay)) continue;
     if (!result) {
       result = newResult(change, coveredPart(component), { field, value, acceptedAt: change.now });
       outcome.added.push(result);

@@ -7,6 +7,7 @@ import { importSkus } from '../../imports/import-skus.js';
 import { acceptAnswer } from '../../requests/review.js';
 import { fillerPdf } from '../../testing/backoffice.js';
 import { capRow, companyWith, PASSING_PFAS } from '../../testing/evidence.js';
+import { postAnswer } from '../../testing/requests.js';
 import { useServer } from '../../testing/server.js';
 import { describeOnBoth } from '../../testing/storage.js';
 import { fileWith } from '../../testing/table-files.js';
@@ -172,6 +173,62 @@ describeOnBoth("a part's evidence", (engine) => {
       await company.load(old);
       assert.equal(await company.holds('A'), true);
     }
+  });
+
+  it('is not shared through an uncoded part that the SKU once had', async () => {
+    const company = await companyWith(server);
+    for (const row of [
+      uncoded('A'),
+      uncoded('A', { supplier: 'Other' }),
+      uncoded('A'),
+      capRow('A'),
+      capRow('A', { part_code: 'C-2' }),
+    ])
+      await company.load(row);
+    await company.load(capRow('A', { part_code: 'C-2' }), uncoded('A'), capRow('B'));
+    await company.file({ supplier: 'Capsula', part_code: 'C-1', kind: 'substance' });
+    assert.deepEqual((await company.sku('A')).components[1].missingFields, BOTH);
+  });
+
+  it('includes an answer that was still to come when the code was taken away', async () => {
+    const company = await companyWith(server, capRow('A', { food_contact: 'no' }));
+    const { id: componentId, supplierId } = await company.part('A');
+    const { body } = await company.admin.post('/supplier-requests', { componentId, supplierId });
+    await company.load(uncoded('A', { food_contact: 'no' }));
+    await postAnswer(body.answerUrl, { heavy_metals: '3' }, { 'report.pdf': fillerPdf() });
+    await acceptAnswer(server.context, body.id);
+    assert.deepEqual((await company.part('A')).owedFields, []);
+  });
+
+  it('keeps its last day through a sheet about other results', async () => {
+    const company = await companyWith(
+      server,
+      capRow('A', { ...PASSING_PFAS, results_valid_until: '2028-01-01' }),
+    );
+    await company.load(capRow('A', { heavy_metals: '3', results_valid_until: '2030-01-01' }));
+    const { results } = await company.part('A');
+    assert.deepEqual(
+      results.map(({ validUntil }) => validUntil),
+      ['2028-01-01', '2030-01-01'],
+    );
+    const exported = { heavy_metals: '3', ...PASSING_PFAS, results_valid_until: '2028-01-01' };
+    assert.equal((await company.load(capRow('A', exported))).unchanged, 1);
+  });
+
+  it('adds no row for each SKU and file when it is accepted', async () => {
+    const codes = Array.from({ length: 60 }, (_, index) => `S${index}`);
+    const company = await withAnswer(...['A', ...codes].map((code) => capRow(code)));
+    const rowsIn = (table) =>
+      server.context.db
+        .selectFrom(table)
+        .selectAll()
+        .where('workspaceId', '=', company.workspaceId)
+        .execute();
+    const filed = (await rowsIn('events')).filter(({ kind }) => kind === 'document_filed');
+    assert.deepEqual(
+      [(await rowsIn('documents')).length, filed.length, await company.holds('S59')],
+      [1, 1, true],
+    );
   });
 
   it('is not carried to another code by a sheet in between that names none', async () => {

@@ -17,8 +17,10 @@ const wording = ({ name, material, supplierId, partCode }) =>
 
 /** A part with no code is found again among those that its SKU used before. */
 function earlierPartKey(row, retired, takenKeys) {
+  const wasShared = ({ partKey }) =>
+    retired.some((one) => one.partKey === partKey && supplierCodeOf(one));
   const earlier = retired.findLast(
-    (one) => wording(one) === wording(row) && !takenKeys.has(one.partKey),
+    (one) => wording(one) === wording(row) && !takenKeys.has(one.partKey) && !wasShared(one),
   );
   if (earlier) takenKeys.add(earlier.partKey);
   return earlier?.partKey;

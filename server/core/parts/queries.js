@@ -78,3 +78,32 @@ export async function partMayTouchFood(db, partKey) {
   const forFood = packs.where((is) => is('foodContact', 'is', null).or('foodContact', '=', 1));
   return Boolean(await forFood.executeTakeFirst()) || !(await packs.executeTakeFirst());
 }
+
+/**
+ * For each `{ componentId, partKey }`, the components that stand for that part now: one of its own,
+ * and that component too if it has since lost its code and become a part by itself.
+ */
+export async function partsToday(db, uses) {
+  const firsts = await firstComponents(
+    db,
+    uses.map(({ partKey }) => partKey),
+  );
+  const rows = await selectAll(
+    uses.map(({ componentId }) => componentId),
+    (ids) => componentsInUse(db).selectAll().where('id', 'in', ids),
+  );
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return uses.map(({ componentId, partKey }) => {
+    const [part, now] = [firsts.get(partKey), byId.get(componentId)];
+    const asItWas = now && {
+      supplierId: now.supplierId ?? now.formerSupplierId,
+      partCode: now.partCode ?? now.formerCode,
+    };
+    const isSplitOff =
+      now &&
+      now.partKey !== partKey &&
+      supplierCodeOf(part) &&
+      supplierCodeOf(asItWas) === supplierCodeOf(part);
+    return isSplitOff ? [part, now] : [part];
+  });
+}
