@@ -12,8 +12,8 @@ const ownOrigin = Platform.OS === 'web' ? window.location.origin : '';
 /** Empty in a build that serves any company, whose sign-in asks for the address. */
 export const builtInServer = (process.env.EXPO_PUBLIC_SERVER_URL || ownOrigin).replace(/\/+$/, '');
 
-/** Only services/session changes `url`. `invited` is an address that a link proposes. */
-export const useServerStore = create(() => ({ url: builtInServer, invited: null }));
+/** Only services/session changes `url`. An invitation's link proposes `invited` and `email`. */
+export const useServerStore = create(() => ({ url: builtInServer, invited: null, email: '' }));
 
 export const serverUrl = () => useServerStore.getState().url;
 

@@ -12,6 +12,7 @@ export { chooseServer } from '../services/session/server';
 /** `host` is empty until a server has been chosen. */
 export const useServer = () => ({
   host: useServerStore(({ url }) => hostOf(url)),
+  invitedEmail: useServerStore(({ email }) => email),
   canChange: !builtInServer,
 });
 

@@ -31,6 +31,8 @@ export function useServerInvitation() {
   const invited = useServerStore((state) => state.invited);
   const status = useSessionStore((state) => state.status);
   useEffect(() => {
+    // The next person to sign in on this phone is not shown it.
+    if (status === 'signedIn') useServerStore.setState({ email: '' });
     if (invited === null || status === 'starting') return;
     useServerStore.setState({ invited: null });
     follow(invited, status === 'signedIn', t);

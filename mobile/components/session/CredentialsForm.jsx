@@ -9,7 +9,7 @@ import { signIn } from '../../services/session';
 import { useSessionStore } from '../../stores/session';
 import { Button, Callout, Column, IconButton, Text, TextField } from '../ui';
 
-const CredentialsForm = () => {
+const CredentialsForm = ({ initialEmail }) => {
   const { t } = useTranslation('account');
   const endedByServer = useSessionStore((state) => state.endedByServer);
   const passwordInput = useRef(null);
@@ -27,7 +27,7 @@ const CredentialsForm = () => {
 
   return (
     <Formik
-      initialValues={{ email: '', password: '' }}
+      initialValues={{ email: initialEmail, password: '' }}
       validationSchema={schema}
       onSubmit={handleSubmit}
     >

@@ -21,7 +21,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
 const SignIn = () => {
   const { t } = useTranslation('account');
   const styles = useStyles();
-  const { host, canChange } = useServer();
+  const { host, invitedEmail, canChange } = useServer();
   // The host whose change was asked for. An invitation may replace it while the form is open.
   const [replacing, setReplacing] = useState('');
 
@@ -61,7 +61,7 @@ const SignIn = () => {
                 />
               )}
             </Row>
-            <CredentialsForm key={host} />
+            <CredentialsForm key={host + invitedEmail} initialEmail={invitedEmail} />
           </>
         )}
         <Row wrap style={styles.centred}>

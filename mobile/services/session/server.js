@@ -75,6 +75,7 @@ const INVITATION = /^(?:packagingtracker:)?\/*sign-in\/?\?([^#]*)/;
 export function takeInvitation(link) {
   const [, query] = link.match(INVITATION) ?? [];
   if (query === undefined) return false;
-  useServerStore.setState({ invited: new URLSearchParams(query).get('server') });
+  const params = new URLSearchParams(query);
+  useServerStore.setState({ invited: params.get('server'), email: params.get('email') ?? '' });
   return true;
 }

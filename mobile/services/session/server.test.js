@@ -123,11 +123,15 @@ describe('an update from release 1.0, which had its address built in', () => {
 
 it('takes an invitation’s link for a proposal, and any other for a screen', async () => {
   await relaunch();
-  const path = `packagingtracker://sign-in?server=${encodeURIComponent(NORTH)}`;
+  const path = `packagingtracker://sign-in?server=${encodeURIComponent(NORTH)}&email=ana%2B1%40north.example`;
   expect([true, false].map((initial) => redirectSystemPath({ path, initial }))).toEqual([
     '/',
     null,
   ]);
-  expect(useServerStore.getState()).toEqual({ url: '', invited: NORTH });
+  expect(useServerStore.getState()).toEqual({
+    url: '',
+    invited: NORTH,
+    email: 'ana+1@north.example',
+  });
   expect(redirectSystemPath({ path: 'packagingtracker://deadlines' })).toContain('deadlines');
 });
