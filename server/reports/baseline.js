@@ -1,12 +1,18 @@
 import { DOC_STATES } from '@packaging-tracker/rules/doc-state';
 import { GRADES } from '@packaging-tracker/rules/grades';
 import { localeOf } from '@packaging-tracker/rules/languages';
+import {
+  CHART_TICKS,
+  describeLevelChart,
+  levelChart,
+} from '@packaging-tracker/rules/level-history';
 import { marketsInShort } from '@packaging-tracker/rules/markets';
 import { levelOf } from '../core/workspaces.js';
 import { translator, wordingIn } from '../platform/i18n.js';
 import { renderPdfInWorker } from '../platform/pdf/worker.js';
 
 const BAR_LENGTH = 40;
+const DAYS_CHARTED = 365;
 
 const heading = (text) => ({ type: 'heading', text });
 
@@ -24,6 +30,7 @@ function wordingFor(language) {
   return {
     t,
     say,
+    rules: wordingIn(language),
     number: new Intl.NumberFormat(locale).format,
     percent: new Intl.NumberFormat(locale, { style: 'percent' }).format,
     grade: (grade) => grade ?? say('notGraded'),
@@ -45,7 +52,24 @@ function chart(skus, title, field, values, wording) {
   return table(columns, bars);
 }
 
-function summaryBlocks({ workspace, skus, card }, wording) {
+function historyBlocks({ workspace, history }, { rules: { t, format }, percent: ofOne }) {
+  const drawn = levelChart(history, workspace.assessedOn, DAYS_CHARTED);
+  // One day is no history.
+  if (!drawn || drawn.from === drawn.to) return [];
+  const percent = (level) => ofOne(level / 100);
+  return [
+    { type: 'paragraph', text: t('levelHistory.title'), bold: true },
+    {
+      type: 'stepChart',
+      spans: drawn.spans.map((span) => ({ ...span, height: span.level / 100 })),
+      ticks: CHART_TICKS.map((level) => ({ height: level / 100, text: percent(level) })),
+      ends: [drawn.from, drawn.to].map(format.date),
+    },
+    { type: 'paragraph', text: describeLevelChart(drawn, { t, date: format.date, percent }) },
+  ];
+}
+
+function summaryBlocks({ workspace, skus, card, history }, wording) {
   const { t, say, number, percent } = wording;
   const { skuCount: all, compliantCount: compliant, complianceLevel } = levelOf(workspace);
   const level = complianceLevel === null ? '—' : percent(complianceLevel / 100);
@@ -53,6 +77,7 @@ function summaryBlocks({ workspace, skus, card }, wording) {
     { type: 'note', text: say('caveat') },
     heading(`${say('level')}: ${level}`),
     { type: 'paragraph', text: say('compliant', { compliant, all }) },
+    ...historyBlocks({ workspace, history }, wording),
     chart(skus, say('grade'), 'grade', [...GRADES, null], wording),
     chart(skus, t('documents:kinds.doc'), 'docState', DOC_STATES, wording),
     heading(say('findings')),

@@ -1,7 +1,8 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import substanceRule from '@packaging-tracker/rules/next-step/rules/missing-substance-declaration';
 import { requireWorkspace } from '../core/workspaces.js';
-import { actionPlanPage, nextStep } from '../next-step/plan.js';
+import { levelHistory } from '../core/level-history.js';
+import { groupedPlanPage, nextStep } from '../next-step/plan.js';
 import { inSnapshot } from '../platform/db/helpers.js';
 import { isCountedIn } from '../core/findings/counted-in.js';
 import { presentSku, skuPages } from '../core/skus/queries.js';
@@ -28,8 +29,9 @@ export const loadReportData = (context, caller, workings) =>
       workspace,
       skus,
       sheets: sheets.byMarket,
+      history: await levelHistory(db, workspace),
       card: await nextStep({ ...context, db }, caller),
-      plan: await actionPlanPage({ ...context, db }, caller, { limit: STEPS_LISTED }),
+      plan: await groupedPlanPage({ ...context, db }, caller, { limit: STEPS_LISTED }),
       generatedAt: context.clock.instant(),
     };
   });

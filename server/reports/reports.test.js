@@ -94,7 +94,10 @@ describeOnBoth('reports', (engine) => {
     await server.setClock('2027-06-15T22:30:00Z');
     const [after] = await admin.all('/reports');
     assert.match(await pdfText((await fileOf(before)).body), /Compliance level: 100%/);
-    assert.match(await pdfText((await fileOf(after)).body), /16 June 2027.*Compliance level: 0%/);
+    assert.match(
+      await pdfText((await fileOf(after)).body),
+      /16 June 2027.*Compliance level: 0%.*The level over time.*From 100% on 15 June 2027 to 0% on 16 June/,
+    );
     await server.setClock('2027-06-16T11:00:00Z');
     assert.deepEqual([(await fileOf(before)).status, (await fileOf(after)).status], [404, 200]);
   });
