@@ -109,7 +109,7 @@ describeOnBoth("the supplier's page, open in several places", (engine) => {
     await cancel('CAP-1');
     const typed = { heavy_metals: '10', name: 'Desk' };
     const some = await laptop.press('send', { ...typed, part: [1, 2] });
-    assert.match(some, /was received[^]*not recorded for them \(parts: 1\)/);
+    assert.match(some, /was received[^]*not recorded for them\. Number of parts: 1/);
 
     await cancel('CAP-3');
     const none = await phone.press('send', { ...typed, part: [3] });
@@ -118,6 +118,12 @@ describeOnBoth("the supplier's page, open in several places", (engine) => {
       (await openPage(url)).body,
       /was cancelled[^]*CAP-1[^]*CAP-3[^]*has your answer[^]*CAP-2/,
     );
+  });
+
+  test("the page's script is told of a cancellation, and not to try again", async () => {
+    const { admin, phone, all } = await twoForms();
+    await admin.post(`/supplier-requests/${(await all())[0].id}/cancel`);
+    assert.match(await phone.autosave({ heavy_metals: '1' }), /cancelled or closed meanwhile/);
   });
 
   test('the link says that an answer was rejected, and why', async () => {

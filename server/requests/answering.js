@@ -6,7 +6,8 @@ import { changePortfolio } from '../core/change.js';
 import { recordArrival } from './answer-evidence.js';
 import { correctionOf, sortAnswers } from './corrections.js';
 import { filesOfLink, markFilesSent } from './evidence-files.js';
-import { flagsOf } from './flags.js';
+import { withFlags } from './flags.js';
+import { inTurns } from './in-turns.js';
 import { receiptLetter } from './letters.js';
 import { findLink, mailSupplier, tellAuthor, updateLink } from './links.js';
 import { advance, recordOnParts, requestsOfLink, saveRequests } from './rows.js';
@@ -38,10 +39,8 @@ export async function markOpened(context, link, requests) {
 
 /** A flagged part leads the notification, since it matters even where its gap has closed. */
 async function announceAnswer({ trx, context }, link, answered, [plain, flagged]) {
-  for (const request of answered) {
-    if ((await flagsOf(trx, request)).length > 0)
-      return tellAuthor(context, link, flagged, [request]);
-  }
+  for await (const { request, flags } of withFlags(trx, answered))
+    if (flags.length > 0) return tellAuthor(context, link, flagged, [request]);
   if (answered.length > 0) await tellAuthor(context, link, plain, answered);
 }
 
@@ -66,11 +65,12 @@ async function storeAnswer(change, link, whole, sorted) {
   const corrections = sorted.corrected.map(({ request, entries }) =>
     withAnswer(correctionOf(request, answeredAt, detail), { entries, corrects: request.id }),
   );
-  const answered = [...first, ...corrections];
-  await saveRequests(change, link, answered);
-  await recordArrival(change, answered);
+  for await (const answered of inTurns([...first, ...corrections])) {
+    await saveRequests(change, link, answered);
+    await recordArrival(change, answered);
+    recordOnParts(change, link, 'request_answered', answered);
+  }
   await markFilesSent(change, whole.files);
-  recordOnParts(change, link, 'request_answered', answered);
   await announceAnswer(change, link, first, ['answered', 'flagged']);
   await announceAnswer(change, link, corrections, ['corrected', 'correctedFlagged']);
 }

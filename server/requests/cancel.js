@@ -41,7 +41,8 @@ export async function cancelRequest(context, { workspace, user }, id, { wholeMai
     await tellSupplier(change.context, link, {
       cancelled,
       standing: wholeMail ? [] : open.filter((one) => one.id !== id),
-      linkWasUsed: open.some(({ state }) => state === 'opened'),
+      // It was opened, or went out again in a reminder or a second mail.
+      linkWasUsed: open.some(({ timeline }) => timeline.length > 1),
     });
   });
   sendSoon(context);

@@ -11,8 +11,9 @@ import { describePerson } from '../core/people.js';
 import { sendSoon } from '../mail/outbox.js';
 import { notFound, Refusal } from '../platform/errors.js';
 import { recordAcceptance, recordRejection } from './answer-evidence.js';
-import { describeFlag, flagsOf } from './flags.js';
+import { describeFlag, withFlags } from './flags.js';
 import { loadSkuCounts } from './gaps.js';
+import { inTurns } from './in-turns.js';
 import { rejectionLetter, shortList } from './letters.js';
 import { findLink, mailSupplier } from './links.js';
 import { showRequest } from './present.js';
@@ -59,7 +60,7 @@ async function review(context, id, { workspaceId, wholeAnswer, by: person }, { v
           ...(by && { by }),
         }),
     );
-    await saveRequests(change, link, reviewed);
+    for await (const some of inTurns(reviewed)) await saveRequests(change, link, some);
     recordOnParts(change, link, `answer_${outcome}`, reviewed);
     return reviewed.length;
   });
@@ -110,9 +111,8 @@ async function accept(change, requests, { override, validUntil: lastDay, covers:
     requests.map(({ partKey }) => partKey),
   );
   const accepted = [];
-  for (const request of requests) {
+  for await (const { request, flags } of withFlags(change.trx, requests)) {
     const { fields, answer, timeline } = request;
-    const flags = await flagsOf(change.trx, request);
     // An answer that went back to review keeps what its files were found to cover.
     const named = said ?? timeline.findLast(({ kind }) => kind === 'accepted')?.covers ?? [];
     accepted.push({
@@ -125,7 +125,7 @@ async function accept(change, requests, { override, validUntil: lastDay, covers:
   }
   const flagged = accepted.filter(({ flags }) => flags.length > 0);
   if (flagged.length > 0 && !override) throw overrideNeeded(flagged);
-  await recordAcceptance(change, accepted, terms);
+  for await (const some of inTurns(accepted)) await recordAcceptance(change, some, terms);
   return accepted.map(({ request: { partKey, answer }, validUntil, overridden, covers }) => ({
     helpedCount: skuCountOf(partKey),
     nonFoodOnly:
@@ -174,7 +174,7 @@ export async function rejectAnswer(context, id, { reason: typed, ...scope }) {
   return review(context, id, scope, {
     verdict: ['reject', 'rejected'],
     async apply(change, requests, { link, by }) {
-      await recordRejection(change, requests, by);
+      for await (const some of inTurns(requests)) await recordRejection(change, some, by);
       await mailSupplier(change.context, link, rejectionLetter(wordingFor(link), requests, reason));
       return requests.map(() => ({ nonFoodOnly: null, detail: { reason } }));
     },

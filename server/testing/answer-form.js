@@ -33,7 +33,7 @@ export async function openForm(url) {
     return form.html;
   }
   function post(intent, typed, files = {}) {
-    const body = new FormData();
+    const body = intent === 'autosave' ? new URLSearchParams() : new FormData();
     for (const [name, values] of Object.entries({ ...Object.assign(form.values, typed), intent }))
       for (const value of [values].flat()) body.append(name, value);
     for (const [name, content] of Object.entries(files))

@@ -4,7 +4,7 @@ import { shortList } from '../letters.js';
 const LISTED_PARTS = 20;
 
 function outcomeOf({ state, answer, review }) {
-  if (review === 'rejected') return 'rejected';
+  if (review === 'rejected') return answer.corrects ? 'correctionRejected' : 'rejected';
   if (answer) return answer.corrects ? 'corrected' : 'answered';
   // Answered with no answer: the buyer has what was asked for from elsewhere.
   return { cancelled: 'cancelled', answered: 'settled' }[state] ?? 'expired';
@@ -12,7 +12,7 @@ function outcomeOf({ state, answer, review }) {
 
 const reasonOf = ({ timeline }) => timeline.findLast(({ kind }) => kind === 'rejected')?.reason;
 
-/** What became of the parts that wait no longer: `{ kind, title, text, reason, parts }` for each. */
+/** What became of the parts that wait no longer: `{ title, text, reason, parts }` for each. */
 export function outcomesOf({ wording, requests, sheet }) {
   const { t, partLabel } = wording;
   const waiting = new Set(sheet.waiting);
@@ -21,10 +21,9 @@ export function outcomesOf({ wording, requests, sheet }) {
   return [...groups.values()].map((alike) => {
     const kind = outcomeOf(alike[0]);
     return {
-      kind,
       title: t(`page.closed.${kind}.title`),
       text: t(`page.closed.${kind}.text`),
-      reason: kind === 'rejected' && reasonOf(alike[0]),
+      reason: reasonOf(alike[0]),
       parts: shortList(wording, alike, partLabel, LISTED_PARTS).list,
     };
   });

@@ -1,7 +1,7 @@
 import { fieldDefinition, isKnownField, KNOWN_FIELDS } from '@packaging-tracker/rules/fields';
 
 // Estimated bytes of markup. With the frame, the styles and the script, a page stays under 50 KB.
-const PAGE_BYTES = 31_000;
+const PAGE_BYTES = 34_000;
 const TICK_BYTES = 90;
 const BOX_BYTES = 210;
 const QUESTION_BYTES = 1400;

@@ -146,13 +146,14 @@ async function act(context, reply, current, posted) {
 export async function takePost(context, reply, visit, request) {
   const unreadable = (status) => showNotice(reply.code(status), visit.wording, 'unreadable');
   if (Number(request.headers['content-length']) > MOST_BYTES) return unreadable(413);
-  if (!visit.page && !visit.requests.some((one) => takesCorrection(one, visit.now)))
-    return refuseAsClosed(context, reply, visit);
+  const isClosed = !visit.page && !visit.requests.some((one) => takesCorrection(one, visit.now));
+  // A closed link keeps no more files.
+  if (isClosed && request.isMultipart()) return refuseAsClosed(context, reply, visit);
   const posted = await readPostedForm(context, visit.link, request);
   if (!posted) return unreadable(400);
   const { form } = posted;
   const intent = form.get('intent') ?? 'send';
-  if (intent === 'refer') return refer(context, reply, visit, form);
+  if (intent === 'refer' && visit.page) return refer(context, reply, visit, form);
 
   return act(context, reply, visit, {
     form,

@@ -88,7 +88,7 @@ export function formView(visit) {
     ].filter(Boolean),
     unweighed: shortList(wording, unweighed, partLabel, LISTED).list,
     outcomes: outcomesOf(visit)
-      .filter(({ kind }) => kind === 'rejected')
+      .filter(({ reason }) => reason)
       .slice(0, LAST_ANSWERS_SHOWN),
     lastAnswers: lastAnswerViews(visit),
     action: addressOf(visit, `page=${page.number}`),

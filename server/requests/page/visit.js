@@ -72,11 +72,13 @@ export function noticesFor(visit, { done, corrected, repeated, closed }) {
   const count = sheet.waiting.length;
   const answered = requests.some(({ answer }) => answer);
   const justSent = answered && ['received', 'sent'].includes(done);
+  const isRange = requests.at(-1).position > requests[0].position;
+  const howMany = (parts) => (isRange ? ` ${t('page.sent.parts', { parts })}` : '');
   return [
     ['saved', 'referred'].includes(done) && t(`page.${done}`),
     justSent && done === 'received' && t(sendsMail ? 'page.received' : 'page.receivedNoMail'),
     ...Object.entries(justSent ? { corrected, repeated, closed } : {}).map(
-      ([fate, parts]) => parts > 0 && t(`page.sent.${fate}`, { parts }),
+      ([fate, parts]) => parts > 0 && t(`page.sent.${fate}`) + howMany(parts),
     ),
     answered && count > 0 && (justSent || !done) && t('page.remaining', { count }),
     !done && count > 0 && draft.savedAt && t('page.draftFound', { date: day(draft.savedAt) }),
