@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { it } from 'node:test';
+import { addDocuments } from '../server/testing/documents.js';
 import { needsSamples, samplesDir } from '../server/testing/needs.js';
 import { button, describeInBrowser, openTab, screenshots, see, SIZES } from './support/index.js';
 import { SMALL_PORTFOLIO } from './support/records.js';
@@ -18,9 +19,18 @@ const listShows = (page, codes) =>
     codes.join(),
   );
 
+/** The small portfolio, in which only the SKUs with components have gaps. */
+async function smallCompany(server) {
+  const user = await server.workspace(SMALL_PORTFOLIO);
+  await addDocuments(server, user, [
+    { sku_code: 'SKU-9, SKU-10, SKU-12', kind: 'substance', issued_at: '2027-01-04' },
+  ]);
+  return user;
+}
+
 describeInBrowser('the portfolio', ({ server, open }) => {
   it('puts NR and gaps first, and searches whatever the case or accents', async () => {
-    const page = await open(await server.workspace(SMALL_PORTFOLIO), { path: 'portfolio' });
+    const page = await open(await smallCompany(server), { path: 'portfolio' });
     await listShows(page, ['SKU-12', 'SKU-11', 'SKU-13', 'SKU-9', 'SKU-10']);
     await screenshots(page, 'portfolio', ['small', 'phone']);
 
@@ -34,7 +44,7 @@ describeInBrowser('the portfolio', ({ server, open }) => {
   });
 
   it('filters by grade, market, DoC state and gaps', async () => {
-    const page = await open(await server.workspace(SMALL_PORTFOLIO), { path: 'portfolio' });
+    const page = await open(await smallCompany(server), { path: 'portfolio' });
     await button(page, 'Filters').click();
     const steps = [
       ['Germany', '3 SKUs'],
@@ -55,7 +65,7 @@ describeInBrowser('the portfolio', ({ server, open }) => {
 
   it('says which pasted codes the filter hides', async () => {
     const path = 'portfolio?show=has-gaps';
-    const page = await open(await server.workspace(SMALL_PORTFOLIO), { path });
+    const page = await open(await smallCompany(server), { path });
     await button(page, 'Remove filter: Has gaps').waitFor();
     await page.getByRole('searchbox').fill('SKU-11, SKU-12, SKU-99');
     await see(page, 'Hidden by the filter: SKU-12');

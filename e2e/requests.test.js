@@ -132,6 +132,7 @@ describeInBrowser(
     it('reads and searches offline, and says why it cannot send', async () => {
       const { admin, ask } = await workspaceWithCap(server, {
         part: { missingFields: ['heavy_metals', 'pfas', 'weight', 'Ink type'] },
+        sku: { foodContact: true },
       });
       const inputs = {
         heavy_metals: '140',

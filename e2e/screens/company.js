@@ -80,6 +80,8 @@ export async function addCompany(server) {
     outsider,
     newcomer: demoUser('empty'),
     sku,
+    lapsing: await skuByCode(user, 'SKU-1085'),
+    waived: await skuByCode(user, 'SKU-1079'),
     answered,
     sent,
     reminder,

@@ -75,7 +75,7 @@ const FORMS = [
  * Every screen, sheet and dialog, as `[name, path, ...steps]`. A step takes the page and a
  * translator. A scene without a path goes on from the one before it.
  */
-export function scenesFor({ sku, answered, sent, reminder, step, item, course }) {
+export function scenesFor({ sku, lapsing, waived, answered, sent, reminder, step, item, course }) {
   const document = (kind) =>
     viewerPath(
       sku,
@@ -108,6 +108,8 @@ export function scenesFor({ sku, answered, sent, reminder, step, item, course })
       see('scanner:missed.title'),
     ],
     ['viewfinder', null, allowCamera],
+    ['sku-lapsing', `sku/${lapsing.id}`],
+    ['sku-waiver', `sku/${waived.id}`],
     ['sku', `sku/${sku.id}`],
     ['sku-history', null, openTab('portfolio:sku.tabs.history')],
     ['sku-photos', null, openTab('portfolio:sku.tabs.photos')],
@@ -132,6 +134,7 @@ export function scenesFor({ sku, answered, sent, reminder, step, item, course })
     ['request-sent', `requests/${sent.id}`],
     ['request-answered', `requests/${answered.id}`],
     ['ask-supplier', `requests/new?componentId=${sku.components[2].id}&skuId=${sku.id}`],
+    ['ask-more', null, press('requests:form.otherFields')],
     ['choose-supplier', null, pressText(/Verschlusstechnik.*@/), dialog],
 
     ['academy', 'academy'],

@@ -10,7 +10,7 @@ import { reload } from './useServerData';
 
 const POLL_MS = 60_000;
 
-/** The level, the card and the list are reloaded together, so that they tell one story. */
+/** The level, the card and the list are reloaded together, so that they can't disagree. */
 export const reloadAssessment = () => reload(keys.workspaces, keys.nextStep, keys.portfolio);
 
 /** Tabs stay mounted, so coming back to one would not otherwise load anything. */
@@ -34,7 +34,7 @@ function useOnChange(value, effect) {
 
 /** Keeps the portfolio on the device, and what is on screen in step with the server. */
 export function useFreshWorkspace() {
-  // Home comes first: the portfolio is read and synced only once the card has settled.
+  // So that Home shows sooner, the portfolio is read only once the next step has loaded or failed.
   const { isFetched } = useNextStep();
   const portfolio = usePortfolio({ enabled: isFetched });
   // Each change drops the stored plan. Watching it fetches the new one, for use offline.

@@ -7,7 +7,7 @@ import { useSessionStore } from '../stores/session';
 
 export { messageOf } from '../services/api/errors';
 
-/** Query options whose answer can only ever be filed under the scope that it was asked in. */
+/** Query options that discard the answer if the user or workspace changed while it was on its way. */
 function scoped(currentScope, key, load, { persist = true, ...options } = {}) {
   const scope = currentScope();
   const assertScope = () => {

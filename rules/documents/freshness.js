@@ -4,7 +4,7 @@ import { docStateOn } from '../doc-state.js';
 const TRUSTED_MS = 2 * 60_000;
 
 /**
- * How far a device can vouch for a SKU. `detail` and `row` are its copies of the SKU in full and
+ * How sure a device can be that its copy of a SKU is current. `detail` and `row` are its copies of the SKU in full and
  * in the list, each `{ sku, at }`, and `sku` may be absent.
  *
  * `staleness` is 'changed' when the list shows the detail to be out of date, 'unconfirmed' when the
@@ -12,7 +12,7 @@ const TRUSTED_MS = 2 * 60_000;
  */
 export function freshnessOf({ detail, row, reachable, now, today }) {
   if (row.sku?.revision > detail.sku?.revision) {
-    // Bad news holds for the old files too. Good news may rest on a file that isn't here.
+    // A DoC that is no longer issued says so at once. A renewal waits for its file to be known.
     const docState = docStateOn(row.sku, today);
     const sku = docState === 'issued' ? detail.sku : { ...detail.sku, docState };
     return { sku, confirmedAt: detail.at, staleness: 'changed' };

@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
 
 const byId = (item) => item.id;
 const STAY_AT_OFFSET = { disabled: true };
-// As on a phone. A browser's default is twice that, and a fast scroll redraws all of it at once.
+// Points drawn beyond the screen: FlashList's default on a phone. Its web default of 500 stutters.
 const DRAWN_AHEAD = 250;
 
 /**

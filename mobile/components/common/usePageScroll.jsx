@@ -11,7 +11,7 @@ export const pageColumn = {
   paddingHorizontal: space.lg,
 };
 
-/** What a scrolling page and a list share: pull to refresh, keyboard habits and the end gap. */
+/** What a scrolling page and a list share: pull to refresh, keyboard handling and the end gap. */
 export function usePageScroll({ onRefresh, hasFooter }) {
   const { colors } = useTheme();
   const clearance = useBottomClearance();

@@ -24,7 +24,7 @@ export const StandingChip = ({ standing, when, style }) => {
   );
 };
 
-/** A document is called current only while the server vouches for it. `query` is `useSku`'s. */
+/** A document is called current only if the server has lately confirmed it. `query` is `useSku`'s. */
 const Standing = ({ document, query: { data: sku, staleness, dataUpdatedAt }, style }) => {
   const when = useFormat().moment(dataUpdatedAt);
   const standing = documentStanding(document, sku, useToday());

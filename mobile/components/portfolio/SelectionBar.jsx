@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import SelectionActions from '../documents/SelectionActions';
 import { Button, Row, Text } from '../ui';
 
-/** What can be done with the ticked SKUs. A tick outlives the search that it was made in. */
+/** What can be done with the ticked SKUs. They stay ticked when the search changes. */
 const SelectionBar = ({ selection: { ids, set }, all, found }) => {
   const { t } = useTranslation('portfolio');
   const selected = useMemo(() => all.filter(({ id }) => ids.has(id)), [all, ids]);

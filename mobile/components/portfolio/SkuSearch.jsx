@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SearchField } from '../ui';
 
-/** Holds what is typed, so that a keystroke redraws only the field and the list follows in slices. */
+/** Holds what is typed, so that a keystroke redraws only the field and the list follows in a transition. */
 const SkuSearch = ({ onSearch }) => {
   const { t } = useTranslation('portfolio');
   const [typed, setTyped] = useState('');

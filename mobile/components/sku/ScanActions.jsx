@@ -6,7 +6,7 @@ import { Button, Row } from '../ui';
 
 const GROW = { flexGrow: 1 };
 
-/** What someone who goes from pack to pack does next, within a thumb's reach. */
+/** The footer after a scan: add a photo, or scan the next pack. */
 const ScanActions = ({ sku, scanned, onAddPhoto }) => {
   const { t } = useTranslation('scanner');
   const { mayAdd, full } = usePhotos(sku);

@@ -10,7 +10,7 @@ import { Column, Segments } from '../ui';
 const TABS = { documents: DocumentsTab, photos: PhotosTab, history: HistoryTab };
 const NAMES = Object.keys(TABS);
 
-// A short tab would shorten the page, and pull the segments from under the thumb.
+// A minimum height, so that the page doesn't jump when a shorter tab is chosen.
 const SHARE_OF_WINDOW = 0.75;
 
 const SkuTabs = ({ sku, query, chosen, onChoose }) => {

@@ -34,5 +34,5 @@ const Chip = ({ label, icon, tone = 'neutral', style }) => {
   );
 };
 
-// A recycled list row mostly keeps its chips.
+// Memoised, since a list row that is reused for another SKU mostly shows the same chips.
 export default memo(Chip);
