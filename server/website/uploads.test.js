@@ -144,7 +144,11 @@ describeOnBoth("the website's uploads", (engine) => {
     ]);
     const { site, next } = await visit(admin);
     const page = await site.at('skus', (await skuByCode(admin, 'S1')).id);
-    const form = { file: fileNamed('new.pdf', fillerPdf()), scope: 'family' };
+    const form = {
+      file: fileNamed('new.pdf', fillerPdf()),
+      scope: 'family',
+      issued_at: '2027-06-01',
+    };
     await next(await next(page, '/doc', form), '/confirm');
     const standings = async (code) =>
       (await skuByCode(admin, code)).documents.map(({ standing }) => standing);

@@ -183,15 +183,33 @@ footer [aria-current] {
   border-top: 1px solid var(--border);
 }
 .rows > li > :first-child {
-  flex: 1 1 11rem;
+  flex: 1 1 13rem;
   min-width: 0;
 }
-.rows > li > details[open],
-.rows > li > .whole {
+.rows > li > details[open] {
   flex-basis: 100%;
 }
 .rows > li:has(> .link:only-child) {
-  padding: 2px 0;
+  padding: 4px 0;
+}
+.rows > li > .link:only-child {
+  justify-content: space-between;
+  color: inherit;
+  font-weight: 400;
+  text-decoration: none;
+}
+.rows > li > .link:only-child::after {
+  flex: none;
+  width: 9px;
+  height: 9px;
+  margin: 0 6px 0 12px;
+  border: solid var(--green);
+  border-width: 2px 2px 0 0;
+  content: '';
+  rotate: 45deg;
+}
+.rows > li > .link:only-child:hover {
+  color: var(--green);
 }
 .lines {
   white-space: pre-line;
@@ -211,6 +229,7 @@ td {
   vertical-align: top;
 }
 td {
+  width: 42%;
   padding-left: 12px;
   text-align: right;
 }
@@ -322,7 +341,11 @@ progress:indeterminate {
   border-radius: 12px;
 }
 object.evidence {
-  height: min(44rem, 80vh);
+  height: min(34rem, 70vh);
+}
+
+.even {
+  align-items: stretch;
 }
 
 /* Controls */
@@ -347,6 +370,10 @@ fieldset:not(.card) > legend {
   padding: 9px 12px;
   font: inherit;
   text-overflow: ellipsis;
+}
+.roomy select:not(:has([value='']:checked)) {
+  border-color: var(--green);
+  background: var(--tint);
 }
 .box[readonly] {
   background: var(--page);
@@ -397,12 +424,13 @@ button.danger {
   color: var(--error);
 }
 summary {
-  padding: 10px 0;
+  padding: 11px 0;
   color: var(--green);
   font-weight: 600;
   cursor: pointer;
 }
 .confirm > summary {
+  padding: 0;
   border-color: transparent;
   color: var(--error);
   text-decoration: underline;
