@@ -10,7 +10,7 @@ const EXAMPLES = 3;
 
 // "Gewicht (kg)" is a weight, whatever stands in its brackets.
 const isUsualFor = (name, heading) =>
-  [heading, heading.replace(/[([][^%]*[)\]]/, '')].some((words) =>
+  [heading, heading.replace(/[([][^%([]*[)\]]/, '')].some((words) =>
     USUAL_HEADINGS.get(name)?.has(wordKey(words)),
   );
 

@@ -22,10 +22,10 @@ export class AsRead {
   }
 
   noteNumber(column, cell, value) {
-    const written = shortened(cell);
     const others = this.numbers.filter((number) => number.column === column);
-    if (written === String(value) || others.length === NUMBERS_OF_A_COLUMN) return;
-    if (others.some((number) => number.written === written)) return;
+    if (others.length === NUMBERS_OF_A_COLUMN) return;
+    const written = shortened(cell);
+    if (written === String(value) || others.some((number) => number.written === written)) return;
     this.numbers.push({ column, written, value });
   }
 

@@ -31,6 +31,9 @@ export class Ambiguous {
 
 export const isFilled = (cell) => cell != null && String(cell).trim() !== '';
 
+/** Whether a cell has more than the dashes that rule off a table, or stand for no unit. */
+export const hasContent = (cell) => cell != null && /[^\s–—-]/.test(cell);
+
 const UNTIDY = /[^ -~]|^ | $| {2}/;
 
 /** One line of text, with single spaces and composed accents. */

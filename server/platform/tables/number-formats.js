@@ -3,6 +3,7 @@ import { DateCell, FormattedNumber, withoutNoise } from './workbook-cells.js';
 
 const DAYS_FROM_1900_TO_1904 = 1462;
 const LAST_DAY = 2_958_465;
+const LONGEST_FORMAT = 255;
 const DIGITS = new Set(['ZERO', 'HASH', 'QMARK', 'DIGIT', 'GENERAL']);
 const LITERALS = new Set(['STRING', 'ESCAPED', 'CHAR', 'SPACE', 'PERCENT', 'DATETIME']);
 
@@ -28,6 +29,7 @@ function labelOf(code, scale) {
 /** Gives the function that makes a cell of a stored number, for one of a workbook's formats. */
 export function numberReader(formatId, formatCode, countsFrom1904) {
   const code = formatCode ?? getFormatFromId(Number(formatId ?? 0)) ?? 'General';
+  if (code.length > LONGEST_FORMAT) return withoutNoise;
   const { type, isDate, scale, maxDecimals, grouped } = getFormatInfo(code);
   if (isDate) return (serial) => dateOf(serial + (countsFrom1904 ? DAYS_FROM_1900_TO_1904 : 0));
   if (['error', 'text', 'scientific', 'fraction'].includes(type)) return withoutNoise;
@@ -39,7 +41,7 @@ export function numberReader(formatId, formatCode, countsFrom1904) {
   function show(number) {
     const amount = withoutNoise(number * scale);
     const isWhole = round(amount, maxDecimals) === amount && Math.abs(number) < 1e15;
-    return isWhole ? format(code, number) : number;
+    return isWhole ? format(code, number, { throws: false }) : number;
   }
   const cellFormat = { label, show };
   return (number) => new FormattedNumber(withoutNoise(number), cellFormat);

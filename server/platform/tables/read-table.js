@@ -1,5 +1,5 @@
 import { AsRead } from './as-read.js';
-import { isFilled } from './cells.js';
+import { hasContent } from './cells.js';
 import {
   checkHeader,
   checkMap,
@@ -114,7 +114,7 @@ export async function readBelowHeader(header, columns, map) {
   for (; index < rows.length; index += 1) {
     const cells = rows[index];
     rows[index] = null;
-    if (!used.some((position) => isFilled(cells[position])) || repeatsHeader(cells)) continue;
+    if (!used.some((position) => hasContent(cells[position])) || repeatsHeader(cells)) continue;
     const totals = totalsKind(cells);
     const fault = shapeFault(cells, index) ?? (totals === 'unlabelled' && UNLABELLED_TOTALS);
     if (totals === 'labelled') totalsRows.push(index + 1);

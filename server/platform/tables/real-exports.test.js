@@ -162,6 +162,11 @@ describe('a row of totals', () => {
     assert.deepEqual(notices, ['Skipped the totals in row 3, 4, 5, 6.']);
   });
 
+  it('may follow a rule of dashes, and add up what is no amount', async () => {
+    const lines = ['A;9521234010425;60', '---;---;---', 'Total;9521234010425;160'];
+    assert.equal((await valuesIn(csvFile('sku_code;gtin;weight_share', ...lines))).length, 1);
+  });
+
   it('is named as the cause when it has only numbers', async () => {
     await assert.rejects(read(csvFile(HEADER, ';A;Jar;5', ';;;5')), /Row 3: .*row of totals/);
   });

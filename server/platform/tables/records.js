@@ -56,7 +56,7 @@ export function recordReader({ columns, positions, units, problems, asRead, assu
   function readAnew(cell, field, ofRow) {
     const value = readCell(cell, field, ofRow ? { ...field.units, ofRow } : field.units);
     if (typeof cell === 'string') asRead.noteText(cell);
-    if (typeof value === 'number' && cell !== value && !(cell.number === value)) {
+    if (typeof value === 'number' && value !== (cell.number ?? cell)) {
       asRead.noteNumber(field.name, ofRow ? `${cell} (${ofRow})` : cell, value);
     }
     return value;

@@ -14,6 +14,7 @@ export const namesTotals = (cell) =>
 // A spreadsheet labels a subtotal with its group, as in "A-100 Total" or "Summe DE".
 export const labelsTotals = (cell) =>
   typeof cell === 'string' &&
+  cell.length < 200 &&
   /\p{L}{3}/u.test(cell) &&
   [cell, ...cell.trim().match(/^\S+|\S+$/g)].some(namesTotals);
 
@@ -31,12 +32,13 @@ export function totalsCheck({ columns, positions, used }, key) {
   const texts = [...positions].flatMap(([name, position]) =>
     columns[name].read.takesShownText ? position : [],
   );
-  const isSum = (cell, position) => !texts.includes(position) && isNumber(cell);
   return (cells) => {
     const hasKey = isFilled(cells[key]);
     if (hasKey && !labelsTotals(cells[key])) return null;
     const filled = others.filter((at) => isFilled(cells[at]) && !namesTotals(cells[at]));
-    if (filled.length === 0 || !filled.every((at) => isSum(cells[at], at))) return null;
+    // A spreadsheet sums GTINs too, but elsewhere a number among names is more likely a name.
+    const isSum = (at) => isNumber(cells[at]) && (!texts.includes(at) || namesTotals(cells[key]));
+    if (filled.length === 0 || !filled.every(isSum)) return null;
     if (hasKey) return 'labelled';
     const isLabel = (cell, position) =>
       used.includes(position) ? namesTotals(cell) : labelsTotals(cell);

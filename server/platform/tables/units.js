@@ -1,5 +1,5 @@
 // Where a table states its units: in a heading, in a row below the header, or in a column.
-import { isFilled } from './cells.js';
+import { hasContent, isFilled } from './cells.js';
 import { quoted } from './problems.js';
 import { isUnitHeading, UNIT_HEADINGS, WEIGHT_UNIT_HEADINGS, weightUnitNamed } from './weights.js';
 import { wordKey, wordSet } from './words.js';
@@ -42,7 +42,7 @@ export function isRowOfUnits(cells, used, key) {
   const filled = used
     .filter((position) => position !== key || !isUnitHeading(String(cells[key])))
     .map((position) => cells[position])
-    .filter((cell) => isFilled(cell) && !/^[-–—\s]+$/.test(cell));
+    .filter(hasContent);
   return filled.length > 0 && filled.every(isUnit) && !filled.includes(cells[key]);
 }
 
