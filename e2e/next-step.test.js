@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { beforeEach, it } from 'node:test';
-import { importDocuments } from '../server/documents/import-documents.js';
 import { importSkus } from '../server/imports/import-skus.js';
-import { renderPdf } from '../server/platform/pdf/render.js';
+import { addDocuments } from '../server/testing/documents.js';
+import { cap, newSupplier, skuWith } from '../server/testing/requests.js';
 import { QUIET_DAY } from '../server/testing/server.js';
 import { button, describeInBrowser, openTab, screenshots, see, shown } from './support/index.js';
 import { SMALL_PORTFOLIO } from './support/records.js';
@@ -12,18 +12,18 @@ import { SMALL_PORTFOLIO } from './support/records.js';
 describeInBrowser('the next step', ({ server, open }) => {
   beforeEach(() => server.setClock(QUIET_DAY));
 
-  async function importCsv(importer, workspaceId, text) {
+  async function importCsv(workspaceId, text) {
     const file = path.join(server.env.DATA_DIR, 'table.csv');
     await writeFile(file, text);
-    await importer(server.context, workspaceId, { path: file });
+    await importSkus(server.context, workspaceId, { path: file });
   }
 
-  it('moves through all five rules to “Nothing due” as imports mend the portfolio', async () => {
+  it('moves through every rule to “Nothing due” as imports mend the portfolio', async () => {
     await server.setClock('2028-02-01T10:00:00Z');
     const user = await server.workspace();
-    const skus = (text) => importCsv(importSkus, user.workspaceId, text);
+    const skus = (text) => importCsv(user.workspaceId, text);
     await skus(`sku_code,sku_name,grade,markets,doc_state,component,part_code,supplier,supplier_email,missing_fields
-JAM-1,Jam jar,A,DE,expired,Lid,L-63,Lids Ltd,quality@lids.example,pfas
+JAM-1,Jam jar,A,DE,expired,Lid,L-63,Lids Ltd,quality@lids.example,weight
 TEA-2,Tea pouch,NR,FR,issued,Film,,,,`);
 
     const page = await open(user);
@@ -44,20 +44,12 @@ TEA-2,Tea pouch,NR,FR,issued,Film,,,,`);
 
     await follow('expired-doc', heading('Jam jar'), () => skus('sku_code,doc_state\nJAM-1,issued'));
     await follow('not-recyclable', heading('Tea pouch'), () => skus('sku_code,grade\nTEA-2,B'));
-    await follow('missing-substance-declaration', heading('Jam jar'), async () => {
-      const pdf = await renderPdf({
-        title: 'Substances',
-        language: 'en',
-        createdAt: new Date(),
-        blocks: [],
-      });
-      await writeFile(path.join(server.env.DATA_DIR, 'substances.pdf'), pdf);
-      await importCsv(
-        importDocuments,
-        user.workspaceId,
-        'sku_code,kind,file\nJAM-1|TEA-2,substance,substances.pdf',
-      );
-    });
+    await follow('missing-substance-declaration', heading('Jam jar'), () =>
+      addDocuments(server, user, [
+        { sku_code: 'JAM-1|TEA-2', kind: 'substance' },
+        { sku_code: 'JAM-1|TEA-2', kind: 'doc', issued_at: '2028-01-15' },
+      ]),
+    );
     await follow('component-gap', shown(page, 'quality@lids.example'), () =>
       skus('sku_code,component,part_code,supplier,missing_fields\nJAM-1,Lid,L-63,Lids Ltd,'),
     );
@@ -74,14 +66,13 @@ TEA-2,Tea pouch,NR,FR,issued,Film,,,,`);
   });
 
   it('explains the choice, and pages through the whole plan', async () => {
-    const shared = SMALL_PORTFOLIO[2].components;
-    const more = Array.from({ length: 60 }, (_, number) => ({
-      code: `MORE-${number}`,
-      name: 'Flask',
-      docState: 'issued',
-      components: shared,
-    }));
-    const page = await open(await server.workspace([...SMALL_PORTFOLIO, ...more]));
+    const shared = [cap(newSupplier())];
+    const flasks = Array.from({ length: 62 }, (_, number) =>
+      skuWith(`MORE-${number}`, shared, { name: 'Flask' }),
+    );
+    const page = await open(
+      await server.workspace([skuWith('OLD', [], { docState: 'expired' }), ...flasks]),
+    );
     await screenshots(page, 'home', ['small', 'phone', 'tablet']);
     await button(page, 'Why this step?').click();
     await page.getByTestId('rule-expired-doc').getByText('Comes first').waitFor();
@@ -90,12 +81,13 @@ TEA-2,Tea pouch,NR,FR,issued,Film,,,,`);
     await screenshots(page, 'why');
 
     await button(page, 'See the action plan').click();
-    await shown(page, 'Step 2').hover();
+    await see(page, 'Level 0% → 98%');
     await screenshots(page, 'plan');
+    await button(page, 'See the 63 steps').click();
+    await shown(page, 'Add a substance declaration for MORE-0').hover();
     const last = button(page, 'See all 62 SKUs');
     for (let turns = 0; turns < 500 && !(await last.isVisible()); turns += 1)
       await page.mouse.wheel(0, 1500);
-    await see(page, 'Level 3% → 97%');
     await last.click();
     await screenshots(page, 'step-skus', ['phone']);
     await page.getByRole('button', { name: /^MORE-0/ }).click();
@@ -103,17 +95,19 @@ TEA-2,Tea pouch,NR,FR,issued,Film,,,,`);
 
     await page.goto('./why');
     await page.getByTestId('rule-component-gap').click();
-    await see(page, 'Level 3% → 97%');
+    await see(page, 'Level 0% → 98%');
     await page.getByRole('checkbox', { name: 'Has gaps', checked: true }).click();
-    await see(page, 'Step 2');
+    await see(page, 'Renew the Declaration of Conformity for OLD');
   });
 
   it('takes a viewer to the part, since a viewer cannot ask about it', async () => {
-    const admin = await server.workspace(SMALL_PORTFOLIO.slice(2, 3));
+    const parts = [{ name: 'Bottle' }, cap(newSupplier(), { missingFields: ['weight'] })];
+    const admin = await server.workspace([skuWith('OIL', parts)]);
+    await addDocuments(server, admin, [{ sku_code: 'OIL', kind: 'substance' }]);
     const page = await open(await server.member(admin.workspaceId, 'viewer'), {
-      path: 'action-plan',
       size: 'small',
     });
+    await see(page, 'In all, 1 SKU has a gap');
     await button(page, 'See the part').click();
     await page.waitForFunction(
       () =>
@@ -141,7 +135,9 @@ TEA-2,Tea pouch,NR,FR,issued,Film,,,,`);
   it('lets a DoC lapse at midnight in Brussels, with no network and in another time zone', async () => {
     const time = '2027-06-30T21:50:00Z';
     await server.setClock(time);
-    const page = await open(await server.workspace(SMALL_PORTFOLIO.slice(0, 1)), {
+    const user = await server.workspace(SMALL_PORTFOLIO.slice(0, 1));
+    await addDocuments(server, user, [{ sku_code: 'SKU-9', kind: 'substance' }]);
+    const page = await open(user, {
       timezoneId: 'America/New_York',
       prepare: (device) => device.clock.install({ time }),
     });

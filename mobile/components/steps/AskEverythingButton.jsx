@@ -1,3 +1,4 @@
+import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { useTranslation } from 'react-i18next';
 
 import { useAskForEverything } from '../../hooks/useAskFromPlan';
@@ -13,7 +14,9 @@ const AskEverythingButton = ({ supplier: { id, name, unaskedCount }, ...props })
     <AskNowButton
       question={{
         title: t('askAll.title', { supplier: name }),
-        message: t('askAll.message', { count: unaskedCount }),
+        message: t('askAll.message', {
+          count: Math.min(unaskedCount, REQUEST_LIMITS.partsPerMail),
+        }),
       }}
       send={() => ask(id)}
       {...props}
