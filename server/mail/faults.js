@@ -5,7 +5,7 @@ const NO_SUCH_MAILBOX = /\b5\.1\.(?:[1236]|10)\b/;
 const SENDER_FAULTS = {
   login: /^53[0458]\b|\b5\.7\.57\b|authentication (?:is )?required|not authenticated/i,
   sender:
-    /SendAsDenied|\b5\.(?:1\.[78]|7\.60|2\.25[23])\b|sender (?:address |verify |is )?(?:rejected|failed|denied|not)|not (?:owned|verified)|verified sender/i,
+    /SendAsDenied|\bsend as\b|\b5\.(?:1\.[78]|7\.60|2\.25[23])\b|sender (?:address |verify |is )?(?:rejected|failed|denied|not)|not (?:owned|verified)|verified sender/i,
   relay: /\b5\.7\.64\b|relay\w* (?:\w+ )?(?:denied|prohibited|not)|(?:not|unable)\b.{0,20} relay/i,
   quota:
     /\b5\.(?:4\.5|2\.25\d|1\.90|7\.23\d)\b|^554[ -]5\.2\.0\b|STOREDRV\.Submission|(?:sending|submission) (?:quota|limit|rate)/i,
