@@ -13,7 +13,7 @@ import { fileEntry, tableEntry } from './format.js';
 
 const ROWS_PER_WRITE = 2000;
 // What a server that was merely started leaves behind.
-const BOOKKEEPING = ['facts', 'rateCounts'];
+const BOOKKEEPING = ['facts', 'rateCounts', 'accountLinks'];
 
 /** Our tables in this database, provided that none holds anything. */
 async function emptyTables(db) {

@@ -8,6 +8,7 @@ import { ODD_TEXT } from '../testing/odd-values.js';
 import { openPage, workspaceWithCap } from '../testing/requests.js';
 import { useServer } from '../testing/server.js';
 import { describeOnBoth, spooled } from '../testing/storage.js';
+import { onWebsite } from '../testing/website.js';
 
 const SAMPLING = { seed: 202540, numRuns: 80 };
 const PHOTO = await smallPhoto();
@@ -138,6 +139,22 @@ describeOnBoth('generated bad forms never get a 500', (engine) => {
     }
     assert.deepEqual(spooled(server.env), []);
     assert.equal((await admin.get(`/skus/${ids.skuId}`)).status, 200);
+  });
+
+  test('on the website', async () => {
+    const { admin, ids } = await furnishedWorkspace(server);
+    const site = await onWebsite(server, admin);
+    const cookie = [...site.cookies].map((pair) => pair.join('=')).join('; ');
+    const good = [
+      { name: 'file', value: PDF, fileName: 'a.pdf' },
+      ...partsOf({ issued_at: '2027-01-01' }),
+    ];
+    async function target() {
+      const { action } = (await site.at('skus', ids.skuId)).form('/doc');
+      return { url: server.url + action, cookie };
+    }
+    const forms = formsNear(good, ['language', 'scope', '_csrf']);
+    await assertNo500(forms, target, { ...SAMPLING, numRuns: SAMPLING.numRuns / 2 });
   });
 
   test("on the supplier's page, nor spoil what the buyer reads", async () => {

@@ -1,10 +1,12 @@
 import { ACCOUNT_PAGES } from '@packaging-tracker/rules/website';
-import { InputError, Refusal, refusalFor } from '../platform/errors.js';
+import { InputError, outageOf, Refusal, refusalFor } from '../platform/errors.js';
 import { speak } from './access.js';
 import { render } from './render.js';
 import { visitOf, withQuery } from './visit.js';
 
-export const isExpected = (error) => error instanceof Refusal || error instanceof InputError;
+/** What a person can be told about a failure, or null for a fault of ours. */
+export const refusalIn = (error) =>
+  error instanceof Refusal || error instanceof InputError ? error : outageOf(error);
 
 export const foreignForm = () => new Refusal(403, 'website:errors.foreign_form');
 

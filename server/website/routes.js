@@ -16,6 +16,7 @@ import overview from './pages/overview.js';
 import people from './pages/people.js';
 import review from './pages/review.js';
 import signIn from './pages/sign-in.js';
+import sku from './pages/sku.js';
 import skus from './pages/skus.js';
 import workspaces from './pages/workspaces.js';
 import { createSite } from './site.js';
@@ -29,6 +30,7 @@ const PAGES = [
   review,
   mailedAnswer,
   skus,
+  sku,
   files,
   imports,
   documents,

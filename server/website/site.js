@@ -1,7 +1,7 @@
 import { WEBSITE_ROOT } from '@packaging-tracker/rules/website';
 import { noteActivity } from '../accounts/activity.js';
 import { anyUser, memberWho, recognise } from './access.js';
-import { isExpected, problemOf, withStatusOf } from './failures.js';
+import { problemOf, refusalIn, withStatusOf } from './failures.js';
 import { render } from './render.js';
 import { actOnce } from './sent-forms.js';
 import { visitOf, withQuery } from './visit.js';
@@ -46,10 +46,11 @@ function area(app, context, prefix, optionsFor) {
       if (!location) reply.code(400);
       return show ? render(visit, show) : reply.redirect(location, 303);
     } catch (error) {
-      const again = page && isExpected(error) && (await page(visit));
+      const refusal = refusalIn(error);
+      const again = refusal && (await page?.(visit));
       if (!again?.template) throw error;
-      withStatusOf(reply, error);
-      return render(visit, { ...again, problem: problemOf(error, visit) });
+      withStatusOf(reply, refusal);
+      return render(visit, { ...again, problem: problemOf(refusal, visit) });
     }
   }
 

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import iconv from 'iconv-lite';
+import { translator } from '../platform/i18n.js';
 import { fillerPdf } from '../testing/backoffice.js';
 import { addDocuments, skuByCode } from '../testing/documents.js';
 import { skuWith, workspaceWithCap } from '../testing/requests.js';
 import { useServer } from '../testing/server.js';
 import { describeOnBoth, spooled } from '../testing/storage.js';
 import { fileNamed, onWebsite, settled } from '../testing/website.js';
+import { TABLES } from './uploads/kinds.js';
 
 describeOnBoth("the website's uploads", (engine) => {
   const server = useServer({ engine });
@@ -154,6 +156,15 @@ describeOnBoth("the website's uploads", (engine) => {
       (await skuByCode(admin, code)).documents.map(({ standing }) => standing);
     assert.deepEqual(await standings('S2'), ['current', 'superseded']);
     assert.deepEqual(await standings('S3'), []);
+  });
+
+  it('have a name for every column', () => {
+    const names = Object.values(TABLES).flatMap(({ columns }) => Object.keys(columns));
+    const labels = translator('en')('website:columns', { returnObjects: true });
+    assert.deepEqual(
+      names.filter((name) => !labels[name]),
+      [],
+    );
   });
 
   it('refuse no file, and too many', async () => {

@@ -1,14 +1,8 @@
 import { levelOf } from '../../core/workspaces.js';
 import { nextStep } from '../../next-step/plan.js';
-import { listRequests } from '../../requests/present.js';
 import { TABLES } from '../uploads/kinds.js';
 import { listUploads } from '../uploads/rows.js';
 import { skuLists } from '../waiting.js';
-
-async function answersWaiting(context, { workspaceId, t, path }) {
-  const { items } = await listRequests(context, workspaceId, { state: 'review', limit: 1 });
-  return items.map(() => ({ label: t('review.waiting'), href: path('review') }));
-}
 
 async function uploadsWaiting(context, { workspaceId, may, t, path }) {
   const kinds = ['documents', ...(may('editRecords') ? Object.keys(TABLES) : [])];
@@ -33,7 +27,9 @@ export default function declare({ workspace: site }, context) {
       step,
       stepPath: step.websiteUrl?.slice(config.publicUrl.length),
       waiting: [
-        ...(await answersWaiting(context, visit)),
+        ...step.advisories
+          .filter(({ id }) => id === 'answers-to-review')
+          .map(({ label }) => ({ label, href: visit.path('review') })),
         ...(await uploadsWaiting(context, visit)),
         ...skuLists(visit),
       ],

@@ -4,8 +4,8 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { openTracker } from '../../open-tracker.js';
 import { createClock } from '../../platform/clock.js';
-import { InputError, outageOf, Refusal } from '../../platform/errors.js';
 import { spoolFolder } from '../../platform/files/spool.js';
+import { refusalIn } from '../failures.js';
 import { filesOf, moveUpload } from './rows.js';
 import { STEPS } from './steps.js';
 
@@ -36,8 +36,7 @@ export default async function advance({ config, now, upload, progress }) {
       STEPS[upload.state]({ context, upload, paths, onProgress }),
     );
   } catch (error) {
-    const refusal =
-      error instanceof InputError || error instanceof Refusal ? error : outageOf(error);
+    const refusal = refusalIn(error);
     if (!refusal) throw error;
     const { key, values, message, details } = refusal;
     const problem = { key, values, message, details: { causes: details?.causes } };
