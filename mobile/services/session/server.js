@@ -23,7 +23,7 @@ const SESSION = 'session@';
 export const sessionKey = () => SESSION + serverUrl();
 
 async function serversWith(prefix) {
-  const keys = await storage.keys();
+  const keys = await storage.keys().catch(() => []);
   return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 }
 
