@@ -33,7 +33,7 @@ const BOTH_READY = '2 SKUs are ready to use with no signal.';
 
 const contents = async (page) =>
   (await filesOnDevice(page))
-    .filter((path) => !path.includes('/details/'))
+    .filter((path) => !/\/(details|histories)\//.test(path))
     .map((path) => path.split('/').at(-1));
 
 /** Makes the server drop the connection in the middle of a file. */
@@ -77,6 +77,20 @@ describeInBrowser(
         name: 'SKU-1042_Declaration-of-Conformity_v1_de.pdf',
         bytes: await pdfSaying(FIRST.says),
       });
+      await button(page, 'Back').click();
+      await openTab(page, 'History');
+      await see(page, 'Document filed');
+    });
+
+    it('names the SKU whose file the server has lost, and keeps the others', async () => {
+      const lost = { ...FIRST, says: 'Lost issue' };
+      const { user, sku } = await stock(server, [lost, TRAY_DOSSIER]);
+      await server.context.files.remove(sku.documents[0].fileKey);
+      const page = await open(user, { path: 'storage' });
+      await keepWorkspace(page);
+      await see(page, 'SKU-1042: The server has lost the stored file');
+      await see(page, '1 of 2 SKUs');
+      await screenshots(page, 'storage-lost', ['phone']);
     });
 
     it('resumes after a restart, picks up a new version, and is wiped at sign-out', async () => {

@@ -129,11 +129,13 @@ describeInBrowser('sharing', ({ server, open }) => {
     await button(page, 'Select all 2').click();
     await screenshots(page, 'selection', ['small', 'phone']);
     await button(page, 'Evidence pack').click();
-    await see(page, '2 SKUs have evidence that is missing or expired');
+    await page.getByRole('radio', { name: /^An authority/ }).click();
+    await see(page, '2 SKUs have evidence that is missing or not in force');
     await see(page, `${TRAY.code} · 0 documents`);
     await screenshots(page, 'evidence-pack');
 
-    const pack = await receive(page, button(page, 'Share the pack'));
+    await button(page, 'Share the pack').click();
+    const pack = await receive(page, inDialog(page, 'Share anyway'));
     assert.equal(pack.name, '2-SKUs_Evidence-Pack_2027-06-15.zip');
     for (const name of ['SHA256SUMS', '_v2_de.pdf']) assert.ok(pack.bytes.includes(name));
   });

@@ -39,6 +39,7 @@ const ADDRESSES = {
   '/courses/[id]': ({ courses }) => courses.slice(0, 2).map(({ id }) => `/courses/${id}`),
   '/evidence-pack': ({ sku }) => [`/evidence-pack?skus=${sku.id}`],
   '/lessons/[id]': ({ courses }) => [`/lessons/${courses[0].lessons[0].id}`],
+  '/packs/[id]': ({ pack }) => [`/packs/${pack.id}`],
   '/quiz/[id]': ({ courses }) => [`/quiz/${courses[0].id}`],
   '/report': () => ['/report', '/report?market=DE'],
   '/requests/[id]': ({ requests }) => requests.map(({ id }) => `/requests/${id}`),
@@ -112,8 +113,10 @@ async function findRecords() {
   const fireAt = new Date(Date.now() + 3_600_000);
   await api.post('/reminders', { title: 'Chase the cap', fireAt, skuId: sku.id });
   await api.post('/assistant', { question: 'Which article covers substance restrictions?' });
+  await api.get(`/evidence-pack?sku=${sku.id}`);
   return {
     sku,
+    pack: (await api.get('/packs')).items[0],
     gapped,
     gap: gapped.components.find(({ missingFields }) => missingFields.length > 0),
     // One in each state.

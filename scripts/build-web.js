@@ -80,6 +80,9 @@ function copyRuntimeFiles(folder) {
   const pdfjs = path.dirname(resolve('pdfjs-dist/package.json'));
   copy(resolve('zxing-wasm/reader/zxing_reader.wasm'), '.');
   for (const file of PDFJS_FILES) copy(path.join(pdfjs, file), 'pdfjs');
+  const images = path.join(pdfjs, 'web/images');
+  for (const name of fs.readdirSync(images))
+    if (/^(annotation|loading)-/.test(name)) copy(path.join(images, name), 'pdfjs/images');
 }
 
 async function writeServiceWorker(folder) {

@@ -1,6 +1,7 @@
 import { removeMember } from '../../server/accounts/users.js';
 import { DEMO_PASSWORD, DEMO_USERS } from '../../server/demo/company.js';
 import { DEMO_STEPS } from '../../server/demo/steps.js';
+import { createLink } from '../../server/links/manage.js';
 import { signedIn } from '../../server/testing/client.js';
 import { addDocuments, skuByCode } from '../../server/testing/documents.js';
 import { answersTo } from '../../server/testing/quiz.js';
@@ -72,6 +73,18 @@ export async function addCompany(server) {
   const outsider = await server.member(demo.workspaceId, 'viewer');
   await removeMember(server.context, outsider);
 
+  await user.get(`/evidence-pack?sku=${sku.id}`);
+  const [pack] = await user.all('/packs');
+  const link = {
+    name: 'Northern Stores, central purchasing',
+    contactEmail: 'packaging-compliance@northern-stores.example',
+  };
+  await createLink(
+    server.context,
+    { ...link, skuCodes: [sku.code, 'SKU-1042'] },
+    { workspaceId: demo.workspaceId },
+  );
+
   const [step] = (await user.get('/action-plan')).body.items;
   const [item] = (await user.get('/action-plan?grouped=true')).body.items;
   const course = (await user.get('/courses/fundamentals')).body;
@@ -85,6 +98,7 @@ export async function addCompany(server) {
     answered,
     sent,
     reminder,
+    pack,
     step,
     item,
     course,

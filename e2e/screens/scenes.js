@@ -75,7 +75,18 @@ const FORMS = [
  * Every screen, sheet and dialog, as `[name, path, ...steps]`. A step takes the page and a
  * translator. A scene without a path goes on from the one before it.
  */
-export function scenesFor({ sku, lapsing, waived, answered, sent, reminder, step, item, course }) {
+export function scenesFor({
+  sku,
+  lapsing,
+  waived,
+  answered,
+  sent,
+  reminder,
+  pack,
+  step,
+  item,
+  course,
+}) {
   const document = (kind) =>
     viewerPath(
       sku,
@@ -127,7 +138,11 @@ export function scenesFor({ sku, lapsing, waived, answered, sent, reminder, step
     ['viewer-passport', document('dpp'), see('viewer:passport.outline')],
     ['share-passport', null, press('viewer:share'), see('share:passport.title')],
     ['evidence-pack', `evidence-pack?skus=${sku.id}`],
+    ['pack-kinds', null, (page, t) => pressText(t('pack:audience.choice.title'))(page)],
     ['pack-language', null, (page, t) => pressText(t('pack:language.title'))(page), dialog],
+    ['packs', 'packs'],
+    ['pack-record', `packs/${pack.id}`],
+    ['links', 'links'],
     ['storage', 'storage'],
 
     ['requests', 'requests'],

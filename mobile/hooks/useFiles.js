@@ -8,11 +8,15 @@ import { hasFile, obtainFile } from '../services/offline/content';
 import { rememberPage } from '../services/offline/space';
 import { useOnline } from './useOnline';
 
-export { openElsewhere, shareFile } from '../services/share/deliver';
+export { answerFileOf, shareAnswerFile } from '../services/share/answerFiles';
+export { shareFile } from '../services/share/deliver';
 
 /** Shows any file of the server's in the viewer. Its key is its SHA-256. */
 export const openFile = ({ fileKey, bytes, mime, fileName, title = fileName }) =>
   router.push({ pathname: '/viewer', params: { file: fileKey, bytes, mime, fileName, title } });
+
+export const openAnswerFile = (requestId, { fileKey }) =>
+  router.push({ pathname: '/viewer', params: { request: requestId, file: fileKey } });
 
 /** A screen keeps the cache that it began with, also while it is leaving after a sign-out. */
 export const useCache = () => useState(activeCache)[0];

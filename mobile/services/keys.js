@@ -37,6 +37,8 @@ export const keys = {
   deadlines: ['deadlines'],
   reports: ['reports'],
   evidencePack: family('evidence-pack'),
+  packs: family('packs'),
+  links: ['links'],
   passport: family('passport'),
 };
 
@@ -51,4 +53,5 @@ export const FOLLOWS_PORTFOLIO = [
   keys.sku(),
   keys.requests,
   keys.reports,
+  keys.packs(),
 ];

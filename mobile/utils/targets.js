@@ -11,6 +11,7 @@ const ROUTES = {
   portfolio: (id) => ({ pathname: '/portfolio', params: id ? { show: id } : {} }),
   notifications: () => '/notifications',
   reminders: () => '/reminders',
+  links: () => '/links',
   reports: () => '/reports',
   course: (id) => ({ pathname: '/academy', params: { course: id } }),
 };

@@ -1,4 +1,5 @@
-import { isSuppliersPaper, standingOf } from './pack.js';
+import { documentStanding } from '../evidence/standing.js';
+import { isSuppliersPaper } from './pack.js';
 
 export const LINK_LIMITS = { skus: 200, nameLength: 100, years: 10 };
 
@@ -8,5 +9,5 @@ export const offeredDocuments = (sku, kinds, today) =>
     (document) =>
       kinds.includes(document.kind) &&
       !isSuppliersPaper(document) &&
-      standingOf(document, sku, today) === 'current',
+      documentStanding(document, sku, today) === 'current',
   );

@@ -1,5 +1,5 @@
 import { documentStanding } from '../evidence/standing.js';
-import { seriesOf } from './versions.js';
+import { paperOf } from './translations.js';
 
 const NAME_MARKS = {
   expired: 'EXPIRED',
@@ -11,18 +11,22 @@ const NAME_MARKS = {
 export const isExpiredDoc = (document, sku, today) =>
   documentStanding(document, sku, today) === 'expired';
 
+export const markedFileName = (fileName, mark) =>
+  mark ? fileName.replace(/\.\w+$/, `_${mark}$&`) : fileName;
+
 /** A file travels without the app's warnings, so its name says that it does not hold. */
-export function sharedFileName(document, sku, today) {
-  const mark = NAME_MARKS[documentStanding(document, sku, today)];
-  return mark ? document.fileName.replace(/\.\w+$/, `_${mark}$&`) : document.fileName;
-}
+export const sharedFileName = (document, sku, today) =>
+  markedFileName(document.fileName, NAME_MARKS[documentStanding(document, sku, today)]);
 
 /** What a person should be told before this document leaves the company. */
 export function shareWarnings(document, sku, today) {
   const standing = documentStanding(document, sku, today);
-  return [standing !== 'current' && standing, document.kind === 'dossier' && 'confidential'].filter(
-    Boolean,
-  );
+  return [
+    standing !== 'current' && standing,
+    standing === 'current' && document.unconfirmed && 'part_changed',
+    standing === 'current' && document.kind === 'doc' && sku.beyondLimit && 'beyond_limit',
+    document.kind === 'dossier' && 'confidential',
+  ].filter(Boolean);
 }
 
 /**
@@ -35,6 +39,5 @@ export function newerVersion(document, documents) {
   const successor = current.find((other) => other.series === document.series);
   if (!document.issuedOn) return successor?.version > document.version ? successor : null;
   // A version can also be replaced by one in another language, or in none.
-  const paperOf = (one) => seriesOf({ ...one, language: null });
   return successor ?? current.find((other) => paperOf(other) === paperOf(document)) ?? null;
 }

@@ -12,7 +12,8 @@ function substanceAbsence(sku, today) {
   return { reason: 'parts-uncovered', parts: [...new Set(uncovered.map((part) => part.name))] };
 }
 
-function absenceOf(kind, sku, today) {
+/** Why a SKU lacks a kind of document, as `{ reason, parts }`, or null. */
+export function absenceOf(kind, sku, today) {
   const documents = sku.documents.filter((document) => document.kind === kind);
   const current = documents.filter((document) => document.status === 'current');
   if (kind === 'substance') return substanceAbsence(sku, today);

@@ -230,6 +230,20 @@ export default {
       underField: 'Ein Stück',
     },
   },
+  packFlaws: {
+    none: 'Kein gültiges Dokument hinterlegt.',
+    'never-issued': 'Sie wurde nicht ausgestellt.',
+    'draft-only': 'Es gibt nur einen Entwurf, der nicht enthalten ist.',
+    'not-issued':
+      'Sie ist nicht als ausgestellt erfasst. Die Datei ist mit NOT-ISSUED gekennzeichnet.',
+    'issued-without-file': 'Als ausgestellt erfasst, aber es liegt keine aktuelle Datei vor.',
+    'issued-with-draft':
+      'Als ausgestellt erfasst, aber die einzige Datei ist ein Entwurf, der nicht enthalten ist.',
+    expired: 'Ein Dokument ist abgelaufen. Die Datei ist mit EXPIRED gekennzeichnet.',
+    'expired-without-file': 'Sie ist abgelaufen, und es liegt keine aktuelle Datei vor.',
+    'parts-uncovered': 'Nicht vollständig durch eine gültige Erklärung abgedeckt: {{parts}}.',
+    'beyond-limit': 'Ein Ergebnis liegt über einem Grenzwert bei: {{parts}}.',
+  },
   passport: {
     phrases: {
       yes: 'Ja',

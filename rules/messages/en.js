@@ -230,6 +230,19 @@ export default {
       underField: 'One piece',
     },
   },
+  packFlaws: {
+    none: 'None in force is on file.',
+    'never-issued': 'It has not been issued.',
+    'draft-only': 'It is only a draft, which is left out.',
+    'not-issued': 'It is not recorded as issued. Its file is marked NOT-ISSUED.',
+    'issued-without-file': 'It is recorded as issued, but no current file is held.',
+    'issued-with-draft':
+      'It is recorded as issued, but the only file is a draft, which is left out.',
+    expired: 'A document has expired. Its file is marked EXPIRED.',
+    'expired-without-file': 'It has expired, and no current file is held.',
+    'parts-uncovered': 'Not covered in full by a declaration in force: {{parts}}.',
+    'beyond-limit': 'A result is beyond a limit for: {{parts}}.',
+  },
   passport: {
     phrases: {
       yes: 'Yes',

@@ -232,6 +232,19 @@ export default {
       underField: 'Una unidad',
     },
   },
+  packFlaws: {
+    none: 'No consta ningún documento vigente.',
+    'never-issued': 'No se ha emitido.',
+    'draft-only': 'Solo hay un borrador, que no se incluye.',
+    'not-issued': 'No consta como emitida. Su archivo lleva la marca NOT-ISSUED.',
+    'issued-without-file': 'Consta como emitida, pero no hay ningún archivo vigente.',
+    'issued-with-draft':
+      'Consta como emitida, pero el único archivo es un borrador, que no se incluye.',
+    expired: 'Un documento ha caducado. Su archivo lleva la marca EXPIRED.',
+    'expired-without-file': 'Ha caducado y no hay ningún archivo vigente.',
+    'parts-uncovered': 'Sin cobertura completa por una declaración vigente: {{parts}}.',
+    'beyond-limit': 'Un resultado supera un límite en: {{parts}}.',
+  },
   passport: {
     phrases: {
       yes: 'Sí',

@@ -232,6 +232,21 @@ export default {
       underField: 'Une pièce',
     },
   },
+  packFlaws: {
+    none: 'Aucun document en vigueur n’est enregistré.',
+    'never-issued': 'Elle n’a pas été émise.',
+    'draft-only': 'Il n’existe qu’un brouillon, qui n’est pas inclus.',
+    'not-issued':
+      'Elle n’est pas enregistrée comme émise. Son fichier porte la mention NOT-ISSUED.',
+    'issued-without-file':
+      'Elle est enregistrée comme émise, mais aucun fichier en vigueur n’est détenu.',
+    'issued-with-draft':
+      'Elle est enregistrée comme émise, mais le seul fichier est un brouillon, qui n’est pas inclus.',
+    expired: 'Un document a expiré. Son fichier porte la mention EXPIRED.',
+    'expired-without-file': 'Elle a expiré et aucun fichier en vigueur n’est détenu.',
+    'parts-uncovered': 'Sans couverture complète par une déclaration en vigueur : {{parts}}.',
+    'beyond-limit': 'Un résultat dépasse une limite pour : {{parts}}.',
+  },
   passport: {
     phrases: {
       yes: 'Oui',

@@ -233,6 +233,18 @@ export default {
       underField: 'Un pezzo',
     },
   },
+  packFlaws: {
+    none: 'Non è registrato alcun documento in vigore.',
+    'never-issued': 'Non è stata emessa.',
+    'draft-only': 'Esiste solo una bozza, che non è inclusa.',
+    'not-issued': 'Non risulta emessa. Il file è contrassegnato NOT-ISSUED.',
+    'issued-without-file': 'Risulta emessa, ma non è presente alcun file in vigore.',
+    'issued-with-draft': 'Risulta emessa, ma l’unico file è una bozza, che non è inclusa.',
+    expired: 'Un documento è scaduto. Il file è contrassegnato EXPIRED.',
+    'expired-without-file': 'È scaduta e non è presente alcun file in vigore.',
+    'parts-uncovered': 'Senza copertura completa di una dichiarazione in vigore: {{parts}}.',
+    'beyond-limit': 'Un risultato supera un limite per: {{parts}}.',
+  },
   passport: {
     phrases: {
       yes: 'Sì',

@@ -234,6 +234,20 @@ export default {
       underField: 'Eén stuk',
     },
   },
+  packFlaws: {
+    none: 'Er is geen geldig document.',
+    'never-issued': 'Ze is niet afgegeven.',
+    'draft-only': 'Er is alleen een concept, dat is weggelaten.',
+    'not-issued':
+      'Ze is niet als afgegeven geregistreerd. Het bestand is gemarkeerd met NOT-ISSUED.',
+    'issued-without-file': 'Geregistreerd als afgegeven, maar er is geen actueel bestand.',
+    'issued-with-draft':
+      'Geregistreerd als afgegeven, maar het enige bestand is een concept, dat is weggelaten.',
+    expired: 'Een document is verlopen. Het bestand is gemarkeerd met EXPIRED.',
+    'expired-without-file': 'Ze is verlopen en er is geen actueel bestand.',
+    'parts-uncovered': 'Niet volledig gedekt door een geldige verklaring: {{parts}}.',
+    'beyond-limit': 'Een resultaat ligt boven een grenswaarde voor: {{parts}}.',
+  },
   passport: {
     phrases: {
       yes: 'Ja',

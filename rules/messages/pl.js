@@ -260,6 +260,19 @@ export default {
       underField: 'Jedna sztuka',
     },
   },
+  packFlaws: {
+    none: 'Brak obowiązującego dokumentu.',
+    'never-issued': 'Nie została wystawiona.',
+    'draft-only': 'Jest tylko wersja robocza, którą pominięto.',
+    'not-issued': 'Nie figuruje jako wystawiona. Jej plik oznaczono NOT-ISSUED.',
+    'issued-without-file': 'Figuruje jako wystawiona, ale brak aktualnego pliku.',
+    'issued-with-draft':
+      'Figuruje jako wystawiona, ale jedyny plik to wersja robocza, którą pominięto.',
+    expired: 'Dokument wygasł. Jego plik oznaczono EXPIRED.',
+    'expired-without-file': 'Wygasła i brak aktualnego pliku.',
+    'parts-uncovered': 'Bez pełnego pokrycia obowiązującą deklaracją: {{parts}}.',
+    'beyond-limit': 'Wynik przekracza limit dla: {{parts}}.',
+  },
   passport: {
     phrases: {
       yes: 'Tak',

@@ -230,6 +230,19 @@ export default {
       underField: 'Uma unidade',
     },
   },
+  packFlaws: {
+    none: 'Não consta nenhum documento em vigor.',
+    'never-issued': 'Não foi emitida.',
+    'draft-only': 'Só existe um rascunho, que não é incluído.',
+    'not-issued': 'Não consta como emitida. O ficheiro tem a marca NOT-ISSUED.',
+    'issued-without-file': 'Consta como emitida, mas não há nenhum ficheiro em vigor.',
+    'issued-with-draft':
+      'Consta como emitida, mas o único ficheiro é um rascunho, que não é incluído.',
+    expired: 'Um documento expirou. O ficheiro tem a marca EXPIRED.',
+    'expired-without-file': 'Expirou e não há nenhum ficheiro em vigor.',
+    'parts-uncovered': 'Sem cobertura completa por uma declaração em vigor: {{parts}}.',
+    'beyond-limit': 'Um resultado excede um limite em: {{parts}}.',
+  },
   passport: {
     phrases: {
       yes: 'Sim',

@@ -1,8 +1,33 @@
+import { may } from '@packaging-tracker/rules/roles';
 import { decodeCursor, pageOf } from '../platform/paging.js';
+import { anyObject, instant, listOf, object, text } from '../platform/schemas.js';
+import { withAuthors } from './authors.js';
 import { requireSku } from './skus/queries.js';
 
+export const HISTORY_PAGE = 100;
+
+export const historySchema = listOf(
+  object({ id: text, kind: text, detail: anyObject, at: instant }),
+);
+
+export const PACK_EVENT = 'pack_shared';
+
+/** An event that holds its author's id is given their name as it is now, or none once erased. */
+async function withAuthorNames(db, events) {
+  const details = await withAuthors(
+    db,
+    events.map(({ detail }) => detail),
+  );
+  return events.map((event, index) => {
+    const { createdBy, ...detail } = details[index];
+    return event.detail.authorId
+      ? { ...event, detail: { ...detail, author: createdBy?.name ?? null } }
+      : event;
+  });
+}
+
 /** A SKU's own events, and those of each part up to when it stopped using it, newest first. */
-export async function skuHistory({ db }, workspaceId, skuId, { cursor, limit }) {
+export async function skuHistory({ db }, workspaceId, skuId, { cursor, limit }, role) {
   await requireSku(db, workspaceId, skuId);
   const place = decodeCursor(cursor, ['string', 'string']);
   const columns = ['events.id', 'kind', 'detail', 'at'];
@@ -16,6 +41,7 @@ export async function skuHistory({ db }, workspaceId, skuId, { cursor, limit }) 
     .selectFrom('events')
     .select(columns)
     .where('subject', '=', skuId)
+    .$if(!may(role, 'seeSharing'), (query) => query.where('kind', '!=', PACK_EVENT))
     .union(ofParts);
   const rows = await db
     .selectFrom(events.as('history'))
@@ -28,7 +54,10 @@ export async function skuHistory({ db }, workspaceId, skuId, { cursor, limit }) 
     .limit(limit + 1)
     .execute();
   return pageOf(
-    rows.map((row) => ({ ...row, detail: JSON.parse(row.detail) })),
+    await withAuthorNames(
+      db,
+      rows.map((row) => ({ ...row, detail: JSON.parse(row.detail) })),
+    ),
     limit,
     (row) => [row.at, row.id],
   );

@@ -12,6 +12,7 @@ import {
   textUpTo,
 } from '../platform/schemas.js';
 import { skuDetailSchema, skuSchema } from '../core/skus/schemas.js';
+import { HISTORY_PAGE, historySchema, skuHistory } from '../core/history.js';
 import { PDF } from './inspect-file.js';
 import { lookUpLabel } from '../core/skus/lookup.js';
 import { skuDetails } from '../core/skus/detail.js';
@@ -35,13 +36,25 @@ export default async function routes(app, context) {
   });
 
   const details = {
-    summary: 'Many SKUs in full, to keep offline. Unknown ids are left out',
-    body: object({ ids: ids(MAX_DETAIL_SKUS) }, ['ids']),
-    response: { 200: listOf(skuDetailSchema(context)) },
+    summary:
+      'Many SKUs in full, to keep offline. Unknown ids are left out. `history` adds its first page',
+    body: object({ ids: ids(MAX_DETAIL_SKUS), history: flag }, ['ids']),
+    response: {
+      200: listOf(object({ ...skuDetailSchema(context).properties, history: historySchema })),
+    },
   };
-  app.post('/skus/details', { schema: details }, async ({ caller, body }) =>
-    onePage(await skuDetails(context, body.ids, caller)),
-  );
+  app.post('/skus/details', { schema: details }, async ({ caller, body }) => {
+    const skus = await skuDetails(context, body.ids, caller);
+    for (const sku of body.history ? skus : [])
+      sku.history = await skuHistory(
+        context,
+        sku.workspaceId,
+        sku.id,
+        { limit: HISTORY_PAGE },
+        caller.role,
+      );
+    return onePage(skus);
+  });
 
   const size = {
     summary: 'The size of the current documents and drafts of some SKUs, or of all',

@@ -1,4 +1,4 @@
-import { withAuthors } from '../accounts/authors.js';
+import { withAuthors } from '../core/authors.js';
 import { liveSkusAmong } from '../core/skus/queries.js';
 import { notFound } from '../platform/errors.js';
 import { newestFirst } from '../platform/paging.js';

@@ -1,6 +1,6 @@
 import { DOCUMENT_KINDS } from '@packaging-tracker/rules/documents/kinds';
 import { LANGUAGES } from '@packaging-tracker/rules/languages';
-import { authorSchema } from '../accounts/authors.js';
+import { authorSchema } from '../core/authors.js';
 import {
   arrayOf,
   date,

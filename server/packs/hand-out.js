@@ -1,6 +1,7 @@
 import { brusselsDate } from '@packaging-tracker/rules/calendar';
 import { evidencePackFileName } from '@packaging-tracker/rules/documents/file-names';
 import { DOCUMENT_KINDS } from '@packaging-tracker/rules/documents/kinds';
+import { confidentialIn } from '@packaging-tracker/rules/documents/pack';
 import { skuDetails } from '../core/skus/detail.js';
 import { notFound } from '../platform/errors.js';
 import { storedForZip } from '../platform/files/lost.js';
@@ -42,6 +43,7 @@ export async function handOutPack(context, asked, sender) {
   const pack = {
     skus: packContents(details, kinds, today),
     kinds,
+    confidential: confidentialIn(details, kinds),
     language,
     workspace,
     author: sender.user,

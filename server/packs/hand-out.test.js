@@ -47,10 +47,10 @@ describeOnBoth('the evidence pack', (engine) => {
       { skuCode: 'B', kind: 'doc' },
       { skuCode: 'B', kind: 'dossier' },
     ]);
-    assert.match(String(files.get('MISSING.txt')), /None is on file for: Bottle/);
+    assert.match(String(files.get('MISSING.txt')), /by a declaration in force: Bottle/);
     assert.match(
       await pdfText(files.get('index.pdf')),
-      /has expired for: A\..*no current file.*EXPIRED/,
+      /has expired for: A\..*only file is a draft.*EXPIRED/,
     );
     const french = await user.get(`${packPath(await user.all('/skus'))}&language=fr`);
     assert.match(String((await unzip(french.body)).get('MISSING.txt')), /^Documents manquants/);

@@ -1,8 +1,7 @@
+import { PACK_EVENT } from '../core/history.js';
 import { addToHistory, removeFromHistory } from '../core/side-history.js';
 import { insertAll } from '../platform/db/helpers.js';
 import { newId } from '../platform/ids.js';
-
-const EVENT = 'pack_shared';
 
 function fileRow(packId, file, position) {
   const { path, sha256, bytes, skuId = null, documentId = null, open, ...detail } = file;
@@ -34,6 +33,7 @@ export function recordPack({ db }, pack) {
         fileName,
         language,
         kinds: JSON.stringify(kinds),
+        confidential: JSON.stringify(pack.confidential),
         skus: JSON.stringify(skus.map(({ id, code, name, flaws }) => ({ id, code, name, flaws }))),
         skuCount: skus.length,
         documentCount: files.filter((file) => file.documentId).length,
@@ -47,7 +47,7 @@ export function recordPack({ db }, pack) {
     );
     await addToHistory(
       trx,
-      { workspaceId: workspace.id, kind: EVENT, at: createdAt },
+      { workspaceId: workspace.id, kind: PACK_EVENT, at: createdAt },
       skus.map((sku) => ({
         skuId: sku.id,
         detail: { packId: id, authorId: author.id, kinds, documentCount: sku.entries.length },
@@ -66,5 +66,5 @@ export const forgetPack = ({ db }, id) =>
       .returning('skus')
       .executeTakeFirstOrThrow();
     const skuIds = JSON.parse(skus).map((sku) => sku.id);
-    await removeFromHistory(trx, { skuIds, kind: EVENT, id });
+    await removeFromHistory(trx, { skuIds, kind: PACK_EVENT, id });
   });

@@ -1,6 +1,6 @@
 import { brusselsDate } from '@packaging-tracker/rules/calendar';
 import { changesSince } from '@packaging-tracker/rules/documents/changes';
-import { withAuthors } from '../accounts/authors.js';
+import { withAuthors } from '../core/authors.js';
 import { skuDetails } from '../core/skus/detail.js';
 import { groupBy } from '../platform/db/helpers.js';
 import { notFound } from '../platform/errors.js';
@@ -32,6 +32,7 @@ function present(row) {
     erasedCount,
     firstSkuCodes: skus.slice(0, NAMED_SKUS).map(({ code }) => code),
     kinds: JSON.parse(row.kinds),
+    confidential: JSON.parse(row.confidential),
     // It is no longer what was sent, and its name must not pass for that.
     fileName: erasedCount > 0 ? row.fileName.replace(/\.zip$/, '_PARTLY-ERASED$&') : row.fileName,
   };

@@ -80,6 +80,7 @@ describeOnBoth('the record of packs', (engine) => {
     assert.equal(createdBy.email, viewer.email);
     const [event] = await admin.all(`/skus/${skus[0].id}/history`);
     assert.deepEqual([event.kind, event.detail.packId], ['pack_shared', id]);
+    assert.equal(event.detail.author, createdBy.name);
     assert.equal((await admin.get('/skus')).body.syncToken, syncToken);
 
     const stranger = await server.workspace();
@@ -88,6 +89,12 @@ describeOnBoth('the record of packs', (engine) => {
       assert.equal((await stranger.get(route)).status, 404);
     }
     assert.equal((await viewer.get('/packs')).status, 403);
+    const keptBy = async (user) =>
+      (await user.post('/skus/details', { ids: [skus[0].id], history: true })).body.items[0]
+        .history;
+    assert.deepEqual((await keptBy(admin)).items[0], event);
+    const seen = [await keptBy(viewer), await viewer.all(`/skus/${skus[0].id}/history`)];
+    assert.doesNotMatch(JSON.stringify(seen), /pack_shared/);
   });
 
   test('erasing a misfiled document leaves its hash, and its rightful copy', async () => {

@@ -1,6 +1,6 @@
 import { CHANGES } from '@packaging-tracker/rules/documents/changes';
 import { DOCUMENT_KINDS } from '@packaging-tracker/rules/documents/kinds';
-import { authorSchema } from '../accounts/authors.js';
+import { authorSchema } from '../core/authors.js';
 import {
   arrayOf,
   date,
@@ -21,6 +21,7 @@ export const packSchema = object({
   fileName: text,
   language: text,
   kinds: arrayOf(kind),
+  confidential: arrayOf(oneOf(['dossier', 'suppliers'])),
   skuCount: integer,
   firstSkuCodes: arrayOf(text),
   documentCount: integer,

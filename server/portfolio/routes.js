@@ -1,15 +1,5 @@
-import {
-  anyObject,
-  arrayOf,
-  idParams,
-  instant,
-  listOf,
-  object,
-  pageQuery,
-  text,
-  textUpTo,
-} from '../platform/schemas.js';
-import { skuHistory } from '../core/history.js';
+import { arrayOf, idParams, listOf, pageQuery, text, textUpTo } from '../platform/schemas.js';
+import { HISTORY_PAGE, historySchema, skuHistory } from '../core/history.js';
 import { skuDetailSchema, supplierSchema } from '../core/skus/schemas.js';
 import { skuDetail } from '../core/skus/detail.js';
 import { listSuppliers } from '../core/suppliers.js';
@@ -38,11 +28,11 @@ export default async function routes(app, context) {
   const history = {
     summary: "A SKU's timeline, newest first",
     params: idParams,
-    querystring: pageQuery(100, 500),
-    response: { 200: listOf(object({ id: text, kind: text, detail: anyObject, at: instant })) },
+    querystring: pageQuery(HISTORY_PAGE, 500),
+    response: { 200: historySchema },
   };
   app.get('/skus/:id/history', { schema: history }, ({ caller, params, query }) =>
-    skuHistory(context, caller.workspace.id, params.id, query),
+    skuHistory(context, caller.workspace.id, params.id, query, caller.role),
   );
 
   const suppliers = {

@@ -1,4 +1,6 @@
+import { goesByLanguage } from '@packaging-tracker/rules/documents/translations';
 import { documentStanding } from '@packaging-tracker/rules/evidence/standing';
+import { LANGUAGE_NAMES } from '@packaging-tracker/rules/languages';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -35,17 +37,21 @@ const DocumentRow = ({ query, document }) => {
   const Body = usable ? Tappable : View;
   // The card already names the kind, so a document with no title of its own leads with its version.
   const titled = title !== t(`kinds.${document.kind}`);
+  const byLanguage = goesByLanguage(document, sku.documents);
+  const edition = byLanguage
+    ? (LANGUAGE_NAMES[language] ?? language.toUpperCase())
+    : t('version', { version });
   const facts = [
-    titled && t('version', { version }),
+    titled && edition,
     issuedOn && format.day(issuedOn),
-    language?.toUpperCase(),
+    !byLanguage && language?.toUpperCase(),
     format.bytes(bytes),
   ];
 
   return (
     <Row gap="xs" testID="document" style={styles.row}>
       <Body style={styles.body} {...(usable && { onPress: () => openDocument(document) })}>
-        <Text variant="strong">{titled ? title : t('version', { version })}</Text>
+        <Text variant="strong">{titled ? title : edition}</Text>
         <Text color="secondary">{facts.filter(Boolean).join(' · ')}</Text>
         <DocumentTerms document={document} sku={sku} today={today} />
         <Row gap="xs" wrap>

@@ -1,15 +1,17 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { makeStyles } from '../../styles';
-import { Column, IconTile, Text } from '../ui';
+import { Button, Column, IconTile, Text } from '../ui';
 import { describeEvent } from './describeEvent';
 
 const useStyles = makeStyles(({ colors, space }) => ({
   event: { flexDirection: 'row', gap: space.md },
   rail: { alignItems: 'center' },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
+  action: { alignSelf: 'flex-start' },
   spaced: { paddingBottom: space.xl },
 }));
 
@@ -36,6 +38,15 @@ const HistoryEvent = ({ event, sku, last }) => {
         {lines.map((line, index) => (
           <Text key={index}>{line}</Text>
         ))}
+        {event.detail.packId ? (
+          <Button
+            variant="quiet"
+            size="small"
+            title={t('pack:records.open')}
+            style={styles.action}
+            onPress={() => router.push(`/packs/${event.detail.packId}`)}
+          />
+        ) : null}
       </Column>
     </View>
   );

@@ -24,6 +24,7 @@ const LOOKS = {
   request_expired: ['timer-sand-complete', 'warning'],
   answer_accepted: ['check', 'success'],
   answer_rejected: ['close', 'danger'],
+  pack_shared: ['folder-zip-outline', 'violet'],
   photo_added: ['camera-outline', 'info'],
   photo_deleted: ['image-remove', 'neutral'],
 };
@@ -113,6 +114,9 @@ const LINES = {
   answer: aboutReview,
   result: aboutResult,
   evidence: aboutEvidence,
+  pack: ({ author, documentCount }, t) => [
+    [author, t('pack:documents', { count: documentCount })].filter(Boolean).join(' · '),
+  ],
   photo: ({ caption, author }, t) => [caption, author && t('photoBy', { author })],
 };
 
@@ -124,5 +128,6 @@ export function describeEvent({ kind, detail }, t, format, sku) {
   const lines = LINES[kind.split('_')[0]](detail, t, format, sku).filter(Boolean);
   if (kind === 'result_recorded' && excessesOf(detail, mayTouchFood(sku)).length > 0)
     return { icon: 'alert-octagon', tone: 'danger', title: t('events.result_failed'), lines };
-  return { icon, tone, title: t(`events.${kind}`), lines };
+  const title = t(kind === 'pack_shared' ? 'pack:records.event' : `events.${kind}`);
+  return { icon, tone, title, lines };
 }

@@ -37,7 +37,7 @@ const Baseline = ({ report, query }) => {
     <Viewer
       title={report.title}
       subtitle={t('generated', { date: format.moment(shown.generatedAt) })}
-      onShare={() => shareReport(report)}
+      onShare={(how) => shareReport(report, { how })}
       file={shown}
       banner={banner}
     >

@@ -32,7 +32,7 @@ const Report = () => {
     <Viewer
       title={report.title}
       subtitle={t('generated', { date: format.moment(report.generatedAt) })}
-      onShare={() => shareReport(report)}
+      onShare={(how) => shareReport(report, { how })}
     >
       <Freshness query={query} />
       <Worksheet report={report} />

@@ -1,30 +1,15 @@
 import { fold, searchWordsOf } from '@packaging-tracker/rules/search';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useReports } from '../../hooks/useReports';
 import { Hero, List, Notice, QueryView, Screen } from '../common';
-import { Menu, MenuRow, SearchField } from '../ui';
+import SharingMenu from '../share/SharingMenu';
+import { SearchField } from '../ui';
 import Freshness from './Freshness';
 import ReportCard from './ReportCard';
 
 const SEARCHABLE_FROM = 6;
-
-/** Someone answering an authority looks here first, though a pack starts from the portfolio. */
-const PackLink = () => {
-  const { t } = useTranslation('reports');
-  return (
-    <Menu>
-      <MenuRow
-        icon="folder-zip-outline"
-        title={t('pack:title')}
-        subtitle={t('choosePack')}
-        onPress={() => router.navigate({ pathname: '/portfolio', params: { select: 'pack' } })}
-      />
-    </Menu>
-  );
-};
 
 const Reports = () => {
   const { t } = useTranslation('reports');
@@ -49,7 +34,7 @@ const Reports = () => {
         renderItem={({ item }) => <ReportCard report={item} />}
         header={
           <>
-            {text === '' && <PackLink />}
+            {text === '' && <SharingMenu />}
             <Freshness query={query} />
           </>
         }

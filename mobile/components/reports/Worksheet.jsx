@@ -37,7 +37,7 @@ const Worksheet = ({ report }) => {
             icon="table-large"
             title={t('workings.share')}
             subtitle={t('workings.hint')}
-            onPress={() => shareReport(report, (current) => current.workings)}
+            onPress={() => shareReport(report, { fileOf: (current) => current.workings })}
           />
         </Menu>
       )}

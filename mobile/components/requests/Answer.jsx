@@ -69,7 +69,7 @@ function statusWithoutEntry(answer, field) {
   return awaitsReading && answer.coverable.includes(field) ? 'statement' : 'unanswered';
 }
 
-const Answer = ({ request: { fields, answer } }) => {
+const Answer = ({ request: { id, fields, answer } }) => {
   const { t } = useTranslation('requests');
   const format = useFormat();
   const { respondent, entries, flags, comment, files, partCount, review, validUntil } = answer;
@@ -111,7 +111,7 @@ const Answer = ({ request: { fields, answer } }) => {
           </Column>
         )}
       </Card>
-      <AnswerFiles files={files} />
+      <AnswerFiles requestId={id} files={files} />
     </>
   );
 };

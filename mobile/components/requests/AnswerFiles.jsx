@@ -1,7 +1,7 @@
 import { hasEnded } from '@packaging-tracker/rules/evidence/coverage';
 import { useTranslation } from 'react-i18next';
 
-import { openFile } from '../../hooks/useFiles';
+import { openAnswerFile } from '../../hooks/useFiles';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNextStep';
 import { StandingChip } from '../documents/Standing';
@@ -11,7 +11,7 @@ import { Callout, Menu, MenuRow } from '../ui';
 const standingOf = (file, today) =>
   file.standing === 'current' && hasEnded(file, today) ? 'expired' : file.standing;
 
-const AnswerFiles = ({ files }) => {
+const AnswerFiles = ({ requestId, files }) => {
   const { t } = useTranslation('requests');
   const format = useFormat();
   const today = useToday();
@@ -31,7 +31,7 @@ const AnswerFiles = ({ files }) => {
             right={
               standing && standing !== 'current' ? <StandingChip standing={standing} /> : undefined
             }
-            onPress={standing === 'withdrawn' ? undefined : () => openFile(file)}
+            onPress={standing === 'withdrawn' ? undefined : () => openAnswerFile(requestId, file)}
           />
         );
       })}

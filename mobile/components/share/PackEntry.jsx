@@ -1,34 +1,24 @@
+import { goesByLanguage } from '@packaging-tracker/rules/documents/translations';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useAbsenceText } from '../documents/useAbsenceText';
-import { breachesOf } from '../evidence/Breaches';
-import { useEvidenceWording } from '../evidence/useEvidenceWording';
+import { flawText, kindName } from '../../hooks/useEvidencePack';
 import DocChip from '../portfolio/DocChip';
 import { Card, Chip, Column, Icon, Row, Text } from '../ui';
+import Remark from './Remark';
 
-const Shortfall = ({ title, message, failed }) => (
-  <Row style={{ alignItems: 'flex-start' }}>
-    <Icon
-      name={failed ? 'alert-octagon' : 'alert-outline'}
-      size={20}
-      color={failed ? 'danger' : 'warning'}
-    />
-    <Column gap={null} grow>
-      <Text variant="strong" color={failed ? 'danger' : 'text'}>
-        {title}
-      </Text>
-      <Text color="secondary">{message}</Text>
-    </Column>
-  </Row>
-);
-
-const PackEntry = (sku) => {
-  const { id, name, code, docState, beyondLimit, hasGaps, documents, missing, expired } = sku;
+const PackEntry = ({ id, name, code, docState, documents, flaws, silentBreach }) => {
   const { t } = useTranslation('pack');
-  const absenceText = useAbsenceText();
-  const wording = useEvidenceWording();
   const declarations = documents.filter(({ kind }) => kind === 'doc');
+  const labelOf = (document) =>
+    [
+      !goesByLanguage(document, declarations) &&
+        t('documents:version', { version: document.version }),
+      document.language?.toUpperCase(),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  const isClear = docState === 'issued' && flaws.length === 0 && !silentBreach;
   return (
     <Card onPress={() => router.push(`/sku/${id}`)}>
       <Row>
@@ -40,37 +30,19 @@ const PackEntry = (sku) => {
       </Row>
       <Row gap="xs" wrap>
         <DocChip state={docState} />
-        {declarations.map(({ id: key, version, language }) => (
-          <Chip
-            key={key}
-            label={[t('documents:version', { version }), language?.toUpperCase()]
-              .filter(Boolean)
-              .join(' · ')}
-          />
+        {declarations.map((document) => (
+          <Chip key={document.id} label={labelOf(document)} />
         ))}
-        {docState === 'issued' &&
-          missing.length + expired.length === 0 &&
-          !beyondLimit &&
-          !hasGaps && <Chip tone="success" icon="check" label={t('complete')} />}
+        {isClear && <Chip tone="success" icon="check" label={t('complete')} />}
       </Row>
-      {breachesOf(sku).map((breach) => (
-        <Shortfall
-          key={breach.resultId + breach.measure}
-          failed
-          title={t('evidence:breachIn', breach)}
-          message={wording.breach(breach)}
+      {flaws.map((flaw) => (
+        <Remark
+          key={flaw.kind + flaw.reason}
+          title={kindName(flaw.kind)}
+          message={flawText(flaw)}
         />
       ))}
-      {[...new Set(expired.map(({ title }) => title))].map((title) => (
-        <Shortfall key={title} title={title} message={t('expired')} />
-      ))}
-      {missing.map((absence) => (
-        <Shortfall
-          key={absence.kind}
-          title={t(`documents:kinds.${absence.kind}`)}
-          message={absenceText(absence, sku)}
-        />
-      ))}
+      {silentBreach && <Remark message={t('silentBreach')} />}
     </Card>
   );
 };

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { openElsewhere } from '../../hooks/useFiles';
 import { Notice } from '../common';
 import { Button } from '../ui';
 import Centered from './Centered';
+import OpenElsewhere from './OpenElsewhere';
 
-const CannotShow = ({ file, onRetry }) => {
+const CannotShow = ({ onRetry }) => {
   const { t } = useTranslation('viewer');
   return (
     <Centered>
@@ -15,7 +15,7 @@ const CannotShow = ({ file, onRetry }) => {
         title={t('cannotShow.title')}
         message={t('cannotShow.message')}
       >
-        <Button icon="open-in-new" title={t('openElsewhere')} onPress={() => openElsewhere(file)} />
+        <OpenElsewhere icon="open-in-new" />
         {onRetry && <Button variant="quiet" title={t('common:retry')} onPress={onRetry} />}
       </Notice>
     </Centered>

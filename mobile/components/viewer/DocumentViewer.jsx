@@ -1,4 +1,5 @@
 import { newerVersion, shareWarnings } from '@packaging-tracker/rules/documents/sharing';
+import { goesByLanguage } from '@packaging-tracker/rules/documents/translations';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -55,7 +56,7 @@ const DocumentViewer = ({ skuId, documentId }) => {
       {openNewer}
     </Callout>
   ) : (
-    (query.staleness || (document.unconfirmed && document.partKey)) && (
+    query.staleness && (
       <Standing document={document} query={query} style={{ alignSelf: 'center' }} />
     )
   );
@@ -63,9 +64,13 @@ const DocumentViewer = ({ skuId, documentId }) => {
     <Viewer
       file={document}
       title={document.title}
-      subtitle={t('subtitle', { code: sku.code, version: document.version })}
+      subtitle={
+        goesByLanguage(document, sku.documents)
+          ? `${sku.code} · ${document.language.toUpperCase()}`
+          : t('subtitle', { code: sku.code, version: document.version })
+      }
       banner={banner}
-      onShare={() => share(document)}
+      onShare={(how) => share(document, how)}
     />
   );
 };

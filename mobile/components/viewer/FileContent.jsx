@@ -27,7 +27,7 @@ const DownloadFailure = ({ error, onRetry }) => {
     ? {
         icon: 'alert-circle-outline',
         tone: 'danger',
-        title: t('failed'),
+        title: t(error.code === 'file_lost' ? 'lost' : 'failed'),
         message: messageOf(error),
       }
     : {

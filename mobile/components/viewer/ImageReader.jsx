@@ -9,14 +9,14 @@ import Toolbar from './Toolbar';
 
 const styles = StyleSheet.create({ frame: { flex: 1, overflow: 'hidden' } });
 
-const ImageReader = ({ file, uri, title }) => {
+const ImageReader = ({ uri, title }) => {
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [zoom, setZoom] = useState(1);
   const [stretch, setStretch] = useState(1);
   const [failed, setFailed] = useState(false);
   const down = useRef(null);
   const across = useRef(null);
-  if (failed) return <CannotShow file={file} />;
+  if (failed) return <CannotShow />;
 
   // The picture is stretched under the fingers, and decoded at its new size once they lift.
   const pinch = Gesture.Pinch()

@@ -29,7 +29,7 @@ const renderCard = ({ item: { title, rows } }) => (
   </Card>
 );
 
-const PassportReader = ({ file, path }) => {
+const PassportReader = ({ path }) => {
   const { t } = useTranslation('viewer');
   const { data: passport, error } = usePassport(path);
   const [unfolded, setUnfolded] = useState(false);
@@ -38,7 +38,7 @@ const PassportReader = ({ file, path }) => {
       passport ? toCards([...passport.sections, ...(unfolded ? [passport.technical] : [])]) : [],
     [passport, unfolded],
   );
-  if (error || passport?.sections.length === 0) return <CannotShow file={file} />;
+  if (error || passport?.sections.length === 0) return <CannotShow />;
 
   const header = passport && (
     <Column gap="sm">

@@ -2,13 +2,13 @@ import { Formik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import { openElsewhere } from '../../hooks/useFiles';
 import { Notice } from '../common';
 import { Button, Callout, TextField } from '../ui';
 import Centered from './Centered';
+import OpenElsewhere from './OpenElsewhere';
 
 /** The password is never stored. Android's viewer rejects some right ones, hence the way out. */
-const PasswordPrompt = ({ file, refused, onSubmit }) => {
+const PasswordPrompt = ({ refused, onSubmit }) => {
   const { t } = useTranslation('viewer');
   return (
     <Centered>
@@ -35,11 +35,7 @@ const PasswordPrompt = ({ file, refused, onSubmit }) => {
               onSubmitEditing={submitForm}
             />
             <Button title={t('password.action')} onPress={submitForm} />
-            <Button
-              variant="quiet"
-              title={t('openElsewhere')}
-              onPress={() => openElsewhere(file)}
-            />
+            <OpenElsewhere variant="quiet" />
           </Notice>
         )}
       </Formik>

@@ -8,6 +8,7 @@ import { Button } from '../ui';
 import CannotShow from './CannotShow';
 import PageDialog from './PageDialog';
 import PasswordPrompt from './PasswordPrompt';
+import PdfExtras from './PdfExtras';
 import Toolbar from './Toolbar';
 
 // The native view can stay blank without ever reporting an error.
@@ -21,6 +22,7 @@ const PdfReader = ({ file, uri }) => {
   const [pageCount, setPageCount] = useState(0);
   const [problem, setProblem] = useState(null);
   const [password, setPassword] = useState('');
+  const [extras, setExtras] = useState(null);
   const [choosing, setChoosing] = useState(false);
 
   useEffect(() => {
@@ -36,9 +38,9 @@ const PdfReader = ({ file, uri }) => {
   };
 
   if (problem === 'password') {
-    return <PasswordPrompt file={file} refused={Boolean(password)} onSubmit={reopen} />;
+    return <PasswordPrompt refused={Boolean(password)} onSubmit={reopen} />;
   }
-  if (problem) return <CannotShow file={file} onRetry={() => reopen(password)} />;
+  if (problem) return <CannotShow onRetry={() => reopen(password)} />;
 
   const position = t('position', { page, pageCount });
   return (
@@ -52,7 +54,9 @@ const PdfReader = ({ file, uri }) => {
         onLoad={setPageCount}
         onPage={setPage}
         onError={setProblem}
+        onExtras={setExtras}
       />
+      {extras && <PdfExtras {...extras} onGoToPage={(chosen) => view.current.goToPage(chosen)} />}
       <Toolbar disabled={!pageCount} onZoom={(direction) => view.current.zoom(direction)}>
         <Button
           variant="quiet"

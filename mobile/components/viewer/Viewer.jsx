@@ -5,12 +5,21 @@ import { Hero, Screen } from '../common';
 import { pageColumn } from '../common/usePageScroll';
 import { Column, IconButton } from '../ui';
 import FileContent from './FileContent';
+import { WayOut } from './OpenElsewhere';
 
-/** A file under a header with Share. `banner` stays in sight above it; children replace it. */
+/**
+ * A file under a header with Share. `banner` stays in sight above it; children replace it.
+ * `onShare` gets share or openElsewhere.
+ */
 const Viewer = ({ file, title, subtitle, banner, onShare, children }) => {
   const { t } = useTranslation('viewer');
   const share = onShare && (
-    <IconButton variant="hero" icon="share-variant" label={t('share')} onPress={onShare} />
+    <IconButton
+      variant="hero"
+      icon="share-variant"
+      label={t('share')}
+      onPress={() => onShare('share')}
+    />
   );
   return (
     <Screen
@@ -24,7 +33,9 @@ const Viewer = ({ file, title, subtitle, banner, onShare, children }) => {
               {banner}
             </Column>
           ) : null}
-          <FileContent key={file.fileKey} file={file} title={title} />
+          <WayOut value={onShare}>
+            <FileContent key={file.fileKey} file={file} title={title} />
+          </WayOut>
         </>
       )}
     </Screen>

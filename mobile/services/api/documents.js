@@ -4,7 +4,8 @@ import { api } from './client';
 const LOOK_UP_MS = 5000;
 
 export const documents = {
-  skuDetails: async (ids, options) => (await api.post('/skus/details', { ids }, options)).items,
+  skuDetails: async (ids, { history, ...options } = {}) =>
+    (await api.post('/skus/details', { ids, history }, options)).items,
   offlineSize: (skuIds) => api.post('/offline-size', { skuIds }),
   history: (skuId, cursor) => api.get(`/skus/${skuId}/history`, { params: { cursor } }),
   async lookUp(reading) {
@@ -19,6 +20,8 @@ export const documents = {
 export const downloadRoutes = {
   file: (fileKey) => `/files/${fileKey}`,
   readablePassport: (documentId) => `/documents/${documentId}/readable`,
-  evidencePack: (skuIds, language) =>
-    `/evidence-pack?${skuIds.map((id) => `sku=${id}`).join('&')}&language=${language}`,
+  evidencePack: (skuIds, kinds, language) => {
+    const lists = [...skuIds.map((id) => `sku=${id}`), ...kinds.map((kind) => `kind=${kind}`)];
+    return `/evidence-pack?${lists.join('&')}&language=${language}`;
+  },
 };

@@ -2,7 +2,8 @@ import { useEffect, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DOCUMENT_OPTIONS, loadPdfEngine } from './pdfEngine.web';
+import { DOCUMENT_OPTIONS, ICONS_URL, loadPdfEngine } from './pdfEngine.web';
+import { findExtras } from './pdfExtras.web';
 import { limitZoom, stepZoom } from './zoom';
 
 const REDRAW_AFTER_PINCH_MS = 300;
@@ -19,6 +20,7 @@ function createViewer({ pdfjs, EventBus, PDFLinkService, PDFViewer }, container,
     abortSignal: signal,
     annotationMode: pdfjs.AnnotationMode.ENABLE,
     annotationEditorMode: pdfjs.AnnotationEditorType.DISABLE,
+    imageResourcesPath: ICONS_URL,
     enableAutoLinking: false,
     removePageBorders: true,
   });
@@ -82,6 +84,11 @@ async function show(container, { uri, password, signal, latest }) {
   const { error } = await drawn;
   if (error) throw error;
   latest.current.onLoad(pdf.numPages);
+  // The pages read without these, so a failure to find them is no failure of the view.
+  findExtras(pdf).then(
+    (extras) => signal.aborted || latest.current.onExtras(extras),
+    () => {},
+  );
   return { goToPage, zoom };
 }
 

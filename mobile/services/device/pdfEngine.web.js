@@ -30,6 +30,8 @@ export function loadPdfEngine() {
   return engine;
 }
 
+export const ICONS_URL = asset('images/');
+
 export const DOCUMENT_OPTIONS = {
   isEvalSupported: false,
   // The viewer otherwise sizes every page as soon as the first is drawn, which delays showing it.

@@ -33,6 +33,8 @@ function createCache(folder, userId, workspaceId) {
     arrivals: 0,
     progress: null,
     failure: null,
+    /** The SKUs that could not be kept, as `{ code, error }`. */
+    faults: [],
   }));
   const jobs = new Set();
   const unsaved = new Map();

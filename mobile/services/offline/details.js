@@ -4,6 +4,7 @@ import { storage } from '../device/storage';
 import { keys } from '../keys';
 import { queryClient } from '../queries';
 import { workspaceScope } from '../scope';
+import { removeHistory } from './histories';
 import { requestStore } from './requests';
 
 // The device's one copy of each SKU in full, whether it was opened or kept offline. Each is a file
@@ -61,7 +62,10 @@ async function keepAsOpened(cache, sku, fetchedAt) {
   if (!opened.has(sku.id)) await cache.write(() => storage.set(key, [...opened, sku.id]));
 }
 
-const removeDetail = (cache, id) => files.remove(pathOf(cache, id));
+async function removeDetail(cache, id) {
+  await files.remove(pathOf(cache, id));
+  await removeHistory(cache, id);
+}
 
 /** A SKU's query function. It shows what the device holds, then asks the server. */
 export async function loadDetail(cache, id, { client, queryKey }) {

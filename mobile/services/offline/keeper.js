@@ -4,6 +4,7 @@ import { documents } from '../api/documents';
 import { fetchFile } from './content';
 import { releaseDetails, removeDetailsExcept, saveDetail } from './details';
 import { filterInTurns } from './filterInTurns';
+import { saveHistory } from './histories';
 import { removeLooseFiles, sweep } from './space';
 
 const SKUS_PER_BATCH = 50;
@@ -11,7 +12,7 @@ const PARALLEL_SKUS = 4;
 const REPORT_MS = 250;
 
 /** One file's fault mustn't hold up the rest, as a lost connection or a full disk does. */
-const isOwnFault = (error) => error.code === 'damaged' || error.status === 404;
+const isOwnFault = (error) => ['damaged', 'file_lost'].includes(error.code) || error.status === 404;
 
 const interruptionsOf = (cache, id) => cache.interruptions.get(id) ?? 0;
 
@@ -19,7 +20,11 @@ async function holdBatch(cache, rows, signal, onHeld) {
   const revisions = new Map(rows.map(({ id, revision }) => [id, revision]));
   const fetchedAt = Date.now();
   const { workspaceId } = cache;
-  const queue = await documents.skuDetails([...revisions.keys()], { workspaceId, signal });
+  const queue = await documents.skuDetails([...revisions.keys()], {
+    workspaceId,
+    signal,
+    history: true,
+  });
   const arrived = {};
   const pinned = queue.flatMap((sku) =>
     sku.documents.filter(isKeptOffline).map(({ fileKey }) => fileKey),
@@ -28,9 +33,10 @@ async function holdBatch(cache, rows, signal, onHeld) {
   // Those of a SKU that doesn't arrive whole are held by nothing.
   for (const sha256 of pinned) cache.holdings.loose.add(sha256);
 
-  async function hold(sku) {
+  async function hold({ history, ...sku }) {
     // The detail comes first, so that an old file is known as superseded even if the new one fails.
     await saveDetail(cache, sku, fetchedAt);
+    if (history) await saveHistory(cache, sku.id, history, fetchedAt);
     const files = sku.documents.filter(isKeptOffline);
     for (const file of files) await fetchFile(cache, file, { signal });
     arrived[sku.id] = {
@@ -45,7 +51,7 @@ async function holdBatch(cache, rows, signal, onHeld) {
       const sku = queue.shift();
       await hold(sku).catch((error) => {
         if (!isOwnFault(error)) throw error;
-        cache.faulty.set(sku.id, revisions.get(sku.id));
+        cache.faulty.set(sku.id, { revision: revisions.get(sku.id), code: sku.code, error });
       });
     }
   }
@@ -83,14 +89,18 @@ async function catchUp(cache, { wanted, online, signal, isOutdated }) {
   if (holdings.skuCount() > wanted.size - lacking.length) {
     await release(cache, await filterInTurns(holdings.ids(), (id) => !wanted.has(id)));
   }
-  const due = behind.filter(({ id, revision }) => cache.faulty.get(id) !== revision);
+  const isFaulty = ({ id, revision }) => cache.faulty.get(id)?.revision === revision;
+  const due = behind.filter((row) => !isFaulty(row));
   // A file too large for a weak signal mustn't stand in front of all the others at every run.
   due.sort((a, b) => interruptionsOf(cache, a.id) - interruptionsOf(cache, b.id));
   let done = wanted.size - behind.length;
   let reportedAt;
   function report(running) {
     reportedAt = Date.now();
-    cache.store.setState({ progress: { done, total: wanted.size, running } });
+    const faults = [...cache.faulty]
+      .filter(([id]) => wanted.has(id) && isFaulty(wanted.get(id)))
+      .map(([, fault]) => fault);
+    cache.store.setState({ progress: { done, total: wanted.size, running }, faults });
   }
 
   cache.store.setState({ failure: null });

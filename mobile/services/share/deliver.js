@@ -85,6 +85,5 @@ export const deliverFresh = (run, route, file, verify) =>
     await handOver(run, path, file, 'share');
   });
 
-export const shareFile = (file) => runShare((run) => deliverFile(run, file));
-
-export const openElsewhere = (file) => runShare((run) => deliverFile(run, file, 'openElsewhere'));
+/** For a file that has no standing to check, such as a photo or a certificate. */
+export const shareFile = (file, how) => runShare((run) => deliverFile(run, file, how));

@@ -15,7 +15,7 @@ import { saveDetail } from '../offline/details';
 import { checkWithServer, deliverFile, deliverFresh, runShare } from './deliver';
 
 // On a weak signal, a share that says how old its knowledge is beats one that never starts.
-const CHECK_MS = 6000;
+export const CHECK_MS = 6000;
 const READABLE = 'readable';
 
 const t = (key, values) => i18n.t(`share:${key}`, values);
@@ -89,34 +89,41 @@ const chooseForm = (document, confirmed) =>
     ].filter(Boolean),
   });
 
-/**
- * Shares one of a SKU's documents, after checking its version with the server and asking about
- * anything that the sender should know. `sku` is the device's copy, last confirmed at `confirmedAt`.
- */
-export const shareDocument = (asked, { sku: known, confirmedAt, today }) =>
-  runShare(async (run) => {
-    const confirmed = await confirmSku(run, asked);
-    const sku = confirmed ?? known;
-    const latest = sku.documents.find(({ id }) => id === asked.id) ?? {
-      ...asked,
-      status: 'withdrawn',
-    };
-    const unconfirmed = {
-      name: 'unconfirmed',
-      tone: 'info',
-      message: t('warnings.unconfirmed', { when: formatsFor().moment(confirmedAt) }),
-    };
-    const extraNotes = confirmed ? [] : [unconfirmed];
-    const chosen = await chooseVersion(latest, { sku, today }, extraNotes);
-    if (!chosen) return;
-    const document = { ...chosen, fileName: sharedFileName(chosen, sku, today) };
+/** What to say when the server can't be asked. The list may already show that the SKU has changed. */
+export function unconfirmedNote({ confirmedAt, staleness }) {
+  const [name, tone] = staleness === 'changed' ? ['changed', 'warning'] : ['unconfirmed', 'info'];
+  return { name, tone, message: t(`warnings.${name}`, { when: formatsFor().moment(confirmedAt) }) };
+}
 
-    const isJson = document.mime === 'application/json';
-    const form = isJson ? await chooseForm(document, Boolean(confirmed)) : 'original';
-    if (form === READABLE) {
-      const copy = { fileName: readableFileName(document), mime: 'application/pdf' };
-      await deliverFresh(run, downloadRoutes.readablePassport(document.id), copy);
-    } else if (form) {
-      await deliverFile(run, document);
-    }
-  });
+/**
+ * The one way out for a SKU's document: its version is checked with the server, and the sender is
+ * asked about anything that they should know. `sku` is the device's copy, last confirmed at
+ * `confirmedAt`, and `how` is share or openElsewhere.
+ */
+export async function sendDocument(run, asked, { sku: known, today, how = 'share', ...age }) {
+  const confirmed = await confirmSku(run, asked);
+  const sku = confirmed ?? known;
+  if (!sku) throw new ApiError();
+  const latest = sku.documents.find(({ id }) => id === asked.id) ?? {
+    ...asked,
+    status: 'withdrawn',
+  };
+  const chosen = await chooseVersion(
+    latest,
+    { sku, today },
+    confirmed ? [] : [unconfirmedNote(age)],
+  );
+  if (!chosen) return;
+  const document = { ...chosen, fileName: sharedFileName(chosen, sku, today) };
+
+  const hasForms = document.mime === 'application/json' && how === 'share';
+  const form = hasForms ? await chooseForm(document, Boolean(confirmed)) : 'original';
+  if (form === READABLE) {
+    const copy = { fileName: readableFileName(document), mime: 'application/pdf' };
+    await deliverFresh(run, downloadRoutes.readablePassport(document.id), copy);
+  } else if (form) {
+    await deliverFile(run, document, how);
+  }
+}
+
+export const shareDocument = (asked, facts) => runShare((run) => sendDocument(run, asked, facts));

@@ -29,11 +29,12 @@ const version = (number, facts) =>
   });
 const skuWith = (...documents) => ({ id: 'a', docState: 'issued', documents });
 const serverHas = (sku) => (routes['POST /skus/details'] = () => ({ items: sku ? [sku] : [] }));
-const share = (document) =>
+const share = (document, more) =>
   shareDocument(document, {
     sku: skuWith(document),
     confirmedAt: Date.UTC(2027, 5, 1, 12),
     today: '2027-06-15',
+    ...more,
   });
 const sent = () => shareAsync.mock.calls.map(([uri]) => system.read(uri).toString());
 
@@ -78,6 +79,24 @@ it.each([
   spoil();
   await share(version(1));
   expect([asked, sent()]).toEqual([[expect.stringContaining('Last confirmed: 1 Jun 2027')], []]);
+});
+
+it('says offline that the SKU is known to have changed', async () => {
+  useConnectionStore.setState({ hasNetwork: false });
+  await share(version(1), { staleness: 'changed' });
+  expect(asked).toEqual([expect.stringContaining('is known to have changed since 1 Jun 2027')]);
+});
+
+it('asks before a DoC goes whose SKU has a result beyond a limit', async () => {
+  serverHas({ ...skuWith(version(1)), beyondLimit: true });
+  await share(version(1));
+  expect([asked, sent()]).toEqual([[expect.stringContaining('beyond a limit')], []]);
+});
+
+it('hands no withdrawn version to another app', async () => {
+  serverHas(skuWith(version(1, { status: 'withdrawn' })));
+  await share(version(1), { how: 'openElsewhere' });
+  expect([asked, sent()]).toEqual([[expect.stringContaining('can’t be shared')], []]);
 });
 
 it('shares nothing of a SKU that has gone', async () => {

@@ -30,7 +30,7 @@ export const reportWarnings = ({ partial, omittedCount }) =>
  * Shares the report, or the file that `fileOf` picks from it, as the server has it now. The device's
  * copy goes only after a question.
  */
-export const shareReport = (shown, fileOf = (report) => report) =>
+export const shareReport = (shown, { fileOf = (report) => report, how } = {}) =>
   runShare(async (run) => {
     const key = workspaceKey(...keys.reports);
     const current = await checkWithServer(run, { title: t('checking') }, (signal) =>
@@ -58,5 +58,5 @@ export const shareReport = (shown, fileOf = (report) => report) =>
       notes,
       options: [{ value: true, title: i18n.t('share:shareAnyway') }],
     };
-    if (notes.length === 0 || (await shareDialog.ask(question))) await deliverFile(run, file);
+    if (notes.length === 0 || (await shareDialog.ask(question))) await deliverFile(run, file, how);
   });

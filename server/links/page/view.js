@@ -1,3 +1,4 @@
+import { goesByLanguage } from '@packaging-tracker/rules/documents/translations';
 import { LANGUAGE_NAMES, LANGUAGES, localeOf } from '@packaging-tracker/rules/languages';
 import { translator, wordingIn } from '../../platform/i18n.js';
 import { createPages } from '../../platform/pages/pages.js';
@@ -39,11 +40,11 @@ export function showDocuments(reply, { link, workspace, language }, skus) {
   });
   const sizeOf = (bytes) => megabytes.format(Math.max(bytes / 1e6, 0.1));
 
-  const fileOf = (document) => ({
+  const fileOf = (document, index, offers) => ({
     href: `${link.token}/files/${document.id}?language=${language}`,
     title: document.title,
     facts: [
-      say('version', { version: document.version }),
+      !goesByLanguage(document, offers) && say('version', { version: document.version }),
       document.language?.toUpperCase(),
       format.date(document.issuedOn),
       document.validUntil && say('validUntil', { date: format.date(document.validUntil) }),

@@ -12,6 +12,7 @@ export async function up(db) {
     .addColumn('fileName', 'text', required)
     .addColumn('language', 'text', required)
     .addColumn('kinds', 'text', required)
+    .addColumn('confidential', 'text', required)
     // Each SKU as it stood, with what the pack warned of.
     .addColumn('skus', 'text', required)
     .addColumn('skuCount', 'integer', required)
