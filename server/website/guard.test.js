@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import { may } from '@packaging-tracker/rules/roles';
+import { fillerPdf } from '../testing/backoffice.js';
 import { call } from '../testing/client.js';
 import { furnishedWorkspace, useServerWithRoutes } from '../testing/every-route.js';
 import { ODD_TEXT } from '../testing/odd-values.js';
@@ -10,6 +11,12 @@ import { fileNamed, onWebsite, openBrowser, settled } from '../testing/website.j
 
 const SECRETS = /Secret|Capsula|Larkfield/;
 const FIELDS = ['name', 'email', 'role', 'reason', 'kind', 'grade', 'skuCodes', 'version', 'into'];
+/** Which of the owner's records an `:id` names, by the word before it. */
+const ID_AFTER = {
+  ...{ skus: 'skuId', review: 'requestId', suppliers: 'supplierId', links: 'linkId' },
+  ...{ import: 'uploadId', documents: 'papersId', people: 'userId' },
+  ...{ invitations: 'invitationId', devices: 'sessionId' },
+};
 
 describeOnBoth('every route of the website', (engine) => {
   const server = useServerWithRoutes({ engine });
@@ -40,8 +47,16 @@ describeOnBoth('every route of the website', (engine) => {
     const { db } = server.context;
     const firstId = async (table) =>
       (await db.selectFrom(table).select('id').executeTakeFirst()).id;
-    const [linkId, uploadId] = [link, upload].map(({ path }) => path.split(/[/?]/)[5]);
-    Object.assign(ids, { linkId, uploadId, userId: owner.user.id });
+    const files = fileNamed('Secret.pdf', fillerPdf());
+    const papers = await settled(
+      server,
+      site,
+      await (await site.at('documents')).submit('', { files }),
+    );
+    const [linkId, uploadId, papersId] = [link, upload, papers].map(
+      ({ path }) => path.split(/[/?]/)[5],
+    );
+    Object.assign(ids, { linkId, uploadId, papersId, userId: owner.user.id });
     Object.assign(ids, {
       invitationId: await firstId('accountLinks'),
       sessionId: await firstId('sessions'),
@@ -54,15 +69,14 @@ describeOnBoth('every route of the website', (engine) => {
     inWorkspace = closed.filter(({ url }) => url.includes(':workspaceId'));
   });
 
-  function send(
-    browser,
-    { method, url },
-    { id = ids.skuId, workspaceId = ids.workspaceId, ...more } = {},
-  ) {
+  function send(browser, { method, url }, { workspaceId = ids.workspaceId, ...more } = {}) {
     const { token = browser.token, headers, value = 'Changed' } = more;
     const path = url
       .replace(':workspaceId', workspaceId)
-      .replaceAll(/:(\w+)/g, (whole, name) => ids[name] ?? encodeURIComponent(id));
+      .replaceAll(
+        /:(\w+)/g,
+        (whole, name) => ids[name] ?? ids[ID_AFTER[/(\w+)\/:id/.exec(url)?.[1]]] ?? 'skus',
+      );
     const fields = [...FIELDS, 'q', 'cursor', 'filter', 'done'].map((name) => [name, value]);
     const values = new URLSearchParams([...fields, ['_csrf', token]]);
     return method === 'GET'
@@ -95,6 +109,12 @@ describeOnBoth('every route of the website', (engine) => {
         assert.doesNotMatch(String(body), /Secret|Capsula/);
       }
     });
+
+  test("shows the owner every page, so that the refusals below are the guard's", async () => {
+    const browser = await visitor(owner);
+    for (const route of closed.filter(({ method }) => method === 'GET'))
+      assert.equal((await send(browser, route)).status, 200, route.url);
+  });
 
   test('gives nothing without a cookie, for a made-up one, or for a token of the app', async () => {
     assert.ok(closed.every(({ access }) => access === 'cookie'));
@@ -152,34 +172,19 @@ describeOnBoth('every route of the website', (engine) => {
     const stranger = await visitor(await server.workspace());
     await assertNothingChanges(async () => {
       for (const route of closed.filter(({ url }) => /:(id|fileKey)\b/.test(url))) {
-        for (const id of Object.values(ids)) {
-          const { status, body } = await send(stranger, route, {
-            id,
-            workspaceId: stranger.workspaceId,
-          });
-          assert.ok([400, 404].includes(status), `${route.method} ${route.url} gave ${status}`);
-          assert.doesNotMatch(String(body), SECRETS);
-        }
+        const { status, body } = await send(stranger, route, { workspaceId: stranger.workspaceId });
+        assert.ok([400, 404].includes(status), `${route.method} ${route.url} gave ${status}`);
+        assert.doesNotMatch(String(body), SECRETS);
       }
     });
   });
 
   test('never gives a 500 for odd text', async () => {
     const browser = await visitor(owner);
-    const idFor = {
-      skus: ids.skuId,
-      review: ids.requestId,
-      links: ids.linkId,
-      import: ids.uploadId,
-      suppliers: ids.supplierId,
-    };
     const kept = routes.filter(({ url }) => !/sign-out|\*/.test(url));
     for (const [index, route] of kept.entries()) {
       for (const value of ODD_TEXT.filter((text, place) => (place + index) % 3 === 0)) {
-        const { status } = await send(browser, route, {
-          value,
-          id: idFor[route.url.split('/')[4]],
-        });
+        const { status } = await send(browser, route, { value });
         assert.ok(
           status < 500,
           `${route.method} ${route.url} gave ${status} for ${value.slice(0, 40)}`,

@@ -28,7 +28,10 @@ describeOnBoth("the website's pages", (engine) => {
 
   it('find SKUs by words, whatever their accents, and follow changes', async () => {
     const fillers = Array.from({ length: 60 }, (_, n) => skuWith(`F${n}`, []));
-    const admin = await server.workspace([...fillers, skuWith('P1', [], { name: 'Pâte brisée' })]);
+    const admin = await server.workspace([
+      ...fillers,
+      skuWith('P1', [cap()], { name: 'Pâte brisée' }),
+    ]);
     const site = await onWebsite(server, admin);
     const list = await site.at('skus');
     const found = async (query) =>

@@ -6,7 +6,7 @@ import { notFound } from '../../platform/errors.js';
 const SHOWN_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
 const SHOWN_HEADERS = {
   'content-security-policy':
-    "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'self'",
+    "default-src 'none'; object-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'self'",
   'x-frame-options': 'SAMEORIGIN',
 };
 

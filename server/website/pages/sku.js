@@ -28,7 +28,10 @@ export default function declare({ workspace: site }, context) {
   async function loadSku({ params, workspaceId, caller }) {
     const row = await findSku(context.db, params.id);
     if (row?.workspaceId !== workspaceId) throw notFound();
-    return { ...(await detailSkus(context, [row], caller))[0], archivedAt: row.archivedAt };
+    // The features' sections are about the portfolio, which an archived SKU has left.
+    const hooks = row.archivedAt ? { skuSection: [] } : context.hooks;
+    const [sku] = await detailSkus({ ...context, hooks }, [row], caller);
+    return { requests: [], findings: [], ...sku, archivedAt: row.archivedAt };
   }
 
   async function page(visit) {

@@ -229,7 +229,7 @@ td {
   vertical-align: top;
 }
 td {
-  width: 42%;
+  width: 36%;
   padding-left: 12px;
   text-align: right;
 }
