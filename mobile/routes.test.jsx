@@ -113,7 +113,8 @@ async function findRecords() {
   const fireAt = new Date(Date.now() + 3_600_000);
   await api.post('/reminders', { title: 'Chase the cap', fireAt, skuId: sku.id });
   await api.post('/assistant', { question: 'Which article covers substance restrictions?' });
-  await api.get(`/evidence-pack?sku=${sku.id}`);
+  // The client takes only JSON for an answer, but the pack is recorded all the same.
+  await api.get(`/evidence-pack?sku=${sku.id}`).catch(() => {});
   return {
     sku,
     pack: (await api.get('/packs')).items[0],

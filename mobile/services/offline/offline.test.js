@@ -152,7 +152,7 @@ describe('keeping offline', () => {
     await obtainFile(cache, read);
     const newer = publishSku('a', 2, 'doc 2', 'dossier 2');
     await keep();
-    expect(phone.calls.at(-1).body).toEqual({ ids: ['a'] });
+    expect(phone.calls.at(-1).body).toEqual({ ids: ['a'], history: true });
     expect(await onDevice(unread, read, ...newer)).toEqual([false, true, true, true]);
   });
 
