@@ -4,7 +4,7 @@ import { firstFew } from '../platform/tables/problems.js';
 
 const CAUSES = {
   material:
-    'the material has changed. It counts again once a reviewer confirms it, or the old wording returns',
+    'the material has changed, or the part code was a placeholder. It counts again once a reviewer confirms it, or the old wording returns',
   anotherPart: 'another code or supplier makes it a new part',
   removed: 'the pack no longer has that part, and one with another code or supplier is a new part',
   added: 'the part came into the pack later, and needs its own evidence',

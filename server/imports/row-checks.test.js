@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { addDocuments, skuByCode } from '../testing/documents.js';
 import { useServer } from '../testing/server.js';
 import { csvFile, fileWith, workbookWith } from '../testing/table-files.js';
 import { importSkus } from './import-skus.js';
@@ -21,6 +22,30 @@ describe('rows that contradict each other', () => {
   it("pass for a part with several names or materials, or another supplier's code", async () => {
     const pouch = ['A,a,Pouch,PET,Acme,1', 'B,b,Bag,PE,Acme,1', 'A,a,Pouch,PE,Acme,1'];
     assert.equal((await parts(...pouch, 'C,c,Box,Board,Bolt,1')).created, 3);
+  });
+
+  it('no longer share evidence once a stored code turns out to be a placeholder', async () => {
+    const pack = (code, name, material) => ({
+      ...{ code, name: code, foodContact: false },
+      components: [{ name, material, partCode: 'false', supplier: { name: 'Acme' } }],
+    });
+    const user = await server.workspace([
+      pack('A', 'Cap', 'PP'),
+      pack('B', 'Box', 'Board'),
+      pack('C', 'Tin', 'Steel'),
+    ]);
+    await addDocuments(server, user, [
+      { sku_code: 'A', component: 'Cap', kind: 'substance' },
+      { sku_code: 'C', kind: 'substance' },
+    ]);
+    const gapsOf = async (code) => (await skuByCode(user, code)).components[0].missingFields;
+    assert.deepEqual(await gapsOf('B'), []);
+    const lines = ['A,Cap,PP,Acme,FALSE', 'B,Box,Board,Acme,FALSE', 'C,Tin,Steel,Acme,FALSE'];
+    const path = csvFile('sku_code,component,material,supplier,part_code', ...lines);
+    const { notices } = await importSkus(server.context, user.workspaceId, { path });
+    assert.deepEqual([await gapsOf('B'), await gapsOf('C')], [['heavy_metals'], []]);
+    assert.match(notices.join(), /Box in B/);
+    assert.doesNotMatch(notices.join(), /EPR/);
   });
 
   it("are refused when a SKU's total stands among its components", async () => {

@@ -1,6 +1,5 @@
-import { fitsMaterial } from '@packaging-tracker/rules/evidence/coverage';
 import { monthsOf } from '@packaging-tracker/rules/periods';
-import { suppliedByPart, weightInForce } from '../core/parts/weights.js';
+import { acceptedWeights, suppliedByPart, weightInForce } from '../core/parts/weights.js';
 import { componentsIn, pastComponentsBySku } from '../core/skus/past-components.js';
 import { componentsBySku } from '../core/skus/queries.js';
 import { groupBy } from '../platform/db/helpers.js';
@@ -23,11 +22,8 @@ async function reportedYears(db, workspaceId, running) {
 }
 
 /** A supplier's weights as they stood at the end of a year, or else the first that was given. */
-function weightsOf(year, component, results = []) {
-  const weights = results.filter(
-    (result) =>
-      result.field === 'weight' && result.review === 'accepted' && fitsMaterial(result, component),
-  );
+function weightsOf(year, component, results) {
+  const weights = acceptedWeights(component, results);
   const inTime = weights.filter(({ arrivedAt }) => Number(arrivedAt.slice(0, 4)) <= year);
   return inTime.length > 0 ? inTime : weights.slice(0, 1);
 }

@@ -62,7 +62,7 @@ export async function renameMaterial(change, { skuId, partKey, rename }) {
 }
 
 /** One SKU's use of a part becomes a part of its own, with all the evidence so far. */
-export async function splitPart(change, { skuId, ...move }) {
+export async function splitPart(change, { skuId, renameInPack, ...move }) {
   const { from, to, rename } = move;
   const results = await resultsOf(change.trx, from);
   const copies = results.map((result) => ({
@@ -79,7 +79,7 @@ export async function splitPart(change, { skuId, ...move }) {
   await editDocuments(change, 'skuId', [skuId], (documents) => {
     for (const { coveredParts } of documents) {
       const entry = coveredParts?.find(({ partKey }) => partKey === from);
-      if (entry) coveredParts.push({ partKey: to, material: rename(entry.material) });
+      if (entry) coveredParts.push({ partKey: to, material: renameInPack(entry.material) });
     }
   });
 }

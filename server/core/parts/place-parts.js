@@ -2,8 +2,12 @@ import { matchKey } from '@packaging-tracker/rules/codes';
 import { materialKey } from '@packaging-tracker/rules/evidence/coverage';
 import { insertAll } from '../../platform/db/helpers.js';
 import { newId } from '../../platform/ids.js';
+import { meansNoValue } from '../../platform/tables/placeholders.js';
 import { mergeParts, renameMaterial, splitPart } from './carry-evidence.js';
 import { partKeysByCode, supplierCodeOf } from './queries.js';
+
+// Fits no part, so evidence that names it waits for a reviewer.
+const UNCONFIRMED_MATERIAL = '(unconfirmed)';
 
 const differ = (one, other) => Boolean(one && other) && matchKey(one) !== matchKey(other);
 
@@ -31,7 +35,10 @@ function carrying(change, row, before) {
   const { skuId, partKey } = row;
   if (supplierCodeOf(before)) {
     const rename = (material) => material ?? materialKey(before);
-    return () => splitPart(change, { skuId, from: before.partKey, to: partKey, rename });
+    // A stored code such as FALSE may have joined unlike parts, and the evidence be another's.
+    const renameOwn = meansNoValue(before.partCode) ? () => UNCONFIRMED_MATERIAL : rename;
+    const move = { skuId, from: before.partKey, to: partKey };
+    return () => splitPart(change, { ...move, rename: renameOwn, renameInPack: rename });
   }
   // From now on the code says what the part is, so evidence that counts today needs no material.
   const rename = (material) => (material === materialKey(row) ? null : material);

@@ -1,10 +1,10 @@
 // A finished year keeps the components that a SKU had at its end. They are copied only when they
 // are about to change: a copy holds for its year and for earlier ones that have none of their own,
 // and today's components hold for every year after the last copy.
-import { fitsMaterial, materialKey } from '@packaging-tracker/rules/evidence/coverage';
+import { materialKey } from '@packaging-tracker/rules/evidence/coverage';
 import { chunksOf, groupBy, insertAll, selectAll } from '../../platform/db/helpers.js';
 import { isAnotherPart } from '../parts/place-parts.js';
-import { suppliedByPart } from '../parts/weights.js';
+import { acceptedWeights, lacksWeight, suppliedByPart } from '../parts/weights.js';
 import { componentsBySku } from './queries.js';
 
 const KEPT = [
@@ -20,9 +20,6 @@ const KEPT = [
   ],
   ...['weightG', 'quantity', 'weightShare'],
 ];
-
-const lacksWeight = ({ weightG, listedFields }) =>
-  weightG === null || listedFields.includes('weight');
 
 const copyOf = (component) => ({
   ...Object.fromEntries(KEPT.map((field) => [field, component[field]])),
@@ -60,7 +57,7 @@ export const componentsIn = (year, copies = [], current = []) =>
   copies.find((copy) => copy.year >= year)?.components ?? current;
 
 /** What two lists of components share when they give the same tonnes. */
-const tonnageKey = (components) =>
+const tonnageKey = (components, mayBeSupplied = lacksWeight) =>
   components
     .map((one) =>
       [
@@ -70,11 +67,14 @@ const tonnageKey = (components) =>
         one.materialCategory,
         one.packagingLevel ?? 'sales',
         // Its supplier's figure may stand in, and that belongs to the part.
-        lacksWeight(one) && [one.partKey, materialKey(one)],
+        mayBeSupplied(one) && [one.partKey, materialKey(one)],
       ].join(),
     )
     .sort()
     .join(';');
+
+const hasSuppliersWeight = (component, supplied) =>
+  lacksWeight(component) && acceptedWeights(component, supplied.get(component.partKey)).length > 0;
 
 /** A past component, with what it lacked taken from the same part as it is today. */
 function filledIn(past, current, supplied) {
@@ -85,11 +85,9 @@ function filledIn(past, current, supplied) {
   );
   const today = same.find(({ id }) => id === past.id) ?? (same.length === 1 ? same[0] : null);
   if (!today) return past;
-  const isStated = (result) =>
-    result.field === 'weight' && result.review === 'accepted' && fitsMaterial(result, past);
   const takesWeight =
     lacksWeight(past) &&
-    !supplied.get(past.partKey)?.some(isStated) &&
+    !hasSuppliersWeight(past, supplied) &&
     (past.weightG === null || !lacksWeight(today));
   const { weightG, listedFields } = takesWeight ? copyOf(today) : past;
   return {
@@ -148,6 +146,8 @@ export async function keepPastComponents(change, skus, weightsFrom) {
     lacking.map(({ partKey }) => partKey),
   );
 
+  const knownTonnage = (components) =>
+    tonnageKey(components, (one) => hasSuppliersWeight(one, supplied));
   const [kept, changed, staleIds, rows] = [[], [], [], []];
   for (const { id, code, before } of skus) {
     const [copies, after] = [past.get(id) ?? [], current.get(id) ?? []];
@@ -160,10 +160,10 @@ export async function keepPastComponents(change, skus, weightsFrom) {
       staleIds.push(id);
       rows.push(...newRows);
     }
-    const lastYear = tonnageKey(componentsIn(running - 1, next, after));
-    if (lastYear !== tonnageKey(after) && tonnageKey(before) !== tonnageKey(after)) kept.push(code);
-    const wasOther = tonnageKey(componentsIn(weightsFrom, copies, before)) !== tonnageKey(after);
-    if (weightsFrom < running && wasOther) changed.push(code);
+    const differs = (components) => knownTonnage(components) !== knownTonnage(after);
+    if (differs(before) && differs(componentsIn(running - 1, next, after))) kept.push(code);
+    if (weightsFrom < running && differs(componentsIn(weightsFrom, copies, before)))
+      changed.push(code);
   }
   for (const some of chunksOf(staleIds)) {
     await trx.deleteFrom('pastComponents').where('skuId', 'in', some).execute();
