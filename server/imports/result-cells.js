@@ -9,6 +9,7 @@ import { Invalid } from '../platform/tables/cells.js';
 import { date } from '../platform/tables/dates.js';
 import { isEmptyMark } from '../platform/tables/placeholders.js';
 import { quoted } from '../platform/tables/problems.js';
+import { LabelledNumber } from '../platform/tables/workbook-cells.js';
 
 const MEASURE_COLUMNS = [
   'heavy_metals',
@@ -29,10 +30,15 @@ const unitIn = (heading) => /(?<![a-z])(?:pp[mb]|[mµμu]?g\/kg)(?![a-z])|%/i.ex
 // "N/D" and "none" say that nothing was detected, which is a result that lacks its limit.
 const isPlaceholder = (cell) => isEmptyMark(cell) && !/^n\/d$/i.test(cell);
 
+function textOf(cell) {
+  if (cell instanceof LabelledNumber) return cell.before + unambiguous(cell.amount) + cell.after;
+  return typeof cell === 'number' ? unambiguous(cell) : String(cell);
+}
+
 /** Gives the result in one spelling, so that rows which say the same compare equal. */
 function result(id) {
   function read(cell, _, { ofColumn = '' }) {
-    const typed = typeof cell === 'number' ? unambiguous(cell) : String(cell);
+    const typed = textOf(cell);
     const measure = parseMeasurement(/\d\)?$/.test(typed) ? `${typed} ${ofColumn}` : typed, id);
     return measure.error
       ? new Invalid(`is not a result. ${explain(measure)}`)

@@ -60,5 +60,5 @@ export const STORED_COLUMNS = {
 
 export const SKU_COLUMNS = {
   ...STORED_COLUMNS,
-  weight_unit: { read: weightUnit, unitOf: 'weight_g' },
+  weight_unit: { read: weightUnit, unitOf: 'weight_g', doubtfulAfter: 'quantity' },
 };

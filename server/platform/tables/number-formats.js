@@ -41,7 +41,8 @@ export function numberReader(formatId, formatCode, countsFrom1904) {
   function show(number) {
     const amount = withoutNoise(number * scale);
     const isWhole = round(amount, maxDecimals) === amount && Math.abs(number) < 1e15;
-    return isWhole ? format(code, number, { throws: false }) : number;
+    const shown = isWhole && format(code, number, { throws: false });
+    return shown && shown !== String(number) ? shown : number;
   }
   const cellFormat = { label, show };
   return (number) => new FormattedNumber(withoutNoise(number), cellFormat);

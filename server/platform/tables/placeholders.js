@@ -2,7 +2,7 @@
 import { wordKey, wordSet } from './words.js';
 
 const LONGEST = 24;
-const DASHES = /^[-‐‑‒–—―−_./\s]+$/;
+const ONLY_MARKS = /^[-‐‑‒–—―−_./\s[\](){}]+$/;
 
 // Written by programs, or as an abbreviation: nobody's name for anything.
 const MARKS = wordSet(
@@ -36,7 +36,7 @@ const among =
   (...sets) =>
   (cell) => {
     if (typeof cell !== 'string') return cell === false;
-    if (DASHES.test(cell)) return true;
+    if (ONLY_MARKS.test(cell)) return true;
     if (cell.length > LONGEST || /\d/.test(cell)) return false;
     const key = wordKey(cell).replace(/^[([](.+)[)\]]$/, '$1');
     return sets.some((set) => set.has(key));

@@ -15,7 +15,7 @@ import { firstFew, holdTo, ImportError, Problems, quoted, shortened } from './pr
 import { recordReader } from './records.js';
 import { rowShapeCheck } from './row-shapes.js';
 import { totalsCheck } from './totals-rows.js';
-import { findUnitColumn, isRowOfUnits, takeRowOfUnits } from './units.js';
+import { findUnitColumn, isRowOfUnits, refuseUnitOfAnother, takeRowOfUnits } from './units.js';
 
 const JSON_CONVENTIONS = { [DECIMAL_MARK]: 'point', [PERCENT_SCALE]: 'hundred' };
 const UNLABELLED_TOTALS =
@@ -35,10 +35,12 @@ function layOut({ headings, matches }, rows, columns, map = {}) {
     const unit = columns[name].read.unitIn?.(headings[position]);
     if (unit) units.set(name, unit);
   }
-  for (const [name, { unitOf }] of Object.entries(columns)) {
+  for (const [name, { unitOf, doubtfulAfter }] of Object.entries(columns)) {
     if (!positions.has(unitOf) || positions.has(name) || map[name] === null) continue;
     const found = findUnitColumn(headings, rows, positions.get(unitOf), [...positions.values()]);
     if (found === undefined) continue;
+    if (found - 1 === positions.get(doubtfulAfter))
+      refuseUnitOfAnother(headings[found], name, doubtfulAfter);
     positions.set(name, found);
     notices.push(`Took the units of ${unitOf} from the column ${quoted(headings[found])}.`);
   }
@@ -172,7 +174,8 @@ function readObjectTable({ rows: objects, firstRow = 1 }, columns) {
 /**
  * Reads `{ path, map?, sheet?, encoding? }` (CSV or XLSX) or `{ rows, firstRow? }` (objects).
  * `columns` is `{ name: { read, required?, mayBeEmpty?, unitOf?, isHeading? } }`, with readers such
- * as those in cells.js. The first column is the one that tells a row from a row of totals.
+ * as those in cells.js. The first column is the one that tells a row from a row of totals. One that
+ * is the `unitOf` another is also sought under other headings, but not right behind `doubtfulAfter`.
  *
  * Gives `{ rows, ignoredColumns, notices, asRead, problems }`, with `has(name)`, `headingOf(name)`
  * and `mergedFromAbove(row, name)`, the range of the merged cell that filled a row's.

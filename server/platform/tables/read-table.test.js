@@ -164,6 +164,11 @@ describe('a CSV file', () => {
       'sku_code;x;grade\nA;"a;A\nB;b;B\nC;"c";C\n',
       /Row 2: .*whole rows/,
     ],
+    [
+      'does so in short rows',
+      'sku_code,sku_name,grade,gtin,x,y\nA,"a,A\nB,b",C\nD,d,A\n',
+      /Row 2: .*whole rows/,
+    ],
     ['does so in its only column', 'sku_code\n"A\nB\nC"\n', /Row 2: .*whole rows/],
     ['is cut short', 'sku_code,sku_name,grade\nA,Box,A\nB,Li', /Row 3: .*cut short/],
     ['has a shortened GTIN', 'sku_code;gtin\nA;6,93217E+12\n', /scientific notation by Excel/],

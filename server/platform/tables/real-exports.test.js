@@ -93,6 +93,10 @@ describe('the unit of a weight', () => {
     const header = 'sku_code;weight_g;Weight unit';
     await assert.rejects(weights([header, 'A;2;stone']), /"stone" is not a unit of weight/);
     await assert.rejects(weights([header, 'A;2 g;kg']), /is in g, but the row's unit is kg/);
+    await assert.rejects(
+      weights(['sku_code;weight_g;quantity;Unit', 'A;2;0,2;kg']),
+      /follows quantity/,
+    );
     await assert.rejects(weights([header, 'A;11;t']), /from 0 to 10,000,000 g/);
     await assert.rejects(weights([header, 'A;12.500;kg']), /ambiguous/);
     await assert.rejects(weights(['sku_code;units', ';1000 pcs', 'A;2']), /Row 2.*row of units/);

@@ -5,14 +5,24 @@ import { counted, quoted } from './problems.js';
 
 const LINE_BREAK = /\r\n?|\n/;
 const SWALLOWED_ROWS =
-  'A cell runs over several lines that look like whole rows. Close or remove the quotation mark (") that opens it.';
+  'A cell runs over several lines that look like whole rows. Close or remove the quotation mark (") that opens it, or its line breaks.';
 
-/** Whether the cell at `position`, put back among its row's others, gives several whole rows. */
-function holdsRows(cells, position, separator, fitsARow) {
-  const counts = cells[position].split(LINE_BREAK).map((line) => line.split(separator).length);
+/**
+ * Whether the cell at `position`, put back among its row's others, gives several whole rows: lines
+ * of `fewest` to `widest` cells, and enough separators for each line that it took in.
+ */
+function holdsRows(cells, position, separator, { fewest, widest, inWorkbook }) {
+  const counts = cells[position]
+    .split(LINE_BREAK)
+    .filter((line, index) => index === 0 || line.trim() !== '')
+    .map((line) => line.split(separator).length);
+  const separators = counts.reduce((sum, count) => sum + count - 1, 0);
   counts[0] += position;
   counts[counts.length - 1] += cells.length - 1 - position;
-  return counts.filter(fitsARow).length >= 2;
+  const rowCount = counts.filter((count) => count >= fewest && count <= widest).length;
+  // Notes of several lines are common in a workbook, so there every line must bear it out.
+  const takenIn = (inWorkbook ? counts.length : rowCount) - 1;
+  return rowCount >= 2 && separators >= takenIn * (fewest - 1);
 }
 
 /** Gives `(cells, index) => fault`, or nothing for a sound row. */
@@ -29,14 +39,13 @@ export function rowShapeCheck(rows, { sheet, index: headerIndex, headings }) {
   const widest = usual === Infinity ? width : Math.max(width, usual);
   const mayBeCut = endsMidLine && narrowest(headerIndex + 1, last) === width;
 
-  const fewest = separator ? Math.min(width, Math.max(usual, Math.ceil(width * 0.75))) : width;
-  const fitsARow = (count) => count >= fewest && count <= widest;
+  const fewest = Math.min(width, Math.max(usual, separator ? 3 : Math.ceil(width / 2) + 1));
   // A workbook has such a cell when it was saved from such a CSV file.
   const swallowsRows = (cell, position, cells) =>
     typeof cell === 'string' &&
     LINE_BREAK.test(cell.trim()) &&
-    (separator ? [separator] : SEPARATORS).some(
-      (one) => (width === 1 || cell.includes(one)) && holdsRows(cells, position, one, fitsARow),
+    (separator ? [separator] : SEPARATORS).some((one) =>
+      holdsRows(cells, position, one, { fewest, widest, inWorkbook: !separator }),
     );
 
   return (cells, index) => {

@@ -1,6 +1,6 @@
 // Where a table states its units: in a heading, in a row below the header, or in a column.
 import { hasContent, isFilled } from './cells.js';
-import { quoted } from './problems.js';
+import { ImportError, quoted } from './problems.js';
 import { isUnitHeading, UNIT_HEADINGS, WEIGHT_UNIT_HEADINGS, weightUnitNamed } from './weights.js';
 import { wordKey, wordSet } from './words.js';
 
@@ -30,6 +30,14 @@ export function findUnitColumn(headings, rows, position, used) {
     headed(WEIGHT_UNIT_HEADINGS)[0] ??
     free.find((index) => index === position + 1 && isAllUnits(index)) ??
     headed(UNIT_HEADINGS).find(hasAUnit)
+  );
+}
+
+/** In a bill of materials, "Unit" after the quantity is the quantity's: 0.2 kg of glue. */
+export function refuseUnitOfAnother(heading, name, other) {
+  if (WEIGHT_UNIT_HEADINGS.has(wordKey(heading))) return;
+  throw new ImportError(
+    `The column ${quoted(heading)} holds units of weight, and follows ${other}. If they are the weights' units, name it ${name}. If not, remove it.`,
   );
 }
 

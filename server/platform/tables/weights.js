@@ -68,6 +68,10 @@ export const weightUnit = fromFixedWords(
     ),
 );
 
+const ONLY_A_UNIT = new Invalid(
+  'is a unit with no number. A row of units stands right below the header, and holds nothing else.',
+);
+
 /** The number in a cell, and the `label` that is written with it. */
 function split(cell) {
   if (cell instanceof LabelledNumber) {
@@ -86,6 +90,7 @@ export function grams({ max }) {
     `is not valid. Expected a number from 0 to ${figure(max)} g, such as 12.5, 12,5 or 0.25 kg.`,
   );
   function read(cell, conventions, { ofRow, ofColumn } = {}) {
+    if (typeof cell === 'string' && !/\d/.test(cell) && weightUnitNamed(cell)) return ONLY_A_UNIT;
     const { number, label } = split(cell);
     const own = label && weightUnitNamed(label);
     if (label && !own) return invalid;

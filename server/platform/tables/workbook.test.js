@@ -17,7 +17,7 @@ describe('a workbook', () => {
         ['Packaging'],
         ['sku_code', 'gtin', 'doc_valid_until', 'weight_share', 'food_contact'],
         [{ value: 7, format: '000' }, 9521234010425, day, { value: 0.07, format: '0%' }, true],
-        [1042, 36000291452, '31.12.2027', 50, false],
+        [1042, { value: 36000291452, format: '0' }, '31.12.2027', 50, false],
         ['C', null, null, { value: 1, format: '0.0%' }, null],
       ],
     });
@@ -49,6 +49,15 @@ describe('a workbook', () => {
       ['7.26', 0.04, null],
       ['10420', null, null],
     ]);
+  });
+
+  it("reads a result with its format's unit, and a note of several lines", async () => {
+    const result = { value: 1.234, format: '"<"0.000" ppm"' };
+    const rows = [
+      ['sku_code', 'pfas_sum', 'Note'],
+      ['A', result, 'Street 1\nTown, Land\nx, y, z'],
+    ];
+    assert.equal((await valuesIn(await workbookFile({ rows })))[0].pfas_sum, '<1234');
   });
 
   it('reads the ways in which other programs write a cell', async () => {
