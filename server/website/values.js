@@ -14,12 +14,12 @@ export function valueRows({ t, format, language }, entry, flags = []) {
     const value = text ?? `${t(`requests:excuses.${status}`)}: ${reason}`;
     return [{ label: fieldLabel(field), value, isFlagged: isFlagged(undefined) }];
   }
-  return measures.map(({ id, value, unit, belowLimit }) => {
+  return measures.map(({ id, value, unit, belowLimit, orEqual }) => {
     const rule = limitOf(field, id, true);
     const limit = rule && { limit: format.number(rule.limit), unit, article: rule.article };
     return {
       label: measureLabel(id),
-      value: `${belowLimit ? '< ' : ''}${format.number(value)} ${unit}`,
+      value: `${belowLimit ? (orEqual ? '≤ ' : '< ') : ''}${format.number(value)} ${unit}`,
       limit: rule && t(limitOf(field, id, false) ? 'review.limit' : 'review.foodLimit', limit),
       isFlagged: isFlagged(id),
       isIncomplete: status === 'incomplete',

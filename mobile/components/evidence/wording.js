@@ -5,8 +5,8 @@ export function evidenceWording(translate, format) {
   const t = (key, values) => translate(`evidence:${key}`, values);
   const names = fieldNames((key) => translate(`rules:${key}`));
 
-  const amount = ({ value, unit, belowLimit }) =>
-    translate(`requests:answer.${belowLimit ? 'belowLimit' : 'amount'}`, {
+  const amount = ({ value, unit, belowLimit, orEqual }) =>
+    translate(`requests:answer.${orEqual ? 'atMost' : belowLimit ? 'belowLimit' : 'amount'}`, {
       value: format.exact(value),
       unit,
     });

@@ -81,6 +81,18 @@ describeOnBoth('gaps', (engine) => {
     );
   });
 
+  it('stay on "at most" a limit that fails when it is reached', async () => {
+    const company = await companyWith(server);
+    const bounds = {
+      heavy_metals: '≤ 100',
+      pfas_single: '≤ 25',
+      pfas_sum: '<250',
+      pfas_total: '1',
+    };
+    await company.load(capRow('A', bounds));
+    assert.deepEqual(await company.gaps('A'), ['pfas']);
+  });
+
   it("are not closed for PFAS by a supplier's report on heavy metals", async () => {
     const company = await companyWith(server, capRow('A'));
     const report = { 'report.pdf': fillerPdf() };

@@ -17,7 +17,7 @@ function valueAfter(field, held, measures) {
   const after = fieldDefinition(field).measures.flatMap((id) => {
     const measure =
       measures[id] === undefined ? held?.value.measures.find((one) => one.id === id) : measures[id];
-    return measure ? [{ id, value: measure.value, belowLimit: measure.belowLimit }] : [];
+    return measure ? [{ id, ...measure }] : [];
   });
   return after.length > 0 ? valueOfMeasures(field, after) : null;
 }
