@@ -180,7 +180,9 @@ describeInBrowser('the academy', ({ server, open }) => {
     it(`breaks no word of a course's title in ${language} on a small phone`, async () => {
       const user = await server.workspace();
       const page = await open(user, { path: 'language', size: 'small' });
+      const saved = page.waitForResponse((reply) => reply.request().method() === 'PATCH');
       await page.getByRole('radio', { name: LANGUAGE_NAMES[language] }).click();
+      await saved;
       await page.goto('./academy');
       for (const { title } of coursesIn(language)) {
         await page.getByRole('button', { name: title }).click();

@@ -54,10 +54,10 @@ export async function listCertificates(context, { user, language }) {
   return listed;
 }
 
-export async function findCertificateFile({ db }, fileKey, { user, language }) {
+export async function findCertificateFile({ db }, fileKey, { user }) {
   const rows = await certificatesOf(db, user.id).execute();
   const issued = rows.find((row) => row.fileKey === fileKey);
-  if (issued) return present(issued, { ...issued, language: issued.language ?? language });
+  if (issued) return present(issued, issued);
   const copies = await db
     .selectFrom('certificateCopies')
     .selectAll()

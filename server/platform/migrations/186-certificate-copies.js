@@ -1,7 +1,7 @@
 import { addIndex, ownedBy, required } from '../db/columns.js';
 
 export async function up(db) {
-  // The name and language that a certificate was issued in. Older ones did not record the language.
+  // The name and language that a certificate was issued in. Older ones take the holder's own.
   await db.schema.alterTable('certificates').addColumn('holder', 'text').execute();
   await db.schema.alterTable('certificates').addColumn('language', 'text').execute();
   await db
@@ -9,6 +9,9 @@ export async function up(db) {
     .set(({ selectFrom }) => ({
       holder: selectFrom('users')
         .select('displayName')
+        .whereRef('users.id', '=', 'certificates.userId'),
+      language: selectFrom('users')
+        .select('locale')
         .whereRef('users.id', '=', 'certificates.userId'),
     }))
     .execute();
