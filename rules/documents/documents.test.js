@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { documentFileName, skuFolderName, uniqueNames } from './file-names.js';
-import { missingEvidence, shelveDocuments } from './shelf.js';
+import { AUDIENCES, packFlaws } from './pack.js';
+import { shelveDocuments } from './shelf.js';
 import { newerVersion, shareWarnings } from './sharing.js';
 import { seriesOf, versionStates } from './versions.js';
 
@@ -79,20 +80,21 @@ test('declarations differ by part and title, and a DoC by neither', () => {
 });
 
 const components = [
-  { name: 'Bottle', partKey: 'bottle' },
-  { name: 'Cap', partKey: 'cap' },
+  { name: 'Bottle', partKey: 'bottle', breaches: [] },
+  { name: 'Cap', partKey: 'cap', breaches: [] },
 ];
 const skuWith = (...entries) => ({ docState: 'missing', components, documents: filed(...entries) });
 
 test('papers about one part do not pass for the whole pack', () => {
   const cap = { kind: 'substance', partKey: 'cap' };
-  assert.deepEqual(missingEvidence(skuWith(draft, cap, { kind: 'dossier', partKey: 'cap' })), [
+  const flawsOf = (sku) => packFlaws(sku, AUDIENCES.authority, '2027-06-15');
+  assert.deepEqual(flawsOf(skuWith(draft, cap, { kind: 'dossier', partKey: 'cap' })), [
     { kind: 'doc', reason: 'draft-only', parts: [] },
     { kind: 'dossier', reason: 'none', parts: [] },
     { kind: 'substance', reason: 'parts-uncovered', parts: ['Bottle'] },
   ]);
   const complete = skuWith(june, { kind: 'dossier' }, cap, { ...cap, partKey: 'bottle' });
-  assert.deepEqual(missingEvidence(complete), []);
+  assert.deepEqual(flawsOf({ ...complete, docState: 'issued' }), []);
 });
 
 test('the shelf folds older versions away and names a DoC that is issued with no file', () => {

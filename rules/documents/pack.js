@@ -33,7 +33,8 @@ function docReason(sku, today) {
   if (has('current')) return state === 'issued' ? null : state === 'expired' ? state : 'not-issued';
   if (state === 'expired') return 'expired-without-file';
   if (state === 'issued') return has('draft') ? 'issued-with-draft' : 'issued-without-file';
-  return has('draft') || state === 'draft' ? 'draft-only' : 'never-issued';
+  if (has('draft') || state === 'draft') return 'draft-only';
+  return has('withdrawn') ? 'none' : 'never-issued';
 }
 
 function flawsOfKind(kind, sku, today) {

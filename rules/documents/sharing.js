@@ -8,9 +8,6 @@ const NAME_MARKS = {
   withdrawn: 'WITHDRAWN',
 };
 
-export const isExpiredDoc = (document, sku, today) =>
-  documentStanding(document, sku, today) === 'expired';
-
 export const markedFileName = (fileName, mark) =>
   mark ? fileName.replace(/\.\w+$/, `_${mark}$&`) : fileName;
 

@@ -1,5 +1,5 @@
 import { undeclaredParts } from '../evidence/coverage.js';
-import { DOCUMENT_KINDS, EVIDENCE_KINDS } from './kinds.js';
+import { DOCUMENT_KINDS } from './kinds.js';
 
 export const OFFLINE_STATUSES = ['current', 'draft'];
 
@@ -50,11 +50,4 @@ export const shelveDocuments = (sku, today) =>
       older: documents.filter((document) => !isShown(document)).sort(newestFirst),
       absence: absenceOf(kind, sku, today),
     };
-  });
-
-/** What an authority would ask for and not find, as `{ kind, reason, parts }`. */
-export const missingEvidence = (sku, today) =>
-  EVIDENCE_KINDS.flatMap((kind) => {
-    const absence = absenceOf(kind, sku, today);
-    return absence ? [{ kind, ...absence }] : [];
   });

@@ -71,7 +71,9 @@ describeOnBoth('a customer link', (engine) => {
     assert.deepEqual([...zip.keys()], ['A/A_Declaration-of-Conformity_v1.pdf']);
     assert.match((await admin.all('/links'))[0].lastDownloadAt, /^2027-06-15/);
 
-    await server.setClock('2027-09-01T10:00:00Z');
+    await server.save(admin.workspaceId, [{ code: 'A', docValidUntil: '2027-08-15' }]);
+    assert.match((await visit()).body, /valid until 15 August 2027/);
+    await server.setClock('2027-08-16T10:00:00Z');
     assert.match((await visit()).body, /No document is in force/);
     assert.equal((await server.anyone.get(`/shared/${only}`)).status, 404);
   });

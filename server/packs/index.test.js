@@ -16,12 +16,11 @@ describe("a pack's own files", () => {
   const server = useServer();
 
   async function packOf(user, kinds, language = 'en') {
-    const { body } = await user.get(
-      `${packPath(await user.all('/skus'), kinds)}&language=${language}`,
-    );
+    const skus = await user.all('/skus');
+    const { body } = await user.get(`${packPath(skus, kinds)}&language=${language}`);
     const files = await unzip(body);
     if (process.env.SCREENSHOTS_DIR) {
-      const name = `index-${kinds ?? 'all'}-${files.size}-${language}.pdf`;
+      const name = `index-${kinds ?? 'all'}-${skus.length}-SKUs-${language}.pdf`;
       await writeFile(`${process.env.SCREENSHOTS_DIR}/${name}`, files.get('index.pdf'));
     }
     return {

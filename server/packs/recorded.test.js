@@ -3,17 +3,23 @@ import { execFile } from 'node:child_process';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { withdrawDocument } from '../core/evidence/withdraw.js';
+import { backUp } from '../backup/back-up.js';
+import { openTracker } from '../open-tracker.js';
+import { readConfig } from '../platform/config.js';
 import { pruneFiles } from '../platform/files/ledger.js';
 import { sha256Of } from '../platform/zip.js';
 import { fillerPdf, holderOf, keyFor } from '../testing/backoffice.js';
+import { runCommand } from '../testing/command.js';
 import { addDocuments, pdfSaying, skuByCode } from '../testing/documents.js';
 import { packPath, unzip } from '../testing/packs.js';
 import { QUIET_DAY, useServer } from '../testing/server.js';
-import { describeOnBoth } from '../testing/storage.js';
+import { createStorage, describeOnBoth } from '../testing/storage.js';
 import { until } from '../testing/until.js';
+import { recordedZip } from './recorded.js';
 
 const run = promisify(execFile);
 
@@ -69,6 +75,22 @@ describeOnBoth('the record of packs', (engine) => {
       b.changes.map(({ change }) => change),
       ['withdrawn', 'flaw'],
     );
+  });
+
+  test('a pack comes back from a backup', async (t) => {
+    const { admin, skus, documentOf, withdraw } = await company(DOCUMENTS);
+    const sent = await admin.get(packPath(skus));
+    await withdraw(await documentOf('A', 'dossier'));
+    const [folder, storage] = [await mkdtemp(path.join(tmpdir(), 'pack-')), await createStorage()];
+    t.after(() => Promise.all([rm(folder, { recursive: true }), storage.remove()]));
+    const backup = path.join(folder, 'backup.zip');
+    await backUp(server.context, backup);
+    await runCommand(['restore', backup], { env: storage.env });
+
+    const restored = await openTracker(readConfig({ ...storage.env, LOG_LEVEL: 'error' }));
+    const [{ id }] = await admin.all('/packs');
+    const { stream } = await recordedZip(restored, admin.workspaceId, id);
+    assert.deepEqual(await buffer(stream).finally(() => restored.close()), sent.body);
   });
 
   test("a viewer's pack is recorded, and only members and admins see that", async () => {

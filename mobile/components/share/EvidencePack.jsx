@@ -16,6 +16,13 @@ const Summary = ({ pack, leftOut }) => {
   const format = useFormat();
   return (
     <>
+      {leftOut > 0 && <Callout tone="warning" message={t('leftOut', { count: leftOut })} />}
+      {pack.lackingCount > 0 && (
+        <Callout tone="warning" message={t('lacking', { count: pack.lackingCount })} />
+      )}
+      {confidentialNotes(pack.confidential).map(({ name, ...note }) => (
+        <Callout key={name} {...note} />
+      ))}
       <Card
         variant="feature"
         icon="folder-zip-outline"
@@ -24,13 +31,6 @@ const Summary = ({ pack, leftOut }) => {
       >
         <Text color="secondary">{`${t('contents')} ${t('recorded')}`}</Text>
       </Card>
-      {leftOut > 0 && <Callout tone="warning" message={t('leftOut', { count: leftOut })} />}
-      {pack.lackingCount > 0 && (
-        <Callout tone="warning" message={t('lacking', { count: pack.lackingCount })} />
-      )}
-      {confidentialNotes(pack.confidential).map(({ name, ...note }) => (
-        <Callout key={name} {...note} />
-      ))}
     </>
   );
 };
