@@ -9,6 +9,7 @@ import {
   groupedPlan,
 } from '@packaging-tracker/rules';
 import fc from 'fast-check';
+import { setArchived } from '../core/skus/archive.js';
 import { websiteLink } from '../core/website-link.js';
 import { wordingIn } from '../platform/i18n.js';
 import { addDocuments } from '../testing/documents.js';
@@ -30,6 +31,7 @@ const move = fc.oneof(
   fc.record({ date: day }),
   fc.record({ declare: codes, until: day }),
   fc.record({ sign: codes }),
+  fc.record({ shelve: codes, archived: fc.boolean() }),
   { arbitrary: fc.record({ ask: fc.nat(), inPart: fc.boolean() }), weight: 2 },
 );
 
@@ -68,12 +70,17 @@ async function assertSameAsFresh({ context }, user) {
 describeOnBoth('stored findings', (engine) => {
   const server = useServer({ engine });
 
-  async function make({ record, date, declare, until, sign, ask, inPart }, user, skus) {
+  async function make(
+    { record, date, declare, until, sign, shelve, archived, ask, inPart },
+    user,
+    skus,
+  ) {
     const file = (some, row) => addDocuments(server, user, [{ sku_code: some.join('|'), ...row }]);
     if (record) await server.save(user.workspaceId, [record]);
     if (date) server.context.clock.set(`${date}T12:00:00Z`);
     if (declare) await file(declare, { kind: 'substance', valid_until: until, says: until });
     if (sign) await file(sign, { kind: 'doc', issued_at: '2027-12-01', says: sign.join() });
+    if (shelve) await setArchived(server.context, user.workspaceId, shelve, archived);
     const parts = skus.flatMap((sku) => sku.components);
     const owed = parts.filter((part) => part.supplierId && part.owedFields.length > 0);
     if (ask === undefined || owed.length === 0) return;

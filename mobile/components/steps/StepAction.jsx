@@ -56,7 +56,7 @@ const StepAction = ({ step, ...props }) => {
         href={aboutPart && mayAsk ? askForm(step.targetId, step.skuId) : routeFor(step)}
         title={aboutPart && !mayAsk ? t('seePart') : step.actionLabel}
         {...props}
-        {...(leading && { variant: 'secondary', size: 'small' })}
+        {...(leading && { variant: 'quiet', size: 'small' })}
       />
     </>
   );
