@@ -13,6 +13,7 @@ import portfolio from './portfolio/feature.js';
 import reminders from './reminders/feature.js';
 import reports from './reports/feature.js';
 import requests from './requests/feature.js';
+import suppliers from './suppliers/feature.js';
 import upkeep from './upkeep/feature.js';
 
 /** Every feature, by its folder's name. `core/hooks.js` says what one may hold. */
@@ -32,5 +33,6 @@ export const FEATURES = {
   reminders,
   reports,
   requests,
+  suppliers,
   upkeep,
 };

@@ -1,16 +1,24 @@
 import { brusselsDate, daysBetween } from '../calendar.js';
+import { DUE_DAYS } from './due.js';
 
 const DAY_MS = 86_400_000;
 
-const DAYS_TO_ANSWER = 14;
 const LATE_ANSWER_DAYS = 30;
+// For a request with the usual time to answer. They scale with any other.
 const REMINDER_DAYS = [7, 12];
 
 /** state → event → next state. An event that a row lacks is refused in that state. */
 const TRANSITIONS = {
-  sent: { open: 'opened', answer: 'answered', cancel: 'cancelled', expire: 'expired' },
-  opened: { answer: 'answered', cancel: 'cancelled', expire: 'expired' },
-  answered: {},
+  sent: {
+    open: 'opened',
+    answer: 'answered',
+    supply: 'answered',
+    cancel: 'cancelled',
+    expire: 'expired',
+  },
+  opened: { answer: 'answered', supply: 'answered', cancel: 'cancelled', expire: 'expired' },
+  // Its fields came another way, but a supplier who had the form open is still heard.
+  answered: { answer: 'answered' },
   cancelled: {},
   expired: { answer: 'expired' },
 };
@@ -30,7 +38,7 @@ export const isOpen = (state) => OPEN_STATES.includes(state);
 const toMs = (instant) => new Date(instant).getTime();
 const daysAfter = (instant, days) => new Date(toMs(instant) + days * DAY_MS).toISOString();
 
-export const dueAtFor = (sentAt) => daysAfter(sentAt, DAYS_TO_ANSWER);
+export const dueAtFor = (sentAt) => daysAfter(sentAt, DUE_DAYS.usual);
 export const lastAnswerAt = (dueAt) => daysAfter(dueAt, LATE_ANSWER_DAYS);
 
 /** The state at `now`, whether or not anything has recorded the expiry yet. */
@@ -47,11 +55,13 @@ export function nextState(request, event, now) {
   return TRANSITIONS[state][event] ?? null;
 }
 
-export const takesAnswer = (request, now) => nextState(request, 'answer', now) !== null;
+/** Whether the supplier's page asks for it. */
+export const takesAnswer = (request, now) =>
+  request.state !== 'answered' && nextState(request, 'answer', now) !== null;
 
-/** Whether a second answer, from a form that was opened before the first came, is still taken. */
-export const takesCorrection = ({ answer, dueAt }, now) =>
-  Boolean(answer) && !answer.corrects && toMs(now) < toMs(lastAnswerAt(dueAt));
+/** Whether an answer is still taken from a form that was opened before the request was answered. */
+export const takesCorrection = ({ state, answer, dueAt }, now) =>
+  (answer ? !answer.corrects : state === 'answered') && toMs(now) < toMs(lastAnswerAt(dueAt));
 
 export const nextReview = (review, verdict) => REVIEWS[review]?.[verdict] ?? null;
 
@@ -59,7 +69,8 @@ export const nextReview = (review, verdict) => REVIEWS[review]?.[verdict] ?? nul
 export const daysLeft = (dueAt, now) => daysBetween(brusselsDate(now), brusselsDate(dueAt));
 
 /** When the first reminder after `now` is due, or null when none is left. */
-export function nextReminderAt(sentAt, now) {
-  const instants = REMINDER_DAYS.map((days) => daysAfter(sentAt, days));
+export function nextReminderAt({ sentAt, dueAt }, now) {
+  const scale = (toMs(dueAt) - toMs(sentAt)) / DAY_MS / DUE_DAYS.usual;
+  const instants = REMINDER_DAYS.map((days) => daysAfter(sentAt, days * scale));
   return instants.find((instant) => toMs(instant) > toMs(now)) ?? null;
 }

@@ -33,7 +33,7 @@ test('an expired request takes one late answer for 30 days, and stays expired', 
 });
 
 test('reminders fall on days 7 and 12, and a missed one is not made up', () => {
-  const after = (days) => nextReminderAt(sentAt, day(days));
+  const after = (days) => nextReminderAt({ sentAt, dueAt: day(14) }, day(days));
   assert.deepEqual([0, 7, 12, 13].map(after), [day(7), day(12), null, null]);
 });
 

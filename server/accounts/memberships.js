@@ -51,7 +51,7 @@ export async function setRole(change, { id, email, displayName }, role, by) {
   if (before === 'admin') await endLinks(trx, { workspaceId, authorId: id });
   if (before && !may(role, 'askSupplier')) {
     for (const memberLeft of context.hooks.memberLeft)
-      await memberLeft(change, { id, email, displayName });
+      await memberLeft(change, { id, email, displayName, role: before });
   }
   return before;
 }

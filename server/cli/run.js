@@ -9,6 +9,7 @@ const GROUPS = {
   request: "Review suppliers' answers",
   result: 'Review what is known about a part',
   sku: 'Manage SKUs',
+  supplier: 'Manage suppliers',
   user: 'Manage users and their roles',
   workspace: 'Manage workspaces',
 };

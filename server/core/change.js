@@ -94,6 +94,11 @@ class Change {
   async finish() {
     this.touch(await skuIdsUsing(this.trx, this.#touchedParts));
     await this.flush();
+    const partKeys = new Set([...this.#touchedParts, ...this.#findings.owedPartsSeen]);
+    if (partKeys.size > 0) {
+      for (const assessed of this.context.hooks.partsAssessed) await assessed(this, partKeys);
+      await this.flush();
+    }
     const counts = await this.#findings.finish(this.today);
     if (!this.#changed && this.#wakeAt === this.workspace.wakeAt) return;
     const state = {

@@ -7,10 +7,14 @@
  *   It must call `change.wakeAt` again for whatever it still has ahead.
  * - `skusSaved(change, skuIds)`: after each batch of added or changed SKUs.
  * - `partsMerged(change, from, to)`: the part with the key `from` is now the one with the key `to`.
+ * - `partsAssessed(change, partKeys)`: as a change finishes, for the parts whose evidence or debts
+ *   it may have altered. It may record history and progress, but touches no SKU.
+ * - `contactsChanged(change, suppliers)`: these stored suppliers may have a new address or language.
+ * - `suppliersMerged(change, from, into)`: point what refers to the first at the second.
  * - `documentsFiled(change, documents)`: these versions are new.
  * - `evidenceLapsed(change, { lastDay, skus })`: these SKUs lost a DoC or evidence after that day.
  * - `mailFailed(context, mailId)`: a mail was given up on, in that same transaction.
- * - `memberLeft(change, user)`: `{ id, email, displayName }` can no longer act in this workspace:
+ * - `memberLeft(change, user)`: `{ id, email, displayName, role }` can no longer act in this workspace:
  *   they were removed, made a viewer, or deleted their account. The membership has changed already.
  * - `accountErased(change, user)`: called for every workspace, after `memberLeft`. Erase the copies
  *   of their name and address. Their row in `users` stays, with `deletedAt` and neither. Rows with
@@ -26,6 +30,9 @@ const HOOKS = [
   'catchUp',
   'skusSaved',
   'partsMerged',
+  'partsAssessed',
+  'contactsChanged',
+  'suppliersMerged',
   'documentsFiled',
   'evidenceLapsed',
   'mailFailed',

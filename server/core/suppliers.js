@@ -1,58 +1,107 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
+import { sql } from 'kysely';
 import { upsertAll } from '../platform/db/helpers.js';
 import { notFound } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { decodeCursor, pageOf } from '../platform/paging.js';
+import { lookAlikes } from './supplier-names.js';
 
 const suppliersOf = (db, workspaceId) =>
   db.selectFrom('suppliers').selectAll().where('workspaceId', '=', workspaceId);
 
-export const allSuppliers = (db, workspaceId) => suppliersOf(db, workspaceId).execute();
+export const allSuppliers = (db, workspaceId) =>
+  suppliersOf(db, workspaceId).orderBy('nameKey').execute();
 
-export const requireSupplier = (db, workspaceId, id) =>
-  suppliersOf(db, workspaceId).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+export const findSupplier = (db, workspaceId, id) =>
+  suppliersOf(db, workspaceId).where('id', '=', id).executeTakeFirst();
 
-export async function listSuppliers({ db }, workspaceId, { cursor, limit }) {
+export async function requireSupplier(db, workspaceId, id) {
+  const supplier = await findSupplier(db, workspaceId, id);
+  if (!supplier) throw notFound();
+  return supplier;
+}
+
+const aliasesOf = (db, workspaceId) =>
+  db.selectFrom('supplierAliases').selectAll().where('workspaceId', '=', workspaceId).execute();
+
+/** A workspace's suppliers by the `matchKey` of their names, and of the names that they had. */
+export async function suppliersByName(db, workspaceId) {
+  const suppliers = await allSuppliers(db, workspaceId);
+  const byId = new Map(suppliers.map((supplier) => [supplier.id, supplier]));
+  return new Map([
+    ...suppliers.map((supplier) => [supplier.nameKey, supplier]),
+    ...(await aliasesOf(db, workspaceId)).map(({ nameKey, supplierId }) => [
+      nameKey,
+      byId.get(supplierId),
+    ]),
+  ]);
+}
+
+/** A page of suppliers by name. With `search`, those whose name holds it. */
+export async function pageOfSuppliers(db, workspaceId, { cursor, limit, search }) {
   const [after] = decodeCursor(cursor, ['string']) ?? [''];
+  const pattern = `%${matchKey(search ?? '').replace(/[!%_]/g, '!$&')}%`;
   const rows = await suppliersOf(db, workspaceId)
     .where('nameKey', '>', after)
+    .$if(Boolean(search), (query) => query.where(sql`"nameKey" like ${pattern} escape '!'`))
     .orderBy('nameKey')
     .limit(limit + 1)
     .execute();
   return pageOf(rows, limit, (row) => [row.nameKey]);
 }
 
+/** An old name may correct its supplier's contact, but not bring back the one that it had. */
+const contactUnderAlias = ({ contactEmail, language }, alias) =>
+  contactEmail && contactEmail !== alias.contactEmail
+    ? { contactEmail, language: language ?? undefined }
+    : {};
+
 /**
- * Adds or updates suppliers, each `{ name, contactEmail?, language? }`. Gives all of the
- * workspace's `byName` (its `matchKey`), and the `changedSuppliers` among those it had before.
+ * Adds or updates suppliers, each `{ name, contactEmail?, language? }`. Gives all of the workspace's
+ * `byName`, as `suppliersByName` does, the `newSuppliers`, the `changedSuppliers` among those it had
+ * before, and as `similarNames` each new name with one that it may be another spelling of.
  */
 export async function saveSuppliers(change, suppliers) {
   const { trx, workspaceId } = change;
-  const stored = await suppliersOf(trx, workspaceId).execute();
-  const byName = new Map(stored.map((row) => [row.nameKey, row]));
-  const altered = new Map();
-  for (const { name, contactEmail, language } of suppliers) {
-    const nameKey = matchKey(name);
-    const before = byName.get(nameKey);
-    const row = {
-      ...(before ?? {
+  const byName = await suppliersByName(trx, workspaceId);
+  const aliases = new Map(
+    (await aliasesOf(trx, workspaceId)).map((alias) => [alias.nameKey, alias]),
+  );
+  const before = new Map(Array.from(byName.values(), (row) => [row, { ...row }]));
+  const newSuppliers = [];
+  // Old names go first, so that what a sheet says under the present name holds.
+  const isAlias = ({ name }) => Number(aliases.has(matchKey(name)));
+  for (const given of [...suppliers].sort((a, b) => isAlias(b) - isAlias(a))) {
+    const nameKey = matchKey(given.name);
+    if (!byName.has(nameKey)) {
+      newSuppliers.push({
         id: newId(),
         workspaceId,
-        name,
+        name: given.name,
         nameKey,
         contactEmail: null,
         language: null,
-      }),
-    };
+      });
+      byName.set(nameKey, newSuppliers.at(-1));
+    }
+    const { contactEmail, language } = aliases.has(nameKey)
+      ? contactUnderAlias(given, aliases.get(nameKey))
+      : given;
+    const row = byName.get(nameKey);
     if (contactEmail !== undefined) row.contactEmail = contactEmail;
     if (language !== undefined) row.language = language;
-    if (before && before.contactEmail === row.contactEmail && before.language === row.language)
-      continue;
-    byName.set(nameKey, row);
-    altered.set(nameKey, row);
   }
-  await upsertAll(trx, 'suppliers', [...altered.values()], ['id']);
-  if (altered.size > 0) change.touchWorkspace();
-  const changedSuppliers = stored.map(({ nameKey }) => altered.get(nameKey)).filter(Boolean);
-  return { byName, changedSuppliers };
+  const changedSuppliers = [...before]
+    .filter(([row, old]) => row.contactEmail !== old.contactEmail || row.language !== old.language)
+    .map(([row]) => row);
+  await upsertAll(trx, 'suppliers', [...newSuppliers, ...changedSuppliers], ['id']);
+  if (newSuppliers.length + changedSuppliers.length > 0) change.touchWorkspace();
+  for (const changed of change.context.hooks.contactsChanged)
+    await changed(change, changedSuppliers);
+  return {
+    byName,
+    newSuppliers,
+    changedSuppliers,
+    similarNames: lookAlikes(newSuppliers, [...before.keys()]),
+  };
 }

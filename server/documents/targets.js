@@ -1,9 +1,10 @@
 // What each row of a documents table is filed on: whole packs, or parts.
 import { matchKey } from '@packaging-tracker/rules/codes';
 import { namedParts } from '../core/parts/named.js';
-import { partKeysByCode, partKeysOfSupplier, supplierCodeOf } from '../core/parts/queries.js';
+import { partKeysOfSupplier } from '../core/parts/in-use.js';
+import { partKeysByCode, supplierCodeOf } from '../core/parts/queries.js';
 import { componentsBySku, skusByCode } from '../core/skus/queries.js';
-import { allSuppliers } from '../core/suppliers.js';
+import { suppliersByName } from '../core/suppliers.js';
 
 const PART_KINDS = ['substance', 'dossier'];
 
@@ -35,13 +36,12 @@ function targetsInSkus(row, skus, refuse) {
   });
 }
 
-async function targetsOfSupplier(row, { db, workspaceId, suppliers, ranges }, refuse) {
+async function targetsOfSupplier(row, { db, suppliers, ranges }, refuse) {
   const supplier = suppliers.get(matchKey(row.supplier));
   if (!supplier) return refuse('supplier', row.supplier, 'is not a supplier of this workspace.');
   const { id: supplierId } = supplier;
   if (isEmpty(row, 'part_code')) {
-    if (!ranges.has(supplierId))
-      ranges.set(supplierId, await partKeysOfSupplier(db, workspaceId, supplierId));
+    if (!ranges.has(supplierId)) ranges.set(supplierId, await partKeysOfSupplier(db, supplierId));
     if (ranges.get(supplierId).length === 0)
       return refuse('supplier', row.supplier, 'supplies no part at present.');
     return ranges.get(supplierId).map((partKey) => ({ partKey }));
@@ -89,9 +89,8 @@ function misnaming(row) {
 /** Sets each row's `targets`, a list of `{ skuId }` and `{ partKey }`. Faults go to `problems`. */
 export async function findTargets(db, workspaceId, { rows, problems }) {
   const skus = await loadSkus(db, workspaceId, rows);
-  const stored = rows.some((row) => row.supplier) ? await allSuppliers(db, workspaceId) : [];
-  const suppliers = new Map(stored.map((supplier) => [supplier.nameKey, supplier]));
-  const lookups = { db, workspaceId, suppliers, ranges: new Map() };
+  const suppliers = rows.some((row) => row.supplier) && (await suppliersByName(db, workspaceId));
+  const lookups = { db, suppliers, ranges: new Map() };
   for (const row of rows) {
     function refuse(...problem) {
       problems.add(row.row, ...problem);

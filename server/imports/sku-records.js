@@ -37,6 +37,17 @@ function absorb(target, fields, row, problems, describe) {
 const describeSku = ({ code }) => `SKU ${code}`;
 const describeSupplier = ({ name }) => `the supplier ${name}`;
 
+/** Gives a function from a row that names a supplier to that supplier, with all its rows' values. */
+export function gatherSuppliers(problems) {
+  const suppliers = new Map();
+  return (row) => {
+    const key = matchKey(row.supplier);
+    if (!suppliers.has(key)) suppliers.set(key, { name: row.supplier, row: row.row });
+    absorb(suppliers.get(key), SUPPLIER_FIELDS, row, problems, describeSupplier);
+    return suppliers.get(key);
+  };
+}
+
 const continues = (row, record) =>
   !isEmpty(row, 'component') &&
   SKU_FIELDS.every(
@@ -61,7 +72,7 @@ export function idleColumns(table) {
 /** Folds the rows into one record a SKU, as `saveSkus` takes them. Faults go to `table.problems`. */
 export function skuRecords({ rows, problems, has }) {
   const records = new Map();
-  const suppliers = new Map();
+  const supplierIn = gatherSuppliers(problems);
   const results = gatherResults({ has, problems });
 
   function recordOf(row, previous) {
@@ -79,11 +90,7 @@ export function skuRecords({ rows, problems, has }) {
 
   function supplierOf(row) {
     if (has('supplier')) refuseOrphans(row, 'supplier', ['supplier_email'], problems);
-    if (row.supplier == null) return row.supplier;
-    const key = matchKey(row.supplier);
-    if (!suppliers.has(key)) suppliers.set(key, { name: row.supplier, row: row.row });
-    absorb(suppliers.get(key), SUPPLIER_FIELDS, row, problems, describeSupplier);
-    return suppliers.get(key);
+    return row.supplier == null ? row.supplier : supplierIn(row);
   }
 
   function addComponent(record, row) {

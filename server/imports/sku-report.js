@@ -21,15 +21,26 @@ function pastYearNotices({ lastYear, weightsFrom, kept, changed }) {
   ];
 }
 
-/** What someone should know after `saveSkus`, beyond the counts. */
-export function noticesOf(saved) {
-  const { keptSupplied, archivedCodes, changedSuppliers } = saved;
-  const supplied = keptSupplied.map(
-    ({ code, component, field }) => `${field} of ${component} in ${code}`,
-  );
+/** What someone should know after `saveSuppliers`. */
+export function supplierNotices({ changedSuppliers, similarNames }) {
   const contacts = changedSuppliers.map(
     ({ name, contactEmail, language }) =>
       `${name} (${contactEmail ?? 'no email'}, ${language ?? 'no language'})`,
+  );
+  const pairs = similarNames.map(({ name, like }) => `"${name}" beside "${like}"`);
+  return [
+    contacts.length > 0 &&
+      `New contact details for: ${firstFew(contacts)}. Their open requests follow a new address.`,
+    pairs.length > 0 &&
+      `New suppliers whose names are like another's: ${pairs.join('; ')}. Where they are one, merge them, on the website or with "supplier merge".`,
+  ].filter(Boolean);
+}
+
+/** What someone should know after `saveSkus`, beyond the counts. */
+export function noticesOf(saved) {
+  const { keptSupplied, archivedCodes } = saved;
+  const supplied = keptSupplied.map(
+    ({ code, component, field }) => `${field} of ${component} in ${code}`,
   );
   return [
     ...evidenceNotices(saved),
@@ -38,7 +49,7 @@ export function noticesOf(saved) {
       `Listed as missing, but already supplied by evidence about the part, and kept as supplied: ${firstFew(supplied)}.`,
     archivedCodes.length > 0 &&
       `These SKUs are archived and stay so, until "sku restore" brings them back: ${firstFew(archivedCodes)}.`,
-    contacts.length > 0 && `New contact details for: ${firstFew(contacts)}.`,
+    ...supplierNotices(saved),
   ].filter(Boolean);
 }
 

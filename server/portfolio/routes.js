@@ -1,8 +1,7 @@
 import { arrayOf, idParams, listOf, pageQuery, text, textUpTo } from '../platform/schemas.js';
 import { HISTORY_PAGE, historySchema, skuHistory } from '../core/history.js';
-import { skuDetailSchema, supplierSchema } from '../core/skus/schemas.js';
+import { skuDetailSchema } from '../core/skus/schemas.js';
 import { skuDetail } from '../core/skus/detail.js';
-import { listSuppliers } from '../core/suppliers.js';
 import { listRowSchema } from '../core/skus/list-rows.js';
 import { syncSkus } from '../core/skus/sync.js';
 
@@ -33,14 +32,5 @@ export default async function routes(app, context) {
   };
   app.get('/skus/:id/history', { schema: history }, ({ caller, params, query }) =>
     skuHistory(context, caller.workspace.id, params.id, query, caller.role),
-  );
-
-  const suppliers = {
-    summary: "The workspace's suppliers, by name",
-    querystring: pageQuery(1000, 5000),
-    response: { 200: listOf(supplierSchema) },
-  };
-  app.get('/suppliers', { schema: suppliers }, ({ caller, query }) =>
-    listSuppliers(context, caller.workspace.id, query),
   );
 }

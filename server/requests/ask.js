@@ -1,99 +1,21 @@
-import { randomBytes } from 'node:crypto';
 import { isKnownField } from '@packaging-tracker/rules/fields';
-import { LANGUAGES } from '@packaging-tracker/rules/languages';
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
-import { searchTextOf } from '@packaging-tracker/rules/requests/search';
-import { dueAtFor, nextReminderAt } from '@packaging-tracker/rules/requests/states';
-import { sendSoon } from '../mail/outbox.js';
+import { changePortfolio } from '../core/change.js';
 import { partsOwing, requirePart } from '../core/parts/owed.js';
 import { requireSupplier } from '../core/suppliers.js';
-import { Refusal } from '../platform/errors.js';
+import { sendSoon } from '../mail/outbox.js';
 import { newId } from '../platform/ids.js';
-import { changePortfolio } from '../core/change.js';
 import { loadSkuCounts, owedPartKeys } from './gaps.js';
-import { requestLetter } from './letters.js';
-import { answerUrl, findLink, mailSupplier } from './links.js';
-import { findRequest, recordOnParts, saveRequests, stateIsOpen } from './rows.js';
-import { cleanText } from './text.js';
-import { wordingFor } from './wording.js';
+import { findLink } from './links.js';
+import { findRequest, stateIsOpen } from './rows.js';
+import { checkDueDate, refusal, send } from './send.js';
 
-const refusal = (status, name, more) => new Refusal(status, `requests:errors.${name}`, more);
 const alreadyOpen = (requestId) => refusal(409, 'already_open', { details: { requestId } });
 
-const openRequestsFor = (db, partKey) =>
-  db
-    .selectFrom('requests')
-    .select(['id', 'supplierId', 'dueAt'])
-    .where('partKey', '=', partKey)
-    .where(stateIsOpen)
-    .execute();
+const requestsFor = (db, partKey) =>
+  db.selectFrom('requests').select(['id', 'supplierId', 'dueAt']).where('partKey', '=', partKey);
 
-/** Makes one link and one mail for these parts, and a request for each. */
-async function send(change, author, supplier, parts, { linkId = newId(), message = '' }) {
-  if (!supplier.contactEmail)
-    throw refusal(400, 'no_address', { values: { supplier: supplier.name } });
-  const { workspaceId, now: sentAt, context } = change;
-  const dueAt = dueAtFor(sentAt);
-  const row = {
-    id: linkId,
-    workspaceId,
-    // Hexadecimal, since mail programs drop a link's trailing "-" or "_".
-    token: randomBytes(20).toString('hex'),
-    supplierId: supplier.id,
-    authorId: author.id,
-    contactEmail: supplier.contactEmail,
-    language: LANGUAGES.includes(supplier.language) ? supplier.language : 'en',
-    message: cleanText(message),
-    referrals: '[]',
-    sentAt,
-    remindAt: nextReminderAt(sentAt, sentAt),
-  };
-  const link = {
-    ...row,
-    buyerName: change.workspace.name,
-    supplierName: supplier.name,
-    authorName: author.displayName,
-    authorEmail: author.email,
-  };
-  const requests = parts.map(
-    (
-      { id = newId(), componentId, skuId, partKey, partName, partCode, fields, extraFields = [] },
-      index,
-    ) => ({
-      id,
-      workspaceId,
-      linkId,
-      position: index + 1,
-      componentId,
-      skuId,
-      supplierId: supplier.id,
-      partKey,
-      partName,
-      partCode,
-      fields,
-      extraFields,
-      searchText: searchTextOf({ partName, partCode, supplierName: supplier.name }),
-      state: 'sent',
-      sentAt,
-      dueAt,
-      timeline: [{ kind: 'sent', at: sentAt, by: author.displayName }],
-    }),
-  );
-
-  const invitation = { url: answerUrl(context.config, link.token), message: link.message };
-  const mailId = await mailSupplier(
-    context,
-    link,
-    requestLetter(wordingFor(link), requests, invitation),
-  );
-  await change.trx
-    .insertInto('answerLinks')
-    .values({ ...row, mailId })
-    .execute();
-  await saveRequests(change, link, requests);
-  recordOnParts(change, link, 'request_sent', requests);
-  change.wakeAt(dueAt);
-}
+const openRequestsFor = (db, partKey) => requestsFor(db, partKey).where(stateIsOpen).execute();
 
 /** Runs `ask(change, earlier)`, where `earlier` is what the same call made if this is a retry. */
 async function sendOnce(context, workspaceId, findEarlier, ask) {
@@ -123,7 +45,7 @@ function chooseFields(part, wanted = []) {
 export function askSupplier(
   context,
   { workspace, user },
-  { id = newId(), componentId, supplierId, fields, message },
+  { id = newId(), componentId, supplierId, fields, message, dueOn },
 ) {
   return sendOnce(
     context,
@@ -131,6 +53,7 @@ export function askSupplier(
     (db) => findRequest(db, id),
     async (change, earlier) => {
       if (earlier) return { id };
+      checkDueDate(dueOn, change.today);
       const part = await requirePart(change.trx, workspace.id, componentId);
       const supplier = await requireSupplier(change.trx, workspace.id, supplierId);
       const open = (await openRequestsFor(change.trx, part.partKey)).find(
@@ -139,6 +62,7 @@ export function askSupplier(
       if (open) throw alreadyOpen(open.id);
       await send(change, user, supplier, [{ ...part, id, ...chooseFields(part, fields) }], {
         message,
+        dueOn,
       });
       return { id };
     },
@@ -149,7 +73,7 @@ export function askSupplier(
 export function askForEverything(
   context,
   { workspace, user },
-  { id: linkId = newId(), supplierId, message },
+  { id: linkId = newId(), supplierId, message, dueOn },
 ) {
   return sendOnce(
     context,
@@ -159,11 +83,12 @@ export function askForEverything(
       const supplier = await requireSupplier(change.trx, workspace.id, supplierId);
       const { unasked, openRequestId } = await owedPartKeys(change.trx, supplierId);
       if (earlier) return { linkId, remaining: unasked.length };
+      checkDueDate(dueOn, change.today);
       if (unasked.length === 0 && openRequestId) throw alreadyOpen(openRequestId);
       if (unasked.length === 0)
         throw refusal(400, 'nothing_owed', { values: { supplier: supplier.name } });
       const parts = await partsOwing(change.trx, unasked.slice(0, REQUEST_LIMITS.partsPerMail));
-      await send(change, user, supplier, parts, { linkId, message });
+      await send(change, user, supplier, parts, { linkId, message, dueOn });
       return { linkId, remaining: unasked.length - parts.length };
     },
   );
@@ -177,6 +102,7 @@ export async function previewRequest({ db }, workspaceId, componentId) {
     ...part,
     affectedCount: skuCountOf(part.partKey),
     openRequests: await openRequestsFor(db, part.partKey),
+    pendingReviews: await requestsFor(db, part.partKey).where('review', '=', 'pending').execute(),
   };
 }
 

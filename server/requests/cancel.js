@@ -3,7 +3,7 @@ import { onlyIfSent, reviseMail, sendSoon } from '../mail/outbox.js';
 import { notFound, Refusal } from '../platform/errors.js';
 import { changePortfolio } from '../core/change.js';
 import { cancellationLetter, requestLetter } from './letters.js';
-import { answerUrl, findLink, mailSupplier } from './links.js';
+import { findLink, invitationOf, mailSupplier } from './links.js';
 import { advance, findRequest, recordOnParts, requestsOfLink, saveRequests } from './rows.js';
 import { wordingFor } from './wording.js';
 
@@ -13,7 +13,7 @@ import { wordingFor } from './wording.js';
  */
 async function tellSupplier(context, link, { cancelled, standing, linkWasUsed }) {
   const wording = wordingFor(link);
-  const invitation = { url: answerUrl(context.config, link.token), message: link.message };
+  const invitation = invitationOf(context, link);
   const othersStand = standing.length > 0;
   const progress = await reviseMail(context, link.mailId, () =>
     othersStand ? requestLetter(wording, standing, invitation) : null,

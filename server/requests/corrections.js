@@ -1,5 +1,5 @@
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
-import { takesAnswer, takesCorrection } from '@packaging-tracker/rules/requests/states';
+import { nextState, takesCorrection } from '@packaging-tracker/rules/requests/states';
 import { groupBy } from '../platform/db/helpers.js';
 import { newId } from '../platform/ids.js';
 
@@ -19,7 +19,7 @@ export function sortAnswers(answers, whole, requests, now) {
     new Set(corrections.map(({ answer }) => answer.id)).size < REQUEST_LIMITS.correctionsPerLink;
 
   function fateOf(request, entries) {
-    if (takesAnswer(request, now)) return 'answered';
+    if (nextState(request, 'answer', now)) return 'answered';
     if (!takesCorrection(request, now)) return 'closed';
     const content = contentOf({ ...whole, entries });
     const earlier = [request, ...(correctionsOf.get(request.id) ?? [])];

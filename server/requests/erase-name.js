@@ -5,20 +5,20 @@ export async function eraseNameFromRequests(change, user) {
   const rows = await change.trx
     .selectFrom('requests')
     .innerJoin('answerLinks', 'answerLinks.id', 'linkId')
-    .select(['requests.id', 'partKey', 'timeline', 'answer', 'answerLinks.authorId'])
+    .select(['requests.id', 'partKey', 'timeline', 'answer', 'sentById'])
     .where('requests.workspaceId', '=', change.workspaceId)
     .where((is) =>
       is.or([
-        is('answerLinks.authorId', '=', user.id),
+        is('sentById', '=', user.id),
         mentioning('timeline', user),
         mentioning('answer', user),
       ]),
     )
     .execute();
-  for (const { id, partKey, authorId, ...stored } of rows) {
+  for (const { id, partKey, sentById, ...stored } of rows) {
     // The author may have had another name when they sent it.
     const timeline = JSON.parse(withoutName(stored.timeline, user)).map((event) =>
-      event.kind === 'sent' && authorId === user.id ? { ...event, by: NOBODY } : event,
+      event.kind === 'sent' && sentById === user.id ? { ...event, by: NOBODY } : event,
     );
     await change.trx
       .updateTable('requests')

@@ -1,8 +1,9 @@
-// What requests do when the parts that they are about change.
+// What requests do when their parts or suppliers change.
+import { searchTextOf } from '@packaging-tracker/rules/requests/search';
 import { nextReview } from '@packaging-tracker/rules/requests/states';
 import { partMayTouchFood } from '../core/parts/queries.js';
 import { componentsBySku } from '../core/skus/queries.js';
-import { selectAll } from '../platform/db/helpers.js';
+import { selectAll, upsertAll } from '../platform/db/helpers.js';
 import { reopenFoodResults } from './answer-evidence.js';
 import { findLink, tellAuthor } from './links.js';
 import { readRequest, requestRows, saveRequests, updateProgress, withEvent } from './rows.js';
@@ -40,4 +41,23 @@ export async function followMergedParts(change, from, to) {
     .returning('id')
     .execute();
   if (moved.length > 0) await updateProgress(change, [from, to]);
+}
+
+export async function followMergedSuppliers({ trx, workspaceId }, from, into) {
+  await trx
+    .updateTable('answerLinks')
+    .set({ supplierId: into.id })
+    .where('supplierId', '=', from.id)
+    .execute();
+  const rows = await requestRows(trx)
+    .where('workspaceId', '=', workspaceId)
+    .where('supplierId', '=', from.id)
+    .execute();
+  const moved = rows.map((row) => ({
+    ...row,
+    supplierId: into.id,
+    mergedFrom: row.mergedFrom + from.id,
+    searchText: searchTextOf({ ...row, supplierName: into.name }),
+  }));
+  await upsertAll(trx, 'requests', moved, ['id']);
 }

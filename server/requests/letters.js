@@ -62,6 +62,7 @@ const subjectOf = ({ t }, kind, requests) =>
 export function requestLetter(wording, requests, link) {
   const { t, day } = wording;
   return letter(wording, subjectOf(wording, 'request', requests), [
+    link.isNewLink && { text: t('mail.request.newLink') },
     { text: t('mail.request.intro', { date: day(requests[0].dueAt) }) },
     ...invitation(wording, requests, link),
   ]);

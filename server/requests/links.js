@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { queueMail } from '../mail/outbox.js';
 import { notifyUsers } from '../notifications/notify.js';
 
@@ -12,6 +13,7 @@ export async function findLink(db, column, value) {
     .select([
       'workspaces.name as buyerName',
       'suppliers.name as supplierName',
+      'suppliers.contactEmail as supplierEmail',
       'users.displayName as authorName',
       'users.email as authorEmail',
     ])
@@ -25,10 +27,24 @@ export const updateLink = (db, link, values) =>
 
 export const answerUrl = ({ publicUrl }, token) => `${publicUrl}/answer/${token}`;
 
+// Hexadecimal, since mail programs drop a link's trailing "-" or "_".
+export const newToken = () => randomBytes(20).toString('hex');
+
+/** What a letter needs to invite the supplier to the link's page. */
+export const invitationOf = ({ config }, { token, message }) => ({
+  url: answerUrl(config, token),
+  message,
+});
+
 export const reminderTopic = (link) => `reminder/${link.id}`;
 
-/** Queues a letter to the link's contact, or to `to`. Replies go to the author. */
-export const mailSupplier = (context, link, letter, { to = link.contactEmail, ...options } = {}) =>
+/** Queues a letter to the supplier's present contact, or to `to`. Replies go to the author. */
+export const mailSupplier = (
+  context,
+  link,
+  letter,
+  { to = link.supplierEmail ?? link.contactEmail, ...options } = {},
+) =>
   queueMail(
     context,
     {

@@ -87,6 +87,7 @@ async function present(context, rows, caller) {
         delivery: deliveryOf(config, status),
         deliveryError: error,
         affectedCount: review === 'accepted' ? helpedCount : skuCountOf(request.partKey),
+        suppliedBy: request.timeline.find(({ kind }) => kind === 'supplied')?.how ?? null,
         gapOpen: isWanted(request),
         answerUrl: seesLink(caller, link.authorId) ? answerUrl(config, token) : null,
         answer: request.answer && (await presentAnswer(db, request, presentFile)),

@@ -1,12 +1,16 @@
 import { wholeList } from '../platform/paging.js';
 import { flag, idParams, integer, listOf, object } from '../platform/schemas.js';
 import { askForEverything, askSupplier, countOwedParts, previewRequest } from './ask.js';
+import { runCampaign } from './campaign.js';
 import { cancelRequest } from './cancel.js';
 import pageRoutes from './page/routes.js';
 import { listRequests, showRequest, showRequestsOfLink } from './present.js';
+import { resendRequest } from './reissue.js';
 import {
   askSchema,
   batchSchema,
+  campaignOutcome,
+  campaignSchema,
   previewSchema,
   requestListQuery,
   requestSchema,
@@ -44,6 +48,23 @@ export default async function routes(app, context) {
     },
   );
 
+  const campaign = {
+    schema: {
+      summary: 'Ask every supplier, or some, for all that they owe, in one mail each',
+      body: campaignSchema,
+      response: createdOrRepeated(campaignOutcome),
+    },
+    config,
+    bodyLimit: 256 * 1024,
+    async preValidation(request) {
+      request.body ??= {};
+    },
+  };
+  app.post('/supplier-requests/campaign', campaign, async ({ caller, body }, reply) => {
+    const { created, outcome } = await runCampaign(context, caller, body);
+    return reply.code(created ? 201 : 200).send(outcome);
+  });
+
   const list = {
     summary: 'Supplier requests, newest first',
     querystring: requestListQuery,
@@ -72,6 +93,19 @@ export default async function routes(app, context) {
     { schema: cancel, config },
     async ({ caller, params, query }) => {
       await cancelRequest(context, caller, params.id, query);
+      return show(caller, params.id);
+    },
+  );
+
+  const resend = {
+    ...one,
+    summary: 'Mail an open request again, with all that is open in its mail',
+  };
+  app.post(
+    '/supplier-requests/:id/resend',
+    { schema: resend, config },
+    async ({ caller, params }) => {
+      await resendRequest(context, caller, params.id);
       return show(caller, params.id);
     },
   );

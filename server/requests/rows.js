@@ -1,8 +1,9 @@
 import { isOpen, nextState, OPEN_STATES } from '@packaging-tracker/rules/requests/states';
 import { sql } from 'kysely';
 import { discardMail } from '../mail/outbox.js';
-import { groupBy, selectAll, upsertAll } from '../platform/db/helpers.js';
+import { chunksOf, groupBy, selectAll, upsertAll } from '../platform/db/helpers.js';
 import { reminderTopic, updateLink } from './links.js';
+import { clearOverdue } from './overdue.js';
 
 // Written out, so that both databases see that the partial indexes apply.
 export const stateIsOpen = sql`"state" in (${sql.join(OPEN_STATES.map((state) => sql.lit(state)))})`;
@@ -41,7 +42,13 @@ export const withEvent = (request, kind, at, detail) => ({
   timeline: [...request.timeline, { kind, at, ...detail }],
 });
 
-const EVENT_KINDS = { open: 'opened', answer: 'answered', cancel: 'cancelled', expire: 'expired' };
+const EVENT_KINDS = {
+  open: 'opened',
+  answer: 'answered',
+  supply: 'supplied',
+  cancel: 'cancelled',
+  expire: 'expired',
+};
 
 /** The request after an event of the state table, or null where the table refuses it. */
 export function advance(request, event, now, detail) {
@@ -54,7 +61,7 @@ export function advance(request, event, now, detail) {
 export function recordOnParts(change, link, kind, requests) {
   for (const { id: requestId, partKey, partName: part, fields, timeline } of requests) {
     const { kind: step, at, ...more } = timeline.at(-1);
-    const verdict = kind.startsWith('answer_') && more;
+    const verdict = (kind.startsWith('answer_') || step === 'supplied') && more;
     change.record(
       partKey,
       kind,
@@ -103,6 +110,12 @@ async function stopRemindingIfDone(change, link) {
 /** Stores some of one link's requests, and keeps the next step and the reminders in line. */
 export async function saveRequests(change, link, requests) {
   await upsertAll(change.trx, 'requests', requests.map(writeRequest), ['id']);
+  const taken = requests.filter(({ state, review }) => isOpen(state) || review === 'pending');
+  for (const some of chunksOf(taken))
+    await clearOverdue(
+      change.trx,
+      some.map(({ partKey }) => partKey),
+    );
   await updateProgress(change, new Set(requests.map(({ partKey }) => partKey)));
   if (requests.some(({ state }) => !isOpen(state))) await stopRemindingIfDone(change, link);
 }

@@ -104,12 +104,23 @@ export const requestSchema = object({
   answeredAt: nullable(instant),
   delivery: oneOf(DELIVERIES),
   deliveryError: nullable(text),
+  suppliedBy: {
+    ...nullable(oneOf(['document', 'result', 'answer', 'not_needed'])),
+    description: 'How its fields came, if not by its own answer',
+  },
   gapOpen: flag,
   othersOpenInMail: integer,
   answerUrl: nullable(text),
   answer: nullable(answer),
   timeline: arrayOf(
-    object({ kind: text, at: instant, by: text, contact: object({ name: text, email: text }) }),
+    object({
+      kind: text,
+      at: instant,
+      by: text,
+      how: text,
+      email: text,
+      contact: object({ name: text, email: text }),
+    }),
   ),
 });
 
@@ -124,9 +135,15 @@ export const previewSchema = object({
   listedFields: arrayOf(text),
   supplierId: nullable(text),
   openRequests: arrayOf(object({ id: text, supplierId: text, dueAt: instant })),
+  pendingReviews: arrayOf(object({ id: text, supplierId: text })),
 });
 
-const sending = { id, supplierId: id, message: textUpTo(REQUEST_LIMITS.messageLength) };
+const terms = {
+  id,
+  message: textUpTo(REQUEST_LIMITS.messageLength),
+  dueOn: { ...date, format: 'date' },
+};
+const sending = { ...terms, supplierId: id };
 
 export const askSchema = object(
   { ...sending, componentId: id, fields: { ...arrayOf(text), maxItems: 100 } },
@@ -134,3 +151,17 @@ export const askSchema = object(
 );
 
 export const batchSchema = object(sending, ['supplierId']);
+
+export const campaignSchema = object({
+  ...terms,
+  supplierIds: { ...arrayOf(id), minItems: 1, maxItems: 5000 },
+});
+
+export const campaignOutcome = object({
+  supplierCount: integer,
+  requestCount: integer,
+  remaining: { ...integer, description: "Parts that did not fit in their supplier's one mail" },
+  skipped: arrayOf(
+    object({ supplierId: text, name: text, reason: oneOf(['no_address', 'nothing_owed']) }),
+  ),
+});

@@ -3,10 +3,11 @@ import { discardMail, sendSoon } from '../mail/outbox.js';
 import { groupBy } from '../platform/db/helpers.js';
 import { changePortfolio } from '../core/change.js';
 import { stillNeeded } from './gaps.js';
+import { inTurns } from './in-turns.js';
 import { reminderLetter } from './letters.js';
 import {
-  answerUrl,
   findLink,
+  invitationOf,
   mailSupplier,
   reminderTopic,
   tellAuthor,
@@ -33,9 +34,11 @@ export async function expireRequests(change) {
   for (const [linkId, rows] of groupBy(due, (row) => row.linkId)) {
     const link = await findLink(change.trx, 'id', linkId);
     const expired = rows.map((row) => advance(readRequest(row), 'expire', change.now));
-    await saveRequests(change, link, expired);
-    recordOnParts(change, link, 'request_expired', expired);
     const missed = await stillNeeded(change.trx, expired);
+    const overdueIds = new Set(missed.map(({ id }) => id));
+    for (const request of expired) request.overdue = overdueIds.has(request.id) ? 1 : null;
+    for await (const some of inTurns(expired)) await saveRequests(change, link, some);
+    recordOnParts(change, link, 'request_expired', expired);
     if (missed.length > 0) await tellAuthor(change.context, link, 'expired', missed);
   }
   const next = await open.orderBy('dueAt').limit(1).executeTakeFirst();
@@ -47,14 +50,13 @@ async function remind(change, linkId) {
   const link = await findLink(trx, 'id', linkId);
   // Another server came first, or the requests have just expired.
   if (!link.remindAt || link.remindAt > now) return;
-  await updateLink(trx, link, { remindAt: nextReminderAt(link.sentAt, now) });
-
   const open = (await requestsOfLink(trx, linkId)).filter(({ state }) => isOpen(state));
+  await updateLink(trx, link, { remindAt: open.length > 0 ? nextReminderAt(open[0], now) : null });
   const needed = await stillNeeded(trx, open);
   const topic = reminderTopic(link);
   await discardMail(context, topic);
   if (needed.length === 0) return;
-  const invitation = { url: answerUrl(context.config, link.token), message: link.message };
+  const invitation = invitationOf(context, link);
   await mailSupplier(context, link, reminderLetter(wordingFor(link), needed, invitation), {
     topic,
   });

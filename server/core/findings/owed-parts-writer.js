@@ -81,7 +81,10 @@ export function createOwedPartsWriter(trx, workspaceId, onStageChanged) {
   }
 
   return {
-    /** Call it once these SKUs' components are stored. They had gaps in the `formerPartKeys`. */
+    /**
+     * Call it once these SKUs' components are stored. They had gaps in the `formerPartKeys`. Gives
+     * the keys of their parts that are owed for, or were.
+     */
     async followSkus(skus, formerPartKeys) {
       const named = await selectAll(
         skus.map(({ id }) => id),
@@ -97,6 +100,7 @@ export function createOwedPartsWriter(trx, workspaceId, onStageChanged) {
         }
       }
       await refreshAll(partKeys, uses);
+      return partKeys;
     },
     /** Call it once these parts' progress is stored. */
     followProgress: refreshAll,

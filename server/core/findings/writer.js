@@ -46,6 +46,7 @@ export function createFindingsWriter({ trx, workspace, workspaceId, now, revisio
   const items = createPlanItemsWriter(trx, workspaceId);
   const parts = createPartStepsWriter(trx, workspaceId, items);
   const owed = createOwedPartsWriter(trx, workspaceId, parts.rerank);
+  const owedPartsSeen = new Set();
   let counts = JSON.parse(workspace.counts);
   const levelNow = () => complianceLevel(counts.compliant ?? 0, counts.skus ?? 0);
   let recordedLevel = levelNow();
@@ -128,11 +129,14 @@ export function createFindingsWriter({ trx, workspace, workspaceId, now, revisio
         const formerGaps = await replaceFindings(skus, today);
         await recount(skus, today, isEdit);
         await updateAlike(trx, 'components', skus.flatMap(gapUpdates));
-        await owed.followSkus(skus, formerGaps);
+        for (const partKey of await owed.followSkus(skus, formerGaps)) owedPartsSeen.add(partKey);
         if (onAssessed) skus.forEach(onAssessed);
         await letOthersRun();
       }
     },
+
+    /** The keys of the parts that are owed for, or were, in the SKUs assessed so far. */
+    owedPartsSeen,
 
     setProgress: parts.setProgress,
 

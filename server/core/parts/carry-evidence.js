@@ -7,7 +7,6 @@ import { documentsBy } from '../evidence/documents.js';
 import { editDocuments } from '../evidence/edit-documents.js';
 import { isInSheet } from '../evidence/own-results.js';
 import { resultsBy, saveResults } from '../evidence/results.js';
-import { skuIdsUsing } from './queries.js';
 
 const unchanged = (material) => material;
 
@@ -15,6 +14,16 @@ const resultsOf = async (db, partKey) =>
   (await resultsBy(db, 'partKey', [partKey])).get(partKey) ?? [];
 const documentsOf = async (db, partKey) =>
   (await documentsBy(db, 'partKey', [partKey])).get(partKey) ?? [];
+
+async function skuIdsEverUsing(db, partKey) {
+  const rows = await db
+    .selectFrom('components')
+    .select('skuId')
+    .distinct()
+    .where('partKey', '=', partKey)
+    .execute();
+  return rows.map(({ skuId }) => skuId);
+}
 
 /** The whole-pack declarations of these SKUs go on covering the part under its new key. */
 const followInPacks = (change, skuIds, { from, to, rename }) =>
@@ -154,7 +163,7 @@ export async function mergeParts(change, from, to, { skuIds, rename = unchanged 
   const move = { from, to, rename };
   await mergeResults(change, move);
   await mergeDocuments(change, move);
-  for (const ids of chunksOf(skuIds ?? (await skuIdsUsing(trx, [from]))))
+  for (const ids of chunksOf(skuIds ?? (await skuIdsEverUsing(trx, from))))
     await followInPacks(change, ids, move);
   for (const table of ['components', 'pastComponents'])
     await trx.updateTable(table).set({ partKey: to }).where('partKey', '=', from).execute();

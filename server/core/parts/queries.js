@@ -55,19 +55,6 @@ export async function skuIdsUsing(db, partKeys) {
   return rows.map(({ skuId }) => skuId);
 }
 
-/** The keys of the parts that a supplier supplies now, to SKUs that are not archived. */
-export async function partKeysOfSupplier(db, workspaceId, supplierId) {
-  const rows = await componentsInUse(db)
-    .innerJoin('skus', 'skus.id', 'skuId')
-    .select('partKey')
-    .distinct()
-    .where('skus.workspaceId', '=', workspaceId)
-    .where('archivedAt', 'is', null)
-    .where('supplierId', '=', supplierId)
-    .execute();
-  return rows.map(({ partKey }) => partKey);
-}
-
 /** False only when the part is in use, and every pack with it, archived or not, is known not to touch food. */
 export async function partMayTouchFood(db, partKey) {
   const packs = componentsInUse(db)

@@ -150,7 +150,7 @@ export async function saveSkus(change, records, options = {}) {
   for (const { components = [] } of records) {
     for (const { supplier } of components) if (supplier) named.add(supplier);
   }
-  const { byName, changedSuppliers } = await saveSuppliers(change, named);
+  const { byName, changedSuppliers, similarNames } = await saveSuppliers(change, named);
   const ids = new Map(Array.from(named, (one) => [one, byName.get(matchKey(one.name)).id]));
   const withSupplierId = (component) => ({
     ...component,
@@ -166,6 +166,7 @@ export async function saveSkus(change, records, options = {}) {
     resultRemarks: [],
     archivedCodes: [],
     changedSuppliers,
+    similarNames,
     pastYears: { lastYear: change.today.slice(0, 4) - 1, weightsFrom, kept: [], changed: [] },
   };
   const saveOwnResults = createOwnResultsWriter(change, result);

@@ -137,11 +137,3 @@ export const skuDetailSchema = ({ hooks }) =>
     documents: arrayOf(document),
     ...Object.fromEntries(hooks.skuSection.map(({ name, schema }) => [name, arrayOf(schema)])),
   });
-
-export const supplierSchema = object({
-  id: text,
-  workspaceId: text,
-  name: text,
-  contactEmail: nullable(text),
-  language: nullable(text),
-});
