@@ -15,6 +15,8 @@ describeOnBoth("what the supplier's page takes", (engine) => {
     const { ask, read, address } = await workspaceWithCap(server);
     const { body: request } = await ask();
     const form = await openForm(request.answerUrl);
+    assert.match(await form.press('send', { heavy_metals: 'none added' }), /attach your statement/);
+    form.values.heavy_metals = '';
     const files = { 'statement.pdf': await pdfSaying('Not intentionally added') };
     assert.match(
       await form.press('send', { name: 'Desk', validUntil: '2029-02-30' }, files),

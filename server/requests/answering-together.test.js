@@ -5,6 +5,7 @@ import { pdfSaying } from '../testing/documents.js';
 import {
   askedAboutRange,
   openPage,
+  postAnswer,
   useMailingServer,
   workspaceWithCap,
 } from '../testing/requests.js';
@@ -89,6 +90,13 @@ describeOnBoth("the supplier's page, open in several places", (engine) => {
     await Promise.all([send(phone, '10'), send(laptop, '180')]);
     assert.match(await send(again, '10'), /same answer had already been sent/);
     assert.deepEqual((await all()).map(valueOf).sort(), [10, 180]);
+  });
+
+  test('a link takes ten corrections, and says that a further one was not recorded', async () => {
+    const { url, all } = await twoForms();
+    for (let value = 0; value <= 10; value += 1) await postAnswer(url, { heavy_metals: value });
+    assert.match((await postAnswer(url, { heavy_metals: 11 })).body, /was not recorded/);
+    assert.equal((await all()).length, 11);
   });
 
   test('an old form leaves nothing in the draft for the other parts', async () => {

@@ -17,12 +17,15 @@ const FILE_LIMITS = {
 export function inputMaker({ t }, texts, problems) {
   const labels = new Map();
   const byName = groupBy(problems, ({ name }) => name);
-  const messageOf = ({ error, theirs, ...details }) =>
-    t(`page.errors.${error}`, {
+  function messageOf({ error, theirs, ...details }) {
+    const message = t(`page.errors.${error}`, {
       ...FILE_LIMITS,
       ...details,
       theirs: EXCUSES.includes(theirs) ? t(`excuses.${theirs}`) : theirs,
     });
+    const takesStatement = error === 'notANumber' && MEASURES[details.name]?.detectable;
+    return takesStatement ? `${message} ${t('page.errors.orStatement')}` : message;
+  }
   return {
     input(name, label, { attributes, listedAs = label, ...options } = {}) {
       labels.set(name, listedAs);
