@@ -130,6 +130,8 @@ export async function addWebsiteScenes(server) {
       documents: at('/documents'),
       import: at('/import'),
       ...(await addUploads(server, admin)),
+      suppliers: at('/suppliers'),
+      supplier: at(`/suppliers/${open.supplierId}`),
       links: at('/links'),
       link: at(`/links/${link.id}`),
       people: at('/people'),

@@ -3,6 +3,7 @@ import { openDevice } from '../support/index.js';
 import { axeFaults, contrastFaults, layoutFaults } from './faults.js';
 
 const HEIGHT = 800;
+const TALLEST_PICTURE = 4000;
 const BROWSER_FONT_SIZE = 16;
 
 // These checks are for an app that scrolls within its screen, and whose controls have no labels
@@ -36,6 +37,15 @@ async function visibleFaults(page) {
   return [...faults, ...(await page.evaluate(pageFaults))];
 }
 
+// Playwright's own `fullPage` sets the browser's text size back.
+async function savePicture(page, file) {
+  const size = page.viewportSize();
+  const height = await page.evaluate(() => document.documentElement.scrollHeight);
+  await page.setViewportSize({ ...size, height: Math.min(height, TALLEST_PICTURE) });
+  await page.screenshot({ path: file });
+  await page.setViewportSize(size);
+}
+
 /** Checks the page that is showing at each of `widths`, light and dark. Gives its faults. */
 export async function inspectWebsitePage(page, name, { widths, folder, suffix = '' }) {
   const faults = [];
@@ -47,8 +57,7 @@ export async function inspectWebsitePage(page, name, { widths, folder, suffix = 
     ]) {
       const label = `website-${name}${suffix}.${width}.${colorScheme}`;
       await page.emulateMedia({ colorScheme });
-      if (folder)
-        await page.screenshot({ path: path.join(folder, `${label}.png`), fullPage: true });
+      if (folder) await savePicture(page, path.join(folder, `${label}.png`));
       for (const find of finders)
         faults.push(...(await find(page)).map((fault) => `${label}: ${fault}`));
     }
@@ -69,6 +78,12 @@ export async function sweepWebsite(browser, server, scenes, { language, textScal
     for (const [name, address] of Object.entries(paths)) {
       await page.goto(address);
       faults.push(...(await inspectWebsitePage(page, name, { ...setup, suffix })));
+      // Without this, large text could pass by not being large.
+      const fontSize = await page.evaluate(() =>
+        parseFloat(getComputedStyle(document.body).fontSize),
+      );
+      if (fontSize !== BROWSER_FONT_SIZE * textScale)
+        faults.push(`${name}: the text is ${fontSize} high`);
     }
   }
   await inspectAll(scenes.signedOut);

@@ -80,7 +80,7 @@ describeOnBoth("the website's pages", (engine) => {
     const member = await server.member(admin.workspaceId, 'member');
     const site = await onWebsite(server, member);
     const page = await site.open((await site.at('review')).links[0]);
-    assert.match(page.text, /Limit: 100 mg\/kg, Article 5\(4\) 12\.5 mg\/kg.*<i>Fine/);
+    assert.match(page.text, /12\.5 mg\/kg ?Limit: 100 mg\/kg, Article 5\(4\).*<i>Fine/);
     assert.equal((await page.submit('/accept', { validUntil: '2028-02-30' })).status, 400);
     assert.match((await page.submit('/accept', { validUntil: '2028-02-28' })).text, /accepted/);
     const { answer } = await read(request);
@@ -152,6 +152,25 @@ describeOnBoth("the website's pages", (engine) => {
     assert.equal((await skuByCode(admin, 'S1')).hasGaps, true);
     await (await skuPage(site, admin)).submit('/confirm');
     assert.equal((await skuByCode(admin, 'S1')).hasGaps, false);
+  });
+
+  it('take a suggested contact, change one, and merge two suppliers', async () => {
+    const { admin, ask, supplierId } = await workspaceWithCap(server);
+    const contact = { intent: 'refer', contactName: 'Lab', contactEmail: 'lab@capsula.example' };
+    await postAnswer((await ask()).body.answerUrl, contact);
+    await server.save(admin.workspaceId, [skuWith('S2', [cap({ name: 'Capsula' })])]);
+    const site = await onWebsite(server, admin);
+    assert.match((await site.at('suppliers')).text, /No email address.*Another contact/);
+    const contacts = async () =>
+      (await admin.all('/suppliers')).map(({ contactEmail, language }) => [contactEmail, language]);
+
+    const taken = await (await site.at('suppliers', supplierId)).submit('/take-suggestion');
+    assert.doesNotMatch(taken.text, /Another contact/);
+    assert.equal((await taken.submit('/contact', { contactEmail: 'no address' })).status, 400);
+    await taken.submit('/contact', { language: 'it' });
+    const [{ id: twin }] = await admin.all('/suppliers');
+    await (await site.at('suppliers', twin)).submit('/merge', { into: 'Capsula Srl' });
+    assert.deepEqual(await contacts(), [['lab@capsula.example', 'it']]);
   });
 
   it('make, change and revoke a customer link', async () => {

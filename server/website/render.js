@@ -5,7 +5,7 @@ import { controlsFor } from './controls.js';
 import { withQuery } from './visit.js';
 
 const sendPage = createPages(new URL('views/', import.meta.url), {
-  style: 'style.css',
+  style: ['frame', 'arranging', 'pieces', 'controls'].map((name) => `styles/${name}.css`),
   script: 'enhance.js',
   policy: { 'img-src': "'self' data:", 'object-src': "'self'", 'frame-src': "'self'" },
 });

@@ -18,6 +18,7 @@ import review from './pages/review.js';
 import signIn from './pages/sign-in.js';
 import sku from './pages/sku.js';
 import skus from './pages/skus.js';
+import suppliers from './pages/suppliers.js';
 import workspaces from './pages/workspaces.js';
 import { createSite } from './site.js';
 
@@ -34,6 +35,7 @@ const PAGES = [
   files,
   imports,
   documents,
+  suppliers,
   links,
   people,
 ];

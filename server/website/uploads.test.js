@@ -98,6 +98,24 @@ describeOnBoth("the website's uploads", (engine) => {
     assert.deepEqual(await codesOf(admin), ['S1']);
   });
 
+  it('preview suppliers and volumes without saving them', async () => {
+    const admin = await server.workspace([skuWith('S1', [])]);
+    const { next, upload } = await visit(admin);
+    const { db } = server.context;
+    for (const [kind, csv] of [
+      ['suppliers', 'supplier,supplier_email\nNordfilm,lab@nordfilm.example'],
+      ['volumes', 'sku_code,market,year,units\nS1,DE,2026,1200'],
+    ]) {
+      const stored = () =>
+        db.selectFrom(kind).selectAll().where('workspaceId', '=', admin.workspaceId).execute();
+      const preview = await next(await upload(csv, kind), '/match');
+      assert.match(preview.text, /New ?1/);
+      assert.equal((await stored()).length, 0);
+      await next(preview, '/confirm');
+      assert.equal((await stored()).length, 1);
+    }
+  });
+
   it('give templates and an export that import again', async () => {
     const { admin } = await workspaceWithCap(server);
     const { site, next, upload } = await visit(admin);

@@ -19,10 +19,11 @@ const hash = (source) => `'sha256-${createHash('sha256').update(source).digest('
  * the Content-Security-Policy. Gives `(reply, template, view)`, whose `fragment(template, view)`
  * gives a piece of HTML.
  */
-export function createPages(folder, { style: styleFile, script: scriptFile, policy } = {}) {
+export function createPages(folder, { style: styleFiles = [], script: scriptFile, policy } = {}) {
   const templates = new Eta({ views: fileURLToPath(folder), cache: true });
   templates.loadTemplate('@page', read(HERE, 'page.eta'));
-  const style = inlined(read(HERE, 'base.css') + (styleFile ? read(folder, styleFile) : ''));
+  const ownStyles = [styleFiles].flat().map((name) => read(folder, name));
+  const style = inlined(read(HERE, 'base.css') + ownStyles.join(''));
   const script = scriptFile && inlined(read(folder, scriptFile));
 
   const directives = {
