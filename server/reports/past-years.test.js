@@ -5,6 +5,7 @@ import { setArchived } from '../core/skus/archive.js';
 import { importSkus } from '../imports/import-skus.js';
 import { importVolumes } from '../imports/import-volumes.js';
 import { acceptAnswer } from '../requests/review.js';
+import { holderOf, keyFor } from '../testing/backoffice.js';
 import { skuByCode } from '../testing/documents.js';
 import { postAnswer, useMailingServer } from '../testing/requests.js';
 import { QUIET_DAY } from '../testing/server.js';
@@ -167,6 +168,28 @@ describeOnBoth("a finished year's EPR worksheet", (engine) => {
     await sell(admin, 'A,DE,2026,1,10', 'A,DE,2026,1,11', 'A,DE,2026,1,12');
     const { fileName, totalKg } = await sheetOf(admin);
     assert.deepEqual([fileName, totalKg], ['EPR_DE_2026.csv', 3.3]);
+  });
+
+  it('takes a missing weight of a reworded part, and a correction, from the back office', async () => {
+    const admin = await server.workspace();
+    const office = holderOf(server, await keyFor(server, admin));
+    const cap = {
+      sku_code: 'A',
+      sku_name: 'A',
+      component: 'Cap',
+      supplier: 'Acme',
+      part_code: 'C',
+    };
+    const put = (values, options) =>
+      office.put('/skus', { rows: [{ ...cap, ...values }], ...options });
+    await put({ material: 'PP' });
+    await sell(admin, 'A,DE,2026,1000');
+    await put({ material: 'Polypropylene' });
+    await put({ weight_g: 3 });
+    await put({ weight_g: 2 });
+    assert.equal(await totalOf(admin), 3);
+    await put({ weight_g: 2 }, { weightsFrom: 2026 });
+    assert.equal(await totalOf(admin), 2);
   });
 
   it('is corrected by the command, which refuses a year that has not begun', async () => {

@@ -4,6 +4,7 @@
 import { materialKey } from '@packaging-tracker/rules/evidence/coverage';
 import { chunksOf, groupBy, insertAll, selectAll } from '../../platform/db/helpers.js';
 import { isAnotherPart } from '../parts/place-parts.js';
+import { supplierCodeOf } from '../parts/queries.js';
 import { acceptedWeights, lacksWeight, suppliedByPart } from '../parts/weights.js';
 import { componentsBySku } from './queries.js';
 
@@ -76,13 +77,17 @@ const tonnageKey = (components, mayBeSupplied = lacksWeight) =>
 const hasSuppliersWeight = (component, supplied) =>
   lacksWeight(component) && acceptedWeights(component, supplied.get(component.partKey)).length > 0;
 
+function isSamePart(past, one) {
+  if (one.partKey !== past.partKey && (one.id !== past.id || isAnotherPart(past, one)))
+    return false;
+  // Under a supplier's code, a material may be reworded. With none, another wording is another thing.
+  const isReworded = one.id === past.id && Boolean(supplierCodeOf(past));
+  return isReworded || !past.material || materialKey(one) === materialKey(past);
+}
+
 /** A past component, with what it lacked taken from the same part as it is today. */
 function filledIn(past, current, supplied) {
-  const same = current.filter(
-    (one) =>
-      (one.partKey === past.partKey || (one.id === past.id && !isAnotherPart(past, one))) &&
-      (!past.material || materialKey(one) === materialKey(past)),
-  );
+  const same = current.filter((one) => isSamePart(past, one));
   const today = same.find(({ id }) => id === past.id) ?? (same.length === 1 ? same[0] : null);
   if (!today) return past;
   const takesWeight =
