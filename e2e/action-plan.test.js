@@ -48,7 +48,7 @@ describeInBrowser('the plan’s work', ({ server, open }) => {
     const asked = await openRequests(admin);
     assert.deepEqual(asked.map(({ partCode }) => partCode).sort(), ['C-28', 'S-1', 'S-2', 'S-3']);
     await button(page, 'Back').click();
-    await see(page, 'Waiting for Capsula Srl');
+    await see(page, 'Waiting: 4');
   });
 
   it('shows the plan by its work, and opens an item to its steps', async () => {

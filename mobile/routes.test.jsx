@@ -51,6 +51,7 @@ const ADDRESSES = {
   ],
   '/item-steps': ({ item }) => [`/item-steps?item=${encodeURIComponent(item.id)}`],
   '/step-skus': ({ step }) => [`/step-skus?step=${encodeURIComponent(step.id)}`],
+  '/suppliers/[id]': ({ gap }) => [`/suppliers/${gap.supplierId}`],
   '/viewer': ({ sku }) =>
     ['doc', 'dpp']
       .map((wanted) => sku.documents.find(({ kind }) => kind === wanted))

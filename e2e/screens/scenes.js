@@ -64,6 +64,7 @@ const FORMS = [
   'photo-chosen',
   'go-to-page',
   'viewer-password',
+  'suppliers',
   'requests',
   'ask-supplier',
   'choose-supplier',
@@ -145,6 +146,10 @@ export function scenesFor({
     ['links', 'links'],
     ['storage', 'storage'],
 
+    ['suppliers', 'suppliers'],
+    ['supplier', `suppliers/${sent.supplierId}`],
+    ['supplier-requests', null, openTab('suppliers:tabs.requests')],
+    ['campaign', 'suppliers/ask'],
     ['requests', 'requests'],
     ['request-sent', `requests/${sent.id}`],
     ['request-answered', `requests/${answered.id}`],

@@ -7,6 +7,7 @@ import { isOnline } from '../stores/connection';
 import { useActionPlan, useNextStep, useToday } from './useNextStep';
 import { usePortfolio } from './usePortfolio';
 import { reload } from './useServerData';
+import { useSuppliers } from './useSuppliers';
 
 const POLL_MS = 60_000;
 
@@ -37,6 +38,7 @@ export function useFreshWorkspace() {
   // So that Home shows sooner, the portfolio is read only once the next step has loaded or failed.
   const { isFetched } = useNextStep();
   const portfolio = usePortfolio({ enabled: isFetched });
+  useSuppliers({ enabled: portfolio.isFetched });
   // Each change drops the stored plan. Watching it fetches the new one, for use offline.
   useActionPlan();
 

@@ -24,12 +24,26 @@ async function refreshList(store, signal) {
   return null;
 }
 
+const isToReview = ({ answer }) => answer?.review.status === 'pending';
+
 function isIn(state, request, now) {
-  if (state === 'review') return request.answer?.review.status === 'pending';
-  // A late answer leaves its request expired.
+  if (state === 'review') return isToReview(request);
+  // One that was answered late stays expired, and is listed under both.
   if (state === 'answered' && request.answer) return true;
   const current = stateAt(request, now);
   return !state || (state === 'open' ? isOpen(current) : current === state);
+}
+
+/** One row for each answer to review: its most flagged request, with the count of its `parts`. */
+function byAnswer(found) {
+  const rows = new Map();
+  for (const request of found) {
+    const key = isToReview(request) ? `answer ${request.answer.id}` : request.id;
+    const row = rows.get(key);
+    const lead = row && request.answer.flags.length <= row.answer.flags.length ? row : request;
+    rows.set(key, row ? { ...lead, parts: (row.parts ?? 1) + 1 } : request);
+  }
+  return [...rows.values()];
 }
 
 const orderOf = ({ dueAt, id }) => dueAt + id;
@@ -40,10 +54,10 @@ const searchable = (copies) =>
     .sort((a, b) => (a.order < b.order ? 1 : -1));
 
 /**
- * The stored requests in a `state` that match `search`, newest first. `partial` says that the
- * device has never held the whole list, and can't get it now.
+ * The stored requests in a `state` that match `search`, or a supplier's, newest first. `partial`
+ * says that the device has never held the whole list, and can't get it now.
  */
-export function useRequestList({ state, search }) {
+export function useRequestList({ state, search = '', supplierId }) {
   const now = useServerNow();
   const store = useRequestStore();
   const { copies, listedAt, loaded } = useStoredRequests();
@@ -54,11 +68,13 @@ export function useRequestList({ state, search }) {
   const entries = useMemo(() => searchable(copies), [copies]);
   const found = useMemo(() => {
     const words = searchWordsOf(search);
-    return entries
+    const matching = entries
       .filter(({ text }) => words.every((word) => text.includes(word)))
       .map(({ request }) => request)
-      .filter((request) => isIn(state, request, now));
-  }, [entries, search, state, now]);
+      .filter((request) => isIn(state, request, now))
+      .filter((request) => !supplierId || request.supplierId === supplierId);
+    return byAnswer(matching);
+  }, [entries, search, state, supplierId, now]);
 
   const error = loaded ? query.error : null;
   const partial = !listedAt && Boolean(error) && copies.size > 0;

@@ -16,7 +16,13 @@ const FIRST_DELIVERY_POLL_MS = 2_000;
 const OPEN_POLL_MS = 15_000;
 
 /** What a request that is sent or cancelled can change. */
-export const REQUEST_RELOADS = [keys.requests, keys.sku(), keys.nextStep, keys.actionPlan()];
+export const REQUEST_RELOADS = [
+  keys.requests,
+  keys.suppliers,
+  keys.sku(),
+  keys.nextStep,
+  keys.actionPlan(),
+];
 
 export const useMayAsk = () => may(useWorkspace().role, 'askSupplier');
 
@@ -65,10 +71,14 @@ export function useRequest(id) {
   };
 }
 
-export function useCancelRequest() {
+function useRequestAction(write) {
   const remember = useRememberRequests();
-  return useServerAction(requests.cancel, {
+  return useServerAction(write, {
     reloads: REQUEST_RELOADS,
     onSuccess: (request) => remember([request]),
   });
 }
+
+export const useCancelRequest = () => useRequestAction(requests.cancel);
+
+export const useResendRequest = () => useRequestAction(requests.resend);

@@ -30,6 +30,8 @@ export const keys = {
   requestPreview: family('requests', 'preview'),
   owedBySupplier: family('requests', 'owed'),
   suppliers: ['suppliers'],
+  supplierList: ['suppliers', 'all'],
+  supplier: family('suppliers', 'one'),
   nextStep: ['next-step'],
   levelHistory: ['next-step', 'level-history'],
   actionPlan: family('action-plan'),
@@ -52,6 +54,7 @@ export const FOLLOWS_PORTFOLIO = [
   ...PLAN_KEYS,
   keys.sku(),
   keys.requests,
+  keys.suppliers,
   keys.reports,
   keys.packs(),
 ];

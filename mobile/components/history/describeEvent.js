@@ -20,6 +20,7 @@ const LOOKS = {
   result_resolved: ['account-alert-outline', 'warning'],
   request_sent: ['send-outline', 'violet'],
   request_answered: ['email-check-outline', 'violet'],
+  request_supplied: ['file-check-outline', 'success'],
   request_cancelled: ['email-remove-outline', 'neutral'],
   request_expired: ['timer-sand-complete', 'warning'],
   answer_accepted: ['check', 'success'],

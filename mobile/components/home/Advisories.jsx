@@ -21,7 +21,7 @@ const LOOKS = {
 // The others count SKUs, and open the portfolio on those.
 const ROUTES = {
   'answers-to-review': { pathname: '/requests', params: { show: 'review' } },
-  'suppliers-to-ask': { pathname: '/action-plan', params: { rule: 'component-gap' } },
+  'suppliers-to-ask': '/suppliers',
 };
 
 const open = (id) =>

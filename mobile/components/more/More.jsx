@@ -7,6 +7,7 @@ import { Hero, Screen } from '../common';
 import { Card, Chip, Column, IconTile, Menu, MenuRow, Row, Text } from '../ui';
 
 const WORK = [
+  { name: 'suppliers', href: '/suppliers', icon: 'truck-outline', tone: 'violet' },
   { name: 'requests', href: '/requests', icon: 'email-fast-outline', tone: 'warning' },
   { name: 'reports', href: '/reports', icon: 'file-chart-outline', tone: 'info' },
   { name: 'actionPlan', href: '/action-plan', icon: 'format-list-checks', tone: 'success' },

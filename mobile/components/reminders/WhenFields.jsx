@@ -1,32 +1,20 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useLargeText } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
-import DateTimeInput from '../../services/device/DateTimeInput';
-import { makeStyles, scaleText } from '../../styles';
-import { Callout, ChoiceChip, Column, Row, Text } from '../ui';
+import { Callout, ChoiceChip, Column, PickerField, Row, Text } from '../ui';
 import { hasLeadPassed } from './formValues';
 import { LEAD_CHOICES, leadLabel } from './leadTimes';
 
-const useStyles = makeStyles(({ colors, radius, space, type }) => ({
+const styles = StyleSheet.create({
   field: { flexGrow: 1, flexBasis: 140 },
   wholeRow: { flexBasis: '100%' },
-  box: {
-    minHeight: 50,
-    justifyContent: 'center',
-    paddingHorizontal: space.lg,
-    borderRadius: radius.lg,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
-  },
-  text: { ...type.lead, color: colors.text },
-}));
+});
 
 const WhenFields = () => {
   const { t } = useTranslation('reminders');
-  const styles = useStyles();
   const { values, errors, setFieldValue } = useFormikContext();
   const now = useNow();
   const large = useLargeText();
@@ -35,19 +23,14 @@ const WhenFields = () => {
       <Column gap="xs">
         <Row gap="md" wrap>
           {['date', 'time'].map((mode) => (
-            <Column key={mode} gap="xs" style={[styles.field, large && styles.wholeRow]}>
-              <Text variant="label" color="brand" aria-hidden>
-                {t(`form.${mode}`)}
-              </Text>
-              <DateTimeInput
-                mode={mode}
-                label={t(`form.${mode}`)}
-                value={values[mode]}
-                onChange={(value) => setFieldValue(mode, value)}
-                style={styles.box}
-                textStyle={scaleText(styles.text)}
-              />
-            </Column>
+            <PickerField
+              key={mode}
+              mode={mode}
+              label={t(`form.${mode}`)}
+              value={values[mode]}
+              onChange={(value) => setFieldValue(mode, value)}
+              style={[styles.field, large && styles.wholeRow]}
+            />
           ))}
         </Row>
         {errors.time ? (

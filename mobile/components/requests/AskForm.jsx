@@ -1,25 +1,26 @@
-import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { router } from 'expo-router';
 import { FormikProvider, useFormik } from 'formik';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { array, object, string } from 'yup';
 
-import { useOwedCount, useSendRequest, useSuppliers } from '../../hooks/useAsking';
+import { useOwedCount, useSendRequest } from '../../hooks/useAsking';
 import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useNextStep';
 import { useOnline } from '../../hooks/useOnline';
 import { messageOf } from '../../hooks/useServerData';
+import { useSuppliers } from '../../hooks/useSuppliers';
+import { confirm } from '../../stores/confirm';
 import { toast } from '../../stores/toast';
 import { Screen } from '../common';
 import { useDiscardGuard } from '../navigation';
-import { Button, Callout, Card, Text, TextField } from '../ui';
+import { Button, Callout, Card, Text } from '../ui';
 import PartToAsk, { chosenFields } from './PartToAsk';
 import { requestRoute } from './RequestCard';
 import SupplierField from './SupplierField';
+import TermsFields, { NO_TERMS, termsSchema } from './TermsFields';
 
-const max = REQUEST_LIMITS.messageLength;
-
-const schemaFor = (t, part, everything) =>
+const schemaFor = (t, part, today, everything) =>
   object({
     supplierId: string().required(t('form.supplierNeeded')),
     ticks: array().test(
@@ -27,7 +28,7 @@ const schemaFor = (t, part, everything) =>
       t('form.fieldsNeeded'),
       (ticks) => everything || chosenFields(part, ticks).length > 0,
     ),
-    message: string().max(max, t('form.messageTooLong', { max })),
+    ...termsSchema(t, today),
   });
 
 const OpenExisting = ({ id }) => {
@@ -46,15 +47,17 @@ const OpenExisting = ({ id }) => {
 const AskForm = ({ header, part, supplierId: initialSupplierId }) => {
   const { t } = useTranslation('requests');
   const format = useFormat();
+  const today = useToday();
   const online = useOnline();
   const sending = useSendRequest();
   const suppliers = useSuppliers();
   const everything = useRef(false);
 
   const formik = useFormik({
-    initialValues: { supplierId: initialSupplierId ?? '', ticks: [], message: '' },
-    validationSchema: () => schemaFor(t, part, everything.current),
+    initialValues: { supplierId: initialSupplierId ?? '', ticks: [], ...NO_TERMS },
+    validationSchema: () => schemaFor(t, part, today, everything.current),
     async onSubmit({ ticks, ...values }) {
+      if (inReview && !everything.current && !(await confirmAskingAgain())) return;
       // Left as it was, it asks for whatever is owed when it arrives.
       const fields = ticks.length > 0 ? chosenFields(part, ticks) : undefined;
       const subject = everything.current
@@ -65,6 +68,13 @@ const AskForm = ({ header, part, supplierId: initialSupplierId }) => {
     },
   });
   const allowLeaving = useDiscardGuard(formik.values.message.trim() !== '');
+
+  const confirmAskingAgain = () =>
+    confirm({
+      title: t('form.inReviewTitle'),
+      message: t('form.inReview', { supplier: supplier?.name }),
+      confirmLabel: t('askAgain'),
+    });
 
   function leave(requests) {
     const [{ id, supplierName: supplier, delivery }] = requests;
@@ -80,7 +90,11 @@ const AskForm = ({ header, part, supplierId: initialSupplierId }) => {
     suppliers.data?.find(({ id }) => id === supplierId) ??
     (supplierId === part.supplierId ? { name: part.supplierName } : null);
   const existing = part.openRequests.find((request) => request.supplierId === supplierId);
+  const inReview = part.pendingReviews.find((request) => request.supplierId === supplierId);
   const owed = useOwedCount(supplierId);
+  // Asking for everything would not keep to a choice of fields.
+  const choseFields = chosenFields(part, formik.values.ticks).join() !== part.fields.join();
+  const owesOthers = owed > (existing || inReview || part.fields.length === 0 ? 0 : 1);
   const error = sending.variables?.supplierId === supplierId ? sending.error : null;
   const submitting = (all) => ({
     busy: formik.isSubmitting && everything.current === all,
@@ -106,6 +120,11 @@ const AskForm = ({ header, part, supplierId: initialSupplierId }) => {
   return (
     <FormikProvider value={formik}>
       <Screen header={header} footer={footer}>
+        {inReview && (
+          <Callout tone="warning" message={t('form.inReview', { supplier: supplier?.name })}>
+            <OpenExisting id={inReview.id} />
+          </Callout>
+        )}
         <PartToAsk part={part} />
         <SupplierField supplier={supplier} suppliers={suppliers} />
         {existing && !error && (
@@ -118,7 +137,7 @@ const AskForm = ({ header, part, supplierId: initialSupplierId }) => {
             <OpenExisting id={existing.id} />
           </Callout>
         )}
-        {owed > (existing ? 0 : 1) && (
+        {owesOthers && !choseFields && (
           <Card>
             <Text>{t('form.owes', { supplier: supplier?.name, count: owed })}</Text>
             <Button
@@ -130,13 +149,7 @@ const AskForm = ({ header, part, supplierId: initialSupplierId }) => {
             />
           </Card>
         )}
-        <TextField
-          name="message"
-          label={t('form.message')}
-          hint={t('form.messageHint')}
-          limit={max}
-          multiline
-        />
+        <TermsFields />
       </Screen>
     </FormikProvider>
   );

@@ -21,11 +21,12 @@ const LOOKS = {
   waiver: { tone: 'violet', icon: 'minus-circle-outline' },
   failed: { tone: 'danger', icon: 'email-alert-outline' },
   not_configured: { tone: 'warning', icon: 'email-off-outline' },
+  supplied: { tone: 'success', icon: 'file-check-outline' },
   gapClosed: { tone: 'success', icon: 'check' },
   referred: { tone: 'warning', icon: 'account-arrow-right-outline' },
 };
 
-function marksOf({ answer, delivery, timeline, gapOpen }, open) {
+function marksOf({ answer, delivery, timeline, gapOpen, suppliedBy }, open) {
   if (answer) {
     const { late, review, flags, entries } = answer;
     const waives = entries.some(({ status }) => status === 'not_applicable');
@@ -37,6 +38,7 @@ function marksOf({ answer, delivery, timeline, gapOpen }, open) {
       waives && review.status !== 'rejected' && 'waiver',
     ];
   }
+  if (suppliedBy) return [suppliedBy === 'not_needed' ? 'gapClosed' : 'supplied'];
   if (!open) return [];
   if (!gapOpen) return ['gapClosed'];
   return [

@@ -19,6 +19,8 @@ import AskButton from './AskButton';
 import CancelButton from './CancelButton';
 import DeliveryProblems from './DeliveryProblems';
 import RequestChips from './RequestChips';
+import ResendButton from './ResendButton';
+import SameAnswer from './SameAnswer';
 import Timeline from './Timeline';
 
 const Facts = ({ request, outlook }) => {
@@ -51,6 +53,13 @@ const Facts = ({ request, outlook }) => {
         title={t('detail.openSku')}
         onPress={() => router.push(sku)}
       />
+      <Button
+        variant="quiet"
+        size="small"
+        icon="truck-outline"
+        title={t('detail.openSupplier')}
+        onPress={() => router.push(`/suppliers/${request.supplierId}`)}
+      />
     </Card>
   );
 };
@@ -74,7 +83,11 @@ const Request = ({ request }) => {
       {open && !gapOpen && <Callout message={t('detail.gapClosed')} />}
       {waiting && gapOpen && <DeliveryProblems request={request} />}
       {linkFirst && link}
+      {request.suppliedBy && (
+        <Callout tone="success" message={t(`supplied.${request.suppliedBy}`)} />
+      )}
       {answer && <Answer request={request} />}
+      {answer?.partCount > 1 && <SameAnswer request={request} />}
       <Facts request={request} outlook={outlook} />
       {!open && gapOpen && (
         <AskButton
@@ -86,6 +99,7 @@ const Request = ({ request }) => {
       )}
       {!linkFirst && link}
       <Timeline request={request} />
+      {open && gapOpen && <ResendButton request={request} />}
       {open && <CancelButton request={request} />}
     </>
   );

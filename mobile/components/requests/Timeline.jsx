@@ -37,7 +37,7 @@ const Timeline = ({ request: { timeline: events, delivery } }) => {
   return (
     <Card icon="timeline-clock-outline" title={t('timeline.title')}>
       <View role="list">
-        {events.map(({ kind, at, by, contact }, index) => (
+        {events.map(({ kind, at, by, email, how, contact }, index) => (
           <View
             key={index}
             role="listitem"
@@ -45,7 +45,11 @@ const Timeline = ({ request: { timeline: events, delivery } }) => {
           >
             <View style={styles.dot} />
             <Column gap={null} style={styles.words}>
-              <Text variant="strong">{t(`timeline.${keyOf(kind)}`, { by, ...contact })}</Text>
+              <Text variant="strong">
+                {how
+                  ? t(`supplied.${how}`)
+                  : t(`timeline.${keyOf(kind)}`, { by, email, ...contact })}
+              </Text>
               <Text variant="caption" color="secondary">
                 {format.moment(at)}
               </Text>

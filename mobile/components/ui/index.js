@@ -14,6 +14,7 @@ export { default as Input } from './Input';
 export { default as KeyboardSpace } from './KeyboardSpace';
 export { default as LinkChip } from './LinkChip';
 export { default as Meter } from './Meter';
+export { default as PickerField } from './PickerField';
 export { default as SearchField } from './SearchField';
 export { default as Segments } from './Segments';
 export { default as Sheet } from './Sheet';

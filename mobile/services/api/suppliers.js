@@ -1,6 +1,11 @@
 import { api } from './client';
 
+const one = (id) => `/suppliers/${encodeURIComponent(id)}`;
+
 export const suppliers = {
   list: () => api.getAll('/suppliers'),
-  owed: (id) => api.get(`/suppliers/${encodeURIComponent(id)}/owed`),
+  detail: (id) => api.get(one(id)),
+  owed: (id) => api.get(`${one(id)}/owed`),
 };
+
+export const OVERVIEW_ROUTE = '/suppliers/overview';
