@@ -62,8 +62,9 @@ try {
   await rm(folder, { recursive: true, force: true });
   await mkdir(path.join(folder, 'data'), { recursive: true });
   await backUp(context, path.join(folder, 'backup.zip'));
-  await sql`pragma wal_checkpoint(truncate)`.execute(context.db);
-  for (const name of ['tracker.sqlite', 'files'])
+  for (const db of [context.db, context.sessionsFile])
+    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  for (const name of ['tracker.sqlite', 'sessions.sqlite', 'files'])
     await cp(path.join(env.DATA_DIR, name), path.join(folder, 'data', name), { recursive: true });
   const filepath = path.join(folder, 'expected.json');
   const style = await prettier.resolveConfig(filepath);

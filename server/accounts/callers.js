@@ -1,14 +1,11 @@
 import { workspacesOf } from '../core/workspaces.js';
 import { precompiled } from '../platform/db/helpers.js';
-import { hashSecret } from '../platform/ids.js';
-import { findBrowserSession } from './sessions.js';
+import { findBrowserSession, holderOfToken } from './sessions.js';
 import { presentUser } from './users.js';
 
-const callerRows = precompiled((db, workspaceId, hash, now) =>
+const callerRows = precompiled((db, workspaceId, userId) =>
   db
-    .selectFrom('accessTokens')
-    .innerJoin('sessions', 'sessions.id', 'sessionId')
-    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectFrom('users')
     .leftJoin('memberships', (join) =>
       join
         .onRef('memberships.userId', '=', 'users.id')
@@ -16,16 +13,16 @@ const callerRows = precompiled((db, workspaceId, hash, now) =>
     )
     .leftJoin('workspaces', 'workspaces.id', 'memberships.workspaceId')
     .selectAll('workspaces')
-    .select(['users.id as userId', 'email', 'displayName', 'locale', 'biometricsEnabled', 'role'])
-    .where('hash', '=', hash)
-    .where('expiresAt', '>', now),
+    .select(['email', 'displayName', 'locale', 'biometricsEnabled', 'role'])
+    .where('users.id', '=', userId),
 );
 
-/** Token, membership and workspace in one read, on every request, so that revoking is instant. */
-export async function findCaller({ db, clock }, accessToken, workspaceId) {
-  const [row] = await callerRows(db, workspaceId, hashSecret(accessToken), clock.instant());
+/** Token, membership and workspace are read on every request, so that revoking is instant. */
+export async function findCaller(context, accessToken, workspaceId) {
+  const userId = await holderOfToken(context, accessToken);
+  const [row] = userId ? await callerRows(context.db, workspaceId, userId) : [];
   if (!row) return null;
-  const { userId, email, displayName, locale, biometricsEnabled, role, ...workspace } = row;
+  const { email, displayName, locale, biometricsEnabled, role, ...workspace } = row;
   return {
     user: presentUser({ id: userId, email, displayName, locale, biometricsEnabled }),
     role,
@@ -41,7 +38,8 @@ export async function findVisitor(context, secret) {
     .selectFrom('users')
     .selectAll()
     .where('id', '=', session.userId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+  if (!user) return null;
   const workspaces = await workspacesOf(context.db, user.id);
   return { sessionId: session.id, user: presentUser(user), workspaces };
 }

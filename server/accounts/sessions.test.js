@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { sessionsDb } from '../platform/db/sessions-file.js';
 import { PASSWORD, signedIn } from '../testing/client.js';
 import { QUIET_DAY, useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
@@ -25,9 +26,9 @@ describeOnBoth('sessions', (engine) => {
   it('stores no token or password as it was given', async () => {
     const { accessToken, refreshToken } = await server.workspace();
     for (const table of ['users', 'accessTokens', 'refreshTokens']) {
-      const stored = JSON.stringify(
-        await server.context.db.selectFrom(table).selectAll().execute(),
-      );
+      const db = table === 'users' ? server.context.db : sessionsDb(server.context);
+      const stored = JSON.stringify(await db.selectFrom(table).selectAll().execute());
+      assert.notEqual(stored, '[]');
       for (const secret of [accessToken, refreshToken, PASSWORD])
         assert.ok(!stored.includes(secret));
     }

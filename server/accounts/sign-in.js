@@ -1,3 +1,4 @@
+import { sessionsDb } from '../platform/db/sessions-file.js';
 import { Refusal } from '../platform/errors.js';
 import { countUse, forgetUses, refuseIfSpent } from '../platform/rate-limit.js';
 import { checkPassword } from './passwords.js';
@@ -14,27 +15,32 @@ const failureLimits = (email, address) => [
   { key: `sign-in from ${address}`, most: 1000, windowMs },
 ];
 
+/** Failures are counted beside the sessions, so that a sign-in never waits for an import. */
+const counterOf = (context) => ({ clock: context.clock, db: sessionsDb(context) });
+
 /** The user's row, if this is their password. Every place that asks for one shares these limits. */
 export async function authenticate(context, { email, password }, address) {
   const limits = failureLimits(emailKey(email), address);
-  await refuseIfSpent(context, limits);
+  const counter = counterOf(context);
+  await refuseIfSpent(counter, limits);
   const user = await findUser(context.db, email);
   const matches = await checkPassword(user?.passwordHash, password);
   // Again, or a burst of guesses would all pass the first check together.
-  await refuseIfSpent(context, limits);
+  await refuseIfSpent(counter, limits);
   if (!matches) {
-    await context.db.transaction().execute(async (db) => {
-      for (const limit of limits) await countUse({ ...context, db }, limit);
+    await counter.db.transaction().execute(async (db) => {
+      for (const limit of limits) await countUse({ ...counter, db }, limit);
     });
     throw new Refusal(401, 'accounts:errors.wrong_credentials');
   }
-  await forgetUses(context, limits[0]);
+  await forgetUses(counter, limits[0]);
   return user;
 }
 
 /** The account has a new password, so earlier guesses from its owner's address no longer count. */
 export async function forgetFailures(context, email, address) {
-  for (const limit of failureLimits(email, address).slice(0, 2)) await forgetUses(context, limit);
+  for (const limit of failureLimits(email, address).slice(0, 2))
+    await forgetUses(counterOf(context), limit);
 }
 
 export async function signIn(context, { deviceId, deviceName, ...credentials }, address) {

@@ -7,6 +7,7 @@ import yazl from 'yazl';
 import { inSnapshot } from '../platform/db/helpers.js';
 import { appliedMigrations, refuseNewer } from '../platform/db/migrate.js';
 import { schemaOf } from '../platform/db/schema.js';
+import { holdsSessions, SESSION_TABLES } from '../platform/db/sessions-file.js';
 import { InputError } from '../platform/errors.js';
 import { fileEntry, fileKeysIn, FORMAT, MANIFEST, tableEntry } from './format.js';
 import { batchesOf } from './tables.js';
@@ -26,15 +27,18 @@ async function addEntry(zip, name, chunks, { compress, signal }) {
   return hash.digest('hex');
 }
 
-async function addDatabase(zip, db, signal) {
+async function addDatabase(zip, { db, sessions }, signal) {
   const migrations = await appliedMigrations(db);
   if (migrations.length === 0) {
     throw new InputError('There is no data here to back up. Check DATA_DIR and DATABASE_URL.');
   }
   await refuseNewer(migrations, 'The database');
   const found = { migrations: migrations.sort(), sha256: {}, rows: 0, needed: new Set() };
+  // Until the first start after an upgrade, the main database still has the sessions.
+  const sessionsFrom = sessions && !(await holdsSessions(db)) ? sessions : db;
   async function* lines(table) {
-    for await (const rows of batchesOf(db, table)) {
+    const source = SESSION_TABLES.includes(table) ? sessionsFrom : db;
+    for await (const rows of batchesOf(source, table)) {
       for (const { fileKey } of rows) if (fileKey) found.needed.add(fileKey);
       found.rows += rows.length;
       yield rows.map((row) => `${JSON.stringify(row)}\n`).join('');
@@ -49,10 +53,21 @@ async function addDatabase(zip, db, signal) {
   return found;
 }
 
-async function fill(zip, { db, files, clock }, { despiteDamage, signal }) {
+/** The sessions' snapshot is the earlier one, so that the other has every user whom they name. */
+function inSnapshots({ db, sessionsFile }, read) {
+  if (!sessionsFile) return inSnapshot(db, (trx) => read({ db: trx }));
+  return inSnapshot(sessionsFile, async (sessions) => {
+    // A snapshot begins with its first read.
+    await holdsSessions(sessions);
+    return inSnapshot(db, (trx) => read({ db: trx, sessions }));
+  });
+}
+
+async function fill(zip, storage, { despiteDamage, signal }) {
+  const { files, clock } = storage;
   // Files are stored before their rows and outlast them by a day, so the snapshot's are all there.
-  const { migrations, sha256, rows, needed } = await inSnapshot(db, (trx) =>
-    addDatabase(zip, trx, signal),
+  const { migrations, sha256, rows, needed } = await inSnapshots(storage, (snapshots) =>
+    addDatabase(zip, snapshots, signal),
   );
   const damaged = new Set(needed);
   for await (const fileKey of files.keys()) {

@@ -1,4 +1,3 @@
-import { createInterface } from 'node:readline';
 import { insertAll } from '../platform/db/helpers.js';
 import {
   appliedMigrations,
@@ -7,6 +6,7 @@ import {
   refuseNewer,
 } from '../platform/db/migrate.js';
 import { schemaOf } from '../platform/db/schema.js';
+import { moveSessionsToFile } from '../platform/db/sessions-file.js';
 import { InputError } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { fileEntry, tableEntry } from './format.js';
@@ -30,10 +30,21 @@ async function emptyTables(db) {
   return tables;
 }
 
+/** Only a line feed ends a row. `readline` also ends one at U+2028, which JSON leaves as it is. */
+async function* linesOf(input) {
+  let rest = '';
+  for await (const text of input.setEncoding('utf8')) {
+    const lines = (rest + text).split('\n');
+    rest = lines.pop();
+    yield* lines;
+  }
+  if (rest) yield rest;
+}
+
 async function loadTable(trx, table, input) {
   const rows = [];
   let count = 0;
-  for await (const line of createInterface({ input })) {
+  for await (const line of linesOf(input)) {
     count += 1;
     if (rows.push(JSON.parse(line)) === ROWS_PER_WRITE) await insertAll(trx, table, rows.splice(0));
   }
@@ -69,6 +80,8 @@ async function takeBack({ db, files }, fileKeys) {
 export async function restore(storage, backup) {
   const { db, files, log } = storage;
   await emptyTables(db);
+  // They would be left from a database that was deleted.
+  await storage.sessionsFile?.deleteFrom('sessions').execute();
   const thereBefore = new Set();
   for await (const fileKey of files.keys()) thereBefore.add(fileKey);
   const added = [];
@@ -78,6 +91,9 @@ export async function restore(storage, backup) {
       await files.put(await backup.read(fileEntry(fileKey)));
     }
     const rows = await db.transaction().execute((trx) => loadDatabase(trx, backup));
+    await moveSessionsToFile(storage).catch((err) =>
+      log.warn({ err }, 'the sessions will be put in place at the next start'),
+    );
     return { rows, files: backup.fileKeys.length };
   } catch (error) {
     await takeBack(storage, added).catch((err) =>

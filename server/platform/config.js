@@ -62,6 +62,13 @@ export function readConfig(env = process.env) {
       ['postgres:', 'postgresql:'],
       'postgres://user:password@host/database',
     ),
+    // As in libpq, the address's own parameters come first.
+    databaseTls: {
+      sslmode: env.PGSSLMODE || undefined,
+      sslrootcert: env.PGSSLROOTCERT || undefined,
+      sslcert: env.PGSSLCERT || undefined,
+      sslkey: env.PGSSLKEY || undefined,
+    },
     s3: filesUrl && {
       url: filesUrl,
       region: env.AWS_REGION || env.AWS_DEFAULT_REGION || 'us-east-1',

@@ -1,7 +1,8 @@
 import { chmod, mkdir, stat } from 'node:fs/promises';
 import { createClock } from './clock.js';
 import { migrate } from './db/migrate.js';
-import { openDatabase } from './db/open-database.js';
+import { openDatabase, openSessionsFile } from './db/open-database.js';
+import { moveSessionsToFile } from './db/sessions-file.js';
 import { InputError } from './errors.js';
 import { enterInLedger } from './files/ledger.js';
 import { openFiles } from './files/open-files.js';
@@ -32,6 +33,7 @@ export async function openStorage(config, { clock = createClock(), logTo, before
     clock,
     log,
     db: await openDatabase(config, log),
+    sessionsFile: await openSessionsFile(config),
     files: await openFiles(config, beforeStoring),
   };
   context.jobs = createJobRunner(context);
@@ -39,6 +41,7 @@ export async function openStorage(config, { clock = createClock(), logTo, before
     await context.jobs.stop();
     context.files.close();
     await context.db.destroy();
+    await context.sessionsFile?.destroy();
   };
   return context;
 }
@@ -51,6 +54,7 @@ export async function openContext(config, { hooks, ...options } = {}) {
   });
   try {
     await migrate(context.db);
+    await moveSessionsToFile(context);
   } catch (error) {
     await context.close();
     throw error;

@@ -51,5 +51,7 @@ export async function refuseIfSpent({ db, clock }, limits, messageKey = 'common:
 export const forgetUses = ({ db }, { key }) =>
   db.deleteFrom('rateCounts').where('key', '=', hashSecret(key)).execute();
 
-export const sweepRateCounts = ({ db, clock }) =>
-  db.deleteFrom('rateCounts').where('resetsAt', '<=', clock.instant()).execute();
+export async function sweepRateCounts({ db, sessionsFile, clock }) {
+  for (const place of [sessionsFile, db].filter(Boolean))
+    await place.deleteFrom('rateCounts').where('resetsAt', '<=', clock.instant()).execute();
+}

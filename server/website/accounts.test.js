@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, it } from 'node:test';
+import { sessionsDb } from '../platform/db/sessions-file.js';
 import { offerSetup } from '../accounts/new-workspace.js';
 import { fillerPdf } from '../testing/backoffice.js';
 import { PASSWORD, signedIn } from '../testing/client.js';
@@ -167,7 +168,7 @@ describeOnBoth('accounts, with no mail server', (engine) => {
   it('sign out a lost device, and on a new password all others', async () => {
     const user = await server.workspace();
     const other = await onWebsite(server, user);
-    const { id } = await server.context.db
+    const { id } = await sessionsDb(server.context)
       .selectFrom('sessions')
       .select('id')
       .where((is) => is('userId', '=', user.user.id).and('cookieHash', 'is', null))

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
+import { sessionsDb } from '../platform/db/sessions-file.js';
 import { may } from '@packaging-tracker/rules/roles';
 import { fillerPdf } from '../testing/backoffice.js';
 import { call } from '../testing/client.js';
@@ -45,8 +46,8 @@ describeOnBoth('every route of the website', (engine) => {
     );
     await (await site.at('people')).submit('/invite', { email: 'secret@example.com' });
     const { db } = server.context;
-    const firstId = async (table) =>
-      (await db.selectFrom(table).select('id').executeTakeFirst()).id;
+    const firstId = async (table, from = db) =>
+      (await from.selectFrom(table).select('id').executeTakeFirst()).id;
     const files = fileNamed('Secret.pdf', fillerPdf());
     const papers = await settled(
       server,
@@ -59,7 +60,7 @@ describeOnBoth('every route of the website', (engine) => {
     Object.assign(ids, { linkId, uploadId, papersId, userId: owner.user.id });
     Object.assign(ids, {
       invitationId: await firstId('accountLinks'),
-      sessionId: await firstId('sessions'),
+      sessionId: await firstId('sessions', sessionsDb(server.context)),
     });
 
     routes = server.routes.filter(

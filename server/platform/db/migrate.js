@@ -9,12 +9,23 @@ const MIGRATION_LOCK = 20_250_040;
 export const knownMigrations = async () =>
   (await readdir(FOLDER)).map((file) => file.replace('.js', '')).sort();
 
+// PostgreSQL's codes for no privilege, no schema that the user may see, and a read-only database.
+const NO_RIGHTS = ['42501', '3F000', '25006'];
+
+function explainRights(error) {
+  if (!NO_RIGHTS.includes(error.code)) throw error;
+  throw new InputError(
+    `The user in DATABASE_URL may not create or use the tables (${error.message}). Make that user the owner of a writable database, and of any tables in it: ALTER DATABASE name OWNER TO user.`,
+  );
+}
+
 export async function appliedMigrations(db) {
   const exists = isPostgres(db)
     ? sql`select 1 where to_regclass('migrations') is not null`
     : sql`select 1 from sqlite_master where name = 'migrations'`;
   if ((await exists.execute(db)).rows.length === 0) return [];
-  return (await db.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
+  const rows = await db.selectFrom('migrations').select('name').execute().catch(explainRights);
+  return rows.map(({ name }) => name);
 }
 
 export async function refuseNewer(names, what) {
@@ -39,9 +50,12 @@ export async function applyMigrations(trx, wanted) {
     await sql`set local lock_timeout = 0`.execute(trx);
     await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
   }
-  await sql`create table if not exists migrations (name text primary key)`.execute(trx);
+  await sql`create table if not exists migrations (name text primary key)`
+    .execute(trx)
+    .catch(explainRights);
   for (const name of await pendingOf(trx, wanted)) {
-    await (await import(new URL(`${name}.js`, FOLDER))).up(trx);
+    const { up } = await import(new URL(`${name}.js`, FOLDER));
+    await Promise.resolve(up(trx)).catch(explainRights);
     await trx.insertInto('migrations').values({ name }).execute();
   }
 }
