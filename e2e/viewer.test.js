@@ -89,7 +89,8 @@ describeInBrowser('the viewer', ({ server, open }) => {
     const page = await view({ content });
     await see(page, 'This file can’t be shown here');
     await screenshots(page, 'viewer-cannot-show', ['phone']);
-    assert.deepEqual((await receive(page, button(page, 'Open in another app'))).bytes, content);
+    await button(page, 'Open in another app').click();
+    assert.deepEqual((await receive(page, inDialog(page, 'Share anyway'))).bytes, content);
   });
 
   it('follows no link and runs no script of a PDF', async () => {
@@ -112,6 +113,16 @@ describeInBrowser('the viewer', ({ server, open }) => {
     const page = await view({ kind: 'dpp', file: 'passport.json', content });
     await see(page, note);
     assert.equal(await page.locator('img[src$="/health"]').count(), 0);
+  });
+
+  it('folds a passport’s machinery away', async () => {
+    const content = JSON.stringify({ '@context': 'https://context.example/v1', name: 'Honey jar' });
+    const page = await view({ kind: 'dpp', file: 'passport.json', content });
+    await button(page, 'Show technical data').waitFor();
+    assert.equal(await page.getByText('context.example').count(), 0);
+    await button(page, 'Show technical data').click();
+    await see(page, 'context.example');
+    await screenshots(page, 'passport-technical');
   });
 
   it('opens every sample PDF and passport', needsSamples(), async () => {
