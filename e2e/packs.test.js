@@ -72,6 +72,15 @@ describeInBrowser('packs and customer links', ({ server, open }) => {
     assert.match([...(await unzip(bytes)).keys()].slice(4).join(), /^[^,]*Dossier[^,]*$/);
   });
 
+  it('asks before an expired DoC goes to a customer', async () => {
+    const { user, sku } = await stock(server, [{ ...FIRST, valid_until: '2027-05-31' }]);
+    const page = await openPreview(user, sku);
+    await button(page, 'Share the pack').click();
+    await see(page.getByRole('dialog'), 'not in force for: SKU-1042');
+    const { bytes } = await receive(page, inDialog(page, 'Share anyway'));
+    assert.ok(bytes.includes('_EXPIRED.pdf'));
+  });
+
   it('shows a pack in the history, but not to a viewer', async () => {
     const { user, sku } = await stock(server, [FIRST]);
     await user.get(packPath([sku]));

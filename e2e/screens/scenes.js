@@ -139,7 +139,7 @@ export function scenesFor({
     ['viewer-passport', document('dpp'), see('viewer:passport.outline')],
     ['share-passport', null, press('viewer:share'), see('share:passport.title')],
     ['evidence-pack', `evidence-pack?skus=${sku.id}`],
-    ['pack-kinds', null, (page, t) => pressText(t('pack:audience.choice.title'))(page)],
+    ['pack-kinds', null, (page, t) => page.getByText(t('pack:audience.choice.title')).click()],
     ['pack-language', null, (page, t) => pressText(t('pack:language.title'))(page), dialog],
     ['packs', 'packs'],
     ['pack-record', `packs/${pack.id}`],

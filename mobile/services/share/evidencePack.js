@@ -56,6 +56,22 @@ function changeNotes(skus) {
 export const confidentialNotes = (names) =>
   names.map((name) => ({ name, icon: 'lock-outline', message: t(`confidential.${name}`) }));
 
+/** What a single share would ask about: a file that is not in force, or a DoC that a result contradicts. */
+function doubtNotes(skus, kinds, today) {
+  const holdsUnsound = (sku) =>
+    packedOn(sku, kinds, today).documents.some(({ standing }) => standing !== 'current');
+  return Object.entries({ notInForce: holdsUnsound, beyondLimit: (sku) => sku.beyondLimit })
+    .map(([name, test]) => [name, skus.filter(test).map(({ code }) => code)])
+    .filter(([, codes]) => codes.length > 0)
+    .map(([name, codes]) => {
+      const named = [
+        ...codes.slice(0, LISTED_CHANGES),
+        ...(codes.length > LISTED_CHANGES ? ['…'] : []),
+      ];
+      return { name, tone: 'warning', message: t(`doubts.${name}`, { codes: named.join(', ') }) };
+    });
+}
+
 const ask = (title, notes, action) =>
   shareDialog.ask({
     icon: 'alert-outline',
@@ -70,7 +86,8 @@ const ask = (title, notes, action) =>
  * new, however long a question stood open.
  */
 async function agreeOnPack(run, { ids, skus: previewed, kinds, today }) {
-  for (let shown = previewed, isFirst = true; ; isFirst = false) {
+  const heard = new Set();
+  for (let shown = previewed; ;) {
     const skus = await askServer(run, (signal) => documents.skuDetails(ids, { signal }));
     queryClient.setQueryData(workspaceKey(...keys.evidencePack(ids)), skus);
     const byId = new Map(skus.map((sku) => [sku.id, sku]));
@@ -83,13 +100,17 @@ async function agreeOnPack(run, { ids, skus: previewed, kinds, today }) {
         changes: changesSince(packedOn(sku, kinds, today), byId.get(sku.id), kinds, today),
       })),
     );
-    const confidential = confidentialNotes(confidentialIn(going, kinds));
-    if (changed.length === 0 && (!isFirst || confidential.length === 0)) return going;
+    const doubts = doubtNotes(going, kinds, today);
+    const cautions = [...doubts, ...confidentialNotes(confidentialIn(going, kinds))];
+    const isHeard = cautions.every(({ message }) => heard.has(message));
+    if (changed.length === 0 && isHeard) return going;
 
-    const title = t(changed.length > 0 ? 'changedTitle' : 'confidential.title');
+    const reason = doubts.length > 0 ? 'doubts.title' : 'confidential.title';
+    const title = t(changed.length > 0 ? 'changedTitle' : reason);
     const action = changed.length > 0 ? t('shareChanged') : i18n.t('share:shareAnyway');
-    if (!(await ask(title, [...changed, ...confidential], action))) return null;
+    if (!(await ask(title, [...changed, ...cautions], action))) return null;
     shown = going;
+    for (const { message } of cautions) heard.add(message);
   }
 }
 
