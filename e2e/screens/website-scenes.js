@@ -8,8 +8,9 @@ import { fileNamed, onWebsite, settled } from '../../server/testing/website.js';
 
 const SHEET = [
   'Artikel-Nr.;Bezeichnung;Komponente;Werkstoff;Gewicht (g);Recyclingstufe',
-  'YG-500;Crème fraîche, 500 g;Becher;PP;14,5;B',
+  'CF-500;Crème fraîche, 500 g;Becher;PP;14,5;B',
   'BT-250;Süßrahmbutter, 250 g;Wickler;Alu/Papier;2,25;C',
+  'CH-200;Sliced cheese, 200 g;Schale;PET;9,8;C',
 ].join('\n');
 
 const supplier = (name, contactEmail) => ({ name, contactEmail });

@@ -21,6 +21,11 @@
   }
 }
 
+h1,
+h2,
+label {
+  hyphens: auto;
+}
 header {
   padding: 4px 16px 44px;
 }
