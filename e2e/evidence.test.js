@@ -93,7 +93,7 @@ describeInBrowser('evidence', ({ server, open }) => {
       await documentRow(page, /Resin.*Ended on 31 Dec 2023.*Expired/).waitFor();
       await documentRow(page, /Inks.*Ended on 31 May 2026.*Expired/).waitFor();
       await within(page, 'documents-substance', 'No declaration in force for: heavy metals');
-      await assertAbsent(page, /^Current/);
+      await assertAbsent(page, /^Current($| as of)/);
     });
     await documentRow(page, 'Resin').scrollIntoViewIfNeeded();
     await screenshots(page, 'evidence-ended');
@@ -170,7 +170,7 @@ describeInBrowser('evidence', ({ server, open }) => {
     await onlineAndOffline(page, async () => {
       await within(page, 'sku-summary', 'DoC expired');
       await documentRow(page, /Version 1.*Ended on 31 Jan 2027.*Expired/).waitFor();
-      await assertAbsent(page, /^Current/);
+      await assertAbsent(page, /^Current($| as of)/);
     });
   });
 

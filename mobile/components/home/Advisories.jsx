@@ -33,7 +33,7 @@ const Alarm = ({ advisories }) => {
   const alarm = advisories.find(({ id }) => id === ALARM);
   return (
     alarm && (
-      <Tappable testID="alarm" onPress={() => open(ALARM)}>
+      <Tappable testID="alarm" label={`${alarm.label}. ${t('alarm')}`} onPress={() => open(ALARM)}>
         <Callout tone="danger" icon="alert-octagon" title={alarm.label} message={t('alarm')} />
       </Tappable>
     )

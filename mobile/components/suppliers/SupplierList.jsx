@@ -76,7 +76,7 @@ const SupplierList = () => {
       scroll={false}
       footer={askEveryone}
       header={
-        <Hero back title={t('title')} subtitle={t('countsAre')} right={share}>
+        <Hero back title={t('title')} right={share}>
           <SearchField
             label={t('requests:suppliers.search')}
             value={search}
@@ -89,7 +89,16 @@ const SupplierList = () => {
         data={found}
         renderItem={renderSupplier}
         onRefresh={query.refetch}
-        header={<LastSynced query={query} />}
+        header={
+          <>
+            <LastSynced query={query} />
+            {found?.length > 0 && (
+              <Text variant="caption" color="secondary">
+                {t('countsAre')}
+              </Text>
+            )}
+          </>
+        }
         empty={
           <QueryView query={query}>
             {() => <Notice icon="truck-outline" title={t('requests:suppliers.none')} />}
