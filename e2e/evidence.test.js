@@ -147,7 +147,7 @@ describeInBrowser('evidence', ({ server, open }) => {
     await see(page, 'Rejecting an answer does not clear a result beyond a limit.');
     await button(page, 'Back').click();
     await page.getByRole('button', { name: /^Evidence pack/ }).click();
-    await page.getByRole('button', { name: /Bottle S1.*140 mg\/kg/ }).waitFor();
+    await page.getByRole('button', { name: /Bottle S1.*beyond .*limit/ }).waitFor();
     await assertAbsent(page, 'Nothing missing');
     await screenshots(page, 'evidence-pack', ['phone']);
   });

@@ -90,6 +90,7 @@ describeInBrowser('the portfolio', ({ server, open }) => {
       [/lapses within 30 days/, 'SKU-9'],
       [/has no recyclability grade/, 'SKU-13'],
     ];
+    await page.getByRole('button', { name: /^Show \d more/ }).click();
     for (const [name, code] of advisories) {
       await page.getByRole('button', { name }).click();
       await listShows(page, [code]);

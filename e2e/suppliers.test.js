@@ -39,7 +39,7 @@ describeInBrowser(
       const admin = await server.workspace(oneSkuEach(suppliers));
       const page = await open(await server.member(admin.workspaceId, 'member'));
       await button(page, '60 suppliers owe data and have not been asked').click();
-      await button(page, 'Ask everyone, or a selection').click();
+      await button(page, 'Ask everyone').click();
       await button(page, 'Send to 60 suppliers').click();
       await see(page, 'Asked 60 suppliers');
 
@@ -116,7 +116,7 @@ describeInBrowser(
       await card(page, 'Folien').waitFor({ state: 'hidden' });
 
       await page.context().setOffline(false);
-      await button(page, 'Ask everyone, or a selection').click();
+      await button(page, 'Ask everyone').click();
       await button(page, 'Send to 2 suppliers').click();
       await see(page, 'Asked 2 suppliers');
     });
