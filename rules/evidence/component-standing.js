@@ -4,7 +4,11 @@ import { excessesOf, isInForce, resultStanding } from './results.js';
 /** Sorts after every date. */
 export const NO_END = 'never';
 
-const distinct = (...lists) => [...new Set(lists.flat())];
+function distinct(...lists) {
+  const all = [];
+  for (const list of lists) for (const entry of list) if (!all.includes(entry)) all.push(entry);
+  return all;
+}
 
 /** Until when at least one of these counts. Null when there are none. */
 export const lastDayOf = (evidence) =>
@@ -26,7 +30,7 @@ const breachesOf = (results, sku) =>
     );
 
 /**
- * What a component's evidence shows, as the fields that it adds to the component. `lastDay` is the
+ * A component with what its evidence shows. `lastDay` is the
  * first day after which something that it relies on no longer counts.
  */
 export function componentStanding(component, sku, { declarations, today, horizon }) {
@@ -63,6 +67,7 @@ export function componentStanding(component, sku, { declarations, today, horizon
     if (endsOn < lastDay) lastDay = endsOn;
   }
   return {
+    ...component,
     results,
     supplied: supplied.map(({ field, value, requestId, acceptedAt }) => ({
       field,

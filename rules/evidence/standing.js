@@ -91,9 +91,7 @@ export function deriveStanding(record, today) {
   const sku = { ...record, documents, docState: docStateOn(record, today) };
   const declarations = declarationsInForce(sku, today);
   const setting = { declarations, today, horizon: addDays(today, LAPSE_WARNING_DAYS) };
-  sku.components = record.components.map((component) =>
-    Object.assign({}, component, componentStanding(component, sku, setting)),
-  );
+  sku.components = record.components.map((component) => componentStanding(component, sku, setting));
   const lastDays = [
     ...sku.components.map(({ lastDay }) => lastDay),
     ...packLastDays(sku, declarations),

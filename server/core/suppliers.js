@@ -57,12 +57,11 @@ const contactUnderAlias = ({ contactEmail, language }, alias) =>
     : {};
 
 /**
- * Adds or updates suppliers, each `{ name, contactEmail?, language? }`. Gives all of the workspace's
- * `byName`, as `suppliersByName` does, the `newSuppliers`, the `changedSuppliers` among those it had
- * before, and as `similarNames` each new name with one that it may be another spelling of.
+ * What saving suppliers, each `{ name, contactEmail?, language? }`, would do. Gives all of the
+ * workspace's `byName`, as `suppliersByName` does, the `newSuppliers`, the `changedSuppliers` among
+ * those it had, and as `similarNames` each new name with one that it may be another spelling of.
  */
-export async function saveSuppliers(change, suppliers) {
-  const { trx, workspaceId } = change;
+export async function planSuppliers({ trx, workspaceId }, suppliers) {
   const byName = await suppliersByName(trx, workspaceId);
   const aliases = new Map(
     (await aliasesOf(trx, workspaceId)).map((alias) => [alias.nameKey, alias]),
@@ -94,14 +93,17 @@ export async function saveSuppliers(change, suppliers) {
   const changedSuppliers = [...before]
     .filter(([row, old]) => row.contactEmail !== old.contactEmail || row.language !== old.language)
     .map(([row]) => row);
-  await upsertAll(trx, 'suppliers', [...newSuppliers, ...changedSuppliers], ['id']);
-  if (newSuppliers.length + changedSuppliers.length > 0) change.touchWorkspace();
+  const similarNames = lookAlikes(newSuppliers, [...before.keys()]);
+  return { byName, newSuppliers, changedSuppliers, similarNames };
+}
+
+/** Adds and updates suppliers, and gives what `planSuppliers` does. */
+export async function saveSuppliers(change, suppliers) {
+  const plan = await planSuppliers(change, suppliers);
+  const rows = [...plan.newSuppliers, ...plan.changedSuppliers];
+  await upsertAll(change.trx, 'suppliers', rows, ['id']);
+  if (rows.length > 0) change.touchWorkspace();
   for (const changed of change.context.hooks.contactsChanged)
-    await changed(change, changedSuppliers);
-  return {
-    byName,
-    newSuppliers,
-    changedSuppliers,
-    similarNames: lookAlikes(newSuppliers, [...before.keys()]),
-  };
+    await changed(change, plan.changedSuppliers);
+  return plan;
 }

@@ -2,6 +2,7 @@ import { matchKey } from '@packaging-tracker/rules/codes';
 import { requireWorkspace } from '../core/workspaces.js';
 import { changeUnlessDryRun } from '../core/dry-run.js';
 import { saveSkus } from '../core/skus/save.js';
+import { siftRecords } from '../core/skus/sift.js';
 import { skusByCode } from '../core/skus/queries.js';
 import { checkRows } from './row-checks.js';
 import { SKU_COLUMNS } from './sku-columns.js';
@@ -56,6 +57,18 @@ function checkWeightsFrom(year, { clock }, records) {
   }
 }
 
+/** A file that changes nothing takes no lock, unless an entrance has work of its own in the change. */
+async function save(context, workspaceId, records, { dryRun, ...options }) {
+  // A correction of past years can concern a SKU that is unchanged today.
+  const sifted = options.weightsFrom
+    ? null
+    : await siftRecords(context, workspaceId, records, options);
+  if (sifted?.resultOfNothing && !context.aroundChange) return sifted.resultOfNothing;
+  return changeUnlessDryRun(context, workspaceId, { dryRun }, (change) =>
+    saveSkus(change, records, { ...options, sifted }),
+  );
+}
+
 /**
  * Adds and updates SKUs from a table, as `readTable` takes its `source`; all or nothing. `byHand`,
  * `weightsFrom`, `onChange` and `onProgress` are those of `saveSkus`.
@@ -66,9 +79,7 @@ export async function importSkus(context, workspaceId, source, { dryRun, ...opti
   await requireWorkspace(context.db, workspaceId);
   const { records, ignoredColumns, notices } = await readRecords(context, workspaceId, source);
   if (options.weightsFrom !== undefined) checkWeightsFrom(options.weightsFrom, context, records);
-  const saved = await changeUnlessDryRun(context, workspaceId, { dryRun }, (change) =>
-    saveSkus(change, records, options),
-  );
+  const saved = await save(context, workspaceId, records, { dryRun, ...options });
   const { created, updated, unchanged } = saved;
   return {
     created,

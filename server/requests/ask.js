@@ -1,6 +1,7 @@
 import { isKnownField } from '@packaging-tracker/rules/fields';
 import { REQUEST_LIMITS } from '@packaging-tracker/rules/requests/limits';
 import { changePortfolio } from '../core/change.js';
+import { loadSupplierCounts } from '../core/findings/supplier-counts.js';
 import { partsOwing, requirePart } from '../core/parts/owed.js';
 import { requireSupplier } from '../core/suppliers.js';
 import { sendSoon } from '../mail/outbox.js';
@@ -108,5 +109,5 @@ export async function previewRequest({ db }, workspaceId, componentId) {
 
 export async function countOwedParts({ db }, workspaceId, supplierId) {
   await requireSupplier(db, workspaceId, supplierId);
-  return { partCount: (await owedPartKeys(db, supplierId)).unasked.length };
+  return { partCount: (await loadSupplierCounts(db, [supplierId])).get(supplierId).unaskedCount };
 }

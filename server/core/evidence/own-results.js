@@ -41,6 +41,7 @@ function lastDayFor(field, { measures, validUntil }) {
 /** Brings one part's own results in line with its sheet. Gives `{ saved, added, cleared }`. */
 function applyToPart(change, component, stored, row) {
   const outcome = { saved: [], added: [], cleared: [] };
+  if (stored.length === 0 && !Object.values(row.measures).some(Boolean)) return outcome;
   const shownDay = lastDayInSheet(stored);
   for (const field of OWN_RESULT_FIELDS) {
     const own = stored.filter((result) => result.field === field && result.requestId === null);
@@ -63,15 +64,10 @@ function applyToPart(change, component, stored, row) {
   return outcome;
 }
 
-/**
- * Stores the company's own results, over all the batches of one import. The function that it gives
- * takes `[{ component, skuCode, mayTouchFood, results: { measures, validUntil } }]` and the keys of the parts that
- * are new, and gives those entries whose part's results the import has changed.
- */
-export function createOwnResultsWriter(change, { stoppedEvidence, resultRemarks }) {
-  const [firstEntries, changedParts] = [new Map(), new Set()];
-
-  function isFirstOfPart(entry) {
+/** Gives a test of whether an entry is its part's first in an import, which refuses one that differs. */
+function firstOfPartTest() {
+  const firstEntries = new Map();
+  return (entry) => {
     const { partKey, name } = entry.component;
     const first = firstEntries.get(partKey);
     if (first && !isDeepStrictEqual(first.results, entry.results)) {
@@ -81,7 +77,33 @@ export function createOwnResultsWriter(change, { stoppedEvidence, resultRemarks 
     }
     if (!first) firstEntries.set(partKey, { results: entry.results, skuCode: entry.skuCode });
     return !first;
-  }
+  };
+}
+
+/** Gives a function that picks, of an import's entries, those that would change their part's results. */
+export function createOwnResultsCheck(change) {
+  const isFirstOfPart = firstOfPartTest();
+  return async (entries) => {
+    entries.forEach(isFirstOfPart);
+    const stored = await resultsBy(
+      change.trx,
+      'partKey',
+      entries.map(({ component }) => component.partKey),
+    );
+    return entries.filter(({ component, results }) => {
+      const own = stored.get(component.partKey)?.map((result) => ({ ...result })) ?? [];
+      return applyToPart(change, component, own, results).saved.length > 0;
+    });
+  };
+}
+
+/**
+ * Stores the company's own results, over all the batches of one import. The function that it gives
+ * takes `[{ component, skuCode, mayTouchFood, results: { measures, validUntil } }]` and the keys of the parts that
+ * are new, and gives those entries whose part's results the import has changed.
+ */
+export function createOwnResultsWriter(change, { stoppedEvidence, resultRemarks }) {
+  const [isFirstOfPart, changedParts] = [firstOfPartTest(), new Set()];
 
   return async (entries, newPartKeys) => {
     const firsts = entries.filter(isFirstOfPart);

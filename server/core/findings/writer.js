@@ -2,7 +2,8 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { complianceLevel } from '@packaging-tracker/rules';
 import { countersOn, findingsOf } from '@packaging-tracker/rules/next-step/assess-sku';
 import { PART_RULE } from '@packaging-tracker/rules/next-step/ruleset';
-import { chunksOf, groupBy, insertAll } from '../../platform/db/helpers.js';
+import { chunksOf, groupBy, insertAll, updateAll } from '../../platform/db/helpers.js';
+import { gapColumns } from '../parts/gap-columns.js';
 import { recordLevel } from '../level-history.js';
 import { countersOf, joinCounters } from './counted-in.js';
 import { createOwedPartsWriter } from './owed-parts-writer.js';
@@ -11,7 +12,7 @@ import { createPlanItemsWriter } from './plan-items-writer.js';
 import { loadSkusToAssess, ruleQueue } from './queries.js';
 
 // SQLite never yields to the event loop, so other requests get a turn after each chunk.
-const SKUS_AT_ONCE = 250;
+const SKUS_AT_ONCE = 500;
 
 const fingerprint = ({ ruleId, subject, rank, newlyCompliant, item, itemSkus, itemCompliant }) =>
   `${ruleId} ${subject} ${newlyCompliant} ${item} ${itemSkus} ${itemCompliant} ${rank}`;
@@ -27,10 +28,7 @@ async function updateAlike(trx, table, updates) {
 
 function gapUpdates({ components, archivedAt }) {
   return components.flatMap(({ id, missingFields, owedFields, stored }) => {
-    const values = {
-      missingFields: JSON.stringify(missingFields),
-      owedFields: archivedAt || owedFields.length === 0 ? null : JSON.stringify(owedFields),
-    };
+    const values = gapColumns({ missingFields, owedFields: archivedAt ? [] : owedFields });
     const isStored =
       values.missingFields === JSON.stringify(stored.missingFields) &&
       values.owedFields === stored.owedFields;
@@ -106,19 +104,9 @@ export function createFindingsWriter({ trx, workspace, workspaceId, now, revisio
       );
       count(sku.stored, -1);
       count({ countedIn }, 1);
-      return {
-        id,
-        values: {
-          countedIn,
-          evidenceLastDay,
-          changedOn,
-          changesOn,
-          revision,
-          ...(isEdit && { updatedAt: now }),
-        },
-      };
+      return { id, countedIn, evidenceLastDay, changedOn, changesOn };
     });
-    await updateAlike(trx, 'skus', updates);
+    await updateAll(trx, 'skus', updates, { revision, ...(isEdit && { updatedAt: now }) });
   }
 
   return {

@@ -19,12 +19,23 @@ const SIGNS = [
   (one) => key(one.name),
 ];
 
+const isUnchanged = (incoming, stored) =>
+  ['name', 'material', 'supplierId', 'partCode'].every(
+    (field) => incoming[field] === undefined || incoming[field] === stored[field],
+  );
+
 /**
  * Pairs a SKU's incoming components with its stored ones; equals pair up in order. A value that
  * the incoming components leave undefined plays no part. Gives `{ pairs: [[incoming, stored?]],
  * retired }`.
  */
 export function pairComponents(incoming, stored) {
+  // Most SKUs come back as they were.
+  if (
+    incoming.length === stored.length &&
+    incoming.every((one, index) => isUnchanged(one, stored[index]))
+  )
+    return { pairs: incoming.map((one, index) => [one, stored[index]]), retired: [] };
   const pairs = incoming.map((component) => [component]);
   const [sample = {}] = incoming;
   const comparable = (component) => ({

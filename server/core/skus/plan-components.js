@@ -1,5 +1,6 @@
 import { mayTouchFood } from '@packaging-tracker/rules/evidence/coverage';
 import { newId } from '../../platform/ids.js';
+import { gapColumnsWithoutEvidence } from '../parts/gap-columns.js';
 import { isAnotherPart } from '../parts/place-parts.js';
 import { supplierCodeOf } from '../parts/queries.js';
 import { isEmpty, mergeValues, sameValue } from './merge-values.js';
@@ -82,6 +83,7 @@ export function planComponents({ workspaceId }, sku, incoming, batch) {
       listed,
       samePart,
     );
+    if (!before) Object.assign(row, gapColumnsWithoutEvidence(listed, sku));
     batch.components.push(row);
     isRebuilt ||= !before || IDENTIFYING.some((field) => field in changes);
     if (samePart && supplierCodeOf(before) === supplierCodeOf(row)) return row;

@@ -1,40 +1,21 @@
-import { matchKey } from '@packaging-tracker/rules/codes';
 import { chunksOf, groupBy, insertAll, selectAll, upsertAll } from '../../platform/db/helpers.js';
-import { documentsBy, saveDocuments } from '../evidence/documents.js';
+import { saveDocuments } from '../evidence/documents.js';
 import { editDocuments } from '../evidence/edit-documents.js';
 import { createOwnResultsWriter } from '../evidence/own-results.js';
 import { placeParts } from '../parts/place-parts.js';
 import { coveredPartsOf } from '../parts/queries.js';
 import { saveSuppliers } from '../suppliers.js';
+import {
+  closedGaps,
+  emptyResult,
+  planBatch,
+  supplierLinker,
+  suppliersNamedIn,
+  withStoredRows,
+} from './batch.js';
 import { keepPastComponents } from './past-components.js';
-import { planSku, questionsDoc } from './plan-sku.js';
-import { componentsBySku, readSku, skusByCode } from './queries.js';
+import { componentsBySku } from './queries.js';
 import { watchEvidence } from './stopped-evidence.js';
-
-/** What the planning reads, and the lists to which it adds what must be written. */
-async function startBatch({ trx }, entries, { byHand, docRemarks }) {
-  const known = entries.filter(({ row }) => row);
-  const idsOf = (some) => some.map(({ row }) => row.id);
-  const questioned = known.filter(({ record, row }) => questionsDoc(record, row));
-  return {
-    byHand,
-    docRemarks,
-    stored: await componentsBySku(trx, idsOf(known), { withRetired: true }),
-    docs: await documentsBy(trx, 'skuId', idsOf(questioned), (query) =>
-      query.where('kind', '=', 'doc'),
-    ),
-    skus: [],
-    documents: [],
-    components: [],
-    placements: [],
-    retiredIds: [],
-    rebuiltIds: new Set(),
-    results: [],
-    typedGaps: [],
-    gtins: [],
-    staleGtinSkuIds: [],
-  };
-}
 
 async function writeBatch({ trx, now }, batch) {
   await upsertAll(trx, 'skus', batch.skus, ['id']);
@@ -64,18 +45,13 @@ async function coverFirstParts(change, rebuilt, batch) {
   });
 }
 
-/** The gaps that the records list, but that evidence has closed. */
-async function closedGaps({ trx }, typedGaps) {
+async function gapsNowClosed({ trx }, typedGaps) {
   const rows = await selectAll(
     typedGaps.map(({ component }) => component.id),
     (ids) => trx.selectFrom('components').select(['id', 'missingFields']).where('id', 'in', ids),
   );
   const missing = new Map(rows.map(({ id, missingFields }) => [id, JSON.parse(missingFields)]));
-  return typedGaps.flatMap(({ component: { id, name }, skuCode: code, typed }) =>
-    typed
-      .filter((field) => !missing.get(id).includes(field))
-      .map((field) => ({ code, component: name, field })),
-  );
+  return closedGaps(typedGaps, ({ id }) => missing.get(id));
 }
 
 async function keepPastYears(change, entries, { stored }, pastYears) {
@@ -93,20 +69,11 @@ async function keepPastYears(change, entries, { stored }, pastYears) {
 
 async function saveBatch(change, records, run) {
   const { result, onChange } = run;
-  const skus = await skusByCode(
-    change.trx,
-    change.workspaceId,
-    records.map(({ code }) => code),
-  );
-  const entries = records.map((record) => ({ record, row: skus.get(matchKey(record.code)) }));
-  const batch = await startBatch(change, entries, {
-    byHand: run.byHand,
-    docRemarks: result.docRemarks,
-  });
-  for (const entry of entries)
-    entry.difference = planSku(change, entry.record, entry.row && readSku(entry.row), batch);
+  const entries = await withStoredRows(change, records);
+  const batch = await planBatch(change, entries, run.byHand);
+  result.docRemarks.push(...batch.docRemarks);
 
-  const rebuilt = [...skus.values()].filter(({ id }) => batch.rebuiltIds.has(id));
+  const rebuilt = entries.map(({ row }) => row).filter((row) => batch.rebuiltIds.has(row?.id));
   const stoppedEvidence = await watchEvidence(change, rebuilt);
   const { newKeys, carryEvidence } = await placeParts(change, batch.placements);
   await writeBatch(change, batch);
@@ -129,7 +96,7 @@ async function saveBatch(change, records, run) {
   const savedIds = batch.skus.map(({ id }) => id);
   for (const saved of change.context.hooks.skusSaved) await saved(change, savedIds);
   await change.flush();
-  result.keptSupplied.push(...(await closedGaps(change, batch.typedGaps)));
+  result.keptSupplied.push(...(await gapsNowClosed(change, batch.typedGaps)));
 }
 
 /**
@@ -142,40 +109,22 @@ async function saveBatch(change, records, run) {
  *
  * `byHand` marks a person's edit: its DoC state holds even where it repeats the last sheet.
  * `weightsFrom` is the year from which the records' components count, if not the running one.
+ * `sifted` is what `siftRecords` found of the same records, whose unchanged ones are then skipped.
  * `onChange` hears of each SKU that differs, and `onProgress(done, total)` of each batch.
  */
 export async function saveSkus(change, records, options = {}) {
-  const { byHand, weightsFrom, onChange, onProgress } = options;
-  const named = new Set();
-  for (const { components = [] } of records) {
-    for (const { supplier } of components) if (supplier) named.add(supplier);
-  }
+  const { byHand, weightsFrom, sifted, onChange, onProgress } = options;
+  const named = suppliersNamedIn(records);
   const { byName, changedSuppliers, similarNames } = await saveSuppliers(change, named);
-  const ids = new Map(Array.from(named, (one) => [one, byName.get(matchKey(one.name)).id]));
-  const withSupplierId = (component) => ({
-    ...component,
-    supplierId: component.supplier && ids.get(component.supplier),
-  });
-  const result = {
-    created: 0,
-    updated: 0,
-    unchanged: 0,
-    keptSupplied: [],
-    stoppedEvidence: [],
-    docRemarks: [],
-    resultRemarks: [],
-    archivedCodes: [],
-    changedSuppliers,
-    similarNames,
-    pastYears: { lastYear: change.today.slice(0, 4) - 1, weightsFrom, kept: [], changed: [] },
-  };
+  const { pending, result } = sifted
+    ? await sifted.stillHolding(change)
+    : { pending: records, result: emptyResult(change) };
+  Object.assign(result, { changedSuppliers, similarNames });
+  result.pastYears.weightsFrom = weightsFrom;
+  const link = supplierLinker(named, byName);
   const saveOwnResults = createOwnResultsWriter(change, result);
-  for (const chunk of chunksOf(records)) {
-    const linked = chunk.map((record) => ({
-      ...record,
-      components: record.components?.map(withSupplierId),
-    }));
-    await saveBatch(change, linked, { result, byHand, onChange, saveOwnResults });
+  for (const chunk of chunksOf(pending)) {
+    await saveBatch(change, chunk.map(link), { result, byHand, onChange, saveOwnResults });
     onProgress?.(result.created + result.updated + result.unchanged, records.length);
   }
   return result;

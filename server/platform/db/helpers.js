@@ -1,7 +1,10 @@
-import { PostgresAdapter, sql } from 'kysely';
+import { CompiledQuery, PostgresAdapter, sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 
 // Both databases take a little over 32,000 values in one statement.
-const VALUES_PER_STATEMENT = 8000;
+const VALUES_PER_STATEMENT = 16_000;
+// Each statement journals the pages that it touches, so small ones cost more for each row.
+const ROWS_PER_STATEMENT = 500;
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
@@ -28,23 +31,65 @@ export function* chunksOf(items, size = 1000) {
   for (let start = 0; start < all.length; start += size) yield all.slice(start, start + size);
 }
 
-/** Inserts any number of rows with the same keys. `refine` can add an `onConflict` clause. */
-export async function insertAll(db, table, rows, refine = (query) => query) {
+const compiledInserts = new LRUCache({ max: 200 });
+
+/** Runs `build(rows)` for each chunk. Full chunks with the same `purpose` share a compiled statement. */
+async function writeInChunks(db, purpose, rows, build) {
   if (rows.length === 0) return;
-  const size = Math.floor(VALUES_PER_STATEMENT / Object.keys(rows[0]).length);
-  for (const chunk of chunksOf(rows, size))
-    await refine(db.insertInto(table).values(chunk)).execute();
+  const columns = Object.keys(rows[0]);
+  const size = Math.min(ROWS_PER_STATEMENT, Math.floor(VALUES_PER_STATEMENT / columns.length));
+  const key = `${isPostgres(db)} ${purpose} ${columns}`;
+  for (const chunk of chunksOf(rows, size)) {
+    const parameters = [];
+    for (const row of chunk) for (const column of columns) parameters.push(row[column]);
+    if (!purpose || chunk.length < size || parameters.includes(undefined))
+      await build(chunk).execute();
+    else {
+      if (!compiledInserts.has(key)) compiledInserts.set(key, build(chunk).compile().sql);
+      await db.executeQuery(CompiledQuery.raw(compiledInserts.get(key), parameters));
+    }
+  }
 }
 
+/** Inserts any number of rows with the same keys. `refine` can add an `onConflict` clause. */
+export const insertAll = (db, table, rows, refine) =>
+  writeInChunks(db, !refine && `insert ${table}`, rows, (chunk) =>
+    db
+      .insertInto(table)
+      .values(chunk)
+      .$call(refine ?? ((query) => query)),
+  );
+
 /** Inserts whole rows, replacing those that have the same `key` columns. */
-export function upsertAll(db, table, rows, key) {
-  const others = Object.keys(rows[0] ?? {}).filter((column) => !key.includes(column));
-  const replacement = Object.fromEntries(
-    others.map((column) => [column, sql.ref(`excluded.${column}`)]),
-  );
-  return insertAll(db, table, rows, (query) =>
-    query.onConflict((conflict) => conflict.columns(key).doUpdateSet(replacement)),
-  );
+export const upsertAll = (db, table, rows, key) =>
+  writeInChunks(db, `upsert ${table} ${key}`, rows, (chunk) => {
+    const others = Object.keys(chunk[0]).filter((column) => !key.includes(column));
+    const replacement = Object.fromEntries(
+      others.map((column) => [column, sql.ref(`excluded.${column}`)]),
+    );
+    return db
+      .insertInto(table)
+      .values(chunk)
+      .onConflict((conflict) => conflict.columns(key).doUpdateSet(replacement));
+  });
+
+/** Gives each row, `{ id, ...values }`, its own text values, and all of them the `common` ones. */
+export async function updateAll(db, table, rows, common = {}) {
+  const columns = Object.keys(rows[0] ?? {});
+  const own = columns.filter((column) => column !== 'id');
+  for (const chunk of chunksOf(rows, ROWS_PER_STATEMENT)) {
+    const lists = chunk.map((row) => sql`(${sql.join(columns.map((column) => row[column]))})`);
+    await db
+      .with(`given(${columns.join(', ')})`, () => sql`(values ${sql.join(lists)})`)
+      .updateTable(table)
+      .from('given')
+      .set({
+        ...common,
+        ...Object.fromEntries(own.map((column) => [column, sql.ref(`given.${column}`)])),
+      })
+      .whereRef(`${table}.id`, '=', 'given.id')
+      .execute();
+  }
 }
 
 /** The rows of `queryFor(chunk)` over any number of values, for `in` lists. */

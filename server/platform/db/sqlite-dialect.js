@@ -26,9 +26,23 @@ function connect(file) {
   return { handle, prepare: (sql) => statements.memo(sql) };
 }
 
+/** Rows that are copies of one blank share their shape, and are quicker to make and to use. */
+function rowsOf(statement, parameters) {
+  const lists = statement.raw().all(parameters);
+  if (lists.length === 0) return lists;
+  // Asked each time, since a migration changes the columns of a statement that is kept.
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  return lists.map((values) => {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
+    return row;
+  });
+}
+
 function run(link, { sql, parameters }) {
   const statement = link.prepare(sql);
-  if (statement.reader) return { rows: statement.all(parameters) };
+  if (statement.reader) return { rows: rowsOf(statement, parameters) };
   return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
 }
 

@@ -35,13 +35,7 @@ export async function up(db) {
   for (const name of ['part_gaps', 'supplier_gaps'])
     await db.schema.dropIndex(`components_${name}`).execute();
   await addIndex(db, 'components', 'part_owed', ['partKey', 'owedFields'], whereSet('owedFields'));
-  await addIndex(
-    db,
-    'components',
-    'supplier_owed',
-    ['supplierId', 'partKey'],
-    whereSet('owedFields'),
-  );
+  await addIndex(db, 'components', 'supplier', ['supplierId', 'partKey']);
 
   // What the sheet said of the DoC at its last import.
   await addTextColumns(db, 'skus', ['sheetDocState', 'sheetValidUntil']);

@@ -47,7 +47,6 @@ async function addAliases(db) {
     .addColumn('contactEmail', 'text')
     .addPrimaryKeyConstraint('supplierAliases_key', ['workspaceId', 'nameKey'])
     .execute();
-  await addIndex(db, 'components', 'supplier', ['supplierId', 'partKey']);
 }
 
 /** An admin takes over from each author who has left, and their links are replaced. */
