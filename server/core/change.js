@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { RULES_VERSION } from '@packaging-tracker/rules';
+import { afterCatchUp } from './catch-ups.js';
 import { noSuchWorkspace } from './workspaces.js';
 import { createFindingsWriter } from './findings/writer.js';
 import { followCalendar } from './follow-calendar.js';
@@ -13,6 +14,7 @@ class Change {
   #touchedParts = new Set();
   #events = [];
   #changed = false;
+  #isUnreported = false;
   #findings;
   #wakeAt;
 
@@ -48,6 +50,12 @@ class Change {
   /** Something changed that is on no SKU, such as a supplier. Raises the revision. */
   touchWorkspace() {
     this.#changed = true;
+  }
+
+  /** All that follows is something that no report shows, such as a photo. */
+  keepReportsCurrent() {
+    const pending = this.#touched.size + this.#touchedParts.size + this.#events.length;
+    this.#isUnreported = !this.#changed && pending === 0;
   }
 
   /** Adds to the history of a SKU (by id), or of every SKU that uses a part (by `partKey`). */
@@ -103,6 +111,7 @@ class Change {
     if (!this.#changed && this.#wakeAt === this.workspace.wakeAt) return;
     const state = {
       revision: this.revision,
+      ...(!this.#isUnreported && { recordRevision: this.revision }),
       counts: JSON.stringify(counts),
       assessedOn: this.today,
       rulesVersion: RULES_VERSION,
@@ -117,6 +126,21 @@ class Change {
   }
 }
 
+/** The workspace's writers queue in the process, so that those who wait hold no connection. */
+const underLock = (context, workspaceId, work) =>
+  context.inTurn(workspaceId, () =>
+    context.db.transaction().execute(async (trx) => {
+      const workspace = await trx
+        .updateTable('workspaces')
+        .set((column) => ({ revision: column.ref('revision') }))
+        .where('id', '=', workspaceId)
+        .returningAll()
+        .executeTakeFirst();
+      if (!workspace) throw noSuchWorkspace(workspaceId);
+      return work(new Change(context, trx, workspace));
+    }),
+  );
+
 /**
  * The one way to change a workspace's data. Runs `work(change)` in a transaction, under the
  * workspace's lock and after whatever fell due, then stores the findings and history with it.
@@ -124,15 +148,7 @@ class Change {
  * the same transaction by giving its context an `aroundChange(change, work)`.
  */
 export const changePortfolio = (context, workspaceId, work) =>
-  context.db.transaction().execute(async (trx) => {
-    const workspace = await trx
-      .updateTable('workspaces')
-      .set((column) => ({ revision: column.ref('revision') }))
-      .where('id', '=', workspaceId)
-      .returningAll()
-      .executeTakeFirst();
-    if (!workspace) throw noSuchWorkspace(workspaceId);
-    const change = new Change(context, trx, workspace);
+  underLock(context, workspaceId, async (change) => {
     await change.catchUp();
     const result = await (context.aroundChange?.(change, work) ?? work(change));
     await change.finish();
@@ -141,10 +157,12 @@ export const changePortfolio = (context, workspaceId, work) =>
 
 /** The workspace's row, after any lapse or other timed work that is due. Usually free. */
 export function upToDate(context, workspace) {
-  const { clock } = context;
-  const current =
-    workspace.assessedOn === clock.today() &&
-    workspace.rulesVersion === RULES_VERSION &&
-    (workspace.wakeAt === null || workspace.wakeAt > clock.instant());
-  return current ? workspace : changePortfolio(context, workspace.id, (change) => change.workspace);
+  return afterCatchUp(context, workspace, (onLocked) =>
+    underLock(context, workspace.id, async (change) => {
+      onLocked();
+      await change.catchUp();
+      await change.finish();
+      return change.workspace;
+    }),
+  );
 }

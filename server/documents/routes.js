@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { MAX_DETAIL_SKUS, MAX_SIZED_SKUS } from '@packaging-tracker/rules/documents/limits';
 import { MAX_LABEL_LENGTH } from '@packaging-tracker/rules/labels/parse';
 import { sendDownload } from '../platform/download.js';
@@ -15,7 +16,7 @@ import { skuDetailSchema, skuSchema } from '../core/skus/schemas.js';
 import { HISTORY_PAGE, historySchema, skuHistory } from '../core/history.js';
 import { PDF } from './inspect-file.js';
 import { lookUpLabel } from '../core/skus/lookup.js';
-import { skuDetails } from '../core/skus/detail.js';
+import { skuDetailsPage } from '../core/skus/detail.js';
 import { offlineSize } from '../core/skus/offline.js';
 import { readablePassport } from './readable-passport.js';
 
@@ -37,15 +38,16 @@ export default async function routes(app, context) {
 
   const details = {
     summary:
-      'Many SKUs in full, to keep offline. Unknown ids are left out. `history` adds its first page',
-    body: object({ ids: ids(MAX_DETAIL_SKUS), history: flag }, ['ids']),
+      'Many SKUs in full, to keep offline, in pages of 2,000 components. Unknown ids are left out. `history` adds its first page',
+    body: object({ ids: ids(MAX_DETAIL_SKUS), history: flag, cursor: textUpTo(2000) }, ['ids']),
     response: {
       200: listOf(object({ ...skuDetailSchema(context).properties, history: historySchema })),
     },
   };
   app.post('/skus/details', { schema: details }, async ({ caller, body }) => {
-    const skus = await skuDetails(context, body.ids, caller);
-    for (const sku of body.history ? skus : [])
+    const page = await skuDetailsPage(context, body, caller);
+    for (const sku of body.history ? page.items : []) {
+      await letOthersRun();
       sku.history = await skuHistory(
         context,
         sku.workspaceId,
@@ -53,7 +55,8 @@ export default async function routes(app, context) {
         { limit: HISTORY_PAGE },
         caller.role,
       );
-    return onePage(skus);
+    }
+    return page;
   });
 
   const size = {

@@ -29,6 +29,7 @@ async function requireUploader(db, { workspaceId, authorId }) {
 }
 
 function record(change, kind, { id, skuId, caption, author }) {
+  change.keepReportsCurrent();
   change.touch([skuId]);
   change.record(skuId, kind, { photoId: id, caption, author });
 }

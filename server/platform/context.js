@@ -8,6 +8,7 @@ import { enterInLedger } from './files/ledger.js';
 import { openFiles } from './files/open-files.js';
 import { createJobRunner } from './jobs.js';
 import { createLog } from './log.js';
+import { createTurns } from './turns.js';
 
 const STICKY = 0o1000;
 
@@ -34,6 +35,7 @@ export async function openStorage(config, { clock = createClock(), logTo, before
     log,
     db: await openDatabase(config, log),
     sessionsFile: await openSessionsFile(config),
+    inTurn: createTurns(config.lockWaitMs),
     files: await openFiles(config, beforeStoring),
   };
   context.jobs = createJobRunner(context);
@@ -46,7 +48,7 @@ export async function openStorage(config, { clock = createClock(), logTo, before
   return context;
 }
 
-/** `{ config, clock, log, db, files, jobs, hooks, close }`, on a database that is up to date. */
+/** `{ config, clock, log, db, sessionsFile, inTurn, files, jobs, hooks, close }`, on a database that is up to date. */
 export async function openContext(config, { hooks, ...options } = {}) {
   const context = await openStorage(config, {
     ...options,

@@ -29,6 +29,8 @@ export class InputError extends Error {
 export const notFound = () => new Refusal(404, 'common:errors.not_found');
 export const forbidden = () => new Refusal(403, 'common:errors.forbidden');
 
+export const storageBusy = () => new Refusal(503, 'common:errors.busy', { retryAfter: 5 });
+
 export function tooLarge(mostBytes) {
   const limit = mostBytes < 2 ** 20 ? `${mostBytes / 2 ** 10} KB` : `${mostBytes / 2 ** 20} MB`;
   return new Refusal(413, 'common:errors.too_large', { values: { limit } });
@@ -44,8 +46,9 @@ const AWAY_WORDS =
 
 /** The refusal for a failure of the storage itself, or null if `error` is something else. */
 export function outageOf(error) {
+  if (error instanceof Refusal && error.status === 503) return error;
   const code = String(error.code);
-  if (BUSY.test(code)) return new Refusal(503, 'common:errors.busy', { retryAfter: 5 });
+  if (BUSY.test(code)) return storageBusy();
   if (FULL.test(code)) return new Refusal(503, 'common:errors.disk_full');
   const storeFailed = error.$metadata && !(error.$metadata.httpStatusCode < 500);
   if (AWAY.test(code) || AWAY_WORDS.test(error.message) || storeFailed) {

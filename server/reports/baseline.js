@@ -7,12 +7,16 @@ import {
   levelChart,
 } from '@packaging-tracker/rules/level-history';
 import { marketsInShort } from '@packaging-tracker/rules/markets';
+import { Mutex } from 'async-mutex';
 import { levelOf } from '../core/workspaces.js';
 import { translator, wordingIn } from '../platform/i18n.js';
 import { renderPdfInWorker } from '../platform/pdf/worker.js';
 
 const BAR_LENGTH = 40;
 const DAYS_CHARTED = 365;
+
+// One of the two PDF threads stays free for packs, for which someone is waiting.
+const rendering = new Mutex();
 
 const heading = (text) => ({ type: 'heading', text });
 
@@ -40,8 +44,8 @@ function wordingFor(language) {
 
 function chart(skus, title, field, values, wording) {
   const bars = values.map((value) => {
-    const count = skus.filter((sku) => sku[field] === value).length;
-    const text = '█'.repeat(count && Math.ceil((BAR_LENGTH * count) / skus.length));
+    const count = skus.counts[field].get(value) ?? 0;
+    const text = '█'.repeat(count && Math.ceil((BAR_LENGTH * count) / skus.total));
     return [wording[field](value), wording.number(count), { text, colour: 'accent' }];
   });
   const columns = [
@@ -104,6 +108,7 @@ function planBlocks({ card, plan }, { say }) {
 }
 
 function skuBlocks({ skus }, { t, say, grade, docState }) {
+  const { total, listed } = skus;
   const columns = [
     ['SKU', 14],
     [say('name'), 27],
@@ -114,7 +119,7 @@ function skuBlocks({ skus }, { t, say, grade, docState }) {
   ];
   const docStates = Object.fromEntries(DOC_STATES.map((state) => [state, docState(state)]));
   const [declaration, componentData] = [say('lacking.declaration'), say('lacking.componentData')];
-  const rows = skus.map((sku) => [
+  const rows = listed.map((sku) => [
     sku.code,
     sku.name,
     marketsInShort(sku.markets).join(' '),
@@ -122,12 +127,15 @@ function skuBlocks({ skus }, { t, say, grade, docState }) {
     docStates[sku.docState],
     [sku.lacksDeclaration && declaration, sku.hasGaps && componentData].filter(Boolean).join('\n'),
   ]);
-  return skus.length > 0 ? [heading(say('portfolio')), table(columns, rows)] : [];
+  if (total === 0) return [];
+  if (listed.length === total) return [heading(say('portfolio')), table(columns, rows)];
+  const text = say('mostUrgent.explanation', { listed: listed.length, all: total });
+  return [heading(say('mostUrgent.title')), { type: 'paragraph', text }, table(columns, rows)];
 }
 
 /** The baseline report, with its file's `content`. */
 export async function baselineReport(facts, language) {
-  const { workspace, generatedAt } = facts;
+  const { workspace, skus, generatedAt } = facts;
   const wording = wordingFor(language);
   const title = wording.say('baseline');
   const subtitle = `${workspace.name} · ${wordingIn(language).format.date(workspace.assessedOn)}`;
@@ -144,6 +152,11 @@ export async function baselineReport(facts, language) {
     title,
     mime: 'application/pdf',
     fileName: `Baseline_${workspace.assessedOn}.pdf`,
-    content: await renderPdfInWorker({ title, language, createdAt: generatedAt, footer, blocks }),
+    ...(skus.listed.length < skus.total && {
+      skuList: { mime: 'text/csv', fileName: `Baseline_${workspace.assessedOn}_SKUs.csv` },
+    }),
+    content: await rendering.runExclusive(() =>
+      renderPdfInWorker({ title, language, createdAt: generatedAt, footer, blocks }),
+    ),
   };
 }

@@ -4,6 +4,8 @@ import { componentsIn, pastComponentsBySku } from '../core/skus/past-components.
 import { componentsBySku } from '../core/skus/queries.js';
 import { groupBy } from '../platform/db/helpers.js';
 
+const OMISSIONS_LISTED = 100;
+
 /** By market, its latest finished year with volumes, or else the running year. */
 async function reportedYears(db, workspaceId, running) {
   const stated = await db
@@ -53,6 +55,7 @@ const newSheet = (year, isInterim) => ({
   grams: new Map(),
   gramsByLevel: new Map(),
   omitted: [],
+  omittedCount: 0,
   // A SKU need not sell in every month, but a month that no SKU has is most likely missing.
   get partial() {
     return this.isInterim || (this.months.size > 0 && this.months.size < 12);
@@ -61,8 +64,8 @@ const newSheet = (year, isInterim) => ({
 
 /**
  * Adds up packaging weight by market. `add(skus)` takes stored SKUs, a page at a time, and fills
- * `byMarket` with `{ year, partial, grams, gramsByLevel, omitted }`, where `grams` is a Map by
- * material category. It gives the page's workings by market: `{ market, year, sku, units, part? }`.
+ * `byMarket` with `{ year, partial, grams, gramsByLevel, omitted, omittedCount }`, where `grams` is
+ * a Map by material category. It gives the page's workings by market: `{ market, year, sku, units, part? }`.
  */
 export async function openSheets(db, workspace) {
   const running = Number(workspace.assessedOn.slice(0, 4));
@@ -76,7 +79,11 @@ export async function openSheets(db, workspace) {
 
   function addSku(sku, volumes, partsIn, lines) {
     const named = { skuId: sku.archivedAt ? null : sku.id, code: sku.code };
-    const omit = (market, lacks) => sheetFor(market).omitted.push({ ...named, lacks });
+    function omit(market, lacks) {
+      const sheet = sheetFor(market);
+      sheet.omittedCount += 1;
+      if (sheet.omitted.length < OMISSIONS_LISTED) sheet.omitted.push({ ...named, lacks });
+    }
     for (const { market, year, units, interim, periods } of volumes) {
       const sheet = sheetFor(market);
       const parts = partsIn(year);

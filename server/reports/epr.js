@@ -4,7 +4,6 @@ import { guardFormula } from '../platform/tables/formula-guard.js';
 import { translator, wordingIn } from '../platform/i18n.js';
 import { csvFor } from './csv.js';
 
-const OMISSIONS_LISTED = 100;
 const COLUMNS = [
   ...['market', 'year', 'material_category', 'material', 'weight_kg'],
   ...['period', 'company', 'generated_on'],
@@ -30,7 +29,7 @@ function csvOf({ market, year, partial, rows, omittedCount }, { workspace, langu
 
 function eprReport(market, sheet, setting) {
   const t = translator(setting.language);
-  const { year, partial, omitted } = sheet;
+  const { year, partial, omitted, omittedCount } = sheet;
   const weights = [...sheet.grams]
     .sort(([a], [b]) => (a ?? Infinity) - (b ?? Infinity))
     .map(([number, grams]) => [String(number ?? 'unclassified'), Math.round(grams)]);
@@ -60,10 +59,8 @@ function eprReport(market, sheet, setting) {
       weightKg: Math.round(sheet.gramsByLevel.get(level)) / 1000,
     })),
     totalKg: unknown ? null : weights.reduce((sum, [, grams]) => sum + grams, 0) / 1000,
-    omittedCount: omitted.length,
-    omitted: omitted
-      .slice(0, OMISSIONS_LISTED)
-      .map(({ lacks, ...sku }) => ({ ...sku, note: t(`reports:omitted.${lacks}`) })),
+    omittedCount,
+    omitted: omitted.map(({ lacks, ...sku }) => ({ ...sku, note: t(`reports:omitted.${lacks}`) })),
   };
   return { ...report, content: csvOf(report, setting) };
 }

@@ -1,12 +1,11 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import substanceRule from '@packaging-tracker/rules/next-step/rules/missing-substance-declaration';
 import { requireWorkspace } from '../core/workspaces.js';
 import { levelHistory } from '../core/level-history.js';
 import { groupedPlanPage, nextStep } from '../next-step/plan.js';
 import { inSnapshot } from '../platform/db/helpers.js';
-import { isCountedIn } from '../core/findings/counted-in.js';
-import { presentSku, skuPages } from '../core/skus/queries.js';
+import { skuPages } from '../core/skus/queries.js';
 import { openSheets } from './epr-sheets.js';
+import { createSkuList } from './sku-list.js';
 
 const PAGE_SIZE = 50;
 const STEPS_LISTED = 25;
@@ -16,22 +15,20 @@ export const loadReportData = (context, caller, workings) =>
   inSnapshot(context.db, async (db) => {
     const workspace = await requireWorkspace(db, caller.workspace.id);
     const sheets = await openSheets(db, workspace);
-    const skus = [];
+    const skus = createSkuList(workspace.assessedOn);
+    const reader = { ...caller, workspace };
     for await (const page of skuPages(db, workspace.id, PAGE_SIZE)) {
       await workings.add(await sheets.add(page));
-      for (const row of page.filter(({ archivedAt }) => !archivedAt)) {
-        const lacksDeclaration = isCountedIn(row, substanceRule.id);
-        skus.push({ ...presentSku(row, workspace.assessedOn), lacksDeclaration });
-      }
+      await workings.addSkus(skus.add(page));
       await letOthersRun();
     }
     return {
       workspace,
-      skus,
+      skus: skus.finish(),
       sheets: sheets.byMarket,
       history: await levelHistory(db, workspace),
-      card: await nextStep({ ...context, db }, caller),
-      plan: await groupedPlanPage({ ...context, db }, caller, { limit: STEPS_LISTED }),
+      card: await nextStep({ ...context, db }, reader),
+      plan: await groupedPlanPage({ ...context, db }, reader, { limit: STEPS_LISTED }),
       generatedAt: context.clock.instant(),
     };
   });

@@ -1,3 +1,4 @@
+import { requireWorkspace } from '../core/workspaces.js';
 import { insertAll } from '../platform/db/helpers.js';
 import { baselineReport } from './baseline.js';
 import { eprReports } from './epr.js';
@@ -8,9 +9,9 @@ const KEPT_MS = 24 * 3_600_000;
 // The position of a file that belongs to a report. It has a row so that it is kept and served.
 const UNLISTED = -1;
 
-/** Every change, and every new day, raises the revision and so calls for a new edition. */
-export const editionOf = ({ workspace, language }) =>
-  `${workspace.syncEpoch}-${workspace.revision}-${language}`;
+/** Every change but a photo, and every new day, calls for a new edition. */
+const editionOf = ({ workspace, language }) =>
+  `${workspace.syncEpoch}-${workspace.recordRevision}-${language}`;
 
 const reportsOf = (db, { workspace }) =>
   db.selectFrom('reports').select('detail').where('workspaceId', '=', workspace.id);
@@ -36,26 +37,37 @@ async function makeEdition(context, caller, workings) {
       report.workings = await stored(report.workings, await workings.read(report.market));
       addRow(`${id}-workings`, UNLISTED, report.workings);
     }
+    if (report.skuList) {
+      report.skuList = await stored(report.skuList, workings.readSkus());
+      addRow(`${id}-skus`, UNLISTED, report.skuList);
+    }
     addRow(id, position, await stored(report, content));
   }
   await insertAll(context.db, 'reports', rows, (query) =>
     query.onConflict((conflict) => conflict.doNothing()),
   );
-  return edition;
+  return workspace;
 }
 
-/** The reports for the workspace as it stands, made first if need be. */
+/** The edition for the caller's workspace and language, or null if it has not been made. */
+export async function storedReports(db, caller) {
+  const rows = await reportsOf(db, caller)
+    .where('edition', '=', editionOf(caller))
+    .where('position', '<>', UNLISTED)
+    .orderBy('position')
+    .execute();
+  return rows.length > 0 ? rows.map(({ detail }) => JSON.parse(detail)) : null;
+}
+
+/** The reports for the workspace as it stands now, made first if need be. */
 export async function currentReports(context, caller) {
-  const stored = (edition) =>
-    reportsOf(context.db, caller)
-      .where('edition', '=', edition)
-      .where('position', '<>', UNLISTED)
-      .orderBy('position')
-      .execute();
+  const { db } = context;
+  const storedFor = (workspace) => storedReports(db, { ...caller, workspace });
   const make = (workings) => makeEdition(context, caller, workings);
-  let rows = await stored(editionOf(caller));
-  if (rows.length === 0) rows = await stored(await withWorkings(caller.language, make));
-  return rows.map(({ detail }) => JSON.parse(detail));
+  return (
+    (await storedFor(await requireWorkspace(db, caller.workspace.id))) ??
+    storedFor(await withWorkings(caller.language, make))
+  );
 }
 
 /** A replaced edition stays a while, since someone may be about to download what it listed. */

@@ -11,6 +11,8 @@ import {
   text,
 } from '../platform/schemas.js';
 
+const file = object({ fileKey: text, fileName: text, mime: text, bytes: integer });
+
 export const reportSchema = object({
   id: text,
   workspaceId: text,
@@ -27,9 +29,10 @@ export const reportSchema = object({
   rows: arrayOf(object({ category: text, material: text, weightKg: number })),
   levels: arrayOf(object({ level: oneOf(PACKAGING_LEVELS), weightKg: number })),
   workings: {
-    ...object({ fileKey: text, fileName: text, mime: text, bytes: integer }),
+    ...file,
     description: 'A CSV with a row for each SKU and component, which add up to the totals',
   },
+  skuList: { ...file, description: 'A CSV of every SKU, when the baseline cannot list them all' },
   totalKg: nullable(number),
   omittedCount: { ...integer, description: 'SKUs that lack a volume or a weight' },
   omitted: arrayOf(object({ skuId: nullable(text), code: text, note: text })),

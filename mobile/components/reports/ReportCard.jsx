@@ -43,6 +43,10 @@ const ReportCard = ({ report }) => {
       <Row wrap>
         {action('open', 'eye-outline', open)}
         {action('share', 'share-variant', () => shareReport(report))}
+        {report.skuList &&
+          action('skuList', 'table-large', () =>
+            shareReport(report, { fileOf: (current) => current.skuList ?? current }),
+          )}
       </Row>
     </Card>
   );

@@ -4,8 +4,17 @@ import { api } from './client';
 const LOOK_UP_MS = 5000;
 
 export const documents = {
-  skuDetails: async (ids, { history, ...options } = {}) =>
-    (await api.post('/skus/details', { ids, history }, options)).items,
+  /** SKUs with very many components come in several pages. */
+  async skuDetails(ids, { history, ...options } = {}) {
+    const skus = [];
+    let cursor;
+    do {
+      const page = await api.post('/skus/details', { ids, history, cursor }, options);
+      skus.push(...page.items);
+      cursor = page.nextCursor;
+    } while (cursor);
+    return skus;
+  },
   offlineSize: (skuIds) => api.post('/offline-size', { skuIds }),
   history: (skuId, cursor) => api.get(`/skus/${skuId}/history`, { params: { cursor } }),
   async lookUp(reading) {

@@ -1,7 +1,10 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { matchKey } from '@packaging-tracker/rules/codes';
-import { inSnapshot } from '../../platform/db/helpers.js';
+import { MAX_DETAIL_COMPONENTS } from '@packaging-tracker/rules/documents/limits';
+import { inSnapshot, selectAll } from '../../platform/db/helpers.js';
 import { InputError } from '../../platform/errors.js';
 import { translator } from '../../platform/i18n.js';
+import { decodeCursor, pageOf } from '../../platform/paging.js';
 import { upToDate } from '../change.js';
 import { presentDocuments } from '../evidence/present.js';
 import { weightInForce } from '../parts/weights.js';
@@ -37,14 +40,48 @@ export const skuDetail = (context, id, caller) =>
     return (await detailSkus({ ...context, db }, [row], caller))[0];
   });
 
+/** How many of these SKUs are loaded at once: at least the first. */
+async function countThatFit(db, rows) {
+  const counts = await selectAll(
+    rows.map(({ id }) => id),
+    (ids) =>
+      db
+        .selectFrom('components')
+        .select(['skuId', db.fn.countAll().as('count')])
+        .where('skuId', 'in', ids)
+        .groupBy('skuId'),
+  );
+  const sizes = new Map(counts.map(({ skuId, count }) => [skuId, count]));
+  let room = MAX_DETAIL_COMPONENTS;
+  return rows.filter(({ id }, index) => (room -= sizes.get(id) ?? 0) >= 0 || index === 0).length;
+}
+
 /**
  * Many SKUs in full, as they all stood at one moment, by code. Ids that are not the workspace's
  * are left out.
  */
 export const skuDetails = (context, ids, caller) =>
-  inSnapshot(context.db, async (db) =>
-    detailSkus({ ...context, db }, await liveSkusAmong(db, caller.workspace.id, ids), caller),
-  );
+  inSnapshot(context.db, async (db) => {
+    const rest = await liveSkusAmong(db, caller.workspace.id, ids);
+    const skus = [];
+    while (rest.length > 0) {
+      const rows = rest.splice(0, await countThatFit(db, rest));
+      skus.push(...(await detailSkus({ ...context, db }, rows, caller)));
+      await letOthersRun();
+    }
+    return skus;
+  });
+
+/** One page of the same. */
+export const skuDetailsPage = (context, { ids, cursor }, caller) =>
+  inSnapshot(context.db, async (db) => {
+    const [after = ''] = decodeCursor(cursor, ['string']) ?? [];
+    const all = await liveSkusAmong(db, caller.workspace.id, ids);
+    const rest = all.filter(({ codeKey }) => codeKey > after);
+    const length = await countThatFit(db, rest);
+    const { items, nextCursor } = pageOf(rest, length, ({ codeKey }) => [codeKey]);
+    return { items: await detailSkus({ ...context, db }, items, caller), nextCursor };
+  });
 
 /** Every version of the documents of the SKU with this code, archived or not. */
 export async function listDocuments(context, workspaceId, code) {
