@@ -56,11 +56,22 @@ async function requirePack(db, workspaceId, id) {
   return { ...present(row), files };
 }
 
+/** An untitled document went by its kind's name in the pack's language, which may not be the reader's. */
+function sentDocument(file, { language }, { t }) {
+  const { title, ...detail } = JSON.parse(file.detail);
+  const kindName = `documents:kinds.${detail.kind}`;
+  return {
+    ...detail,
+    ...file,
+    title: title === translator(language)(kindName) ? t(kindName) : title,
+  };
+}
+
 /** A pack with each SKU's `documents` as they were sent, and its `changes` since. */
 export async function showPack(context, id, caller) {
   const { files, ...pack } = await requirePack(context.db, caller.workspace.id, id);
   const sent = groupBy(
-    files.map((file) => ({ ...JSON.parse(file.detail), ...file })),
+    files.filter((file) => file.documentId).map((file) => sentDocument(file, pack, caller)),
     (file) => file.skuId,
   );
   const ids = pack.skus.map((sku) => sku.id);

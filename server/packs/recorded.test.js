@@ -45,7 +45,7 @@ describeOnBoth('the record of packs', (engine) => {
 
   test('a pack comes back byte for byte, and says what has changed since', async () => {
     const { admin, skus, documentOf, withdraw } = await company(DOCUMENTS);
-    const sent = await admin.get(packPath(skus, ['doc']));
+    const sent = await admin.get(`${packPath(skus, ['doc'])}&language=fr`);
     assert.doesNotMatch([...(await unzip(sent.body)).keys()].join(), /Dossier/);
 
     await withdraw(await documentOf('B', 'doc'));
@@ -66,6 +66,7 @@ describeOnBoth('the record of packs', (engine) => {
     assert.equal((await admin.all('/packs')).length, 1);
 
     const [a, b] = (await admin.get(`/packs/${pack.id}`)).body.skus;
+    assert.equal(a.documents[0].title, 'Declaration of Conformity');
     assert.equal(a.documents[0].sha256, sha256Of(await pdfSaying('doc')));
     assert.deepEqual(
       a.changes.map(({ change, newVersion }) => [change, newVersion]),
