@@ -1,9 +1,7 @@
 // Uses Node's own modules only: this runs before anything is installed.
 import { spawnSync } from 'node:child_process';
-import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { hasLockedPackages, hasWorkingDriver } from './installed.js';
 
 export const root = fileURLToPath(new URL('..', import.meta.url));
 
@@ -15,17 +13,9 @@ export const node = (args, options) =>
 export const npm = (...args) => node([process.env.npm_execpath, ...args]);
 
 function install() {
-  const stamp = path.join(root, 'node_modules/.installed-for');
-  // The database driver is compiled for one version of Node.
-  const wanted = createHash('sha256')
-    .update(process.versions.modules)
-    .update(readFileSync(path.join(root, 'package-lock.json')))
-    .digest('hex');
-  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return true;
+  if (hasLockedPackages(root) && hasWorkingDriver(root)) return true;
   console.error('Installing dependencies and building the app. This takes a few minutes, once.');
-  if (!npm('ci', '--include=dev', '--foreground-scripts', '--no-audit', '--no-fund')) return false;
-  writeFileSync(stamp, wanted);
-  return true;
+  return npm('ci', '--include=dev', '--foreground-scripts', '--no-audit', '--no-fund');
 }
 
 /** Installs and builds whatever is missing or out of date. */

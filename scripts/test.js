@@ -33,7 +33,7 @@ function nodeTests(folders, concurrency) {
 const cores = availableParallelism();
 const STAGES = {
   lint: () => npm('run', 'lint'),
-  server: () => nodeTests(['rules', 'server'], cores),
+  server: () => nodeTests(['rules', 'scripts', 'server'], cores),
   app: () => npm('test', '--workspace', 'mobile'),
   // A browser and its server keep two cores busy.
   browser: () => nodeTests(['e2e'], Math.ceil(cores / 2)),
