@@ -48,6 +48,14 @@ function phraseFirst(entries, phrase) {
   return first.concat(rest);
 }
 
+const codeSets = new WeakMap();
+
+/** Whether any of the entries has this folded code. It spares most keystrokes two passes. */
+function hasCode(entries, code) {
+  if (!codeSets.has(entries)) codeSets.set(entries, new Set(entries.map((entry) => entry.code)));
+  return codeSets.get(entries).has(code);
+}
+
 const skuOf = (entry) => entry.sku;
 
 /** Those of the matches so far that also hold `word`. `direct` ones have it in their code or name. */
@@ -90,7 +98,7 @@ export function search(entries, text) {
   const phrase = words.join(' ');
   const { direct, indirect } = matchesOf(entries, words);
   const ranked = phraseFirst(direct, phrase).concat(indirect);
-  const exact = ranked.findIndex((entry) => entry.code === phrase);
+  const exact = hasCode(entries, phrase) && ranked.findIndex((entry) => entry.code === phrase);
   if (exact > 0) ranked.unshift(...ranked.splice(exact, 1));
   return ranked.map(skuOf);
 }
@@ -116,6 +124,8 @@ function searchListed(entries, text) {
   const gtins = new Map(
     items.filter((item) => /^\d{8,}$/.test(item)).map((item) => [item.padStart(14, '0'), item]),
   );
+  if (gtins.size === 0 && ![...codes.keys()].some((code) => hasCode(entries, code))) return null;
+
   const matched = new Set();
   const skus = [];
   const isListed = ({ sku, code }) =>
