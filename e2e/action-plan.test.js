@@ -51,13 +51,20 @@ describeInBrowser('the plan’s work', ({ server, open }) => {
     await see(page, 'Waiting: 4');
   });
 
-  it('shows the plan by its work, and opens an item to its steps', async () => {
+  it('shows the plan by its work, opens an item to its steps, and asks a supplier from it', async () => {
     const page = await open(await company(), { path: 'action-plan' });
     await see(page, 'Renew one Declaration of Conformity for 3 SKUs');
     await screenshots(page, 'plan-grouped');
     await button(page, 'See the 3 steps').click();
     await see(page, 'Renew the Declaration of Conformity for JAM-2');
     await screenshots(page, 'plan-item');
+
+    await button(page, 'Back').click();
+    await button(page, 'Ask for everything').first().click();
+    await button(dialog(page), 'Send request').click();
+    await page.waitForURL(/requests\/./);
+    await button(page, 'Back').click();
+    await see(page, '4 parts are waiting for an answer.');
   });
 
   it('keeps Home calm, with a result beyond a limit before all else', async () => {

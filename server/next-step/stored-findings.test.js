@@ -9,6 +9,7 @@ import {
   groupedPlan,
 } from '@packaging-tracker/rules';
 import fc from 'fast-check';
+import { mergeSuppliers } from '../core/merge-suppliers.js';
 import { setArchived } from '../core/skus/archive.js';
 import { websiteLink } from '../core/website-link.js';
 import { wordingIn } from '../platform/i18n.js';
@@ -21,6 +22,7 @@ import {
   skuRecords,
   skusInFull,
 } from '../testing/random-company.js';
+import { cap, newSupplier, skuWith } from '../testing/requests.js';
 import { useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
 
@@ -120,6 +122,21 @@ describeOnBoth('stored findings', (engine) => {
       [['A', 'expired']],
     );
     assert.equal((await user.get(`/skus/${items[0].id}/history`)).body.items[0].kind, 'doc_lapsed');
+  });
+
+  it('follow a supplier into the one that it is merged with', async () => {
+    const [kept, merged] = ['Zeta', 'Alpha'].map((name) => newSupplier({ name }));
+    const user = await server.workspace([
+      skuWith('A', [cap(kept), cap(merged, { name: 'Lid', partCode: null })]),
+      skuWith('B', [cap(merged), cap(merged, { name: 'Seal', partCode: 'S-1' })]),
+    ]);
+    const [, { components }] = await assertSameAsFresh(server, user);
+    const { id: componentId, supplierId } = components[0];
+    await user.post('/supplier-requests', { componentId, supplierId });
+    await mergeSuppliers(server.context, user.workspaceId, { from: 'Alpha', into: 'Zeta' });
+    await assertSameAsFresh(server, user);
+    const [{ supplier, skuCount }] = await user.all('/action-plan?grouped=true');
+    assert.deepEqual([supplier.name, skuCount], ['Zeta', 2]);
   });
 
   it('are rebuilt when the version of the rules changes', async () => {
