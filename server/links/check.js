@@ -3,9 +3,9 @@ import { matchKey } from '@packaging-tracker/rules/codes';
 import { DOCUMENT_KINDS } from '@packaging-tracker/rules/documents/kinds';
 import { LINK_LIMITS } from '@packaging-tracker/rules/documents/links';
 import { LANGUAGES } from '@packaging-tracker/rules/languages';
-import { string } from 'yup';
 import { emailKey } from '../accounts/users.js';
 import { skusByCode } from '../core/skus/queries.js';
+import { isEmailAddress } from '../platform/email-address.js';
 import { oneLine } from '../mail/letter.js';
 import { Refusal } from '../platform/errors.js';
 
@@ -54,8 +54,7 @@ const CHECKS = {
 
   contactEmail(given) {
     const contactEmail = emailKey(given ?? '') || null;
-    if (!string().nullable().email().max(254).isValidSync(contactEmail))
-      throw refuse('contactEmail', 'bad_email');
+    if (contactEmail && !isEmailAddress(contactEmail)) throw refuse('contactEmail', 'bad_email');
     return { contactEmail };
   },
 
