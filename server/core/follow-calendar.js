@@ -1,5 +1,6 @@
 import { RULES_VERSION } from '@packaging-tracker/rules';
 import { addDays, instantOn } from '@packaging-tracker/rules/calendar';
+import { selectAll } from '../platform/db/helpers.js';
 import { editDocuments, recordInHistory } from './evidence/edit-documents.js';
 import { recordResult } from './evidence/results.js';
 
@@ -28,31 +29,46 @@ async function rebuild(change, findings, day) {
   change.forgetTouched();
 }
 
-/** Writes to history what ended with `lastDay` in one SKU. `seen` keeps a part's evidence to once. */
-function recordLapses(change, sku, lastDay, seen) {
-  const at = instantOn(addDays(lastDay, 1));
+/** Writes to `history` what ended with `lastDay` in one SKU. `seen` keeps a part's evidence to once. */
+function recordLapses(history, sku, lastDay, seen) {
   const isNewlyEnded = ({ id, validUntil, standing }) =>
     validUntil === lastDay && standing === 'expired' && !seen.has(id) && seen.add(id);
   for (const document of sku.documents.filter(({ kind }) => kind !== 'doc').filter(isNewlyEnded))
-    recordInHistory(change, 'evidence_lapsed', document, { at });
+    recordInHistory(history, 'evidence_lapsed', document);
   for (const { name, results } of sku.components)
     for (const result of results.filter(isNewlyEnded))
-      recordResult(change, 'evidence_lapsed', result, name, { at });
+      recordResult(history, 'evidence_lapsed', result, name);
   const docLapsed = sku.stored.docState === 'issued' && sku.docValidUntil === lastDay;
-  if (docLapsed) change.record(sku.id, 'doc_lapsed', { validUntil: lastDay }, at);
+  if (docLapsed) history.record(sku.id, 'doc_lapsed', { validUntil: lastDay });
   return docLapsed || sku.stored.evidenceLastDay === lastDay;
+}
+
+/** A day passes twice if the clock was set back, and its lapses are then in history already. */
+async function recordOnce(change, lapses, at) {
+  const recorded = await selectAll(new Set(lapses.map(({ subject }) => subject)), (subjects) =>
+    change.trx
+      .selectFrom('events')
+      .select(['subject', 'detail'])
+      .where('subject', 'in', subjects)
+      .where('at', '=', at),
+  );
+  const known = new Set(recorded.map(({ subject, detail }) => subject + detail));
+  for (const { subject, kind, detail } of lapses)
+    if (!known.has(subject + JSON.stringify(detail))) change.record(subject, kind, detail, at);
 }
 
 async function passDay(change, findings, day) {
   const lastDay = addDays(day, -1);
-  const [seen, skus] = [new Set(), []];
+  const [seen, skus, lapses] = [new Set(), [], []];
+  const history = { record: (subject, kind, detail) => lapses.push({ subject, kind, detail }) };
   function onAssessed(sku) {
     // Evidence that has been renewed ends with no loss, and is no news.
-    if (recordLapses(change, sku, lastDay, seen) && !sku.archivedAt)
+    if (recordLapses(history, sku, lastDay, seen) && !sku.archivedAt)
       skus.push({ id: sku.id, code: sku.code, name: sku.name });
   }
   const turning = await idsOf(skusOf(change).where('changesOn', '=', day));
   await findings.reassess(turning, day, { onAssessed });
+  await recordOnce(change, lapses, instantOn(day));
   await findings.closeDay(day);
   if (skus.length === 0) return;
   for (const lapsed of change.context.hooks.evidenceLapsed) await lapsed(change, { lastDay, skus });

@@ -20,6 +20,7 @@ const DOC_REMARKS = {
 };
 
 function evidenceName({ result, document }) {
+  if (result?.standing === 'beyond_limit') return `The result beyond a limit for ${result.field}`;
   if (result)
     return `The ${result.requestId ? "supplier's accepted answer on" : 'own result for'} ${result.field}`;
   const kind = document.kind === 'substance' ? 'declaration' : 'document';

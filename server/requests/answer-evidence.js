@@ -1,10 +1,11 @@
 // How an answer enters the record: its values when it arrives, and its files when it is accepted.
 import path from 'node:path';
-import { SUBSTANCE_FIELDS } from '@packaging-tracker/rules/evidence/coverage';
+import { fitsMaterial, SUBSTANCE_FIELDS } from '@packaging-tracker/rules/evidence/coverage';
 import { flagsOfResult } from '@packaging-tracker/rules/evidence/results';
 import { closesGap } from '@packaging-tracker/rules/requests/answer';
 import { fileDocuments } from '../core/evidence/file-documents.js';
 import {
+  instantAfter,
   mayFail,
   newResult,
   recordResult,
@@ -23,16 +24,40 @@ const resultsOf = (change, requests) =>
     requests.map(({ id }) => id),
   );
 
+const componentsOf = (change, requests) =>
+  firstComponents(
+    change.trx,
+    requests.map(({ partKey }) => partKey),
+  );
+
+/** An answer names its part's material as it is on arrival, since that may change before review. */
+export async function withMaterials(change, requests) {
+  const components = await componentsOf(change, requests);
+  return requests.map((request) => {
+    const { material } = coveredPart(components.get(request.partKey));
+    return { ...request, answer: { ...request.answer, material } };
+  });
+}
+
+const answeredPart = ({ partKey, answer }, component) =>
+  fitsMaterial(answer, component) ? coveredPart(component) : { partKey, material: answer.material };
+
 /** A value beyond a limit counts from this moment, and the others once they are accepted. */
 export async function recordArrival(change, requests) {
   const parts = await partsToday(change.trx, requests);
+  const earlier = await resultsBy(
+    change.trx,
+    'partKey',
+    parts.flat().map(({ partKey }) => partKey),
+  );
   const results = requests.flatMap(({ id: requestId, partName, answer }, index) =>
     answer.entries
       .filter(({ status }) => status !== 'not_available')
       .flatMap(({ field, ...value }) =>
         parts[index].map((part) => {
           const given = { field, value, requestId, givenBy: describePerson(answer.respondent) };
-          const result = newResult(change, coveredPart(part), given);
+          const arrivedAt = instantAfter(change, earlier.get(part.partKey));
+          const result = newResult(change, coveredPart(part), { ...given, arrivedAt });
           if (mayFail(result)) recordResult(change, 'result_recorded', result, partName);
           return result;
         }),
@@ -60,7 +85,7 @@ const isSubstanceValue = ({ field, value }) =>
  * Files are filed for the request's part, and for any that has since been split from it. Their title
  * names the fields, so that a later "report.pdf" about something else does not supersede them.
  */
-function filingsOf({ id: requestId, partKey, fields, answer }, results, terms) {
+function filingsOf({ id: requestId, fields, answer }, part, results, terms) {
   const stated = fields.filter((field) => terms.covers?.includes(field));
   const covers = SUBSTANCE_FIELDS.filter(
     (field) => stated.includes(field) || coversOf(results).includes(field),
@@ -69,8 +94,9 @@ function filingsOf({ id: requestId, partKey, fields, answer }, results, terms) {
   const subject = fields.filter((field) => supplied.includes(field) || covers.includes(field));
   const isDeclaration =
     results.some(isSubstanceValue) || covers.some((field) => stated.includes(field));
-  const parts = new Map([[partKey, undefined]]);
-  for (const { partKey: key, material } of results) parts.set(key, [{ partKey: key, material }]);
+  const parts = new Map(
+    [part, ...results].map(({ partKey, material }) => [partKey, [{ partKey, material }]]),
+  );
   return [...parts].flatMap(([key, coveredParts]) =>
     answer.files.map(({ fileKey, fileName, mime, bytes }) => ({
       partKey: key,
@@ -93,7 +119,7 @@ function filingsOf({ id: requestId, partKey, fields, answer }, results, terms) {
 }
 
 /** A field that is answered in words, and that the files cover, has their names as its answer. */
-function resultsFromFiles(change, { id: requestId, answer }, covers, component) {
+function resultsFromFiles(change, { id: requestId, answer }, covers, part) {
   const text = answer.files.map(({ fileName }) => fileName).join(', ');
   const given = {
     requestId,
@@ -102,7 +128,7 @@ function resultsFromFiles(change, { id: requestId, answer }, covers, component) 
   };
   return covers
     .filter((field) => !SUBSTANCE_FIELDS.includes(field))
-    .map((field) => newResult(change, coveredPart(component), { ...given, field }));
+    .map((field) => newResult(change, part, { ...given, field }));
 }
 
 /**
@@ -111,25 +137,21 @@ function resultsFromFiles(change, { id: requestId, answer }, covers, component) 
  */
 export async function recordAcceptance(change, accepted, { by, reason }) {
   const { now } = change;
-  const stored = await resultsOf(
-    change,
-    accepted.map(({ request }) => request),
-  );
-  const components = await firstComponents(
-    change.trx,
-    accepted.filter(({ covers }) => covers.length > 0).map(({ request }) => request.partKey),
-  );
+  const requests = accepted.map(({ request }) => request);
+  const stored = await resultsOf(change, requests);
+  const components = await componentsOf(change, requests);
   const filings = accepted.flatMap(({ request, overridden, validUntil, covers }) => {
     const results = stored.get(request.id) ?? [];
     const added = covers.filter((field) => !results.some((result) => result.field === field));
-    results.push(...resultsFromFiles(change, request, added, components.get(request.partKey)));
+    const part = answeredPart(request, components.get(request.partKey));
+    results.push(...resultsFromFiles(change, request, added, part));
     stored.set(request.id, results);
     for (const result of results) {
       Object.assign(result, { review: 'accepted', acceptedAt: now, acceptedBy: by, validUntil });
       if (overridden.includes(result.field))
         result.resolution = { kind: 'override', reason, by, at: now };
     }
-    return filingsOf(request, results, { by, covers, validUntil });
+    return filingsOf(request, part, results, { by, covers, validUntil });
   });
   const results = [...stored.values()].flat();
   await saveResults(change.trx, results);

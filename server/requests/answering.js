@@ -3,7 +3,7 @@ import { takesAnswer } from '@packaging-tracker/rules/requests/states';
 import { sendSoon } from '../mail/outbox.js';
 import { newId } from '../platform/ids.js';
 import { changePortfolio } from '../core/change.js';
-import { recordArrival } from './answer-evidence.js';
+import { recordArrival, withMaterials } from './answer-evidence.js';
 import { correctionOf, sortAnswers } from './corrections.js';
 import { filesOfLink, markFilesSent } from './evidence-files.js';
 import { withFlags } from './flags.js';
@@ -65,7 +65,8 @@ async function storeAnswer(change, link, whole, sorted) {
   const corrections = sorted.corrected.map(({ request, entries }) =>
     withAnswer(correctionOf(request, answeredAt, detail), { entries, corrects: request.id }),
   );
-  for await (const answered of inTurns([...first, ...corrections])) {
+  for await (const some of inTurns([...first, ...corrections])) {
+    const answered = await withMaterials(change, some);
     await saveRequests(change, link, answered);
     await recordArrival(change, answered);
     recordOnParts(change, link, 'request_answered', answered);

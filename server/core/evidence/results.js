@@ -24,6 +24,14 @@ export async function resultsBy(db, column, values) {
 export const saveResults = (db, results) =>
   upsertAll(db, 'partResults', results.map(writeResult), ['id']);
 
+/** Now, but after all of a part's `earlier` results: their order decides, and a clock can go back. */
+export function instantAfter({ now }, earlier = []) {
+  const times = earlier.map(
+    ({ arrivedAt, standsSince }) => Date.parse(standsSince ?? arrivedAt) + 1,
+  );
+  return new Date(Math.max(Date.parse(now), ...times)).toISOString();
+}
+
 /** A result that arrives now. `part` is `{ partKey, material }`, as a document's covered parts are. */
 export const newResult = (change, part, values) => ({
   id: newId(),

@@ -6,7 +6,7 @@ import { newId } from '../../platform/ids.js';
 import { documentsBy } from '../evidence/documents.js';
 import { editDocuments } from '../evidence/edit-documents.js';
 import { isInSheet } from '../evidence/own-results.js';
-import { resultsBy, saveResults } from '../evidence/results.js';
+import { instantAfter, resultsBy, saveResults } from '../evidence/results.js';
 
 const unchanged = (material) => material;
 
@@ -105,7 +105,8 @@ function failuresAmong(results, today) {
   );
 }
 
-async function mergeResults({ trx, now, today }, { from, to, rename }) {
+async function mergeResults(change, { from, to, rename }) {
+  const { trx, today } = change;
   const [moving, staying] = [await resultsOf(trx, from), await resultsOf(trx, to)];
   if (moving.length === 0) return;
   const arriving = moving.filter((result) => !staying.some(isSameResult(result)));
@@ -114,7 +115,8 @@ async function mergeResults({ trx, now, today }, { from, to, rename }) {
     ...failuresAmong(moving, today).filter((result) => arriving.includes(result)),
     ...(arriving.length > 0 ? failuresAmong(staying, today) : []),
   ];
-  for (const failure of failures) failure.standsSince = now;
+  const mergedAt = instantAfter(change, [...moving, ...staying]);
+  for (const failure of failures) failure.standsSince = mergedAt;
   for (const result of arriving) {
     const isOutvoted =
       isInSheet(result) &&

@@ -3,7 +3,9 @@ import { isInForce } from '@packaging-tracker/rules/evidence/results';
 import { isAnotherPart } from '../parts/place-parts.js';
 import { withStanding } from './standing.js';
 
-/** What counts for each of a SKU's components, by a key that survives a split or merge of parts. */
+const counts = (result) => isInForce(result) || result.standing === 'beyond_limit';
+
+/** What counts for or against each of a SKU's components, by a key that survives a split or merge of parts. */
 function evidenceThatCounts(sku, today) {
   const papers = [
     ...declarationsInForce(sku, today),
@@ -15,7 +17,7 @@ function evidenceThatCounts(sku, today) {
     component,
     evidence: new Map([
       ...component.results
-        .filter(isInForce)
+        .filter(counts)
         .map((result) => [
           JSON.stringify([result.requestId, result.field, result.value]),
           { result },
