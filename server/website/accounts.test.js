@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, it } from 'node:test';
 import { sessionsDb } from '../platform/db/sessions-file.js';
 import { offerSetup } from '../accounts/new-workspace.js';
+import { changePortfolio } from '../core/change.js';
 import { fillerPdf } from '../testing/backoffice.js';
 import { PASSWORD, signedIn } from '../testing/client.js';
 import { startMailServer } from '../testing/mail-server.js';
@@ -182,6 +183,26 @@ describeOnBoth('accounts, with no mail server', (engine) => {
     assert.equal((await change('a wrong guess')).status, 401);
     assert.match((await change(PASSWORD)).text, /Password changed/);
     assert.match((await other.at()).path, /sign-in/);
+  });
+
+  it('sign in, read and sign out while an import holds the workspace', async () => {
+    const admin = await server.workspace();
+    await changePortfolio(server.context, admin.workspaceId, async () => {
+      const site = await onWebsite(server, admin);
+      assert.equal((await site.at('skus')).status, 200);
+      assert.match(
+        (await (await site.open('/manage/account')).submit('/manage/sign-out')).text,
+        /signed out/,
+      );
+    });
+  });
+
+  it("let the operator delete a workspace's only account", async () => {
+    const admin = await server.workspace();
+    const { json } = await server.command(['user', 'delete', admin.email, '--json']);
+    assert.deepEqual(json, { id: admin.user.id });
+    assert.equal((await admin.get('/me')).status, 401);
+    assert.equal((await login(server, admin.email, PASSWORD)).status, 401);
   });
 
   it('share the limit on wrong passwords with the app, and lead nowhere else', async () => {

@@ -62,17 +62,21 @@ describeOnBoth("the website's pages", (engine) => {
     assert.deepEqual([grade, markets, docState], ['B', ['FR', 'DE'], 'expired']);
   });
 
-  it('withdraw a document, which is then no longer served', async () => {
+  it('withdraw a document, which is then no longer served, and erase it from packs', async () => {
     const admin = await server.workspace([skuWith('S1', [])]);
     await addDocuments(server, admin, [{ sku_code: 'S1', kind: 'doc', issued_at: '2027-01-01' }]);
     const site = await onWebsite(server, admin);
-    const [{ fileKey }] = (await skuByCode(admin, 'S1')).documents;
+    const [{ fileKey, skuId }] = (await skuByCode(admin, 'S1')).documents;
+    assert.equal((await admin.get(`/evidence-pack?sku=${skuId}`)).status, 200);
     const { headers } = await site.at('files', fileKey, 'view');
     assert.equal(headers.get('content-type'), 'application/pdf');
     assert.equal(headers.get('x-content-type-options'), 'nosniff');
     assert.match(headers.get('content-security-policy'), /^default-src 'none'/);
     assert.match((await (await skuPage(site, admin)).submit('/withdraw')).text, /Withdrawn/);
     assert.equal((await site.at('files', fileKey)).status, 404);
+    const erased = await (await skuPage(site, admin)).submit('/erase');
+    assert.match(erased.text, /Document erased from packs/);
+    assert.doesNotMatch(erased.text, /Erase from packs/);
   });
 
   it("show an answer beside its limit, and keep the reviewer's name and last day", async () => {

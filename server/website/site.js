@@ -16,7 +16,8 @@ const FORM_BYTES = 2 ** 20;
  *   goes `to` a page that says the sentence named by `done`; with a `subject`, that also enters the
  *   workspace's activity. `show` is a page to send instead, for a secret that is given only once.
  *   If `act` is refused, `page` is shown again with the reason and what was typed. An `act` that
- *   words its own problems gives `{ again }`, the page that shows them.
+ *   words its own problems gives `{ again }`, the page that shows them. A form acts once,
+ *   which takes a write; one that `isRepeatable` without harm is spared that.
  * - `file(path, send, { action })`: `send(visit)` replies itself.
  */
 function area(app, context, prefix, optionsFor) {
@@ -36,13 +37,13 @@ function area(app, context, prefix, optionsFor) {
     return { location: withQuery(to, { done }), show };
   }
 
-  async function takeForm(visit, act, page) {
+  async function takeForm(visit, act, { page, isRepeatable }) {
     const { request, reply } = visit;
     try {
       const work = () => perform(visit, act);
       // Without a session, a form's link or limit already lets it act only once.
-      const hasSession = request.routeOptions.config.access === 'cookie';
-      const { location, show } = await (hasSession ? actOnce(context, request, work) : work());
+      const isGuarded = request.routeOptions.config.access === 'cookie' && !isRepeatable;
+      const { location, show } = await (isGuarded ? actOnce(context, request, work) : work());
       if (!location) reply.code(400);
       return show ? render(visit, show) : reply.redirect(location, 303);
     } catch (error) {
@@ -60,8 +61,8 @@ function area(app, context, prefix, optionsFor) {
         const view = await show(visit);
         return view.to ? visit.reply.redirect(view.to, 303) : render(visit, view);
       }),
-    form: (path, act, { action, page } = {}) =>
-      route('POST', path, action, (visit) => takeForm(visit, act, page), {
+    form: (path, act, { action, ...handling } = {}) =>
+      route('POST', path, action, (visit) => takeForm(visit, act, handling), {
         bodyLimit: FORM_BYTES,
         preHandler: app.csrfProtection,
       }),

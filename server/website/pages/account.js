@@ -5,7 +5,7 @@ import { PASSWORD_LENGTH } from '../../accounts/passwords.js';
 import { listDevices, signOutDevice } from '../../accounts/sessions.js';
 import { authenticate } from '../../accounts/sign-in.js';
 import { rename } from '../../accounts/users.js';
-import { notFound } from '../../platform/errors.js';
+import { Refusal } from '../../platform/errors.js';
 
 export default function declare({ personal }, context) {
   const page = async ({ t, user }) => ({
@@ -15,7 +15,7 @@ export default function declare({ personal }, context) {
     ...PASSWORD_LENGTH,
   });
   const to = ACCOUNT_PAGES.account;
-  const form = (path, act) => personal.form(`/account${path}`, act, { page });
+  const form = (path, act, more) => personal.form(`/account${path}`, act, { page, ...more });
   personal.page('/account', page);
 
   form('/name', async ({ user, form }) => {
@@ -29,10 +29,15 @@ export default function declare({ personal }, context) {
     return { to, done: 'passwordChanged' };
   });
 
-  form('/devices/:id/sign-out', async ({ user, params }) => {
-    if (!(await signOutDevice(context, user.id, params.id))) throw notFound();
-    return { to, done: 'deviceSignedOut' };
-  });
+  form(
+    '/devices/:id/sign-out',
+    async ({ user, params }) => {
+      if (!(await signOutDevice(context, user.id, params.id)))
+        throw new Refusal(409, 'website:errors.moved_on');
+      return { to, done: 'deviceSignedOut' };
+    },
+    { isRepeatable: true },
+  );
 
   form('/delete', async ({ user, form, request }) => {
     await authenticate(context, { email: user.email, password: form.raw('password') }, request.ip);

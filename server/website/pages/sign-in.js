@@ -32,11 +32,15 @@ export default function declare({ open, personal }, context) {
     { page: signInPage },
   );
 
-  personal.form('/sign-out', async ({ user, caller, reply }) => {
-    await signOutDevice(context, user.id, caller.sessionId);
-    reply.clearCookie(SESSION_COOKIE, cookieOptions(context.config));
-    return { to: ACCOUNT_PAGES.signIn, done: 'signedOut' };
-  });
+  personal.form(
+    '/sign-out',
+    async ({ user, caller, reply }) => {
+      await signOutDevice(context, user.id, caller.sessionId);
+      reply.clearCookie(SESSION_COOKIE, cookieOptions(context.config));
+      return { to: ACCOUNT_PAGES.signIn, done: 'signedOut' };
+    },
+    { isRepeatable: true },
+  );
 
   const forgotPage = ({ t }) => ({
     template: 'forgot-password',
