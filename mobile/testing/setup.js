@@ -20,6 +20,9 @@ jest.mock('expo-notifications', () => require('./fakeNotifications'));
 jest.mock('expo-widgets', () => require('./fakeWidgets'));
 jest.mock('@expo/ui/swift-ui', () => ({}));
 jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));
+// On Android the date picker looks for its native modules as soon as it is imported.
+for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker'])
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({}));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),
