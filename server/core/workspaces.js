@@ -1,4 +1,5 @@
 import { complianceBand, complianceLevel, RULES_VERSION } from '@packaging-tracker/rules';
+import { precompiled } from '../platform/db/helpers.js';
 import { InputError } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 
@@ -27,12 +28,12 @@ export const noSuchWorkspace = (id) =>
     `No workspace has the id "${id}". "packaging-tracker workspace list" shows the ids.`,
   );
 
+const workspaceRows = precompiled((db, id) =>
+  db.selectFrom('workspaces').selectAll().where('id', '=', id),
+);
+
 export async function requireWorkspace(db, id) {
-  const workspace = await db
-    .selectFrom('workspaces')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const [workspace] = await workspaceRows(db, id);
   if (!workspace) throw noSuchWorkspace(id);
   return workspace;
 }

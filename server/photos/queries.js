@@ -1,5 +1,6 @@
 import { photoFileName } from '@packaging-tracker/rules/documents/file-names';
 import { findSku } from '../core/skus/queries.js';
+import { selectingAll } from '../platform/db/helpers.js';
 
 const photoRows = (db) =>
   db
@@ -32,15 +33,17 @@ export const wasDeleted = (db, workspaceId, id) =>
     .where('id', '=', id)
     .executeTakeFirst();
 
+const photosOf = selectingAll((db, skuIds) =>
+  photoRows(db)
+    .where('skuId', 'in', skuIds)
+    .orderBy('photos.createdAt', 'desc')
+    .orderBy('photos.id', 'desc'),
+);
+
 export async function photosBySku({ db }, skus) {
   const byId = new Map(skus.map((sku) => [sku.id, sku]));
   const lists = new Map(skus.map(({ id }) => [id, []]));
-  if (lists.size === 0) return lists;
-  const rows = await photoRows(db)
-    .where('skuId', 'in', [...lists.keys()])
-    .orderBy('photos.createdAt', 'desc')
-    .orderBy('photos.id', 'desc')
-    .execute();
+  const rows = await photosOf(db, lists.keys());
   for (const row of rows) lists.get(row.skuId).push(present(row, byId.get(row.skuId)));
   return lists;
 }

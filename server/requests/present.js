@@ -5,8 +5,9 @@ import { may } from '@packaging-tracker/rules/roles';
 import { sql } from 'kysely';
 import { partKeysOwingAmong } from '../core/parts/owing-among.js';
 import { deliveryOf } from '../mail/outbox.js';
-import { groupBy, selectAll } from '../platform/db/helpers.js';
+import { groupBy, selectingAll } from '../platform/db/helpers.js';
 import { notFound } from '../platform/errors.js';
+import { onceEach } from '../platform/once-each.js';
 import { decodeCursor, pageOf } from '../platform/paging.js';
 import { loadFileStandings } from './answer-files.js';
 import { flagsOf } from './flags.js';
@@ -37,24 +38,26 @@ async function presentAnswer(db, request, presentFile) {
   };
 }
 
+const linkRows = selectingAll((db, ids) =>
+  db
+    .selectFrom('answerLinks')
+    .innerJoin('suppliers', 'suppliers.id', 'supplierId')
+    .innerJoin('users', 'users.id', 'authorId')
+    .innerJoin('mails', 'mails.id', 'mailId')
+    .select([
+      'answerLinks.id',
+      'token',
+      'authorId',
+      'answerLinks.contactEmail',
+      'answerLinks.message',
+      'referrals',
+    ])
+    .select(['suppliers.name as supplierName', 'displayName as authorName', 'status', 'error'])
+    .where('answerLinks.id', 'in', ids),
+);
+
 async function loadLinks(db, ids) {
-  const rows = await selectAll(ids, (chunk) =>
-    db
-      .selectFrom('answerLinks')
-      .innerJoin('suppliers', 'suppliers.id', 'supplierId')
-      .innerJoin('users', 'users.id', 'authorId')
-      .innerJoin('mails', 'mails.id', 'mailId')
-      .select([
-        'answerLinks.id',
-        'token',
-        'authorId',
-        'answerLinks.contactEmail',
-        'answerLinks.message',
-        'referrals',
-      ])
-      .select(['suppliers.name as supplierName', 'displayName as authorName', 'status', 'error'])
-      .where('answerLinks.id', 'in', chunk),
-  );
+  const rows = await linkRows(db, ids);
   return new Map(rows.map((row) => [row.id, row]));
 }
 
@@ -157,10 +160,13 @@ export async function listRequests(
   return { ...page, items: await present(context, page.items, caller) };
 }
 
+const requestsWith = onceEach((column) =>
+  selectingAll((db, values) => requestRows(db).where(column, 'in', values)),
+);
+
 /** For each SKU, the requests about its parts and those made from components that it once had. */
 export async function requestsBySku(context, skus, caller) {
-  const where = (column, values) =>
-    selectAll(new Set(values), (chunk) => requestRows(context.db).where(column, 'in', chunk));
+  const where = (column, values) => requestsWith(column)(context.db, new Set(values));
   const rows = [
     ...(await where(
       'partKey',

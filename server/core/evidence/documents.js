@@ -1,4 +1,5 @@
-import { groupBy, selectAll, upsertAll } from '../../platform/db/helpers.js';
+import { groupBy, selectAll, selectingAll, upsertAll } from '../../platform/db/helpers.js';
+import { onceEach } from '../../platform/once-each.js';
 
 const LISTS = ['covers', 'countsFor', 'coveredParts'];
 
@@ -16,11 +17,17 @@ function writeDocument(document) {
 export const saveDocuments = (db, documents) =>
   upsertAll(db, 'documents', documents.map(writeDocument), ['id']);
 
+const withValues = (db, column, values) =>
+  db.selectFrom('documents').selectAll().where(column, 'in', values);
+const allWithValues = onceEach((column) =>
+  selectingAll((db, values) => withValues(db, column, values)),
+);
+
 /** Stored documents by their value in a column, in the order of filing. `refine` narrows the query. */
-export async function documentsBy(db, column, values, refine = (query) => query) {
-  const rows = await selectAll(new Set(values), (some) =>
-    refine(db.selectFrom('documents').selectAll().where(column, 'in', some)),
-  );
+export async function documentsBy(db, column, values, refine) {
+  const rows = refine
+    ? await selectAll(new Set(values), (some) => refine(withValues(db, column, some)))
+    : await allWithValues(column)(db, new Set(values));
   rows.sort((a, b) => (a.id < b.id ? -1 : 1));
   return groupBy(rows.map(readDocument), (row) => row[column]);
 }

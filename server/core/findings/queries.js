@@ -1,5 +1,5 @@
 import { RULES } from '@packaging-tracker/rules/next-step/ruleset';
-import { selectAll } from '../../platform/db/helpers.js';
+import { selectingAll } from '../../platform/db/helpers.js';
 import { skusById } from '../skus/queries.js';
 import { withStanding } from '../skus/standing.js';
 
@@ -7,17 +7,23 @@ import { withStanding } from '../skus/standing.js';
 export const loadSkusToAssess = async (db, skuIds, today) =>
   withStanding(db, [...(await skusById(db, skuIds)).values()], today);
 
+const progressRows = selectingAll((db, keys) =>
+  db
+    .selectFrom('partProgress')
+    .innerJoin('owedParts', 'owedParts.partKey', 'partProgress.partKey')
+    .innerJoin('suppliers', 'id', 'partProgress.supplierId')
+    .select(['owedParts.partKey', 'owedParts.stage', 'unaskedFields', 'requestId', 'dueAt'])
+    .select(['id as supplierId', 'name as supplierName'])
+    .where('partProgress.partKey', 'in', keys),
+);
+
+const partStepRows = selectingAll((db, keys) =>
+  db.selectFrom('partSteps').selectAll().where('subject', 'in', keys),
+);
+
 /** Where the asking about each part stands, by part key. */
 export async function loadPartProgress(db, partKeys) {
-  const rows = await selectAll(partKeys, (keys) =>
-    db
-      .selectFrom('partProgress')
-      .innerJoin('owedParts', 'owedParts.partKey', 'partProgress.partKey')
-      .innerJoin('suppliers', 'id', 'partProgress.supplierId')
-      .select(['owedParts.partKey', 'owedParts.stage', 'unaskedFields', 'requestId', 'dueAt'])
-      .select(['id as supplierId', 'name as supplierName'])
-      .where('partProgress.partKey', 'in', keys),
-  );
+  const rows = await progressRows(db, partKeys);
   return new Map(
     rows.map((row) => [row.partKey, { ...row, unaskedFields: JSON.parse(row.unaskedFields) }]),
   );
@@ -32,9 +38,7 @@ export async function loadProgressIn(db, skus) {
 }
 
 export async function loadPartSteps(db, partKeys) {
-  const rows = await selectAll(partKeys, (keys) =>
-    db.selectFrom('partSteps').selectAll().where('subject', 'in', keys),
-  );
+  const rows = await partStepRows(db, partKeys);
   return new Map(rows.map((row) => [row.subject, row]));
 }
 

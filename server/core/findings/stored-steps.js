@@ -6,6 +6,8 @@ import {
   skuStep,
   stepId,
 } from '@packaging-tracker/rules/next-step/steps';
+import { sql } from 'kysely';
+import { precompiled } from '../../platform/db/helpers.js';
 import {
   findingsIn,
   loadPartProgress,
@@ -30,6 +32,10 @@ const skusHeldBy = (db, partKey) =>
     .where('queue', '=', partKey)
     .orderBy('rank');
 
+const skusNamedBy = precompiled((db, partKey) =>
+  skusHeldBy(db, partKey).limit(sql.lit(SKUS_NAMED)),
+);
+
 /** The SKUs of the step about this part or SKU, after the one with the rank `after`. */
 export function skusOfStep(db, workspaceId, { ruleId, subject, after, limit }) {
   const skus =
@@ -47,7 +53,7 @@ export async function withProgressAndSkus(db, parts) {
   );
   const result = [];
   for (const part of parts) {
-    const skus = await skusHeldBy(db, part.subject).limit(SKUS_NAMED).execute();
+    const skus = await skusNamedBy(db, part.subject);
     result.push({ ...part, skus, progress: progress.get(part.subject) ?? null });
   }
   return result;

@@ -1,6 +1,6 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
 import { docStateOn } from '@packaging-tracker/rules/doc-state';
-import { groupBy, selectAll } from '../../platform/db/helpers.js';
+import { groupBy, selectAll, selectingAll } from '../../platform/db/helpers.js';
 import { notFound } from '../../platform/errors.js';
 import { isCountedIn } from '../findings/counted-in.js';
 
@@ -32,22 +32,26 @@ export const liveSkus = (db, workspaceId) =>
     .where('archivedAt', 'is', null);
 
 export async function requireSku(db, workspaceId, id) {
-  const row = await liveSkus(db, workspaceId).where('id', '=', id).executeTakeFirst();
+  const [row] = await liveSkusAmong(db, workspaceId, [id]);
   if (!row) throw notFound();
   return row;
 }
 
+const componentRows = (db, skuIds) =>
+  db
+    .selectFrom('components')
+    .leftJoin('suppliers', 'suppliers.id', 'supplierId')
+    .selectAll('components')
+    .select('suppliers.name as supplierName')
+    .where('skuId', 'in', skuIds);
+const allComponents = selectingAll(componentRows);
+const componentsInUse = selectingAll((db, ids) =>
+  componentRows(db, ids).where('retiredAt', 'is', null),
+);
+
 /** The components of some SKUs, in order, by SKU id. */
 export async function componentsBySku(db, skuIds, { withRetired = false } = {}) {
-  const rows = await selectAll(skuIds, (ids) =>
-    db
-      .selectFrom('components')
-      .leftJoin('suppliers', 'suppliers.id', 'supplierId')
-      .selectAll('components')
-      .select('suppliers.name as supplierName')
-      .where('skuId', 'in', ids)
-      .$if(!withRetired, (query) => query.where('retiredAt', 'is', null)),
-  );
+  const rows = await (withRetired ? allComponents : componentsInUse)(db, skuIds);
   for (const row of rows) {
     row.listedFields = JSON.parse(row.listedFields);
     row.missingFields = JSON.parse(row.missingFields);
@@ -70,11 +74,11 @@ export async function skusByCode(db, workspaceId, codes) {
   return new Map(rows.map((row) => [row.codeKey, row]));
 }
 
+const skuRows = selectingAll((db, ids) => db.selectFrom('skus').selectAll().where('id', 'in', ids));
+
 /** Stored SKUs of any workspace, archived ones too, by id. */
 export async function skusById(db, ids) {
-  const rows = await selectAll(new Set(ids), (some) =>
-    db.selectFrom('skus').selectAll().where('id', 'in', some),
-  );
+  const rows = await skuRows(db, new Set(ids));
   return new Map(rows.map((row) => [row.id, row]));
 }
 

@@ -5,13 +5,15 @@ import { LRUCache } from 'lru-cache';
 const VALUES_PER_STATEMENT = 16_000;
 // Each statement journals the pages that it touches, so small ones cost more for each row.
 const ROWS_PER_STATEMENT = 500;
+const FEW_VALUES = 64;
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
 /** A text column that sorts by code point in both databases, as JavaScript's `<` does. */
 export const sortedText = (db) => (isPostgres(db) ? sql`text collate "C"` : 'text');
 
-export const isRead = (compiledQuery) => /^select/i.test(compiledQuery.sql);
+export const isRead = ({ query, sql: text }) =>
+  query.kind === 'SelectQueryNode' || /^select/i.test(text);
 
 export const isUniqueViolation = (error) =>
   /^(23505|SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY))$/.test(error.code);
@@ -104,10 +106,24 @@ export async function selectAll(values, queryFor) {
  * and no others. Gives `(db, ...values) => rows`.
  */
 export function precompiled(build) {
-  const compiled = new WeakMap();
+  const compiled = new Map();
   return async (db, ...parameters) => {
-    if (!compiled.has(db)) compiled.set(db, build(db, ...parameters).compile());
-    return (await db.executeQuery({ ...compiled.get(db), parameters })).rows;
+    const key = `${isPostgres(db)} ${parameters.length}`;
+    if (!compiled.has(key)) compiled.set(key, build(db, ...parameters).compile());
+    return (await db.executeQuery({ ...compiled.get(key), parameters })).rows;
+  };
+}
+
+/**
+ * As `selectAll`, for a hot path: `build(db, values)` is compiled once for each short length, and
+ * must use no other value. Gives `(db, values) => rows`.
+ */
+export function selectingAll(build) {
+  const selectFew = precompiled((db, ...values) => build(db, values));
+  return async (db, values) => {
+    const all = [...values];
+    const isFew = all.length > 0 && all.length <= FEW_VALUES;
+    return isFew ? selectFew(db, ...all) : selectAll(all, (chunk) => build(db, chunk));
   };
 }
 

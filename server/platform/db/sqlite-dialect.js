@@ -125,9 +125,16 @@ class Driver {
   }
 }
 
+/** SQLite plans a statement again at every run if its limit is a parameter. */
+class Compiler extends SqliteQueryCompiler {
+  visitLimit(node) {
+    super.visitLimit({ ...node, limit: { ...node.limit, immediate: true } });
+  }
+}
+
 export const sqliteDialect = (file, lockWaitMs) => ({
   createDriver: () => new Driver(file, lockWaitMs),
   createAdapter: () => new SqliteAdapter(),
-  createQueryCompiler: () => new SqliteQueryCompiler(),
+  createQueryCompiler: () => new Compiler(),
   createIntrospector: (db) => new SqliteIntrospector(db),
 });
