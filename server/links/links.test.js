@@ -8,6 +8,7 @@ import { startMailServer } from '../testing/mail-server.js';
 import { unzip } from '../testing/packs.js';
 import { QUIET_DAY, startServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
+import { until } from '../testing/until.js';
 
 const doc = (code, says, issued_at = '2026-01-01') => ({
   sku_code: code,
@@ -63,13 +64,19 @@ describeOnBoth('a customer link', (engine) => {
     assert.equal(headers.get('cache-control'), 'no-store');
     assert.match((await visit('', { 'accept-language': 'de-AT' })).body, /Konformitätserklärung/);
 
+    assert.equal(
+      (await fetch(`${server.url}${pathOf(link.url)}/all.zip`, { method: 'HEAD' })).status,
+      200,
+    );
     assert.equal((await admin.all('/links'))[0].lastDownloadAt, null);
     const [only, ...others] = filesOn(body);
     assert.deepEqual(others, []);
     assert.deepEqual((await server.anyone.get(`/shared/${only}`)).body, await pdfSaying('A one'));
     const zip = await unzip((await visit('/all.zip')).body);
     assert.deepEqual([...zip.keys()], ['A/A_Declaration-of-Conformity_v1.pdf']);
-    assert.match((await admin.all('/links'))[0].lastDownloadAt, /^2027-06-15/);
+    await until(async () =>
+      (await admin.all('/links'))[0].lastDownloadAt?.startsWith('2027-06-15'),
+    );
 
     await server.save(admin.workspaceId, [{ code: 'A', docValidUntil: '2027-08-15' }]);
     assert.match((await visit()).body, /valid until 15 August 2027/);
@@ -117,6 +124,7 @@ describeOnBoth('a customer link', (engine) => {
     assert.equal((await mailsAfter(server.setClock('2027-06-17T10:00:00Z'))).length, 2);
 
     const stop = /\/shared\/stop\/\S+/.exec(second.text)[0];
+    assert.ok(second.headers.get('list').unsubscribe.url.endsWith(stop));
     assert.match((await server.anyone.get(stop)).body, /<form method="post">/);
     assert.equal((await admin.all('/links'))[0].mailStoppedAt, null);
     assert.match((await server.anyone.post(stop, new URLSearchParams())).body, /been stopped/);

@@ -41,7 +41,8 @@ function letterAbout(news, link, { name: company }, config) {
     }),
   );
   if (news.length > LISTED) lines.push(t('more', { number: news.length - LISTED }));
-  return renderLetter({
+  const stopUrl = linkUrl(config, `stop/${link.stopToken}`);
+  const letter = renderLetter({
     language,
     subject: t('subject'),
     blocks: [
@@ -49,9 +50,10 @@ function letterAbout(news, link, { name: company }, config) {
       { url: linkUrl(config, link.token), label: t('open') },
       { list: lines },
       { note: t('why') },
-      { url: linkUrl(config, `stop/${link.stopToken}`), label: t('stop'), quiet: true },
+      { url: stopUrl, label: t('stop'), quiet: true },
     ],
   });
+  return { ...letter, list: { unsubscribe: stopUrl } };
 }
 
 const mailedLinks = (db, today) =>
