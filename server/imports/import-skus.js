@@ -4,6 +4,8 @@ import { changeUnlessDryRun } from '../core/dry-run.js';
 import { saveSkus } from '../core/skus/save.js';
 import { siftRecords } from '../core/skus/sift.js';
 import { skusByCode } from '../core/skus/queries.js';
+import { supplierCodeOf } from '../core/parts/queries.js';
+import { suppliersByName } from '../core/suppliers.js';
 import { checkRows } from './row-checks.js';
 import { SKU_COLUMNS } from './sku-columns.js';
 import { idleColumns, skuRecords } from './sku-records.js';
@@ -34,9 +36,19 @@ async function checkNames(db, workspaceId, records, problems) {
   }
 }
 
+/** Gives what names a row's part, which is the same under each name that its supplier has had. */
+async function partNamer(db, workspaceId) {
+  const suppliers = await suppliersByName(db, workspaceId);
+  return ({ supplier, part_code: partCode }) => {
+    const name = matchKey(supplier ?? '');
+    return supplierCodeOf({ supplierId: suppliers.get(name)?.id ?? `${name}\n`, partCode });
+  };
+}
+
 async function readRecords({ db }, workspaceId, source) {
   const table = await readTable(source, SKU_COLUMNS);
-  checkRows(table);
+  table.partCodeOf = await partNamer(db, workspaceId);
+  await checkRows(db, table);
   const records = skuRecords(table);
   await checkNames(db, workspaceId, records, table.problems);
   table.problems.throwIfAny();

@@ -1,5 +1,4 @@
 // The company's own test results in the SKU file. They are read and checked like a supplier's.
-import { matchKey } from '@packaging-tracker/rules/codes';
 import { fieldDefinition } from '@packaging-tracker/rules/fields';
 import { readFieldAnswer } from '@packaging-tracker/rules/requests/answer';
 import { parseMeasurement, writeMeasurement } from '@packaging-tracker/rules/requests/measurement';
@@ -80,13 +79,13 @@ function finish({ cells, rows, results }, problems) {
  * Gathers each part's results over all its rows. An empty cell defers to a filled one, and filled
  * ones must agree. `of(row)` gives the part's `results`, which `finish()` fills in.
  */
-export function gatherResults({ has, problems }) {
+export function gatherResults({ has, problems, partCodeOf }) {
   const columns = Object.keys(RESULT_COLUMNS).filter(has);
   const parts = new Map();
 
   function partOf(row) {
     const isShared = row.part_code && row.supplier !== null;
-    const key = isShared ? `${matchKey(row.supplier ?? '')}\n${matchKey(row.part_code)}` : row.row;
+    const key = isShared ? partCodeOf(row) : row.row;
     if (!parts.has(key)) parts.set(key, { cells: {}, rows: {}, results: { measures: {} } });
     return parts.get(key);
   }

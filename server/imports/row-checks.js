@@ -1,5 +1,6 @@
 // Rows that each look sound, and together would give a wrong part or a wrong weight.
 import { matchKey } from '@packaging-tracker/rules/codes';
+import { oneUseOfEach, usesOf } from '../core/parts/stored-uses.js';
 import { groupBy } from '../platform/db/helpers.js';
 import { quoted } from '../platform/tables/problems.js';
 import { namesTotals } from '../platform/tables/totals-rows.js';
@@ -23,22 +24,45 @@ function unlinked(uses) {
   return uses.filter((row) => !linked.has(row));
 }
 
+const refuseCode = (problems, row, other, place) =>
+  problems.add(
+    row.row,
+    'part_code',
+    row.part_code,
+    `stands for ${described(row)} here, and for ${described(other)} in ${place}. Give each part its own code, or none.`,
+  );
+
+/** The rows that say what a part with a code is, by `partCodeOf`. */
+const rowsByPart = ({ rows, partCodeOf }) =>
+  groupBy(
+    rows.filter((row) => row.supplier && row.part_code && row.component && row.material),
+    partCodeOf,
+  );
+
 /**
  * No list of placeholders is complete, so a code that two unlike things share is refused. A part
  * may still have several names, and a row for each of its materials.
  */
-function checkPartCodes({ rows, problems }) {
-  const coded = rows.filter(
-    (row) => row.supplier && row.part_code && row.component && row.material,
-  );
-  const partOf = (row) => `${matchKey(row.supplier)}\n${matchKey(row.part_code)}`;
-  for (const uses of groupBy(coded, partOf).values()) {
+function checkPartCodes(parts, problems) {
+  for (const uses of parts.values()) {
     const [first] = uses;
     if (uses.every(({ component }) => component === first.component)) continue;
-    for (const row of unlinked(uses)) {
-      const message = `stands for ${described(row)} here, and for ${described(first)} in row ${first.row}. Give each part its own code, or none.`;
-      problems.add(row.row, 'part_code', row.part_code, message);
-    }
+    for (const row of unlinked(uses)) refuseCode(problems, row, first, `row ${first.row}`);
+  }
+}
+
+/** The same holds against the SKUs on record. A file that lists one of those may reword the part. */
+async function checkStoredCodes(db, parts, { rows, problems }) {
+  const isUnlike = (stored, uses) =>
+    stored.material && !uses.some((row) => unlinked([row, stored]).length === 0);
+  let listed;
+  for (const sample of await oneUseOfEach(db, parts.keys())) {
+    const uses = parts.get(sample.supplierCode);
+    if (!isUnlike(sample, uses)) continue;
+    listed ??= new Set(rows.map(({ sku_code: code }) => matchKey(code ?? '')));
+    const stored = await usesOf(db, sample.partKey);
+    if (stored.every((use) => !listed.has(matchKey(use.skuCode)) && isUnlike(use, uses)))
+      refuseCode(problems, uses[0], stored[0], `SKU ${stored[0].skuCode}`);
   }
 }
 
@@ -66,8 +90,10 @@ function checkTotals({ rows, problems }) {
   }
 }
 
-export function checkRows(table) {
-  checkPartCodes(table);
+export async function checkRows(db, table) {
+  const parts = rowsByPart(table);
+  checkPartCodes(parts, table.problems);
+  await checkStoredCodes(db, parts, table);
   checkMergedWeights(table);
   checkTotals(table);
 }

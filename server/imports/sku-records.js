@@ -70,10 +70,10 @@ export function idleColumns(table) {
 }
 
 /** Folds the rows into one record a SKU, as `saveSkus` takes them. Faults go to `table.problems`. */
-export function skuRecords({ rows, problems, has }) {
+export function skuRecords({ rows, problems, has, partCodeOf }) {
   const records = new Map();
   const supplierIn = gatherSuppliers(problems);
-  const results = gatherResults({ has, problems });
+  const results = gatherResults({ has, problems, partCodeOf });
 
   function recordOf(row, previous) {
     if (row.sku_code != null) {
