@@ -22,10 +22,21 @@ function follows(other, one) {
   return areRivals && other.issuedOn > one.issuedOn;
 }
 
-function versionState(document, rivals) {
+const isAnswersDeclaration = ({ kind, requestId, partKey }) =>
+  kind === 'substance' && Boolean(requestId && partKey);
+
+/** Whether `other` came with a later answer about the same material, whatever its file was named. */
+const renews = (other, one) =>
+  other.requestId !== one.requestId &&
+  other.coveredParts[0].material === one.coveredParts[0].material &&
+  other.issuedOn + other.id > one.issuedOn + one.id;
+
+function versionState(document, rivals, answered) {
   if (document.withdrawn) return { status: 'withdrawn', countsFor: null };
   if (!document.issuedOn) return { status: 'draft', countsFor: null };
   const later = rivals.filter((other) => follows(other, document));
+  if (isAnswersDeclaration(document))
+    later.push(...answered.filter((other) => renews(other, document)));
   const countsFor =
     document.covers?.filter((field) => !later.some(({ covers }) => covers.includes(field))) ?? null;
   const isCurrent = later.length === 0 || countsFor?.length > 0;
@@ -41,5 +52,6 @@ export function versionStates(documents) {
   const papers = new Map(documents.map((document) => [paperOf(document), []]));
   for (const document of documents)
     if (!document.withdrawn && document.issuedOn) papers.get(paperOf(document)).push(document);
-  return documents.map((document) => versionState(document, papers.get(paperOf(document))));
+  const answered = documents.filter((one) => !one.withdrawn && isAnswersDeclaration(one));
+  return documents.map((one) => versionState(one, papers.get(paperOf(one)), answered));
 }

@@ -31,18 +31,30 @@ const passes = (result, mayTouchFood) =>
   closesGap(result.value) &&
   (result.resolution?.kind === 'override' || flagsOfResult(result, mayTouchFood).length === 0);
 
-/** A passing result ends an earlier failure for good: that it lapses later brings none back. */
-function isOvertaken(failure, component, mayTouchFood) {
-  const since = failure.standsSince ?? failure.arrivedAt;
-  return component.results.some(
+/** The results for the same field that arrived after this one, and were accepted as they stand. */
+const laterPasses = (result, component, mayTouchFood, since = result.arrivedAt) =>
+  component.results.filter(
     (other) =>
-      other.field === failure.field &&
+      other.field === result.field &&
       other.arrivedAt > since &&
       isAccepted(other) &&
       passes(other, mayTouchFood) &&
       fitsMaterial(other, component),
   );
-}
+
+/**
+ * A passing result ends an earlier failure for good: that it lapses later brings none back. A waiver
+ * or too high a detection limit ends none, overridden or not, since neither measures anything.
+ */
+const isOvertaken = (failure, component, mayTouchFood) =>
+  laterPasses(failure, component, mayTouchFood, failure.standsSince ?? failure.arrivedAt).some(
+    (other) => flagsOfResult(other, mayTouchFood).every(({ kind }) => kind === 'beyond_limit'),
+  );
+
+/** A supplier's answer counts until their next is accepted. The company's own stay beside both. */
+const isRenewed = (result, component, mayTouchFood) =>
+  Boolean(result.requestId) &&
+  laterPasses(result, component, mayTouchFood).some(({ requestId }) => requestId);
 
 /** What one of a component's `results` is worth today. */
 export function resultStanding(result, component, { mayTouchFood, today }) {
@@ -52,6 +64,7 @@ export function resultStanding(result, component, { mayTouchFood, today }) {
   if (!isAccepted(result)) return 'set_aside';
   if (!passes(result, mayTouchFood)) return 'unproven';
   if (!fitsMaterial(result, component)) return 'unconfirmed';
+  if (isRenewed(result, component, mayTouchFood)) return 'set_aside';
   if (hasEnded(result, today)) return 'expired';
   return result.value.status === 'not_applicable' ? 'waiver' : 'current';
 }

@@ -6,6 +6,7 @@ const CAUSES = {
   material:
     'the material has changed, or the part code was a placeholder. It counts again once a reviewer confirms it, or the old wording returns',
   anotherPart: 'another code or supplier makes it a new part',
+  joined: 'its code joins it to a part whose evidence takes the place of this',
   removed: 'the pack no longer has that part, and one with another code or supplier is a new part',
   added: 'the part came into the pack later, and needs its own evidence',
   emptied: 'its cell is empty',

@@ -4,7 +4,14 @@ import { resultStanding } from '@packaging-tracker/rules/evidence/results';
 import { valueOfMeasures } from '@packaging-tracker/rules/requests/answer';
 import { InputError } from '../../platform/errors.js';
 import { coveredPart } from '../parts/queries.js';
-import { mayFail, newResult, recordResult, resultsBy, saveResults } from './results.js';
+import {
+  instantAfter,
+  mayFail,
+  newResult,
+  recordResult,
+  resultsBy,
+  saveResults,
+} from './results.js';
 
 /** The fields for which a sheet can hold the company's own result. */
 export const OWN_RESULT_FIELDS = ['heavy_metals', 'pfas', 'recycled_content'];
@@ -56,7 +63,8 @@ function applyToPart(change, component, stored, row) {
     const lastDay = validUntil === undefined ? ((result ?? held)?.validUntil ?? null) : validUntil;
     if (held && held === result && (lastDay === held.validUntil || lastDay === shownDay)) continue;
     if (!result) {
-      result = newResult(change, coveredPart(component), { field, value, acceptedAt: change.now });
+      const times = { arrivedAt: instantAfter(change, stored), acceptedAt: change.now };
+      result = newResult(change, coveredPart(component), { field, value, ...times });
       outcome.added.push(result);
     }
     outcome.saved.push(Object.assign(result, { review: 'accepted', validUntil: lastDay }));

@@ -1,6 +1,11 @@
-import { declarationsInForce, speaksFor } from '@packaging-tracker/rules/evidence/coverage';
+import {
+  declarationsInForce,
+  materialKey,
+  speaksFor,
+} from '@packaging-tracker/rules/evidence/coverage';
 import { isInForce } from '@packaging-tracker/rules/evidence/results';
 import { isAnotherPart } from '../parts/place-parts.js';
+import { supplierCodeOf } from '../parts/queries.js';
 import { withStanding } from './standing.js';
 
 const counts = (result) => isInForce(result) || result.standing === 'beyond_limit';
@@ -31,7 +36,9 @@ function evidenceThatCounts(sku, today) {
 
 function causeOf(before, after) {
   if (!after) return 'removed';
-  return isAnotherPart(before, after) ? 'anotherPart' : 'material';
+  if (isAnotherPart(before, after)) return 'anotherPart';
+  const hasJoined = !supplierCodeOf(before) && supplierCodeOf(after);
+  return hasJoined && materialKey(before) === materialKey(after) ? 'joined' : 'material';
 }
 
 function stoppedIn(skuCode, before, after) {
