@@ -11,6 +11,7 @@ import { needsSmallDisk } from '../testing/needs.js';
 import { mountSmallDisk } from '../testing/small-disk.js';
 import { spooled, storageFor } from '../testing/storage.js';
 import { csvFile } from '../testing/table-files.js';
+import { until } from '../testing/until.js';
 
 describe('a full disk', needsSmallDisk(), () => {
   let disk, bystander, server, workspace;
@@ -26,6 +27,14 @@ describe('a full disk', needsSmallDisk(), () => {
     const launcher = ['sh', '-c', 'exec "$@" 2>>"$DATA_DIR/log"', 'sh', process.execPath, MAIN];
     server = await spawnServer({ env: { ...bystander.env, LOG_LEVEL: 'debug' }, launcher });
     await writeAll();
+    // Reading the upload takes room, which would come free later.
+    const reading = bystander.context.db
+      .selectFrom('uploads')
+      .select('id')
+      .where('state', '=', 'reading');
+    await until(
+      async () => !(await reading.executeTakeFirst()) && spooled(bystander.env).length === 0,
+    );
     await sql`pragma wal_checkpoint(truncate)`.execute(bystander.context.db);
     disk.fill();
   });
@@ -38,8 +47,8 @@ describe('a full disk', needsSmallDisk(), () => {
   it('refuses each write and upload with the cause, and still serves what it has', async () => {
     const earlier = await read(`/skus/${workspace.skuId}`);
     const large = await workspace.writes.document(server.url, 5_000_000);
-    for (const { status, body } of [large, ...(await writeAll())]) {
-      assert.equal(status, 503);
+    for (const { status, body, headers } of [large, ...(await writeAll())]) {
+      assert.equal(status, 503, headers.get('location'));
       if (body.code) assert.match(body.message, /disk is full/);
     }
     assert.deepEqual(spooled(bystander.env), []);

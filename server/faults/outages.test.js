@@ -27,6 +27,13 @@ async function assertSurvivesOutage(test, { setting, engine, more, meanwhile }) 
   relay.cut();
   assert.equal((await user.get(download)).status, 503, server.output());
   assert.equal((await writes.document(server.url)).status, 503, server.output());
+  // Each is refused for now, or else kept.
+  await Promise.all(
+    Object.entries(writes).map(async ([kind, write]) => {
+      const { status } = await write(server.url);
+      assert.ok(status < 400 || status === 503, `${kind} gave ${status}`);
+    }),
+  );
   await meanwhile(user);
 
   relay.mend();

@@ -4,7 +4,13 @@ import { holderOf, keyFor } from '../testing/backoffice.js';
 import { createBucket, needsS3 } from '../testing/bucket.js';
 import { call, PASSWORD, signedIn } from '../testing/client.js';
 import { runCommand, spawnServer } from '../testing/command.js';
-import { killUnderLoad, startBystander, workspaceUnderLoad } from '../testing/load.js';
+import {
+  killUnderLoad,
+  patiently,
+  startBystander,
+  workspaceUnderLoad,
+  WRITES_OF_A_KIND,
+} from '../testing/load.js';
 import { startMailServer } from '../testing/mail-server.js';
 import { needsPostgres } from '../testing/needs.js';
 import { workspaceWithCap } from '../testing/requests.js';
@@ -107,13 +113,15 @@ describe(
     });
 
     it('lose nothing when one is killed under load', async () => {
-      const { admin, skuId, writes, assertKept } = await workspaceUnderLoad(bystander);
+      const { admin, skuId, writes, assertKept } = await workspaceUnderLoad(bystander, {
+        rounds: WRITES_OF_A_KIND + 2,
+      });
       const [victim, ...others] = servers;
       const [, ...replies] = await Promise.all([
         killUnderLoad(victim, writes, 'document'),
-        ...others.flatMap(({ url }) => Object.values(writes).map((write) => write(url))),
+        ...others.flatMap(({ url }) => Object.values(writes).map((write) => patiently(write, url))),
       ]);
-      for (const { status } of replies) assert.ok(status < 400);
+      for (const { status, body } of replies) assert.ok(status < 400, body.message ?? body);
       await assertKept(others[0].url);
 
       const get = (path) => call(others[1].url, 'GET', path, { headers: admin.headers() });

@@ -42,7 +42,9 @@ function area(app, context, prefix, optionsFor) {
     try {
       const work = () => perform(visit, act);
       // Without a session, a form's link or limit already lets it act only once.
-      const isGuarded = request.routeOptions.config.access === 'cookie' && !isRepeatable;
+      const hasSession = request.routeOptions.config.access === 'cookie';
+      // Files are still unread, so another one, chosen after Back, would pass for a repeat.
+      const isGuarded = hasSession && !isRepeatable && !request.isMultipart();
       const { location, show } = await (isGuarded ? actOnce(context, request, work) : work());
       if (!location) reply.code(400);
       return show ? render(visit, show) : reply.redirect(location, 303);

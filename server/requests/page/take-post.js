@@ -97,7 +97,8 @@ async function saveOrSend(context, reply, visit, post) {
   }
   if (uploaded.problems.length > 0) {
     const others = sending ? readDraft(draft, visit.sheet).problems : [];
-    return showProblems(context, reply.code(400), typed, [...others, ...uploaded.problems]);
+    const status = uploaded.problems.some(({ error }) => error === 'unavailable') ? 503 : 400;
+    return showProblems(context, reply.code(status), typed, [...others, ...uploaded.problems]);
   }
   if (sending) return send(context, reply, typed, post);
   const place = { save: 'done=saved', language: 'done=translated' }[intent] ?? 'done=listed#part';
