@@ -9,6 +9,7 @@ import { backUp } from '../server/backup/back-up.js';
 import manifest from '../server/manifest.js';
 import { knownMigrations } from '../server/platform/db/migrate.js';
 import { schemaOf } from '../server/platform/db/schema.js';
+import { SESSION_TABLES, sessionsDb } from '../server/platform/db/sessions-file.js';
 import { furnishRelease } from '../server/testing/furnish-release.js';
 import { startServer } from '../server/testing/server.js';
 import { root } from './run.js';
@@ -36,18 +37,20 @@ async function repliesTo(admin) {
   );
 }
 
-async function assertNoTableIsEmpty(db) {
+async function assertNoTableIsEmpty(context) {
+  const empty = [];
   for (const table of (await schemaOf(await knownMigrations())).tables) {
-    const row = await db.selectFrom(table).selectAll().executeTakeFirst();
-    assert.ok(row, `Give "${table}" a row in server/testing/furnish-release.js.`);
+    const db = SESSION_TABLES.includes(table) ? sessionsDb(context) : context.db;
+    if (!(await db.selectFrom(table).selectAll().executeTakeFirst())) empty.push(table);
   }
+  assert.deepEqual(empty, [], 'Give these tables a row in server/testing/furnish-release.js.');
 }
 
 const server = await startServer();
 try {
   const { context, env } = server;
   const { admin, key, page } = await furnishRelease(server);
-  await assertNoTableIsEmpty(context.db);
+  await assertNoTableIsEmpty(context);
   const { email, password, workspaceId, refreshToken } = admin;
   const expected = {
     now: context.clock.instant(),

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { invite } from '../accounts/invitations.js';
 import { importLaw } from '../assistant/law/import-law.js';
+import { mergeSuppliers } from '../core/merge-suppliers.js';
 import { claimDataForServing } from '../sandbox/claim-data.js';
 import { holderOf, keyFor, uploadForm } from './backoffice.js';
 import { addDocuments, pdfSaying, skuByCode } from './documents.js';
@@ -8,6 +11,7 @@ import { madeUpLaw } from './law.js';
 import { answersTo } from './quiz.js';
 import { postAnswer } from './requests.js';
 import { fileWith } from './table-files.js';
+import { fileNamed, onWebsite, settled } from './website.js';
 
 const supplier = { supplier: 'Capsula Srl', supplier_email: 'quality@capsula.example' };
 const part = (component, part_code, missing_fields) => ({
@@ -15,6 +19,7 @@ const part = (component, part_code, missing_fields) => ({
   ...{ material: 'PP', material_category: 12, weight_g: 2.5 },
 });
 const jar = { sku_code: 'JAR', sku_name: 'Crème fraîche', grade: 'A', markets: 'DE, FR' };
+const tub = { sku_code: 'TUB', sku_name: 'Żurek', grade: 'NR', markets: 'PL' };
 const ROWS = [
   {
     ...jar,
@@ -23,7 +28,7 @@ const ROWS = [
     ...part('Cap', 'C-28', 'heavy_metals'),
   },
   { sku_code: 'JAR', ...part('Seal', 'S-1', 'heavy_metals') },
-  { sku_code: 'TUB', sku_name: 'Żurek', grade: 'NR', markets: 'PL', gtin: '2000000000008' },
+  { ...tub, gtin: '2000000000008', ...part('Lid', '', 'heavy_metals'), supplier: 'Capsula' },
 ];
 
 async function done(sending) {
@@ -49,9 +54,51 @@ async function useAcademy({ context }, admin) {
   const attempt = { courseId: 'fundamentals', answers: answersTo('fundamentals', 9) };
   await done(admin.post('/quiz-attempts', attempt));
   const { productId } = (await done(admin.get('/courses'))).items.find(({ owned }) => !owned);
+  await done(admin.get('/certificates', { 'accept-language': 'de' }));
+  await done(admin.put(`/test-store/purchases/${productId}`));
   await done(admin.post('/purchases/verify', { productId, receipt: 'sandbox:kept' }));
   await importLaw(context, fileWith(madeUpLaw()), 'en');
   await done(admin.post('/assistant', { question: 'What is the limit for heavy metals?' }));
+}
+
+/** Two suppliers turn out to be one, then two parts, and a pack gains a part. */
+async function correctRecords(server, admin, website) {
+  await mergeSuppliers(server.context, admin.workspaceId, { from: 'Capsula', into: 'Capsula Srl' });
+  await addDocuments(server, admin, [
+    { supplier: 'Capsula Srl', kind: 'substance', says: 'Range' },
+  ]);
+  const lid = { ...ROWS[2], part_code: 'C-28' };
+  await done(website.put('/skus', { rows: [lid] }));
+  await done(
+    website.put('/skus', {
+      rows: [lid, { sku_code: 'TUB', ...part('Tub', 'T-1', 'heavy_metals') }],
+    }),
+  );
+}
+
+/** One file is imported with columns of its own, and one is left at its preview. */
+async function uploadSheets(server, admin) {
+  const site = await onWebsite(server, admin);
+  const next = async (page, ...form) => settled(server, site, await page.submit(...form));
+  async function preview(row) {
+    const file = fileNamed('sheet.csv', `Kürzel;Wie es heißt\n${row}\n`);
+    const matching = await next(await site.at('import'), '/new/skus', { file });
+    return next(matching, '/match', { sku_code: 'Kürzel', sku_name: 'Wie es heißt' });
+  }
+  await next(await preview('BOX;Karton'), '/confirm');
+  await preview('BAG;Beutel');
+}
+
+async function keepPhotos(admin, sku) {
+  const add = async (caption) =>
+    done(
+      admin.post(
+        `/skus/${sku.id}/photos`,
+        uploadForm({ caption, clientId: randomUUID() }, await smallPhoto()),
+      ),
+    );
+  await done(admin.delete(`/photos/${(await add('Blurred')).id}`));
+  await add('Line 2');
 }
 
 /** Uses every feature once, as a small fictional company would, so that each table has a row. */
@@ -69,8 +116,14 @@ export async function furnishRelease(server) {
   ]);
   const sku = await skuByCode(admin, 'JAR');
   const page = await askSupplier(admin, website, sku);
-  const photo = uploadForm({ caption: 'Line 2' }, await smallPhoto());
-  await done(admin.post(`/skus/${sku.id}/photos`, photo));
+  await correctRecords(server, admin, website);
+  await uploadSheets(server, admin);
+  await keepPhotos(admin, sku);
+  await done(admin.post('/supplier-requests/campaign', {}));
+  await done(admin.get(`/evidence-pack?sku=${sku.id}`));
+  await done(website.post('/links', { name: 'Nordmarkt', skuCodes: ['JAR'] }));
+  const colleague = { workspaceId: admin.workspaceId, email: 'new@larkfield.example' };
+  await invite(server.context, { ...colleague, role: 'viewer' });
   const reminder = { title: 'Renew the DoC', fireAt: '2028-12-01T08:00:00Z', skuId: sku.id };
   await done(admin.post('/reminders', reminder));
   await useAcademy(server, admin);
