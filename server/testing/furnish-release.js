@@ -20,6 +20,7 @@ const part = (component, part_code, missing_fields) => ({
 });
 const jar = { sku_code: 'JAR', sku_name: 'Crème fraîche', grade: 'A', markets: 'DE, FR' };
 const tub = { sku_code: 'TUB', sku_name: 'Żurek', grade: 'NR', markets: 'PL' };
+const lidFrom = (name, code) => ({ ...part('Lid', code, ''), supplier: name, supplier_email: '' });
 const ROWS = [
   {
     ...jar,
@@ -28,7 +29,8 @@ const ROWS = [
     ...part('Cap', 'C-28', 'heavy_metals'),
   },
   { sku_code: 'JAR', ...part('Seal', 'S-1', 'heavy_metals') },
-  { ...tub, gtin: '2000000000008', ...part('Lid', '', 'heavy_metals'), supplier: 'Capsula' },
+  { ...tub, gtin: '2000000000008', ...lidFrom('Lidwerk', '') },
+  { sku_code: 'POT', sku_name: 'Pot', ...lidFrom('Lidwerk AG', 'L-1') },
 ];
 
 async function done(sending) {
@@ -63,17 +65,12 @@ async function useAcademy({ context }, admin) {
 
 /** Two suppliers turn out to be one, then two parts, and a pack gains a part. */
 async function correctRecords(server, admin, website) {
-  await mergeSuppliers(server.context, admin.workspaceId, { from: 'Capsula', into: 'Capsula Srl' });
-  await addDocuments(server, admin, [
-    { supplier: 'Capsula Srl', kind: 'substance', says: 'Range' },
-  ]);
-  const lid = { ...ROWS[2], part_code: 'C-28' };
-  await done(website.put('/skus', { rows: [lid] }));
-  await done(
-    website.put('/skus', {
-      rows: [lid, { sku_code: 'TUB', ...part('Tub', 'T-1', 'heavy_metals') }],
-    }),
-  );
+  await mergeSuppliers(server.context, admin.workspaceId, { from: 'Lidwerk', into: 'Lidwerk AG' });
+  await addDocuments(server, admin, [{ supplier: 'Lidwerk AG', kind: 'substance', says: 'Range' }]);
+  const rows = [{ ...tub, ...lidFrom('Lidwerk AG', 'L-1') }];
+  await done(website.put('/skus', { rows }));
+  rows.push({ sku_code: 'TUB', ...part('Tub', 'T-1', 'heavy_metals') });
+  await done(website.put('/skus', { rows }));
 }
 
 /** One file is imported with columns of its own, and one is left at its preview. */
