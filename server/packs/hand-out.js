@@ -15,7 +15,7 @@ import { recordPack } from './record.js';
 /** The index, the list of what is missing, the manifest and the checksums, as `[path, content]`. */
 async function ownFiles(pack, documents, reader) {
   const described = [
-    [OWN_FILES.index, await renderPdfInWorker(describeIndex(pack, reader))],
+    [OWN_FILES.index, await renderPdfInWorker(await describeIndex(pack, reader))],
     [OWN_FILES.missing, Buffer.from(missingList(pack, reader))],
     [OWN_FILES.manifest, Buffer.from(`${JSON.stringify(manifestOf(pack), null, 2)}\n`)],
   ];

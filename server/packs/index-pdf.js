@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { isSound } from '@packaging-tracker/rules/documents/article5-table';
 import { DOCUMENT_KINDS } from '@packaging-tracker/rules/documents/kinds';
 import { describeFlaw } from '@packaging-tracker/rules/documents/pack';
@@ -98,7 +99,7 @@ function summaryOf(skus, { say, format, flawCells }) {
 }
 
 /** The index, for `renderPdf`. What is missing or not in force comes first. */
-export function describeIndex({ skus, kinds, workspace, createdAt }, reader) {
+export async function describeIndex({ skus, kinds, workspace, createdAt }, reader) {
   const wording = packWording(reader);
   const { say, format, kindName } = wording;
   const { notes, flaws, allClear } = summaryOf(skus, wording);
@@ -112,6 +113,11 @@ export function describeIndex({ skus, kinds, workspace, createdAt }, reader) {
     },
   ];
   const columns = columnsOf({ sku: 20, document: 35, reason: 45 }, say);
+  const sections = [];
+  for (const sku of skus) {
+    sections.push(...skuBlocks(sku, kinds, wording));
+    await letOthersRun();
+  }
   return {
     title: say('title'),
     language: reader.language,
@@ -125,7 +131,7 @@ export function describeIndex({ skus, kinds, workspace, createdAt }, reader) {
       allClear && { type: 'note', text: allClear },
       flaws.length > 0 && { type: 'heading', text: say('missing') },
       flaws.length > 0 && { type: 'table', columns, rows: flaws },
-      ...skus.flatMap((sku) => skuBlocks(sku, kinds, wording)),
+      ...sections,
     ].filter(Boolean),
   };
 }

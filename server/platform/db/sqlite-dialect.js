@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as letOthersRun, setTimeout as sleep } from 'node:timers/promises';
 import { Mutex, withTimeout } from 'async-mutex';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
@@ -7,6 +7,7 @@ import { isRead } from './helpers.js';
 
 const LOCK_POLL_MS = 10;
 const SPARE_READERS = 4;
+const SLICE_MS = 15;
 
 function connect(file) {
   const handle = new Database(file);
@@ -44,6 +45,17 @@ function run(link, { sql, parameters }) {
   const statement = link.prepare(sql);
   if (statement.reader) return { rows: rowsOf(statement, parameters) };
   return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+}
+
+/** No query yields to the event loop, so a long transaction would hold up every other request. */
+async function runInTransaction(connection, query) {
+  if (performance.now() - connection.restedAt > SLICE_MS) {
+    await letOthersRun();
+    connection.restedAt = performance.now();
+  }
+  // One of several queries at once may have failed meanwhile, and so ended the transaction.
+  if (!connection.link?.handle.inTransaction) throw new Error('The transaction has ended.');
+  return run(connection.link, query);
 }
 
 /**
@@ -85,8 +97,9 @@ class Driver {
   async acquireConnection() {
     const connection = {
       link: null,
+      restedAt: performance.now(),
       executeQuery: async (query) =>
-        connection.link ? run(connection.link, query) : this.#runAlone(query),
+        connection.link ? runInTransaction(connection, query) : this.#runAlone(query),
     };
     return connection;
   }
