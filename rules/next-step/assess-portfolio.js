@@ -1,6 +1,6 @@
 import { skuOn } from '../evidence/standing.js';
 import { partFindings, partRank, skuFinding, countersOn } from './assess-sku.js';
-import { countBySupplier, owedParts } from './owed-parts.js';
+import { surveyAsking } from './owed-parts.js';
 import { byRank } from './priority.js';
 import { DEADLINE_RULE, PART_RULE, SKU_RULES } from './ruleset.js';
 import { deadlineStep, partStep, SKUS_NAMED, skuStep } from './steps.js';
@@ -60,17 +60,16 @@ function firstSkuStep(rule, { skus, progressOf, today }) {
 /** What the rules work from. SKUs that were read on an earlier day may have lapsed evidence. */
 export function prepare(asRead) {
   const skus = asRead.skus.map((sku) => skuOn(sku, asRead.today));
-  const owed = owedParts({ ...asRead, skus });
-  return { ...asRead, skus, owed, progressOf: (partKey) => owed.get(partKey)?.progress };
+  const { progress, suppliersToAsk } = surveyAsking(skus, asRead.partProgress);
+  return { ...asRead, skus, suppliersToAsk, progressOf: (partKey) => progress.get(partKey) };
 }
 
 /** An answer that covers several parts counts once, if their progress names its `answerId`. */
-function supplierWork({ owed, partProgress = {} }) {
+function supplierWork({ suppliersToAsk, partProgress = {} }) {
   const inReview = Object.values(partProgress).filter((progress) => progress?.stage === 'review');
-  const suppliers = [...countBySupplier(owed).values()];
   return {
     'answers-to-review': new Set(inReview.map((one) => one.answerId ?? one.requestId)).size,
-    'suppliers-to-ask': suppliers.filter(({ unaskedCount }) => unaskedCount > 0).length,
+    'suppliers-to-ask': suppliersToAsk.size,
   };
 }
 

@@ -29,7 +29,7 @@ export function groupedPlan(asRead) {
     item.skuCount += finding.itemSkus;
     item.newlyCompliant += finding.itemCompliant;
   }
-  for (const [supplierId, counts] of countBySupplier(portfolio.owed)) {
+  for (const [supplierId, counts] of countBySupplier(portfolio)) {
     const item = items.get(partItemId({ supplierId }));
     if (item) item.supplier = counts;
   }
