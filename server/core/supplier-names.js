@@ -7,13 +7,14 @@ const LEGAL_FORMS = new Set(
   sro uab ug vof z zoo zrt and und et y e`.split(/\s+/),
 );
 
-/** A name without its legal form, accents, punctuation and spaces. */
+/** A name without its legal form, accents (also typed as ae, oe and ue), punctuation and spaces. */
 const stemOf = (name) =>
   fold(name)
     .replace(/[./]/g, '')
     .split(/[^\p{L}\p{N}]+/u)
     .filter((word, index) => index === 0 || !LEGAL_FORMS.has(word))
-    .join('');
+    .join('')
+    .replace(/([aou])e/g, '$1');
 
 /** `{ name, like }` for each added supplier whose name is like that of a known or an earlier one. */
 export function lookAlikes(added, known) {
