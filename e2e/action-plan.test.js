@@ -39,7 +39,7 @@ describeInBrowser('the plan’s work', ({ server, open }) => {
       .getByText(/^Renew the Declaration/)
       .waitFor();
 
-    await button(page, '2 suppliers owe data and have not been asked').click();
+    await button(page, '2 suppliers owe data and have no open request').click();
     await button(page, 'Ask for everything').first().click();
     await screenshots(page, 'plan-ask', ['phone']);
     await button(dialog(page), 'Send request').click();

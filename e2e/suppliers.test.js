@@ -38,7 +38,7 @@ describeInBrowser(
       );
       const admin = await server.workspace(oneSkuEach(suppliers));
       const page = await open(await server.member(admin.workspaceId, 'member'));
-      await button(page, '60 suppliers owe data and have not been asked').click();
+      await button(page, '60 suppliers owe data and have no open request').click();
       await button(page, 'Ask everyone').click();
       await button(page, 'Send to 60 suppliers').click();
       await see(page, 'Asked 60 suppliers');

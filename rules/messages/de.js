@@ -104,8 +104,8 @@ export default {
     label_other: '{{count, number}} Lieferantenantworten zu prüfen',
   },
   'suppliers-to-ask': {
-    label_one: '{{count, number}} Lieferant schuldet Daten und wurde nicht angefragt',
-    label_other: '{{count, number}} Lieferanten schulden Daten und wurden nicht angefragt',
+    label_one: '{{count, number}} Lieferant schuldet Daten und hat keine offene Anfrage',
+    label_other: '{{count, number}} Lieferanten schulden Daten und haben keine offene Anfrage',
   },
   work: {
     renewal: {
@@ -137,8 +137,8 @@ export default {
       waiting: {
         title: 'Warten auf {{supplier}}',
       },
-      unaskedCount_one: '{{count, number}} Teil wurde noch nicht angefragt.',
-      unaskedCount_other: '{{count, number}} Teile wurden noch nicht angefragt.',
+      unaskedCount_one: 'Zu {{count, number}} Teil ist keine Anfrage offen.',
+      unaskedCount_other: 'Zu {{count, number}} Teilen ist keine Anfrage offen.',
       partlyAskedCount_one: 'Bei {{count, number}} Teil lässt die offene Anfrage etwas aus.',
       partlyAskedCount_other: 'Bei {{count, number}} Teilen lassen die offenen Anfragen etwas aus.',
       reviewCount_one: 'Zu {{count, number}} Teil ist eine Antwort zu prüfen.',

@@ -102,8 +102,8 @@ export default {
     label_other: '{{count, number}} supplier answers to review',
   },
   'suppliers-to-ask': {
-    label_one: '{{count, number}} supplier owes data and has not been asked',
-    label_other: '{{count, number}} suppliers owe data and have not been asked',
+    label_one: '{{count, number}} supplier owes data and has no open request',
+    label_other: '{{count, number}} suppliers owe data and have no open request',
   },
   work: {
     renewal: {
@@ -135,8 +135,8 @@ export default {
       waiting: {
         title: 'Waiting for {{supplier}}',
       },
-      unaskedCount_one: '{{count, number}} part has not been asked about.',
-      unaskedCount_other: '{{count, number}} parts have not been asked about.',
+      unaskedCount_one: '{{count, number}} part has no open request.',
+      unaskedCount_other: '{{count, number}} parts have no open request.',
       partlyAskedCount_one: 'For {{count, number}} part, the open request leaves something out.',
       partlyAskedCount_other: 'For {{count, number}} parts, the open requests leave something out.',
       reviewCount_one: '{{count, number}} part has an answer to review.',

@@ -105,8 +105,8 @@ export default {
     label_other: '{{count, number}} respuestas de proveedores por revisar',
   },
   'suppliers-to-ask': {
-    label_one: '{{count, number}} proveedor debe datos y no se le han pedido',
-    label_other: '{{count, number}} proveedores deben datos y no se les han pedido',
+    label_one: '{{count, number}} proveedor debe datos y no tiene ninguna solicitud abierta',
+    label_other: '{{count, number}} proveedores deben datos y no tienen ninguna solicitud abierta',
   },
   work: {
     renewal: {
@@ -138,8 +138,8 @@ export default {
       waiting: {
         title: 'A la espera de {{supplier}}',
       },
-      unaskedCount_one: 'Aún no se ha preguntado por {{count, number}} pieza.',
-      unaskedCount_other: 'Aún no se ha preguntado por {{count, number}} piezas.',
+      unaskedCount_one: 'No hay ninguna solicitud abierta para {{count, number}} pieza.',
+      unaskedCount_other: 'No hay ninguna solicitud abierta para {{count, number}} piezas.',
       partlyAskedCount_one: 'Para {{count, number}} pieza, la solicitud abierta omite algo.',
       partlyAskedCount_other:
         'Para {{count, number}} piezas, las solicitudes abiertas omiten algo.',

@@ -105,8 +105,9 @@ export default {
     label_other: '{{count, number}} réponses de fournisseurs à examiner',
   },
   'suppliers-to-ask': {
-    label_one: '{{count, number}} fournisseur doit des données et n’a pas été sollicité',
-    label_other: '{{count, number}} fournisseurs doivent des données et n’ont pas été sollicités',
+    label_one: '{{count, number}} fournisseur doit des données et n’a aucune demande en cours',
+    label_other:
+      '{{count, number}} fournisseurs doivent des données et n’ont aucune demande en cours',
   },
   work: {
     renewal: {
@@ -138,8 +139,8 @@ export default {
       waiting: {
         title: 'En attente de {{supplier}}',
       },
-      unaskedCount_one: '{{count, number}} composant n’a fait l’objet d’aucune demande.',
-      unaskedCount_other: '{{count, number}} composants n’ont fait l’objet d’aucune demande.',
+      unaskedCount_one: '{{count, number}} composant n’a aucune demande en cours.',
+      unaskedCount_other: '{{count, number}} composants n’ont aucune demande en cours.',
       partlyAskedCount_one: 'Pour {{count, number}} composant, la demande en cours est incomplète.',
       partlyAskedCount_other:
         'Pour {{count, number}} composants, les demandes en cours sont incomplètes.',

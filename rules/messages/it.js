@@ -105,8 +105,8 @@ export default {
     label_other: '{{count, number}} risposte dei fornitori da esaminare',
   },
   'suppliers-to-ask': {
-    label_one: '{{count, number}} fornitore deve dei dati e non ha ricevuto richieste',
-    label_other: '{{count, number}} fornitori devono dei dati e non hanno ricevuto richieste',
+    label_one: '{{count, number}} fornitore deve dei dati e non ha richieste aperte',
+    label_other: '{{count, number}} fornitori devono dei dati e non hanno richieste aperte',
   },
   work: {
     renewal: {
@@ -138,8 +138,8 @@ export default {
       waiting: {
         title: 'In attesa di {{supplier}}',
       },
-      unaskedCount_one: 'Per {{count, number}} componente non è stato chiesto nulla.',
-      unaskedCount_other: 'Per {{count, number}} componenti non è stato chiesto nulla.',
+      unaskedCount_one: 'Per {{count, number}} componente non ci sono richieste aperte.',
+      unaskedCount_other: 'Per {{count, number}} componenti non ci sono richieste aperte.',
       partlyAskedCount_one:
         'Per {{count, number}} componente la richiesta aperta tralascia qualcosa.',
       partlyAskedCount_other:

@@ -107,8 +107,9 @@ export default {
     label_other: '{{count, number}} antwoorden van leveranciers te beoordelen',
   },
   'suppliers-to-ask': {
-    label_one: '{{count, number}} leverancier moet gegevens leveren en is nog niet gevraagd',
-    label_other: '{{count, number}} leveranciers moeten gegevens leveren en zijn nog niet gevraagd',
+    label_one: '{{count, number}} leverancier moet gegevens leveren en heeft geen open verzoek',
+    label_other:
+      '{{count, number}} leveranciers moeten gegevens leveren en hebben geen open verzoek',
   },
   work: {
     renewal: {
@@ -140,8 +141,8 @@ export default {
       waiting: {
         title: 'Wachten op {{supplier}}',
       },
-      unaskedCount_one: 'Naar {{count, number}} onderdeel is nog niet gevraagd.',
-      unaskedCount_other: 'Naar {{count, number}} onderdelen is nog niet gevraagd.',
+      unaskedCount_one: 'Voor {{count, number}} onderdeel staat geen verzoek open.',
+      unaskedCount_other: 'Voor {{count, number}} onderdelen staat geen verzoek open.',
       partlyAskedCount_one: 'Voor {{count, number}} onderdeel is het open verzoek onvolledig.',
       partlyAskedCount_other:
         'Voor {{count, number}} onderdelen zijn de open verzoeken onvolledig.',

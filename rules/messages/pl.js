@@ -124,10 +124,10 @@ export default {
     label_other: '{{count, number}} odpowiedzi dostawców do sprawdzenia',
   },
   'suppliers-to-ask': {
-    label_one: '{{count, number}} dostawca zalega z danymi i nie dostał zapytania',
-    label_few: '{{count, number}} dostawców zalega z danymi i nie dostało zapytania',
-    label_many: '{{count, number}} dostawców zalega z danymi i nie dostało zapytania',
-    label_other: '{{count, number}} dostawców zalega z danymi i nie dostało zapytania',
+    label_one: '{{count, number}} dostawca zalega z danymi i nie ma otwartego zapytania',
+    label_few: '{{count, number}} dostawców zalega z danymi i nie ma otwartego zapytania',
+    label_many: '{{count, number}} dostawców zalega z danymi i nie ma otwartego zapytania',
+    label_other: '{{count, number}} dostawców zalega z danymi i nie ma otwartego zapytania',
   },
   work: {
     renewal: {
@@ -159,10 +159,10 @@ export default {
       waiting: {
         title: 'Oczekiwanie na {{supplier}}',
       },
-      unaskedCount_one: 'Nie zapytano jeszcze o {{count, number}} element.',
-      unaskedCount_few: 'Nie zapytano jeszcze o {{count, number}} elementy.',
-      unaskedCount_many: 'Nie zapytano jeszcze o {{count, number}} elementów.',
-      unaskedCount_other: 'Nie zapytano jeszcze o {{count, number}} elementu.',
+      unaskedCount_one: 'Nie ma otwartego zapytania o {{count, number}} element.',
+      unaskedCount_few: 'Nie ma otwartego zapytania o {{count, number}} elementy.',
+      unaskedCount_many: 'Nie ma otwartego zapytania o {{count, number}} elementów.',
+      unaskedCount_other: 'Nie ma otwartego zapytania o {{count, number}} elementu.',
       partlyAskedCount_one: 'Dla {{count, number}} elementu otwarte zapytanie coś pomija.',
       partlyAskedCount_few: 'Dla {{count, number}} elementów otwarte zapytania coś pomijają.',
       partlyAskedCount_many: 'Dla {{count, number}} elementów otwarte zapytania coś pomijają.',

@@ -104,8 +104,8 @@ export default {
     label_other: '{{count, number}} respostas de fornecedores por rever',
   },
   'suppliers-to-ask': {
-    label_one: '{{count, number}} fornecedor deve dados que ainda não foram pedidos',
-    label_other: '{{count, number}} fornecedores devem dados que ainda não foram pedidos',
+    label_one: '{{count, number}} fornecedor deve dados e não tem nenhum pedido em aberto',
+    label_other: '{{count, number}} fornecedores devem dados e não têm nenhum pedido em aberto',
   },
   work: {
     renewal: {
@@ -137,8 +137,8 @@ export default {
       waiting: {
         title: 'À espera de {{supplier}}',
       },
-      unaskedCount_one: 'Ainda nada foi pedido sobre {{count, number}} peça.',
-      unaskedCount_other: 'Ainda nada foi pedido sobre {{count, number}} peças.',
+      unaskedCount_one: 'Não há nenhum pedido em aberto sobre {{count, number}} peça.',
+      unaskedCount_other: 'Não há nenhum pedido em aberto sobre {{count, number}} peças.',
       partlyAskedCount_one: 'Para {{count, number}} peça, o pedido em aberto omite algo.',
       partlyAskedCount_other: 'Para {{count, number}} peças, os pedidos em aberto omitem algo.',
       reviewCount_one: '{{count, number}} peça tem uma resposta por rever.',
