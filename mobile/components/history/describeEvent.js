@@ -1,6 +1,7 @@
 import { fieldNames } from '@packaging-tracker/rules/field-names';
 import { mayTouchFood } from '@packaging-tracker/rules/evidence/coverage';
 import { excessesOf } from '@packaging-tracker/rules/evidence/results';
+import { marketsInShort } from '@packaging-tracker/rules/markets';
 
 import { evidenceWording } from '../evidence/wording';
 
@@ -37,7 +38,7 @@ function changedFields({ changes }, t, format) {
     docValidUntil: (day) => day && format.day(day),
     foodContact: (is) =>
       t(`portfolio:sku.foodContact.${{ true: 'yes', false: 'no' }[is] ?? 'unknown'}`),
-    markets: (codes) => codes.map(format.country).join(', '),
+    markets: (codes) => marketsInShort(codes).map(format.country).join(', '),
     gtins: (gtins) => gtins.join(', '),
   };
   return Object.entries(changes).map(([field, { from, to }]) => {
@@ -67,19 +68,22 @@ const namesFor = (t) => fieldNames((key) => t(`rules:${key}`));
 
 const endedOn = ({ validUntil }, t, format) => t('validUntil', { day: format.day(validUntil) });
 
+const lastDayOf = ({ validUntil }, t, format) =>
+  validUntil && t('evidence:validUntil', { day: format.day(validUntil) });
+
 const aboutRequest = ({ part, supplier, fields }, t, format) => [
   `${part} · ${supplier}`,
   fields.length > 0 && t('asked', { fields: format.list(fields.map(namesFor(t).name)) }),
 ];
 
 function aboutReview(detail, t, format) {
-  const { waivers = [], overridden, reason, validUntil, by } = detail;
+  const { waivers = [], overridden, reason, by } = detail;
   return [
     ...aboutRequest(detail, t, format),
     ...waivers.map((waiver) => t('waived', { ...waiver, field: namesFor(t).title(waiver.field) })),
     overridden && t('evidence:resolutions.override'),
     reason && t('evidence:reason', { reason }),
-    validUntil && t('evidence:validUntil', { day: format.day(validUntil) }),
+    lastDayOf(detail, t, format),
     by && t('evidence:decidedBy', { who: by }),
   ];
 }
@@ -110,7 +114,7 @@ const LINES = {
   sku: (detail, ...wording) => (detail.changes ? changedFields(detail, ...wording) : []),
   components: changedComponents,
   doc: (...about) => [endedOn(...about)],
-  document: aboutDocument,
+  document: (detail, t, format) => [...aboutDocument(detail, t), lastDayOf(detail, t, format)],
   request: aboutRequest,
   answer: aboutReview,
   result: aboutResult,

@@ -47,6 +47,16 @@ it.each([
     { validUntil: '2027-05-31' },
     ['Declaration of Conformity expired', 'It was valid until 31 May 2027.'],
   ],
+  [
+    'document_amended',
+    { kind: 'doc', version: 1, validUntil: '2027-12-31' },
+    [
+      'Document’s details changed',
+      'Declaration of Conformity',
+      'Version 1',
+      'Valid until 31 Dec 2027',
+    ],
+  ],
   ['something_new', {}, ['Another change was recorded']],
 ])('words %s', (kind, detail, expected) => expect(words(kind, detail)).toEqual(expected));
 

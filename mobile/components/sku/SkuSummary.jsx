@@ -1,4 +1,5 @@
 import { docStateOn } from '@packaging-tracker/rules/doc-state';
+import { marketsInShort } from '@packaging-tracker/rules/markets';
 import { useTranslation } from 'react-i18next';
 
 import { openDocument } from '../../hooks/useDocuments';
@@ -43,7 +44,7 @@ const SkuSummary = ({ sku, documents = [] }) => {
       ) : null}
       <DetailRow
         label={t('sku.markets')}
-        value={format.list(sku.markets.map(format.country)) || t('sku.noMarkets')}
+        value={format.list(marketsInShort(sku.markets).map(format.country)) || t('sku.noMarkets')}
       />
       <DetailRow label={t('sku.foodContact.label')} value={t(`sku.foodContact.${foodContact}`)} />
       {sku.gtins.length > 0 && <DetailRow label={t('sku.gtin')} value={sku.gtins.join('\n')} />}
