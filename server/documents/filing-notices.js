@@ -41,7 +41,7 @@ export function filingNotices({ created, updated, unchanged, severalDeclarations
       ({ filedUntil, validUntil }) => filedUntil && filedUntil !== validUntil,
       "Translations that share their original's last day, in place of their own valid_until",
     ),
-    tell(updated, () => true, 'On file already, and given a new valid_until or covers'),
+    tell(updated, () => true, 'On file already, and given a new last day or other substances'),
     tell(unchanged, ({ status }) => status === 'withdrawn', 'Withdrawn earlier, and left so'),
     severalDeclarations.length > 0 &&
       `Another whole-pack declaration stays current beside the new one, since it has another title or covers more. Withdraw it if it no longer holds: ${firstFew(severalDeclarations)}.`,

@@ -133,6 +133,17 @@ describeOnBoth("the website's pages", (engine) => {
     assert.equal((await skuByCode(admin, 'S1')).hasGaps, false);
   });
 
+  it('accept a statement as showing nothing only when the reviewer says so', async () => {
+    const { admin, request, read } = await answered({});
+    const page = await (await onWebsite(server, admin)).at('review', request.id);
+    for (const ticks of [{}, { covers: 'heavy_metals', coversNothing: 'yes' }])
+      assert.match((await page.submit('/accept', ticks)).text, /Tick what the files show/);
+    assert.equal((await read(request)).answer.review.status, 'pending');
+    await page.submit('/accept', { coversNothing: 'yes' });
+    assert.equal((await read(request)).answer.review.status, 'accepted');
+    assert.equal((await skuByCode(admin, 'S1')).hasGaps, true);
+  });
+
   it('resolve a result beyond a limit', async () => {
     const { admin } = await answered({ heavy_metals: '140' });
     const site = await onWebsite(server, admin);
@@ -187,5 +198,14 @@ describeOnBoth("the website's pages", (engine) => {
     assert.equal(skuCount, 2);
     await page.submit('/revoke');
     assert.equal((await openPage(url)).status, 404);
+  });
+
+  it('warn of a link whose SKU is beyond a limit, or has nothing to show', async () => {
+    const { admin } = await answered({ heavy_metals: '140' }, { skus: 2 });
+    await addDocuments(server, admin, [{ sku_code: 'S1', kind: 'doc', issued_at: '2027-01-01' }]);
+    const list = await (await onWebsite(server, admin)).at('links');
+    const { text } = await list.submit('/links', { name: 'Shop', skuCodes: 'S1\nS2' });
+    assert.match(text, /beyond a limit of Article 5 for: S1, S2\./);
+    assert.match(text, /finds no document in force for: S2\./);
   });
 });

@@ -144,7 +144,9 @@ describeOnBoth("the website's uploads", (engine) => {
     assert.match(refused.text, /Nothing was changed.*scan\.pdf.*Row 3/);
     assert.deepEqual((await skuByCode(admin, 'S1')).documents, []);
 
-    await next(await next(refused, '/match', { skip: '2' }), '/confirm');
+    const preview = await next(refused, '/match', { skip: '2' });
+    assert.match(preview.text, /C-28 · heavy metals and PFAS/);
+    await next(preview, '/confirm');
     const { documents, hasGaps } = await skuByCode(admin, 'S1');
     assert.deepEqual(
       documents.map(({ kind, issuedOn, validUntil }) => [kind, issuedOn, validUntil]),

@@ -1,8 +1,9 @@
 import { DOCUMENT_KINDS } from '@packaging-tracker/rules/documents/kinds';
 import { LINK_LIMITS } from '@packaging-tracker/rules/documents/links';
 import { LANGUAGE_NAMES } from '@packaging-tracker/rules/languages';
-import { listLinks, showLink } from '../../links/listing.js';
+import { listLinks, requireLink, showLink } from '../../links/listing.js';
 import { createLink, renewLinkAddress, revokeLink, updateLink } from '../../links/manage.js';
+import { linkedSkus } from '../../links/offered.js';
 
 const action = 'editRecords';
 
@@ -37,9 +38,20 @@ export default function declare({ workspace: site }, context) {
     { action, page: listPage },
   );
 
-  async function page({ params, workspaceId }) {
+  async function page({ params, workspaceId, workspace }) {
     const link = await showLink(context, params.id, { workspaceId });
-    return { template: 'link', title: link.name, link, ...CHOICES };
+    const stored = await requireLink(context.db, params.id, workspaceId);
+    const skus = link.state === 'active' ? await linkedSkus(context, workspace, stored) : [];
+    const codesOf = (isMeant) =>
+      skus
+        .filter(isMeant)
+        .map(({ code }) => code)
+        .join(', ');
+    return {
+      ...{ template: 'link', title: link.name, link, ...CHOICES },
+      beyondLimit: codesOf((sku) => sku.beyondLimit),
+      withoutDocuments: codesOf((sku) => sku.offers.length === 0),
+    };
   }
   site.page('/links/:id', page, { action });
 

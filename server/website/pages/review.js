@@ -17,6 +17,16 @@ function lastDayIn(form) {
   return day || null;
 }
 
+const tickNeeded = () => new Refusal(409, 'website:errors.covers_needed');
+
+/** No tick is no decision: what a statement covers cannot be changed once it is accepted. */
+function coversIn(form) {
+  const covers = form.list('covers');
+  if (!form.has('coversNothing')) return covers.length > 0 ? covers : undefined;
+  if (covers.length > 0) throw tickNeeded();
+  return [];
+}
+
 /** The parts of an answer, gathered by what was said of them: most share one statement. */
 const statementsOf = (visit, parts) =>
   Array.from(
@@ -94,8 +104,10 @@ export default function declare({ workspace: site }, context) {
     const override = form.has('override');
     if (override && !may('override')) throw forbidden();
     if (override && !terms.reason) throw new Refusal(400, 'website:errors.override_reason');
-    const covers = form.has('hasCovers') ? form.list('covers') : undefined;
-    return acceptAnswer(context, id, { ...terms, override, covers, validUntil: lastDayIn(form) });
+    const decision = { ...terms, override, covers: coversIn(form), validUntil: lastDayIn(form) };
+    return acceptAnswer(context, id, decision).catch((error) => {
+      throw error.code === 'covers_needed' ? tickNeeded() : error;
+    });
   });
   verdict('reject', 'rejected', (visit, id, terms) => rejectAnswer(context, id, terms));
 }

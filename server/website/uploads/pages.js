@@ -1,3 +1,4 @@
+import { SUBSTANCE_FIELDS } from '@packaging-tracker/rules/evidence/coverage';
 import { Refusal } from '../../platform/errors.js';
 import { problemOf } from '../failures.js';
 import { discardUpload, moveUpload, requireUpload, RUNNING_STATES } from './rows.js';
@@ -24,6 +25,7 @@ export function declareUploadPages(site, context, { section, kinds, action, matc
     return {
       ...view,
       template: RUNNING_STATES.includes(state) ? 'upload-running' : 'upload-preview',
+      substanceFields: SUBSTANCE_FIELDS,
     };
   }
   site.page(base, page, { action });
