@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { describe, test } from 'node:test';
 import { resolveResult } from '../core/evidence/review-part.js';
 import { acceptAnswer } from '../requests/review.js';
+import { holderOf, keyFor } from '../testing/backoffice.js';
 import { addDocuments, pdfSaying, skuByCode } from '../testing/documents.js';
 import { packPath, unzip } from '../testing/packs.js';
 import { pdfText } from '../testing/pdf-text.js';
@@ -134,5 +135,21 @@ describe("a pack's own files", () => {
     assert.match(index, /OVERRIDE.*Recycled glass.*Pure wood.*WAIVER.*SET ASIDE.*Another sample/);
     assert.match(missing, /beyond a limit for: Failing\./);
     assert.doesNotMatch((await packOf(user, undefined, 'de')).index, /article5\.|packFlaws\./);
+  });
+
+  test('the Article 5 table says when a result proves nothing, or was for another material', async () => {
+    const user = await server.workspace();
+    const office = holderOf(server, await keyFor(server, user));
+    const row = (component, more) => ({ sku_code: 'S1', sku_name: 'Jar', component, ...more });
+    const vague = row('Vague', { material: 'PP', heavy_metals: '<200' });
+    await office.put('/skus', { rows: [vague, row('Reworded', { material: 'PP' })] });
+    const declaration = { kind: 'substance', issued_at: '2026-01-01', component: 'Reworded' };
+    await addDocuments(server, user, [{ sku_code: 'S1', ...declaration }]);
+    await office.put('/skus', { rows: [vague, row('Reworded', { material: 'PVC' })] });
+
+    const { manifest, missing } = await packOf(user);
+    const standings = manifest.article5.map(({ rows }) => rows[0].standing);
+    assert.deepEqual(standings, ['unproven', 'unconfirmed']);
+    assert.doesNotMatch(missing, ALL_CLEAR);
   });
 });
