@@ -12,8 +12,12 @@ export const markedFileName = (fileName, mark) =>
   mark ? fileName.replace(/\.\w+$/, `_${mark}$&`) : fileName;
 
 /** A file travels without the app's warnings, so its name says that it does not hold. */
-export const sharedFileName = (document, sku, today) =>
-  markedFileName(document.fileName, NAME_MARKS[documentStanding(document, sku, today)]);
+export function sharedFileName(document, sku, today) {
+  // A whole-pack declaration still holds for the parts that have not changed.
+  const isForOtherMaterial = document.unconfirmed && document.partKey;
+  const mark = NAME_MARKS[documentStanding(document, sku, today)];
+  return markedFileName(document.fileName, mark ?? (isForOtherMaterial && 'UNCONFIRMED'));
+}
 
 /** What a person should be told before this document leaves the company. */
 export function shareWarnings(document, sku, today) {

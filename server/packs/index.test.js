@@ -147,9 +147,10 @@ describe("a pack's own files", () => {
     await addDocuments(server, user, [{ sku_code: 'S1', ...declaration }]);
     await office.put('/skus', { rows: [vague, row('Reworded', { material: 'PVC' })] });
 
-    const { manifest, missing } = await packOf(user);
+    const { manifest, missing, paths } = await packOf(user);
     const standings = manifest.article5.map(({ rows }) => rows[0].standing);
     assert.deepEqual(standings, ['unproven', 'unconfirmed']);
+    assert.match(paths.join(), /Reworded_v1_UNCONFIRMED\.pdf/);
     assert.doesNotMatch(missing, ALL_CLEAR);
   });
 });
