@@ -112,7 +112,7 @@ function skuBlocks({ skus }, { t, say, grade, docState }) {
   const columns = [
     ['SKU', 14],
     [say('name'), 27],
-    [t('documents:pack.markets'), 16],
+    [t('packs:markets'), 16],
     [say('grade'), 11],
     [say('docColumn'), 13],
     [say('lacks'), 20],

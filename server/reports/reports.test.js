@@ -111,7 +111,7 @@ describeOnBoth('reports', (engine) => {
     const bytesOf = async ({ fileKey }) => (await admin.get(`/files/${fileKey}`)).body;
     assert.match(
       await pdfText(await bytesOf(baseline)),
-      /Compliance level: \d+%.*Action plan.*All SKUs.*Strawberry jam/,
+      /Compliance level: \d+%.*Action plan.*All SKUs.*Name\s+Markets.*Strawberry jam/,
     );
 
     const parts = rowsOf(readFileSync(example('skus')));
