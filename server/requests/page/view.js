@@ -32,10 +32,10 @@ function lastAnswerViews({ wording, lastAnswers, isRenewal, sheet }) {
       title: t('page.lastAnswer.title', { date: day(answeredAt) }),
       lines: shown.flatMap((entry) => statedLines(wording, entry)),
       notes: [
+        isRenewal && entries.length > 0 && t('page.lastAnswer.filledIn'),
         fileNames.length > 0 && t('page.lastAnswer.files', { files: fileNames.join(', ') }),
         alike.length < sheet.waiting.length &&
           t('page.lastAnswer.parts', { parts: parts.join('; ') }),
-        isRenewal && entries.length > 0 && t('page.lastAnswer.filledIn'),
       ].filter(Boolean),
       intent: !isRenewal && `repeat-${part.position}`,
     };
