@@ -51,7 +51,8 @@ describe('a full disk', needsSmallDisk(), () => {
       assert.equal(status, 503, headers.get('location'));
       if (body.code) assert.match(body.message, /disk is full/);
     }
-    assert.deepEqual(spooled(bystander.env), []);
+    // A temporary file may outlast the refusal by a moment.
+    await until(() => spooled(bystander.env).length === 0);
     assert.deepEqual((await read(`/skus/${workspace.skuId}`)).body, earlier.body);
     assert.equal((await read(`/files/${earlier.body.documents[0].fileKey}`)).status, 200);
   });
