@@ -6,6 +6,7 @@ import { crc32, deflateSync } from 'node:zlib';
 import { createKey } from '../backoffice/keys.js';
 import { SKU_COLUMNS } from '../imports/sku-columns.js';
 import { readTable } from '../platform/tables/read-table.js';
+import { sessionsDb } from '../platform/db/sessions-file.js';
 import { hashSecret } from '../platform/ids.js';
 import { fillerPdf, holderOf, keyFor, uploadForm } from '../testing/backoffice.js';
 import { PASSWORD } from '../testing/client.js';
@@ -166,7 +167,7 @@ describe('the limit on', () => {
   });
 
   it('failed sign-ins for one account, and from one address', async () => {
-    const { db } = server.context;
+    const db = sessionsDb(server.context);
     const { email } = await server.workspace();
     const login = (password) =>
       server.anyone.post('/auth/login', { email, password, deviceId: 'phone' });
