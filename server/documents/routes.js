@@ -38,7 +38,7 @@ export default async function routes(app, context) {
 
   const details = {
     summary:
-      'Many SKUs in full, to keep offline, in pages of 2,000 components. Unknown ids are left out. `history` adds its first page',
+      'Many SKUs in full, to keep offline, in pages of 1,500 components. Unknown ids are left out. `history` adds its first page',
     body: object({ ids: ids(MAX_DETAIL_SKUS), history: flag, cursor: textUpTo(2000) }, ['ids']),
     response: {
       200: listOf(object({ ...skuDetailSchema(context).properties, history: historySchema })),

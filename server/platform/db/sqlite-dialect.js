@@ -8,13 +8,15 @@ import { isRead } from './helpers.js';
 const LOCK_POLL_MS = 10;
 const SPARE_READERS = 4;
 const SLICE_MS = 15;
+// A bulk write returns to the same index pages. A long read passes each once, and would only fill memory.
+const CACHE_MB = { writer: 64, reader: 8 };
 
-function connect(file) {
+function connect(file, role) {
   const handle = new Database(file);
   handle.pragma('journal_mode = WAL');
   handle.pragma('synchronous = FULL');
   handle.pragma('foreign_keys = ON');
-  handle.pragma('cache_size = -65536');
+  handle.pragma(`cache_size = -${CACHE_MB[role] * 1024}`);
   // Bulk writes otherwise spill their statement journals into the shared temporary folder.
   handle.pragma('temp_store = MEMORY');
   handle.pragma('journal_size_limit = 67108864');
@@ -73,8 +75,8 @@ class Driver {
   }
 
   async init() {
-    this.writer = await this.#whenUnlocked(() => connect(this.file));
-    this.reader = await this.#whenUnlocked(() => connect(this.file));
+    this.writer = await this.#whenUnlocked(() => connect(this.file, 'writer'));
+    this.reader = await this.#whenUnlocked(() => connect(this.file, 'reader'));
   }
 
   async #whenUnlocked(attempt) {
@@ -106,7 +108,7 @@ class Driver {
 
   async beginTransaction(connection, { accessMode }) {
     if (accessMode === 'read only') {
-      connection.link = this.#spareReaders.pop() ?? connect(this.file);
+      connection.link = this.#spareReaders.pop() ?? connect(this.file, 'reader');
       connection.link.prepare('begin').run();
       return;
     }
