@@ -52,6 +52,9 @@ function searchesFor(payload, { text, gtins, containedGtin, productCode }) {
 
 const FIELDS = ['payloads', 'codes', 'gtins', 'stems'];
 
+/** A stem that more GTINs share is the start of a series of numbers, and names no item. */
+export const MOST_OF_ONE_STEM = 20;
+
 /** Every key under which a label's SKUs could be indexed, by field. */
 export function labelKeys(payload, symbology) {
   const label = parseLabel(payload, symbology);
@@ -78,6 +81,8 @@ export function indexSkus(skus) {
       if (itemStemOf(gtin)) addTo(index.stems, itemStemOf(gtin), sku);
     }
   }
+  for (const [stem, some] of index.stems)
+    if (some.length > MOST_OF_ONE_STEM) index.stems.delete(stem);
   return index;
 }
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { checkDigit } from '@packaging-tracker/rules/gtin';
 import { addDocuments, pdfSaying, skuByCode } from '../testing/documents.js';
 import { pdfText } from '../testing/pdf-text.js';
 import { useServer } from '../testing/server.js';
@@ -28,6 +29,19 @@ describeOnBoth('looking up a label', (engine) => {
     for (const payload of ['', '%', 'A-', "' or 1=1"]) assert.deepEqual(await codes(payload), []);
     assert.deepEqual(await codes(GTIN, stranger), []);
     assert.equal((await user.get('/skus/lookup')).status, 400);
+  });
+
+  test('numbers given out in a series are not taken for one weighed item', async () => {
+    function gtinOf(serial) {
+      const digits = `02112345${String(serial).padStart(5, '0')}`;
+      return digits + checkDigit(digits);
+    }
+    const user = await server.workspace(
+      Array.from({ length: 30 }, (_, n) => ({ code: `N${n}`, name: 'Jar', gtins: [gtinOf(n)] })),
+    );
+    const codes = async (serial) =>
+      (await user.get(`/skus/lookup?payload=${gtinOf(serial)}`)).body.items.map(({ code }) => code);
+    assert.deepEqual([await codes(29), await codes(500)], [['N29'], []]);
   });
 
   test('an address is found with tracking, and a weighed item is only a candidate', async () => {

@@ -1,4 +1,9 @@
-import { findLabel, indexSkus, labelKeys } from '@packaging-tracker/rules/labels/match';
+import {
+  findLabel,
+  indexSkus,
+  labelKeys,
+  MOST_OF_ONE_STEM,
+} from '@packaging-tracker/rules/labels/match';
 import { liveSkus, presentSku } from './queries.js';
 
 /**
@@ -18,7 +23,9 @@ export async function lookUpLabel({ db }, workspace, { payload, symbology }) {
     codes: (keys) => skus.where('codeKey', 'in', keys),
     gtins: (keys) => withGtins.where('gtin', 'in', keys),
     stems: ([stem]) =>
-      withGtins.where((is) => is.between('gtin', stem.padEnd(14, '0'), stem.padEnd(14, '9'))),
+      withGtins
+        .where((is) => is.between('gtin', stem.padEnd(14, '0'), stem.padEnd(14, '9')))
+        .limit(MOST_OF_ONE_STEM + 1),
   };
   const candidates = new Map();
   for (const [field, keys] of Object.entries(labelKeys(payload, symbology))) {
