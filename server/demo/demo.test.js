@@ -6,6 +6,7 @@ import { call, signedIn } from '../testing/client.js';
 import { runCommand, spawnServer } from '../testing/command.js';
 import { skuByCode } from '../testing/documents.js';
 import { createStorage } from '../testing/storage.js';
+import { onWebsite } from '../testing/website.js';
 import { DEMO_PASSWORD, DEMO_USERS } from './company.js';
 
 const signIn = (url, email, workspaceId) =>
@@ -76,4 +77,24 @@ it('the demo is filled once a version, apart from the data that serve uses', asy
   await second.stop();
   await writeFile(path.join(env.DATA_DIR, 'demo', 'recipe'), 'an earlier one');
   assert.match((await startDemo(t, env)).output(), /demo-previous[^]*Importing its SKUs/);
+});
+
+it("each link from the demo's plan to the website opens a page with a form", async (t) => {
+  const demo = await startDemo(t, await scratchSettings(t), '--memory');
+  const { email } = DEMO_USERS.find(({ role }) => role === 'admin');
+  const [{ id }] = await (await signIn(demo.url, email)).all('/workspaces');
+  const admin = await signIn(demo.url, email, id);
+  const site = await onWebsite(demo, { email, password: DEMO_PASSWORD });
+  const steps = [
+    ...(await admin.all('/action-plan')),
+    ...(await admin.all('/action-plan?grouped=true')),
+  ];
+  const links = new Set(steps.map(({ websiteUrl }) => websiteUrl).filter(Boolean));
+  assert.ok(links.size > 3);
+  for (const link of links) {
+    const { pathname, search } = new URL(link);
+    const page = await site.open(pathname + search);
+    assert.deepEqual([page.status, page.path], [200, pathname + search]);
+    assert.match(page.body, /<main[^]*<form/, link);
+  }
 });
