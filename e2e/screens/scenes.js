@@ -30,7 +30,7 @@ const addRefusedPhoto = (sku) => async (page, t) => {
   await button(page, t('photos:save')).click();
   await button(page, t('photos:save')).waitFor({ state: 'detached' });
   await page.goto('./unsent-photos');
-  await page.getByText(refusal.json.message).waitFor();
+  await page.getByText(refusal.json.message, { exact: true }).waitFor();
   await page.unroute('**/skus/*/photos');
 };
 
