@@ -5,6 +5,8 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { getReady, node, npm, root } from './run.js';
 
+const SHARE_MINUTES = 30;
+
 const testsIn = (folder) =>
   readdirSync(path.join(root, folder), { recursive: true })
     .filter((file) => file.endsWith('.test.js'))
@@ -23,6 +25,9 @@ function nodeTests(folders, concurrency) {
   const passed = node([
     '--test',
     '--test-reporter=spec',
+    // Neither a server that a failed test left open nor a test that hangs may hold up the run.
+    '--test-force-exit',
+    `--test-timeout=${SHARE_MINUTES * 60_000}`,
     `--test-concurrency=${concurrency}`,
     ...shares,
   ]);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { sessionsDb } from '../platform/db/sessions-file.js';
+import { atEnd } from '../testing/at-end.js';
 import { PASSWORD, signedIn } from '../testing/client.js';
 import { QUIET_DAY, useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
@@ -46,7 +47,7 @@ describeOnBoth('sessions', (engine) => {
   });
 
   it('ends a session after 90 idle days, counted from its last use', async (t) => {
-    t.after(() => server.setClock(QUIET_DAY));
+    atEnd(t, () => server.setClock(QUIET_DAY));
     const user = await server.workspace();
     for (const [day, status] of [
       [89, 200],

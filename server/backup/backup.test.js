@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
+import { atEnd } from '../testing/at-end.js';
 import { createBucket, needsS3 } from '../testing/bucket.js';
 import { call, signedIn } from '../testing/client.js';
 import { runCommand, spawnServer } from '../testing/command.js';
@@ -100,7 +101,7 @@ describe('backup and restore', { concurrency: true }, () => {
 describeOnBoth('a backup of a server at work', (engine) => {
   it('holds one moment, with all its files, or is not made', async (test) => {
     const source = await startBystander({ engine });
-    test.after(source.close);
+    atEnd(test, source.close);
     const { admin, writes, assertKept } = await workspaceUnderLoad(source);
     for (const write of Object.values(writes)) await write(source.url);
     const { DATA_DIR: folder } = await storageFor(test);
@@ -112,10 +113,10 @@ describeOnBoth('a backup of a server at work', (engine) => {
     await running;
     await assertKept(source.url);
 
-    const storage = await createStorage();
+    const storage = { env: await storageFor(test) };
     assert.equal((await runCommand(['restore', file], storage)).code, 0);
     const copy = await startBystander(storage);
-    test.after(() => copy.close().then(storage.remove));
+    atEnd(test, copy.close);
     const user = await signedIn(copy.url, admin);
     const [{ skuCount }] = await user.all('/workspaces');
     assert.equal((await user.all('/skus')).length, skuCount);

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { describe, it } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import manifest from '../manifest.js';
+import { atEnd } from '../testing/at-end.js';
 import { holderOf } from '../testing/backoffice.js';
 import { signedIn } from '../testing/client.js';
 import { runCommand } from '../testing/command.js';
@@ -57,7 +58,7 @@ async function assertAsReleased(server, { user, key, page, replies }) {
 
 async function serve(test, { env, remove }, now) {
   const server = await startServer({ env, now });
-  test.after(() => server.close().then(remove));
+  atEnd(test, () => server.close().then(remove));
   return server;
 }
 

@@ -25,7 +25,7 @@ describe('a server process', () => {
     const SMTP_URL = inbox.url.replace('//', '//mailer:mail-password@');
     server = await spawnServer({ env: { ...seeded.env, SMTP_URL, LOG_LEVEL: 'debug' } });
   });
-  after(() => Promise.all([server.stop('SIGKILL'), seeded.close(), inbox.close()]));
+  after(() => server.stop('SIGKILL').then(seeded.close).then(inbox.close));
 
   it('logs lines of JSON, with no password, token, key or answer link', async () => {
     inbox.refusal = () => 550;

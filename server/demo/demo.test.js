@@ -2,30 +2,25 @@ import assert from 'node:assert/strict';
 import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { it } from 'node:test';
+import { atEnd } from '../testing/at-end.js';
 import { call, signedIn } from '../testing/client.js';
 import { runCommand, spawnServer } from '../testing/command.js';
 import { skuByCode } from '../testing/documents.js';
-import { createStorage } from '../testing/storage.js';
+import { storageFor } from '../testing/storage.js';
 import { onWebsite } from '../testing/website.js';
 import { DEMO_PASSWORD, DEMO_USERS } from './company.js';
 
 const signIn = (url, email, workspaceId) =>
   signedIn(url, { email, workspaceId, password: DEMO_PASSWORD });
 
-async function scratchSettings(t) {
-  const { env, remove } = await createStorage();
-  t.after(remove);
-  return env;
-}
-
 async function startDemo(t, env, ...options) {
   const demo = await spawnServer({ args: ['demo', ...options], env });
-  t.after(() => demo.stop());
+  atEnd(t, () => demo.stop());
   return demo;
 }
 
 it('the demo prints sign-ins that work, and has work for each rule', async (t) => {
-  const env = await scratchSettings(t);
+  const env = await storageFor(t);
   const unusable = { DATABASE_URL: 'unusable', FILES_URL: 'unusable', SMTP_URL: 'unusable' };
   const demo = await startDemo(t, { ...env, ...unusable, TMPDIR: env.DATA_DIR }, '--memory');
   const sizes = [];
@@ -62,7 +57,7 @@ it('the demo prints sign-ins that work, and has work for each rule', async (t) =
 });
 
 it('the demo is filled once a version, apart from the data that serve uses', async (t) => {
-  const env = await scratchSettings(t);
+  const env = await storageFor(t);
   const first = await startDemo(t, env);
   assert.match(first.output(), /Importing its SKUs/);
   await first.stop();
@@ -80,7 +75,7 @@ it('the demo is filled once a version, apart from the data that serve uses', asy
 });
 
 it("each link from the demo's plan to the website opens a page with a form", async (t) => {
-  const demo = await startDemo(t, await scratchSettings(t), '--memory');
+  const demo = await startDemo(t, await storageFor(t), '--memory');
   const { email } = DEMO_USERS.find(({ role }) => role === 'admin');
   const [{ id }] = await (await signIn(demo.url, email)).all('/workspaces');
   const admin = await signIn(demo.url, email, id);

@@ -5,6 +5,7 @@ import { describe, it } from 'node:test';
 import { setTimeout as delay } from 'node:timers/promises';
 import { knownMigrations } from '../platform/db/migrate.js';
 import { schemaOf } from '../platform/db/schema.js';
+import { atEnd } from '../testing/at-end.js';
 import { fillerPdf, uploadForm } from '../testing/backoffice.js';
 import { spawnCommand, spawnServer } from '../testing/command.js';
 import {
@@ -30,7 +31,7 @@ const DAY_MS = 86_400_000;
 describe('kill -9 of a server', () => {
   it('during writes and uploads loses none that was acknowledged, and leaves no litter', async (test) => {
     const bystander = await startBystander();
-    test.after(bystander.close);
+    atEnd(test, bystander.close);
     const { env, context } = bystander;
     const kinds = Object.keys(STORED);
     const rounds = kinds.length * WRITES_OF_A_KIND;
@@ -70,7 +71,7 @@ describeOnBoth('kill -9 of an import', (engine) => {
     const admin = await bystander.workspace();
     const { env, context } = bystander;
     const lock = await watchLock(env, admin.workspaceId);
-    test.after(() => lock.close().then(bystander.close));
+    atEnd(test, () => lock.close().then(bystander.close));
 
     /** Starts an import that renames and regrades every SKU, and waits until it is writing. */
     async function startImport(round) {
@@ -111,7 +112,7 @@ describeOnBoth('kill -9 of an import', (engine) => {
     const bystander = await startBystander({ engine });
     const admin = await bystander.workspace();
     const { env, context } = bystander;
-    test.after(bystander.close);
+    atEnd(test, bystander.close);
     const site = await onWebsite(bystander, admin);
     const next = async (page, ...form) => settled(bystander, site, await page.submit(...form));
     const rows = Array.from({ length: 3 * SKUS }, (_, index) => `S${index},Jar`);

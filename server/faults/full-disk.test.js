@@ -4,6 +4,7 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import { sql } from 'kysely';
+import { atEnd } from '../testing/at-end.js';
 import { call } from '../testing/client.js';
 import { MAIN, runCommand, spawnServer } from '../testing/command.js';
 import { startBystander, workspaceUnderLoad } from '../testing/load.js';
@@ -84,7 +85,7 @@ describe('a full disk', needsSmallDisk(), () => {
     assert.equal((await bystander.command(['backup', backup])).code, 0);
     // Room for the files, but not for the database as well.
     const small = mountSmallDisk(600);
-    test.after(small.unmount);
+    atEnd(test, small.unmount);
     const env = { DATA_DIR: path.join(small.folder, 'data') };
     const { code, stderr } = await runCommand(['restore', backup], { env });
     assert.equal(code, 1);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { atEnd } from '../testing/at-end.js';
 import { startBystander, watchLock, workspaceUnderLoad } from '../testing/load.js';
 import { describeOnBoth } from '../testing/storage.js';
 import { fileWith } from '../testing/table-files.js';
@@ -17,7 +18,7 @@ describeOnBoth('an import of 100,000 SKUs', (engine) => {
     const server = await startBystander({ engine, env: { LOG_LEVEL: 'silent' } });
     const { admin, skuId, writes, assertKept } = await workspaceUnderLoad(server);
     const lock = await watchLock(server.env, admin.workspaceId);
-    test.after(() => lock.close().then(server.close));
+    atEnd(test, () => lock.close().then(server.close));
     const skuCount = async () => (await admin.get('/workspaces')).body.items[0].skuCount;
 
     const importing = server.command([

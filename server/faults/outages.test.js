@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { atEnd } from '../testing/at-end.js';
 import { createBucket, needsS3 } from '../testing/bucket.js';
 import { signedIn } from '../testing/client.js';
 import { spawnServer } from '../testing/command.js';
@@ -19,7 +20,7 @@ async function assertSurvivesOutage(test, { setting, engine, more, meanwhile }) 
   const env = { ...bystander.env, ...more };
   const relay = await startRelay(env[setting]);
   const server = await spawnServer({ env: { ...env, [setting]: relay.url } });
-  test.after(() => server.stop('SIGKILL').then(bystander.close));
+  atEnd(test, () => server.stop('SIGKILL').then(bystander.close));
   const user = await signedIn(server.url, admin);
   await writes.document(server.url);
   const download = `/files/${(await skuByCode(user, 'S1')).documents[0].fileKey}`;
@@ -67,7 +68,7 @@ describe('nothing is lost, and nobody is signed out', { concurrency: true }, () 
     const inbox = await startMailServer();
     const relay = await startRelay(inbox.url);
     const server = await startServer({ env: { SMTP_URL: relay.url } });
-    test.after(() => server.close().then(inbox.close));
+    atEnd(test, () => server.close().then(inbox.close));
     const { address, ask, read } = await workspaceWithCap(server);
     const failed = server.context.db
       .selectFrom('mails')

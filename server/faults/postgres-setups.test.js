@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { changePortfolio } from '../core/change.js';
 import { readConfig } from '../platform/config.js';
 import { openDatabase } from '../platform/db/open-database.js';
+import { atEnd } from '../testing/at-end.js';
 import { runCommand } from '../testing/command.js';
 import { watchLock } from '../testing/load.js';
 import { needsPostgresPrograms, startPostgresServers } from '../testing/postgres-servers.js';
@@ -63,7 +64,7 @@ describe('PostgreSQL as operators set it up', needsPostgresPrograms(), () => {
     });
     const admin = await server.workspace([skuWith('S1', [])]);
     const lock = await watchLock(server.env, admin.workspaceId);
-    test.after(() => lock.close().then(server.close));
+    atEnd(test, () => lock.close().then(server.close));
     assert.equal((await admin.all('/skus')).length, 1);
     assert.equal(await changePortfolio(server.context, admin.workspaceId, lock.isLocked), true);
     const { code, stderr } = await server.command(['backup', `${server.env.DATA_DIR}/backup.zip`]);

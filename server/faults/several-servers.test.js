@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
+import { atEnd } from '../testing/at-end.js';
 import { holderOf, keyFor } from '../testing/backoffice.js';
 import { createBucket, needsS3 } from '../testing/bucket.js';
 import { call, PASSWORD, signedIn } from '../testing/client.js';
@@ -90,7 +91,7 @@ describe(
         const body = { now: new Date(Date.now() + days * DAY_MS).toISOString() };
         return times(3, (n) => call(nth(n).url, 'POST', '/sandbox/clock', { body }));
       };
-      test.after(() => setClocks(0));
+      atEnd(test, () => setClocks(0));
       const queued = bystander.context.db
         .selectFrom('mails')
         .select('id')

@@ -5,6 +5,7 @@ import { createServer } from 'node:net';
 import path from 'node:path';
 import { test } from 'node:test';
 import { simpleParser } from 'mailparser';
+import { atEnd } from '../testing/at-end.js';
 import { spawnServer } from '../testing/command.js';
 import { linkIn, startMailServer } from '../testing/mail-server.js';
 import { useMailingServer, workspaceWithCap } from '../testing/requests.js';
@@ -46,7 +47,7 @@ describeOnBoth('the mail outbox', (engine) => {
 
 test('with no mail server, mail is saved as a file and reported as not sent', async (t) => {
   const server = await startServer();
-  t.after(server.close);
+  atEnd(t, server.close);
   const { ask, read } = await workspaceWithCap(server);
   const { body } = await ask();
   await server.context.jobs.runDue();
@@ -77,7 +78,7 @@ test('mail arrives although the mail server hung and the API was killed while wa
   await new Promise((resolve) => silent.close(resolve));
 
   const [inbox, second] = [await startMailServer({ port }), await spawnServer({ env })];
-  t.after(async () => {
+  atEnd(t, async () => {
     await second.stop();
     await inbox.close();
     await seeding.close();

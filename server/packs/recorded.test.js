@@ -12,6 +12,7 @@ import { openTracker } from '../open-tracker.js';
 import { readConfig } from '../platform/config.js';
 import { pruneFiles } from '../platform/files/ledger.js';
 import { sha256Of } from '../platform/zip.js';
+import { atEnd } from '../testing/at-end.js';
 import { fillerPdf, holderOf, keyFor } from '../testing/backoffice.js';
 import { runCommand } from '../testing/command.js';
 import { addDocuments, pdfSaying, skuByCode } from '../testing/documents.js';
@@ -83,7 +84,7 @@ describeOnBoth('the record of packs', (engine) => {
     const sent = await admin.get(packPath(skus));
     await withdraw(await documentOf('A', 'dossier'));
     const [folder, storage] = [await mkdtemp(path.join(tmpdir(), 'pack-')), await createStorage()];
-    t.after(() => Promise.all([rm(folder, { recursive: true }), storage.remove()]));
+    atEnd(t, () => Promise.all([rm(folder, { recursive: true }), storage.remove()]));
     const backup = path.join(folder, 'backup.zip');
     await backUp(server.context, backup);
     await runCommand(['restore', backup], { env: storage.env });
@@ -181,7 +182,7 @@ describeOnBoth('the record of packs', (engine) => {
     assert.ok(names.every(({ length }) => length <= 150));
 
     const folder = await mkdtemp(path.join(tmpdir(), 'pack-'));
-    t.after(() => rm(folder, { recursive: true }));
+    atEnd(t, () => rm(folder, { recursive: true }));
     const zip = path.join(folder, 'pack.zip');
     await writeFile(zip, body);
     assert.match((await run('unzip', ['-tq', zip])).stdout, /No errors/);

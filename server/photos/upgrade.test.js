@@ -4,11 +4,12 @@ import { Kysely } from 'kysely';
 import { applyMigrations, knownMigrations } from '../platform/db/migrate.js';
 import { sqliteDialect } from '../platform/db/sqlite-dialect.js';
 import { wasDeleted } from './queries.js';
+import { atEnd } from '../testing/at-end.js';
 
 describe('a photo that was deleted under release 1.0', () => {
   it('is known as deleted after the upgrade, also if it had come back once', async (t) => {
     const db = new Kysely({ dialect: sqliteDialect(':memory:', 1000) });
-    t.after(() => db.destroy());
+    atEnd(t, () => db.destroy());
     const all = await knownMigrations();
     const apply = (names) => db.transaction().execute((trx) => applyMigrations(trx, names));
     await apply(all.filter((name) => name < '100'));

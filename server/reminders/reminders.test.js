@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { REMINDER_LIMITS } from '@packaging-tracker/rules/reminders';
 import { addMember, removeMember } from '../accounts/users.js';
+import { atEnd } from '../testing/at-end.js';
 import { QUIET_DAY, useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
 import { createReminder } from './reminders.js';
@@ -94,7 +95,7 @@ describeOnBoth('reminders', (engine) => {
   it('can be renamed once past, but not moved to another past time', async (test) => {
     const user = await server.workspace();
     const { body } = await user.post('/reminders', draft());
-    test.after(() => server.setClock(QUIET_DAY));
+    atEnd(test, () => server.setClock(QUIET_DAY));
     await server.setClock(inMinutes(120));
     const path = `/reminders/${body.id}`;
     assert.equal((await user.patch(path, { title: 'Done', fireAt: body.fireAt })).status, 200);

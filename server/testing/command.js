@@ -6,12 +6,18 @@ import { fileURLToPath } from 'node:url';
 
 export const MAIN = fileURLToPath(new URL('../cli/main.js', import.meta.url));
 
+// A test that fails may never come to stop its server.
+const running = new Set();
+process.on('exit', () => running.forEach((child) => child.kill('SIGKILL')));
+
 /** Starts `packaging-tracker` with only these settings. `launcher` can wrap or replace it. */
 export function spawnCommand(args, { env, cwd, launcher = [process.execPath, MAIN] } = {}) {
-  return spawn(launcher[0], [...launcher.slice(1), ...args], {
+  const child = spawn(launcher[0], [...launcher.slice(1), ...args], {
     cwd,
     env: { PATH: process.env.PATH, ...env },
   });
+  running.add(child);
+  return child.on('exit', () => running.delete(child));
 }
 
 /** Runs a command to its end: `{ code, stdout, stderr }`, and `json` if it was asked for. */

@@ -7,6 +7,7 @@ import { Readable } from 'node:stream';
 import { describe } from 'node:test';
 import pg from 'pg';
 import { spoolFolder } from '../platform/files/spool.js';
+import { atEnd } from './at-end.js';
 import { needsPostgres } from './needs.js';
 
 async function onPostgres(statement) {
@@ -42,7 +43,7 @@ export const storedKeys = ({ files }) => Readable.from(files.keys()).toArray();
 /** The settings for empty storage that lasts as long as one test. */
 export async function storageFor(test, engine) {
   const { env, remove } = await createStorage(engine);
-  test.after(remove);
+  atEnd(test, remove);
   return env;
 }
 

@@ -5,6 +5,7 @@ import { it } from 'node:test';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { openDemo } from '../open-demo.js';
+import { atEnd } from '../../testing/at-end.js';
 import { pdfText } from '../../testing/pdf-text.js';
 import { lookUpLabel } from '../../core/skus/lookup.js';
 import { labelSheetPath } from './add-samples.js';
@@ -30,7 +31,7 @@ async function scanPages(bytes) {
 
 it("every code on the demo's label sheet opens the SKU that it stands under", async (t) => {
   const { context, close } = await openDemo({ memory: true, onStep() {} });
-  t.after(close);
+  atEnd(t, close);
   const sheet = await readFile(labelSheetPath(context.config));
   const { workspaceId: id } = await context.db.selectFrom('skus').selectAll().executeTakeFirst();
 

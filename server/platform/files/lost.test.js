@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { atEnd } from '../../testing/at-end.js';
 import { createBucket, needsS3 } from '../../testing/bucket.js';
 import { storageFor } from '../../testing/storage.js';
 import { readConfig } from '../config.js';
@@ -11,11 +12,11 @@ test('a file that a bucket has lost is named, and one that it has is not', needs
   // The S3 client takes its address and keys from the process's own settings.
   const { env } = process;
   process.env = { ...env, ...bucket };
-  t.after(() => (process.env = env));
+  atEnd(t, () => (process.env = env));
   const config = readConfig({ ...(await storageFor(t)), ...bucket });
   assert.ok(config.s3);
   const files = await openFiles(config);
-  t.after(() => files.close());
+  atEnd(t, () => files.close());
   const context = { files, log: { error() {} } };
   const file = { ...(await files.put(Buffer.from('a'))), path: 'A/a.pdf' };
   assert.equal((await storedForZip(context, [file])).length, 1);
