@@ -1,3 +1,4 @@
+import { extended } from '../extended.js';
 import { declaring, mayTouchFood, requiredFields } from './coverage.js';
 import { excessesOf, isInForce, resultStanding } from './results.js';
 
@@ -9,6 +10,8 @@ function distinct(...lists) {
   for (const list of lists) for (const entry of list) if (!all.includes(entry)) all.push(entry);
   return all;
 }
+
+const earlier = (one, other) => (other < one ? other : one);
 
 /** Until when at least one of these counts. Null when there are none. */
 export const lastDayOf = (evidence) =>
@@ -35,10 +38,9 @@ const breachesOf = (results, sku) =>
  */
 export function componentStanding(component, sku, { declarations, today, horizon }) {
   const setting = { mayTouchFood: mayTouchFood(sku), today };
-  const results = component.results.map((result) => ({
-    ...result,
-    standing: resultStanding(result, component, setting),
-  }));
+  const results = component.results.map((result) =>
+    extended(result, { standing: resultStanding(result, component, setting) }),
+  );
   const breaches = breachesOf(results, sku);
   const isBreached = (field) => breaches.some((breach) => breach.field === field);
   const supplied = results.filter((result) => isInForce(result) && !isBreached(result.field));
@@ -62,12 +64,11 @@ export function componentStanding(component, sku, { declarations, today, horizon
     const declaredUntil = isRequired ? lastDayOf(declared) : NO_END;
     if (isBreached(field) || closedUntil === null) missingFields.push(field);
     if (declaredUntil === null) undeclaredFields.push(field);
-    const [endsOn] = [closedUntil ?? NO_END, declaredUntil ?? NO_END].sort();
+    const endsOn = earlier(closedUntil ?? NO_END, declaredUntil ?? NO_END);
     if (endsOn <= horizon) lapsingFields.push(field);
-    if (endsOn < lastDay) lastDay = endsOn;
+    lastDay = earlier(lastDay, endsOn);
   }
-  return {
-    ...component,
+  return extended(component, {
     results,
     supplied: supplied.map(({ field, value, requestId, acceptedAt }) => ({
       field,
@@ -81,5 +82,5 @@ export function componentStanding(component, sku, { declarations, today, horizon
     lapsingFields,
     owedFields: distinct(missingFields, undeclaredFields, lapsingFields),
     lastDay: lastDay === NO_END ? null : lastDay,
-  };
+  });
 }

@@ -1,5 +1,6 @@
 import { addDays } from '../calendar.js';
 import { docStateOn } from '../doc-state.js';
+import { extended } from '../extended.js';
 import { componentStanding, lastDayOf, NO_END } from './component-standing.js';
 import {
   declarationsInForce,
@@ -83,12 +84,13 @@ function turningDays(sku, today) {
  * standing has it from here.
  */
 export function deriveStanding(record, today) {
-  const documents = record.documents.map((document) => ({
-    ...document,
-    standing: documentStanding(document, record, today),
-    unconfirmed: isUnconfirmed(document, record),
-  }));
-  const sku = { ...record, documents, docState: docStateOn(record, today) };
+  const documents = record.documents.map((document) =>
+    extended(document, {
+      standing: documentStanding(document, record, today),
+      unconfirmed: isUnconfirmed(document, record),
+    }),
+  );
+  const sku = extended(record, { documents, docState: docStateOn(record, today) });
   const declarations = declarationsInForce(sku, today);
   const setting = { declarations, today, horizon: addDays(today, LAPSE_WARNING_DAYS) };
   sku.components = record.components.map((component) => componentStanding(component, sku, setting));
@@ -96,7 +98,10 @@ export function deriveStanding(record, today) {
     ...sku.components.map(({ lastDay }) => lastDay),
     ...packLastDays(sku, declarations),
   ];
-  return Object.assign(sku, turningDays(sku, today), {
+  const { changedOn, changesOn } = turningDays(sku, today);
+  return extended(sku, {
+    changedOn,
+    changesOn,
     hasGaps: hasGaps(sku, today),
     beyondLimit: sku.components.some(({ breaches }) => breaches.length > 0),
     docFileMissing:

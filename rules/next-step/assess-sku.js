@@ -1,6 +1,7 @@
 import { ADVISORIES } from '../advisories.js';
 import { docStateOn } from '../doc-state.js';
 import { hasGaps } from '../evidence/coverage.js';
+import { extended } from '../extended.js';
 import { isAboutParts, partItemId } from './item-ids.js';
 import { rankOf } from './priority.js';
 import { PART_RULE, SKU_RULES } from './ruleset.js';
@@ -68,7 +69,7 @@ export function findingsOf(sku, today) {
     gaps.every((gap) => gap.item === item);
 
   const findings = SKU_RULES.filter((rule) => rule.hits(sku, today))
-    .map((rule) => ({ ...skuFinding(rule, sku, today), item: skuItemId(rule, sku, today) }))
+    .map((rule) => extended(skuFinding(rule, sku, today), { item: skuItemId(rule, sku, today) }))
     .concat(gaps);
   const counted = new Set();
   for (const finding of findings) {

@@ -1,5 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { complianceLevel } from '@packaging-tracker/rules';
+import { extended } from '@packaging-tracker/rules/extended';
 import { countersOn, findingsOf } from '@packaging-tracker/rules/next-step/assess-sku';
 import { PART_RULE } from '@packaging-tracker/rules/next-step/ruleset';
 import { chunksOf, groupBy, insertAll, updateAll } from '../../platform/db/helpers.js';
@@ -86,7 +87,7 @@ export function createFindingsWriter({ trx, workspace, workspaceId, now, revisio
         const queue = isAboutPart(finding)
           ? finding.subject
           : ruleQueue(workspaceId, finding.ruleId);
-        fresh.push({ ...finding, skuId: sku.id, queue });
+        fresh.push(extended(finding, { skuId: sku.id, queue }));
       }
     }
     if (outdatedIds.length > 0)

@@ -1,5 +1,6 @@
 // What saving SKUs and sifting them share: records are planned against the store, a batch at a time.
 import { matchKey } from '@packaging-tracker/rules/codes';
+import { extended } from '@packaging-tracker/rules/extended';
 import { documentsBy } from '../evidence/documents.js';
 import { planSku, questionsDoc } from './plan-sku.js';
 import { componentsBySku, readSku, skusByCode } from './queries.js';
@@ -30,11 +31,11 @@ export function suppliersNamedIn(records) {
 /** Gives a function from a record to one whose components have their `supplierId`. */
 export function supplierLinker(named, byName) {
   const ids = new Map(Array.from(named, (one) => [one, byName.get(matchKey(one.name)).id]));
-  const link = (component) => ({
-    ...component,
-    supplierId: component.supplier && ids.get(component.supplier),
-  });
-  return (record) => ({ ...record, components: record.components?.map(link) });
+  const link = (component) =>
+    extended(component, {
+      supplierId: component.supplier && ids.get(component.supplier),
+    });
+  return (record) => extended(record, { components: record.components?.map(link) });
 }
 
 /** Each record with its stored SKU, if there is one, as `{ record, row }`. */

@@ -1,5 +1,6 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
 import { termsAfterSheet } from '@packaging-tracker/rules/evidence/doc-terms';
+import { extended } from '@packaging-tracker/rules/extended';
 import { newId } from '../../platform/ids.js';
 import { isCurrentDoc, termsInForce } from '../evidence/doc-terms.js';
 import { isEmpty, mergeValues } from './merge-values.js';
@@ -63,7 +64,11 @@ export function planSku(change, record, before, batch) {
   const code = before?.code ?? record.code;
   const qrPayload = record.qrPayload === code ? null : record.qrPayload;
   const { terms, sheet } = planDoc(record, before, batch);
-  const { values, changes } = mergeValues(SKU_DEFAULTS, before, { ...record, ...terms, qrPayload });
+  const { values, changes } = mergeValues(
+    SKU_DEFAULTS,
+    before,
+    extended(record, { qrPayload, ...terms }),
+  );
   const components =
     record.components &&
     planComponents(change, { id, code, foodContact: values.foodContact }, record.components, batch);

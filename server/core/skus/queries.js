@@ -1,16 +1,17 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
 import { docStateOn } from '@packaging-tracker/rules/doc-state';
+import { extended } from '@packaging-tracker/rules/extended';
 import { groupBy, selectAll, selectingAll } from '../../platform/db/helpers.js';
 import { notFound } from '../../platform/errors.js';
 import { isCountedIn } from '../findings/counted-in.js';
 
 /** A stored SKU with its lists and flags read. */
-export const readSku = (row) => ({
-  ...row,
-  markets: JSON.parse(row.markets),
-  gtins: JSON.parse(row.gtins),
-  foodContact: row.foodContact === null ? null : row.foodContact === 1,
-});
+export const readSku = (row) =>
+  extended(row, {
+    markets: JSON.parse(row.markets),
+    gtins: JSON.parse(row.gtins),
+    foodContact: row.foodContact === null ? null : row.foodContact === 1,
+  });
 
 /** A stored SKU as the API shows it on `today`. */
 export function presentSku(row, today) {

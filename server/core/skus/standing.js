@@ -1,4 +1,5 @@
 import { deriveStanding } from '@packaging-tracker/rules/evidence/standing';
+import { extended } from '@packaging-tracker/rules/extended';
 import { ASSESSED_KINDS } from '@packaging-tracker/rules/next-step/ruleset';
 import { documentsBy } from '../evidence/documents.js';
 import { resultsBy } from '../evidence/results.js';
@@ -62,7 +63,7 @@ export async function withStanding(db, rows, today, { everyDocument = false } = 
       component.results = results.get(component.partKey) ?? [];
     }
     return deriveStanding(
-      Object.assign(readSku(row), { stored: row, components: inUse, documents }),
+      extended(readSku(row), { stored: row, components: inUse, documents }),
       today,
     );
   });

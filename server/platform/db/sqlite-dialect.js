@@ -1,4 +1,5 @@
 import { setImmediate as letOthersRun, setTimeout as sleep } from 'node:timers/promises';
+import { extended } from '@packaging-tracker/rules/extended';
 import { Mutex, withTimeout } from 'async-mutex';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
@@ -37,7 +38,7 @@ function rowsOf(statement, parameters) {
   const names = statement.columns().map(({ name }) => name);
   const blank = Object.fromEntries(names.map((name) => [name, null]));
   return lists.map((values) => {
-    const row = { ...blank };
+    const row = extended(blank);
     for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
     return row;
   });

@@ -1,3 +1,4 @@
+import { extended } from '@packaging-tracker/rules/extended';
 import { Ambiguous, Invalid, tidy } from './cells.js';
 import { Conventions } from './conventions.js';
 import { FormattedNumber } from './workbook-cells.js';
@@ -77,7 +78,7 @@ export function recordReader({ columns, positions, units, problems, asRead, assu
   return {
     /** With `isSparse`, a cell that is left out stays undefined rather than counting as empty. */
     read(cells, row, isSparse) {
-      const record = { ...blank, row };
+      const record = extended(blank, { row });
       for (const field of fields) {
         const { name, required, mayBeEmpty } = field;
         const cell = cells[field.position];
