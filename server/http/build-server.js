@@ -34,6 +34,8 @@ export async function buildServer(context) {
   await serveOpenApi(app);
   await app.register(compress, {
     threshold: 4096,
+    // Up to here, setting up a stream costs more than compressing in one go.
+    syncThreshold: 65_536,
     encodings: ['gzip'],
     globalDecompression: false,
   });

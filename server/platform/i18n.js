@@ -27,12 +27,15 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
+// `getFixedT` copies all of i18next's options at each call, which costs more than translating.
+const translatorIn = (lng, ns) => (key, values) => i18n.t(key, { lng, ns, ...values });
+
 /** `t('namespace:key', values)` for one language. */
-export const translator = onceEach((language) => i18n.getFixedT(language));
+export const translator = onceEach((language) => translatorIn(language, 'common'));
 
 /** The rule engine's wording; its `format` writes dates, lists, countries and missing fields. */
 export const wordingIn = onceEach((language) =>
-  createWording(language, i18n.getFixedT(language, 'rules')),
+  createWording(language, translatorIn(language, 'rules')),
 );
 
 /** The language of ours that best suits an `Accept-Language` header, or null. */
