@@ -5,9 +5,10 @@ import { inSnapshot } from '../platform/db/helpers.js';
 import { componentsBySku, readSku, skuPages } from '../core/skus/queries.js';
 import { allSuppliers } from '../core/suppliers.js';
 import { resultsBy } from '../core/evidence/results.js';
-import { resultCells, unambiguous } from './result-cells.js';
+import { resultCells } from './result-cells.js';
 import { COMPONENT_LEVEL, SKU_LEVEL, STORED_COLUMNS, SUPPLIER_LEVEL } from './sku-columns.js';
 import { guardFormula } from '../platform/tables/formula-guard.js';
+import { unambiguous } from '../platform/tables/numbers.js';
 
 const PAGE = 1000;
 

@@ -6,6 +6,7 @@ import { isInSheet, OWN_RESULT_FIELDS } from '../core/evidence/own-results.js';
 import { translator } from '../platform/i18n.js';
 import { Invalid } from '../platform/tables/cells.js';
 import { date } from '../platform/tables/dates.js';
+import { unambiguous } from '../platform/tables/numbers.js';
 import { isEmptyMark } from '../platform/tables/placeholders.js';
 import { quoted } from '../platform/tables/problems.js';
 import { LabelledNumber } from '../platform/tables/workbook-cells.js';
@@ -18,9 +19,6 @@ const MEASURE_COLUMNS = [
   'recycled_content',
 ];
 const LAST_DAY = 'results_valid_until';
-
-/** A fourth decimal keeps 1.234 from ever being read as a thousand and more. */
-export const unambiguous = (number) => String(number).replace(/^[1-9]\d{0,2}\.\d{3}$/, '$&0');
 
 const explain = ({ error, ...values }) => translator('en')(`requests:page.errors.${error}`, values);
 

@@ -15,6 +15,9 @@ const asComma = (cell) =>
 
 const isPercentage = (cell) => /%$/.test(cell);
 
+/** A fourth decimal keeps 1.234 from ever being read as a thousand and more. */
+export const unambiguous = (number) => String(number).replace(/^[1-9]\d{0,2}\.\d{3}$/, '$&0');
+
 /** Reads text with either decimal mark, and keeps the readings that `isValid` allows. */
 export function readNumber(cell, conventions, isValid, invalid) {
   if (cell instanceof LabelledNumber) {
@@ -29,7 +32,7 @@ export function readNumber(cell, conventions, isValid, invalid) {
     return new Ambiguous(
       DECIMAL_MARK,
       { point, comma },
-      `is ambiguous: the mark could be a decimal mark or a thousands separator. Write ${large} or ${small.toFixed(4)}.`,
+      `is ambiguous: the mark could be a decimal mark or a thousands separator. Write ${large} or ${unambiguous(small)}.`,
     );
   }
   if (!isValid(point) && !isValid(comma)) return invalid;

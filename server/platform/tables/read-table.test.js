@@ -235,7 +235,7 @@ describe('dates and numbers', () => {
   it('reads thousands in a count, but never takes 1.000 for one or a thousand unaided', async () => {
     assert.deepEqual(await column('units', ['12.500', '1.200.000']), [12_500, 1_200_000]);
     assert.deepEqual(await column('units', ['1.000', '12.500']), [1000, 12_500]);
-    await assert.rejects(column('units', ['1.000'], ','), /ambiguous/);
+    await assert.rejects(column('units', ['1.000'], ','), /ambiguous.*Write 1000 or 1\.(?!\d)/);
     await assert.rejects(column('units', ['12.5']), /whole number/);
   });
 
