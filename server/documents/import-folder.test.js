@@ -44,6 +44,22 @@ describe('importing a folder of documents', () => {
     assert.equal((await run(user, folder, '--json')).json.created, 0);
   });
 
+  it('takes 20,000 files in folders 12 deep, and refuses one more of either', async () => {
+    const user = await server.workspace(SKUS);
+    const deepest = 'deeper/'.repeat(12);
+    const folder = await folderWith(`${deepest}A-1 dossier 2026-01-05.pdf`);
+    const addFile = (name) => writeFileSync(path.join(folder, name), '');
+    for (let n = 1; n < 20_000; n += 1) addFile(`${n}.txt`);
+    addFile('.DS_Store');
+    assert.equal((await run(user, folder, '--dry-run', '--json')).json.created, 1);
+
+    addFile('one more.txt');
+    assert.match((await run(user, folder)).stderr, /more than the limit of 20,000 files/);
+    const tooDeep = await folderWith(`${deepest}deeper/A-1 dossier 2026-01-05.pdf`);
+    assert.match((await run(user, tooDeep)).stderr, /deeper than the limit of 12 folders/);
+    assert.deepEqual(await papersOf(user, 'A-1'), []);
+  });
+
   it('files nothing while a name is unclear, and takes the corrected table of a dry run', async () => {
     const user = await server.workspace(SKUS);
     const folder = await folderWith('A-1 dossier 2026-01-05.pdf', 'A-2 DoC 01-02-2026.pdf');
