@@ -183,7 +183,7 @@ describeInBrowser(
       const { admin } = await workspaceWithCap(server);
       const viewer = await server.member(admin.workspaceId, 'viewer');
       const page = await open(viewer, { path: 'suppliers' });
-      await card(page, 'Not asked: 1').waitFor();
+      await card(page, 'To ask: 1').waitFor();
       assert.equal(await page.getByRole('button', { name: /^Ask / }).count(), 0);
       await page.goto('./suppliers/ask');
       await see(page, 'Viewers can’t send requests');

@@ -22,7 +22,9 @@ const supplier = object({
   name: text,
   contactEmail: nullable(text),
   language: nullable(text),
-  unaskedCount: parts('Parts owed for that nobody has asked about'),
+  unaskedCount: parts(
+    'Parts owed for with no request: never asked about, or rejected or lapsed since',
+  ),
   overdueCount: parts('Parts owed for whose request expired unanswered'),
   waitingCount: parts('Parts owed for with a request open'),
   reviewCount: parts('Parts owed for with an answer to review'),
