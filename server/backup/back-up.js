@@ -39,7 +39,7 @@ async function addDatabase(zip, { db, sessions }, signal) {
   async function* lines(table) {
     const source = SESSION_TABLES.includes(table) ? sessionsFrom : db;
     for await (const rows of batchesOf(source, table)) {
-      for (const { fileKey } of rows) if (fileKey) found.needed.add(fileKey);
+      for (const { fileKey, erasedAt } of rows) if (fileKey && !erasedAt) found.needed.add(fileKey);
       found.rows += rows.length;
       yield rows.map((row) => `${JSON.stringify(row)}\n`).join('');
     }

@@ -1,9 +1,12 @@
+import { changePortfolio } from '../core/change.js';
+import { eraseWithdrawnFile } from '../core/evidence/erase-file.js';
 import { detailSkus } from '../core/skus/detail.js';
 import { skusById } from '../core/skus/queries.js';
 import { requireWorkspace } from '../core/workspaces.js';
 import { chunksOf, selectAll } from '../platform/db/helpers.js';
 import { Refusal } from '../platform/errors.js';
 import { translator } from '../platform/i18n.js';
+import { eraseWithdrawnUpload } from '../requests/answer-files.js';
 
 const keptFiles = (db, workspaceId) =>
   db
@@ -41,29 +44,29 @@ async function documentsInUse(context, workspaceId, files) {
 
 /**
  * Erases a withdrawn document from every recorded pack, leaving its hash. A file that was misfiled
- * for several SKUs goes wherever it has been withdrawn, and stays where it belongs. Gives
- * `{ packCount }`.
+ * for several SKUs goes wherever it has been withdrawn, and stays where it belongs. If it belongs
+ * nowhere, pruning then takes it from the store. Gives `{ packCount }`.
  */
-export async function eraseFromPacks(context, documentId, { workspaceId }) {
-  const { db, clock } = context;
-  const kept = keptFiles(db, workspaceId);
-  const named = await kept.where('documentId', '=', documentId).limit(1).executeTakeFirst();
-  if (!named) throw new Refusal(404, 'packs:errors.not_in_packs');
+export const eraseFromPacks = (context, documentId, { workspaceId }) =>
+  changePortfolio(context, workspaceId, async (change) => {
+    const kept = keptFiles(change.trx, workspaceId);
+    const named = await kept.where('documentId', '=', documentId).limit(1).executeTakeFirst();
+    if (!named) throw new Refusal(404, 'packs:errors.not_in_packs');
 
-  const copies = await kept.where('fileKey', '=', named.fileKey).execute();
-  const inUse = await documentsInUse(context, workspaceId, copies);
-  if (inUse.has(documentId)) throw new Refusal(409, 'packs:errors.not_withdrawn');
+    const copies = await kept.where('fileKey', '=', named.fileKey).execute();
+    const inUse = await documentsInUse(change.context, workspaceId, copies);
+    if (inUse.has(documentId)) throw new Refusal(409, 'packs:errors.not_withdrawn');
 
-  const misfiled = copies.filter((copy) => !inUse.has(copy.documentId));
-  await db.transaction().execute(async (trx) => {
+    const misfiled = copies.filter((copy) => !inUse.has(copy.documentId));
     for (const ids of chunksOf(new Set(misfiled.map((copy) => copy.documentId)))) {
-      await trx
+      await change.trx
         .updateTable('packFiles')
-        .set({ fileKey: null, erasedAt: clock.instant() })
+        .set({ fileKey: null, erasedAt: change.now })
         .where('documentId', 'in', ids)
         .where('erasedAt', 'is', null)
         .execute();
     }
+    await eraseWithdrawnFile(change, named.fileKey);
+    await eraseWithdrawnUpload(change, named.fileKey);
+    return { packCount: countPacks(misfiled) };
   });
-  return { packCount: countPacks(misfiled) };
-}

@@ -38,14 +38,29 @@ async function isWithdrawn(context, { linkId, workspaceId }, fileKey) {
   return holders.every((request) => present(request, { fileKey }).standing === 'withdrawn');
 }
 
-export async function findAnswerFile(context, fileKey, { workspace }) {
-  const files = await context.db
+const sentFiles = (db, workspaceId, fileKey) =>
+  db
     .selectFrom('answerFiles')
-    .select(['mime', 'fileName', 'bytes', 'linkId', 'workspaceId'])
+    .select(['id', 'mime', 'fileName', 'bytes', 'linkId', 'workspaceId'])
     .where('fileKey', '=', fileKey)
-    .where('workspaceId', '=', workspace.id)
+    .where('workspaceId', '=', workspaceId)
     .where('sentAt', 'is not', null)
+    .where('erasedAt', 'is', null)
     .execute();
-  for (const file of files) if (!(await isWithdrawn(context, file, fileKey))) return file;
+
+export async function findAnswerFile(context, fileKey, { workspace }) {
+  for (const file of await sentFiles(context.db, workspace.id, fileKey))
+    if (!(await isWithdrawn(context, file, fileKey))) return file;
   return undefined;
+}
+
+/** Lets go of a supplier's upload, wherever all that it was filed as has been withdrawn. */
+export async function eraseWithdrawnUpload({ trx, context, workspaceId, now }, fileKey) {
+  for (const file of await sentFiles(trx, workspaceId, fileKey))
+    if (await isWithdrawn(context, file, fileKey))
+      await trx
+        .updateTable('answerFiles')
+        .set({ erasedAt: now })
+        .where('id', '=', file.id)
+        .execute();
 }

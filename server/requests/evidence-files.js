@@ -15,6 +15,7 @@ export const filesOfLink = (db, link) =>
     .selectFrom('answerFiles')
     .select(['id', 'fileKey', 'fileName', 'mime', 'bytes'])
     .where('linkId', '=', link.id)
+    .where('erasedAt', 'is', null)
     .orderBy('id')
     .execute();
 
@@ -77,7 +78,9 @@ export async function keepEvidenceFile(context, link, { name, content }) {
       mime,
       bytes,
     })
-    .onConflict((conflict) => conflict.columns(['linkId', 'fileKey']).doUpdateSet({ fileKey }))
+    .onConflict((conflict) =>
+      conflict.columns(['linkId', 'fileKey']).doUpdateSet({ erasedAt: null }),
+    )
     .returning('id')
     .executeTakeFirstOrThrow();
 }

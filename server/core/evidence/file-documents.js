@@ -53,6 +53,7 @@ function newVersion(change, filing, earlier, coveredParts) {
     givenBy: filing.givenBy ?? null,
     acceptedBy: filing.acceptedBy ?? null,
     createdAt: change.now,
+    erasedAt: null,
   };
 }
 

@@ -29,8 +29,15 @@ const having = (tables, column) =>
 export const tablesWithColumn = async (migrations, column) =>
   having(await tablesOf(migrations), column);
 
-/** The names of the `tables`, and of the `fileHolders`: those with a `fileKey` column. */
+/**
+ * The names of the `tables`, of the `fileHolders`, which have a `fileKey` column, and of the
+ * `erasable` ones, where a row holds no file once its `erasedAt` is set.
+ */
 export async function schemaOf(migrations) {
   const tables = await tablesOf(migrations);
-  return { tables: tables.map(({ name }) => name), fileHolders: having(tables, 'fileKey') };
+  return {
+    tables: tables.map(({ name }) => name),
+    fileHolders: having(tables, 'fileKey'),
+    erasable: having(tables, 'erasedAt'),
+  };
 }

@@ -18,9 +18,10 @@ export const enterInLedger = (db, sha256) =>
   upsertAll(db, 'storedFiles', [{ sha256, unusedSince: null }], ['sha256']);
 
 async function isInUse() {
-  const { fileHolders } = await (schema ??= knownMigrations().then(schemaOf));
+  const { fileHolders, erasable } = await (schema ??= knownMigrations().then(schemaOf));
   const holds = (table) =>
-    sql`exists (select 1 from ${sql.table(table)} where "fileKey" = "storedFiles"."sha256")`;
+    sql`exists (select 1 from ${sql.table(table)} where "fileKey" = "storedFiles"."sha256"
+      ${erasable.includes(table) ? sql`and "erasedAt" is null` : sql``})`;
   return sql`(${sql.join(fileHolders.map(holds), sql` or `)})`;
 }
 
@@ -48,7 +49,7 @@ const remove = ({ db, files }, sha256, unusedBefore) =>
     if (stillUnused) await files.remove(sha256);
   });
 
-/** Removes each file that no `fileKey` column has held for a day. */
+/** Removes each file that no row has held for a day. */
 export async function pruneFiles(context) {
   const { db, clock } = context;
   const [inUse, unusedBefore] = [await isInUse(), clock.instant(-GRACE_MS)];
