@@ -3,25 +3,34 @@ import { sql } from 'kysely';
 /** What stands in the place of a deleted account's name. */
 export const NOBODY = '—';
 
-const NAME_KEYS = ['by', 'enteredBy'];
+const NAME_KEYS = ['by', 'enteredBy', 'author'];
 
-/** The forms of `describePerson`, and the bare name that a request's timeline keeps. */
+/** The forms of `describePerson`, and a bare name. */
 const isNameOf = ({ email, displayName }, text) =>
   text === displayName || text === email || Boolean(text?.endsWith?.(` (${email})`));
 
-/** Narrows a query to the rows whose `column` holds the user's address or name, also within JSON. */
-export function mentioning(column, { email, displayName }) {
+/** Narrows a query to the rows whose `column` holds the user's id, address or name, also within JSON. */
+export function mentioning(column, { id, email, displayName }) {
   const holds = (text) =>
     sql`${sql.ref(column)} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
-  return sql`(${holds(email)} or ${holds(JSON.stringify(displayName))})`;
+  return sql`(${sql.join([id, email, JSON.stringify(displayName)].map(holds), sql` or `)})`;
+}
+
+/**
+ * What `record[key]` becomes once the user is erased. An id beside a name, such as `byId` beside
+ * `by`, says whose it is: people change their names, and share them.
+ */
+export function unlessNaming(user, record, key) {
+  const id = record[`${key}Id`];
+  return (id ? id === user.id : isNameOf(user, record[key])) ? NOBODY : record[key];
 }
 
 /** Stored JSON without this user's name wherever it says who did something. */
 export const withoutName = (json, user) =>
   json &&
-  JSON.stringify(JSON.parse(json), (key, value) =>
-    NAME_KEYS.includes(key) && isNameOf(user, value) ? NOBODY : value,
-  );
+  JSON.stringify(JSON.parse(json), function replace(key, value) {
+    return NAME_KEYS.includes(key) ? unlessNaming(user, this, key) : value;
+  });
 
 const asText = (text, user) => (isNameOf(user, text) ? NOBODY : text);
 
@@ -43,7 +52,9 @@ export async function eraseNameFromRecord(change, user) {
       .where(mentioning(column, user))
       .execute();
     for (const { id, skuId, partKey, [column]: stored } of rows) {
-      await trx.updateTable(table).set(column, erase(stored, user)).where('id', '=', id).execute();
+      const erased = erase(stored, user);
+      if (erased === stored) continue;
+      await trx.updateTable(table).set(column, erased).where('id', '=', id).execute();
       if (skuId) change.touch([skuId]);
       else if (partKey) change.touchParts([partKey]);
     }

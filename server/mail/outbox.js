@@ -55,13 +55,20 @@ export async function reviseMail({ db }, id, write) {
     .returning(['status', 'message', 'leasedUntil'])
     .executeTakeFirstOrThrow();
   if (status !== 'queued') return status === 'failed' ? 'unsent' : 'left';
-  const letter = write();
+  const letter = await write();
   await update(
     letter
       ? { message: JSON.stringify({ ...JSON.parse(message), ...letter }) }
       : { status: 'withdrawn', message: null },
   ).execute();
   return leasedUntil ? 'leaving' : 'unsent';
+}
+
+/** `reviseMail` for the mail on this topic that has not left yet. */
+export async function reviseMailOn(context, topic, write) {
+  const queued = context.db.selectFrom('mails').select('id').where(isQueued);
+  for (const { id } of await queued.where('topic', '=', topic).execute())
+    await reviseMail(context, id, write);
 }
 
 /** What to tell a user of a stored status. With no mail server, nothing is really waiting. */

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
+import { sendReminders } from '../requests/timed-work.js';
 import { startMailServer } from '../testing/mail-server.js';
-import { askedAboutRange, newSupplier, workspaceWithCap } from '../testing/requests.js';
+import { askedAboutRange, newSupplier, postAnswer, workspaceWithCap } from '../testing/requests.js';
 import { startServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
 import { deliverDueMail } from './deliver.js';
@@ -136,6 +137,26 @@ describeOnBoth('sending through a mail server with STARTTLS and a password', (en
     await send();
     const parts = inbox.to(address).map(({ text }) => text.match(/CAP-\d/g));
     assert.deepEqual(parts, [['CAP-1', 'CAP-3']]);
+  });
+
+  test('an answer takes back the request that has not left, also if it was sent again', async () => {
+    const { admin, address, ask, read } = await workspaceWithCap(server);
+    const { body: request } = await ask();
+    await admin.post(`/supplier-requests/${request.id}/resend`);
+    await postAnswer(request.answerUrl, { heavy_metals: '12' });
+    await send();
+    const { state, delivery } = await read(request);
+    assert.deepEqual([inbox.to(address), state, delivery], [[], 'answered', 'withdrawn']);
+  });
+
+  test('an answer for one part leaves it out of a queued request and reminder', async () => {
+    const { address, url } = await askedAboutRange(server, 3, ['heavy_metals']);
+    server.context.clock.set(server.context.clock.instant(8 * 24 * HOUR_MS));
+    await sendReminders(server.context);
+    await postAnswer(url, { part: 2, heavy_metals: '12' });
+    await send();
+    const parts = inbox.to(address).map(({ text }) => text.match(/CAP-\d/g).join());
+    assert.deepEqual(parts, ['CAP-1,CAP-3', 'CAP-1,CAP-3']);
   });
 
   test('a cancellation made during an attempt follows only if that attempt succeeds', async () => {

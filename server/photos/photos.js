@@ -28,10 +28,10 @@ async function requireUploader(db, { workspaceId, authorId }) {
   if (!may(role, 'uploadPhoto')) throw forbidden();
 }
 
-function record(change, kind, { id, skuId, caption, author }) {
+function record(change, kind, { id, skuId, caption, authorId }) {
   change.keepReportsCurrent();
   change.touch([skuId]);
-  change.record(skuId, kind, { photoId: id, caption, author });
+  change.record(skuId, kind, { photoId: id, caption, authorId });
 }
 
 /** Gives `{ photo, created }`. Sending the same `id` again adds nothing. */

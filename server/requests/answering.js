@@ -11,6 +11,7 @@ import { inTurns } from './in-turns.js';
 import { receiptLetter } from './letters.js';
 import { findLink, mailSupplier, tellAuthor, updateLink } from './links.js';
 import { advance, recordOnParts, requestsOfLink, saveRequests } from './rows.js';
+import { reviseUnsentMail } from './unsent-mail.js';
 import { wordingFor } from './wording.js';
 
 /** Stores a draft in place of the one that `link` was read with. False if that has changed since. */
@@ -72,6 +73,7 @@ async function storeAnswer(change, link, whole, sorted) {
     recordOnParts(change, link, 'request_answered', answered);
   }
   await markFilesSent(change, whole.files);
+  if (first.length > 0) await reviseUnsentMail(change, link);
   await announceAnswer(change, link, first, ['answered', 'flagged']);
   await announceAnswer(change, link, corrections, ['corrected', 'correctedFlagged']);
 }
@@ -91,7 +93,8 @@ export async function recordAnswers(context, link, given) {
     const taken = [...fates.answered, ...fates.corrected];
     if (taken.length === 0) return fates;
 
-    await storeAnswer(change, link, whole, fates);
+    // The link may have been mailed again, or replaced, since the caller read it.
+    await storeAnswer(change, await findLink(trx, 'id', link.id), whole, fates);
     if (nextDraft && fates.answered.length > 0)
       await updateLink(trx, link, { draft: JSON.stringify(nextDraft) });
     if (enteredBy) return fates;

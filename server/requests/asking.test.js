@@ -238,6 +238,7 @@ describeOnBoth('asking a supplier', (engine) => {
       part: { name: hostile, missingFields: [hostile] },
     });
     const { body } = await ask({ message: hostile });
+    await server.mailsTo(supplier.contactEmail);
     const draft = {
       other_7: `</textarea>${hostile}`,
       name: `"${hostile}`,

@@ -1,25 +1,23 @@
 import { isOpen } from '@packaging-tracker/rules/requests/states';
-import { onlyIfSent, reviseMail, sendSoon } from '../mail/outbox.js';
+import { onlyIfSent, sendSoon } from '../mail/outbox.js';
 import { notFound, Refusal } from '../platform/errors.js';
 import { changePortfolio } from '../core/change.js';
-import { cancellationLetter, requestLetter } from './letters.js';
-import { findLink, invitationOf, mailSupplier } from './links.js';
+import { doneBy } from '../core/people.js';
+import { cancellationLetter } from './letters.js';
+import { findLink, mailSupplier } from './links.js';
 import { advance, findRequest, recordOnParts, requestsOfLink, saveRequests } from './rows.js';
+import { reviseUnsentMail } from './unsent-mail.js';
 import { wordingFor } from './wording.js';
 
 /**
  * A request that has not left yet is rewritten for the parts that stand, or taken back. The
  * cancellation goes only to a supplier who may have seen the request.
  */
-async function tellSupplier(context, link, { cancelled, standing, linkWasUsed }) {
-  const wording = wordingFor(link);
-  const invitation = invitationOf(context, link);
-  const othersStand = standing.length > 0;
-  const progress = await reviseMail(context, link.mailId, () =>
-    othersStand ? requestLetter(wording, standing, invitation) : null,
-  );
+async function tellSupplier(change, link, { cancelled, othersStand, linkWasUsed }) {
+  const progress = await reviseUnsentMail(change, link);
   if (progress === 'unsent' && !linkWasUsed) return;
-  await mailSupplier(context, link, cancellationLetter(wording, cancelled, { othersStand }), {
+  const letter = cancellationLetter(wordingFor(link), cancelled, { othersStand });
+  await mailSupplier(change.context, link, letter, {
     topic: progress === 'leaving' && !linkWasUsed ? onlyIfSent(link.mailId) : null,
   });
 }
@@ -34,13 +32,13 @@ export async function cancelRequest(context, { workspace, user }, id, { wholeMai
     const link = await findLink(change.trx, 'id', request.linkId);
     const open = (await requestsOfLink(change.trx, link.id)).filter(({ state }) => isOpen(state));
     const cancelled = (wholeMail ? open : [request]).map((one) =>
-      advance(one, 'cancel', change.now, { by: user.displayName }),
+      advance(one, 'cancel', change.now, doneBy(user)),
     );
     await saveRequests(change, link, cancelled);
     recordOnParts(change, link, 'request_cancelled', cancelled);
-    await tellSupplier(change.context, link, {
+    await tellSupplier(change, link, {
       cancelled,
-      standing: wholeMail ? [] : open.filter((one) => one.id !== id),
+      othersStand: cancelled.length < open.length,
       // It was opened, or went out again in a reminder or a second mail.
       linkWasUsed: open.some(({ timeline }) => timeline.length > 1),
     });

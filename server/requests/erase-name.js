@@ -1,4 +1,11 @@
-import { mentioning, NOBODY, withoutName } from '../core/erase-name.js';
+import { mentioning, unlessNaming, withoutName } from '../core/erase-name.js';
+
+function erased(event, sentById, user) {
+  // An answer is by one of the supplier's people.
+  if (!event.by || event.kind === 'answered') return event;
+  const known = event.kind === 'sent' ? { ...event, byId: sentById } : event;
+  return { ...event, by: unlessNaming(user, known, 'by') };
+}
 
 /** Takes a deleted account's name out of the requests that they sent, cancelled or reviewed. */
 export async function eraseNameFromRequests(change, user) {
@@ -16,10 +23,7 @@ export async function eraseNameFromRequests(change, user) {
     )
     .execute();
   for (const { id, partKey, sentById, ...stored } of rows) {
-    // The author may have had another name when they sent it.
-    const timeline = JSON.parse(withoutName(stored.timeline, user)).map((event) =>
-      event.kind === 'sent' && sentById === user.id ? { ...event, by: NOBODY } : event,
-    );
+    const timeline = JSON.parse(stored.timeline).map((event) => erased(event, sentById, user));
     await change.trx
       .updateTable('requests')
       .set({ timeline: JSON.stringify(timeline), answer: withoutName(stored.answer, user) })

@@ -3,6 +3,7 @@ import { isOpen } from '@packaging-tracker/rules/requests/states';
 import { may } from '@packaging-tracker/rules/roles';
 import { membersOf } from '../accounts/memberships.js';
 import { changePortfolio } from '../core/change.js';
+import { doneBy } from '../core/people.js';
 import { discardMail, reviseMail, sendSoon } from '../mail/outbox.js';
 import { selectAll } from '../platform/db/helpers.js';
 import { notFound } from '../platform/errors.js';
@@ -39,6 +40,8 @@ async function note(change, link, requests, kind, detail) {
 }
 
 async function mailAgain({ context, trx }, link, open, { isNewLink }) {
+  // Only the latest mail follows what becomes of the requests.
+  await reviseMail(context, link.mailId, () => null);
   const letter = requestLetter(wordingFor(link), open, {
     ...invitationOf(context, link),
     isNewLink,
@@ -61,7 +64,7 @@ export async function resendRequest(context, { workspace, user }, id) {
     const link = await findLink(change.trx, 'id', request.linkId);
     const open = await openOf(change, link);
     await mailAgain(change, link, open, { isNewLink: link.mailDue === 'newLink' });
-    await note(change, link, open, 'resent', { by: user.displayName });
+    await note(change, link, open, 'resent', doneBy(user));
   });
   sendSoon(context);
 }
@@ -126,7 +129,7 @@ export async function handOverRequests(change, leaver) {
     await replaceLink(change, link, { mailDue: link.mailDue ?? 'newLink' });
     if (!heir || link.authorId !== leaver.id) continue;
     const open = await openOf(change, link);
-    await note(change, link, open, 'handedOver', { by: heir.displayName });
+    await note(change, link, open, 'handedOver', doneBy(heir));
     inherited.push(...open);
   }
   if (inherited.length > 0)

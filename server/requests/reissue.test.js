@@ -29,7 +29,10 @@ describeOnBoth('an open request', (engine) => {
 
   it('can be sent again, a few times a day', async () => {
     const { admin, address, request } = await asked();
-    const resend = async () => (await admin.post(`/supplier-requests/${request.id}/resend`)).status;
+    async function resend() {
+      await server.mailsTo(address);
+      return (await admin.post(`/supplier-requests/${request.id}/resend`)).status;
+    }
     assert.deepEqual(
       [await resend(), await resend(), await resend(), await resend()],
       [200, 200, 200, 429],

@@ -117,6 +117,7 @@ describeOnBoth('reading and reviewing answers', (engine) => {
 
   test('an answer that came by mail is checked, and recorded with who entered it', async () => {
     const { admin, address, request, read } = await asked();
+    await server.mailsTo(address);
     const scope = { workspaceId: admin.workspaceId, by: { email: admin.email } };
     const { general, questions } = await mailedAnswerForm(server.context, request.id, scope);
     assert.deepEqual([general.email.value, questions[0].inputs[0].name], [address, 'heavy_metals']);

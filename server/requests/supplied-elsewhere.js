@@ -3,12 +3,10 @@ import { declarationsInForce, declaring } from '@packaging-tracker/rules/evidenc
 import { flagsOfResult, isInForce } from '@packaging-tracker/rules/evidence/results';
 import { isOpen } from '@packaging-tracker/rules/requests/states';
 import { partsInUse } from '../core/parts/in-use.js';
-import { reviseMail } from '../mail/outbox.js';
 import { groupBy, selectAll } from '../platform/db/helpers.js';
 import { stillNeeded } from './gaps.js';
 import { inTurns } from './in-turns.js';
-import { requestLetter } from './letters.js';
-import { findLink, invitationOf } from './links.js';
+import { findLink } from './links.js';
 import {
   advance,
   readRequest,
@@ -18,7 +16,7 @@ import {
   saveRequests,
   stateIsOpen,
 } from './rows.js';
-import { wordingFor } from './wording.js';
+import { reviseUnsentMail } from './unsent-mail.js';
 
 const isOverdue = (is) => is('overdue', 'is not', null);
 
@@ -69,14 +67,10 @@ async function settleOfLink(change, linkId, supplied) {
   const answered = settled.filter(({ state }) => state === 'answered');
   if (answered.length === 0) return;
   recordOnParts(change, link, 'request_supplied', answered);
-  const standing = (await requestsOfLink(trx, linkId)).filter(({ state }) => isOpen(state));
+  const isDone = async () =>
+    !(await requestsOfLink(trx, linkId)).some(({ state }) => isOpen(state));
   // Only a server knows the address that a rewritten mail would need.
-  if (standing.length === 0 || context.config.publicUrl)
-    await reviseMail(context, link.mailId, () =>
-      standing.length > 0
-        ? requestLetter(wordingFor(link), standing, invitationOf(context, link))
-        : null,
-    );
+  if (context.config.publicUrl || (await isDone())) await reviseUnsentMail(change, link);
 }
 
 /** Closes the open and overdue requests about these parts that want nothing more. */
