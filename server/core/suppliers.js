@@ -1,6 +1,6 @@
 import { matchKey } from '@packaging-tracker/rules/codes';
 import { sql } from 'kysely';
-import { upsertAll } from '../platform/db/helpers.js';
+import { precompiled, upsertAll } from '../platform/db/helpers.js';
 import { notFound } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { decodeCursor, pageOf } from '../platform/paging.js';
@@ -12,8 +12,12 @@ const suppliersOf = (db, workspaceId) =>
 export const allSuppliers = (db, workspaceId) =>
   suppliersOf(db, workspaceId).orderBy('nameKey').execute();
 
-export const findSupplier = (db, workspaceId, id) =>
-  suppliersOf(db, workspaceId).where('id', '=', id).executeTakeFirst();
+const supplierRows = precompiled((db, workspaceId, id) =>
+  suppliersOf(db, workspaceId).where('id', '=', id),
+);
+
+export const findSupplier = async (db, workspaceId, id) =>
+  (await supplierRows(db, workspaceId, id))[0];
 
 export async function requireSupplier(db, workspaceId, id) {
   const supplier = await findSupplier(db, workspaceId, id);

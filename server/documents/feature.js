@@ -7,7 +7,8 @@ async function findFile({ db }, fileKey, { workspace }) {
   const document = await findServedDocument(db, workspace.id, fileKey);
   if (!document) return undefined;
   const { code } = await skuOfDocument(db, document);
-  return { ...document, fileName: documentFileName(code, document) };
+  const { mime, bytes } = document;
+  return { mime, bytes, fileName: documentFileName(code, document) };
 }
 
 export default {

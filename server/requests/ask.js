@@ -5,6 +5,7 @@ import { loadSupplierCounts } from '../core/findings/supplier-counts.js';
 import { partsOwing, requirePart } from '../core/parts/owed.js';
 import { requireSupplier } from '../core/suppliers.js';
 import { sendSoon } from '../mail/outbox.js';
+import { precompiled } from '../platform/db/helpers.js';
 import { newId } from '../platform/ids.js';
 import { loadSkuCounts, owedPartKeys } from './gaps.js';
 import { findLink } from './links.js';
@@ -16,7 +17,7 @@ const alreadyOpen = (requestId) => refusal(409, 'already_open', { details: { req
 const requestsFor = (db, partKey) =>
   db.selectFrom('requests').select(['id', 'supplierId', 'dueAt']).where('partKey', '=', partKey);
 
-const openRequestsFor = (db, partKey) => requestsFor(db, partKey).where(stateIsOpen).execute();
+const openRequestsFor = precompiled((db, partKey) => requestsFor(db, partKey).where(stateIsOpen));
 
 /** Runs `ask(change, earlier)`, where `earlier` is what the same call made if this is a retry. */
 async function sendOnce(context, workspaceId, findEarlier, ask) {

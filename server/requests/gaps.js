@@ -1,4 +1,4 @@
-import { loadPartSteps } from '../core/findings/queries.js';
+import { gapsOfParts } from '../core/parts/gaps.js';
 import { partKeysOwedBy, partsOwing } from '../core/parts/owed.js';
 import { selectAll } from '../platform/db/helpers.js';
 import { stateIsOpen } from './rows.js';
@@ -44,6 +44,6 @@ export async function stillNeeded(db, requests) {
 
 /** Gives a function from part key to the number of SKUs that its gap holds back. */
 export async function loadSkuCounts(db, partKeys) {
-  const steps = await loadPartSteps(db, partKeys);
-  return (partKey) => steps.get(partKey)?.skuCount ?? 0;
+  const gaps = await gapsOfParts(db, partKeys);
+  return (partKey) => gaps.get(partKey)?.skuCount ?? 0;
 }

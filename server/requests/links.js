@@ -1,24 +1,31 @@
 import { randomBytes } from 'node:crypto';
 import { queueMail } from '../mail/outbox.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { precompiled } from '../platform/db/helpers.js';
+import { onceEach } from '../platform/once-each.js';
+
+const linksWith = onceEach((column) =>
+  precompiled((db, value) =>
+    db
+      .selectFrom('answerLinks')
+      .innerJoin('workspaces', 'workspaces.id', 'answerLinks.workspaceId')
+      .innerJoin('suppliers', 'suppliers.id', 'supplierId')
+      .innerJoin('users', 'users.id', 'authorId')
+      .selectAll('answerLinks')
+      .select([
+        'workspaces.name as buyerName',
+        'suppliers.name as supplierName',
+        'suppliers.contactEmail as supplierEmail',
+        'users.displayName as authorName',
+        'users.email as authorEmail',
+      ])
+      .where(`answerLinks.${column}`, '=', value),
+  ),
+);
 
 /** The link with this value in a column, and the names that its mail and its page print. */
 export async function findLink(db, column, value) {
-  const row = await db
-    .selectFrom('answerLinks')
-    .innerJoin('workspaces', 'workspaces.id', 'answerLinks.workspaceId')
-    .innerJoin('suppliers', 'suppliers.id', 'supplierId')
-    .innerJoin('users', 'users.id', 'authorId')
-    .selectAll('answerLinks')
-    .select([
-      'workspaces.name as buyerName',
-      'suppliers.name as supplierName',
-      'suppliers.contactEmail as supplierEmail',
-      'users.displayName as authorName',
-      'users.email as authorEmail',
-    ])
-    .where(`answerLinks.${column}`, '=', value)
-    .executeTakeFirst();
+  const [row] = await linksWith(column)(db, value);
   return row && { ...row, referrals: JSON.parse(row.referrals) };
 }
 

@@ -1,3 +1,5 @@
+import { selectingAll } from '../platform/db/helpers.js';
+
 /** By supplier id, how many parts were asked about, got no answer in time, and are still owed for. */
 export async function overdueCounts(db, workspaceId) {
   const rows = await db
@@ -11,10 +13,10 @@ export async function overdueCounts(db, workspaceId) {
 }
 
 /** A part that has been asked about again, or answered for late, is no longer overdue. */
-export const clearOverdue = (db, partKeys) =>
+export const clearOverdue = selectingAll((db, partKeys) =>
   db
     .updateTable('requests')
     .set({ overdue: null })
     .where('partKey', 'in', partKeys)
-    .where('overdue', 'is not', null)
-    .execute();
+    .where('overdue', 'is not', null),
+);

@@ -3,15 +3,14 @@ import { isOpen } from '@packaging-tracker/rules/requests/states';
 import { searchWordsOf } from '@packaging-tracker/rules/search';
 import { may } from '@packaging-tracker/rules/roles';
 import { sql } from 'kysely';
-import { partKeysOwingAmong } from '../core/parts/owing-among.js';
+import { gapsOfParts } from '../core/parts/gaps.js';
 import { deliveryOf } from '../mail/outbox.js';
-import { groupBy, selectingAll } from '../platform/db/helpers.js';
+import { groupBy, precompiled, selectingAll } from '../platform/db/helpers.js';
 import { notFound } from '../platform/errors.js';
 import { onceEach } from '../platform/once-each.js';
 import { decodeCursor, pageOf } from '../platform/paging.js';
 import { loadFileStandings } from './answer-files.js';
 import { flagsOf } from './flags.js';
-import { loadSkuCounts } from './gaps.js';
 import { answerUrl } from './links.js';
 import { readRequest, requestRows, stateIsOpen } from './rows.js';
 
@@ -56,66 +55,95 @@ const linkRows = selectingAll((db, ids) =>
     .where('answerLinks.id', 'in', ids),
 );
 
-async function loadLinks(db, ids) {
-  const rows = await linkRows(db, ids);
-  return new Map(rows.map((row) => [row.id, row]));
-}
-
 const seesLink = (caller, authorId) =>
   may(caller?.role, caller?.user?.id === authorId ? 'askSupplier' : 'seeAnyAnswerLink');
 
-/** Stored requests as the API shows them. With no `caller`, the answer link is left out. */
-async function present(context, rows, caller) {
-  const { db, config } = context;
-  const requests = rows.map(readRequest);
-  const presentFile = await loadFileStandings(context, requests);
-  const links = await loadLinks(db, new Set(rows.map(({ linkId }) => linkId)));
-  const partKeys = new Set(rows.map(({ partKey }) => partKey));
-  const skuCountOf = await loadSkuCounts(db, partKeys);
-  const owing = await partKeysOwingAmong(db, partKeys);
-  const isWanted = ({ partKey, state, extraFields }) =>
-    owing.has(partKey) || (isOpen(state) && extraFields.length > 0);
-  const presented = [];
-  for (const request of requests) {
-    const { linkId, position, searchText, review, helpedCount, nonFoodOnly, ...shown } = request;
-    const { id, token, status, error, referrals, ...link } = links.get(linkId);
-    const referred = JSON.parse(referrals).map(({ at, ...contact }) => ({
+/** By id, what each link shows on all of its requests. */
+async function loadLinks({ db, config }, ids, caller) {
+  const links = new Map();
+  for (const link of await linkRows(db, ids)) {
+    link.delivery = deliveryOf(config, link.status);
+    link.answerUrl = seesLink(caller, link.authorId) ? answerUrl(config, link.token) : null;
+    link.referred = JSON.parse(link.referrals).map(({ at, ...contact }) => ({
       kind: 'referred',
       at,
       contact,
     }));
-    // A second spread here would take V8's slow path, on the list's every row.
+    links.set(link.id, link);
+  }
+  return links;
+}
+
+// Written out, since spreading a row and taking keys out of it is several times as slow.
+const presentRequest = (request, link, gap, answer) => ({
+  id: request.id,
+  workspaceId: request.workspaceId,
+  componentId: request.componentId,
+  skuId: request.skuId,
+  partKey: request.partKey,
+  partName: request.partName,
+  partCode: request.partCode,
+  mergedFrom: request.mergedFrom,
+  fields: request.fields,
+  extraFields: request.extraFields,
+  affectedCount: request.review === 'accepted' ? request.helpedCount : gap.skuCount,
+  supplierId: request.supplierId,
+  supplierName: link.supplierName,
+  contactEmail: link.contactEmail,
+  authorId: link.authorId,
+  authorName: link.authorName,
+  message: link.message,
+  state: request.state,
+  overdue: request.overdue,
+  sentAt: request.sentAt,
+  dueAt: request.dueAt,
+  answeredAt: request.answeredAt,
+  delivery: link.delivery,
+  deliveryError: link.error,
+  suppliedBy: request.timeline.find(({ kind }) => kind === 'supplied')?.how ?? null,
+  gapOpen: gap.isOwed || (isOpen(request.state) && request.extraFields.length > 0),
+  answerUrl: link.answerUrl,
+  answer,
+  timeline: request.timeline.concat(link.referred).sort((a, b) => a.at.localeCompare(b.at)),
+});
+
+/** Stored requests as the API shows them. With no `caller`, the answer link is left out. */
+async function present(context, rows, caller) {
+  const { db } = context;
+  const requests = rows.map(readRequest);
+  const presentFile = await loadFileStandings(context, requests);
+  const links = await loadLinks(context, new Set(rows.map(({ linkId }) => linkId)), caller);
+  const gaps = await gapsOfParts(db, new Set(rows.map(({ partKey }) => partKey)));
+  const presented = [];
+  for (const request of requests) {
+    const answer = request.answer && (await presentAnswer(db, request, presentFile));
     presented.push(
-      Object.assign(shown, link, {
-        delivery: deliveryOf(config, status),
-        deliveryError: error,
-        affectedCount: review === 'accepted' ? helpedCount : skuCountOf(request.partKey),
-        suppliedBy: request.timeline.find(({ kind }) => kind === 'supplied')?.how ?? null,
-        gapOpen: isWanted(request),
-        answerUrl: seesLink(caller, link.authorId) ? answerUrl(config, token) : null,
-        answer: request.answer && (await presentAnswer(db, request, presentFile)),
-        timeline: [...request.timeline, ...referred].sort((a, b) => a.at.localeCompare(b.at)),
-      }),
+      presentRequest(request, links.get(request.linkId), gaps.get(request.partKey), answer),
     );
   }
   return presented;
 }
 
-export async function showRequest(context, workspaceId, id, caller) {
-  const rows = await requestRows(context.db)
+const rowWithOthersOpen = precompiled((db, workspaceId, id) =>
+  requestRows(db)
+    .select(({ selectFrom }) =>
+      selectFrom('requests as others')
+        .select(({ fn }) => fn.countAll().as('count'))
+        .whereRef('others.linkId', '=', 'requests.linkId')
+        .whereRef('others.id', '<>', 'requests.id')
+        .where(stateIsOpen)
+        .as('othersOpen'),
+    )
     .where('id', '=', id)
-    .where('workspaceId', '=', workspaceId)
-    .execute();
-  if (rows.length === 0) throw notFound();
-  const { others } = await context.db
-    .selectFrom('requests')
-    .select(({ fn }) => fn.countAll().as('others'))
-    .where('linkId', '=', rows[0].linkId)
-    .where('id', '<>', id)
-    .where(stateIsOpen)
-    .executeTakeFirst();
-  const [request] = await present(context, rows, caller);
-  return { ...request, othersOpenInMail: Number(others) };
+    .where('workspaceId', '=', workspaceId),
+);
+
+export async function showRequest(context, workspaceId, id, caller) {
+  const [row] = await rowWithOthersOpen(context.db, workspaceId, id);
+  if (!row) throw notFound();
+  const [request] = await present(context, [row], caller);
+  request.othersOpenInMail = row.othersOpen;
+  return request;
 }
 
 export async function showRequestsOfLink(context, linkId, caller) {

@@ -1,7 +1,7 @@
 import { isOpen, nextState, OPEN_STATES } from '@packaging-tracker/rules/requests/states';
 import { sql } from 'kysely';
 import { discardMail } from '../mail/outbox.js';
-import { chunksOf, groupBy, selectAll, upsertAll } from '../platform/db/helpers.js';
+import { groupBy, precompiled, selectingAll, upsertAll } from '../platform/db/helpers.js';
 import { reminderTopic, updateLink } from './links.js';
 import { clearOverdue } from './overdue.js';
 
@@ -20,22 +20,21 @@ const writeRequest = (request) => ({
   ...request,
   fields: JSON.stringify(request.fields),
   extraFields: JSON.stringify(request.extraFields),
-  answer: request.answer && JSON.stringify(request.answer),
+  answer: request.answer ? JSON.stringify(request.answer) : null,
   timeline: JSON.stringify(request.timeline),
 });
 
 export const requestRows = (db) => db.selectFrom('requests').selectAll('requests');
 
-export async function findRequest(db, id) {
-  const row = await requestRows(db).where('id', '=', id).executeTakeFirst();
-  return row && readRequest(row);
-}
+const rowWithId = precompiled((db, id) => requestRows(db).where('id', '=', id));
 
-export async function requestsOfLink(db, linkId) {
-  return (await requestRows(db).where('linkId', '=', linkId).orderBy('position').execute()).map(
-    readRequest,
-  );
-}
+export const findRequest = async (db, id) => (await rowWithId(db, id)).map(readRequest)[0];
+
+const rowsOfLink = precompiled((db, linkId) =>
+  requestRows(db).where('linkId', '=', linkId).orderBy('position'),
+);
+
+export const requestsOfLink = async (db, linkId) => (await rowsOfLink(db, linkId)).map(readRequest);
 
 export const withEvent = (request, kind, at, detail) => ({
   ...request,
@@ -71,16 +70,18 @@ export function recordOnParts(change, link, kind, requests) {
   }
 }
 
+const liveRows = selectingAll((db, partKeys) =>
+  db
+    .selectFrom('requests')
+    .select(['id as requestId', 'partKey', 'supplierId', 'dueAt', 'review', 'fields'])
+    .where('partKey', 'in', partKeys)
+    .where((is) => is.or([stateIsOpen, is('review', '=', 'pending')]))
+    .orderBy('dueAt'),
+);
+
 /** An answer to review comes before a wait, and the wait that ends first before any other. */
 export async function updateProgress(change, partKeys) {
-  const live = await selectAll(partKeys, (keys) =>
-    change.trx
-      .selectFrom('requests')
-      .select(['id as requestId', 'partKey', 'supplierId', 'dueAt', 'review', 'fields'])
-      .where('partKey', 'in', keys)
-      .where((is) => is.or([stateIsOpen, is('review', '=', 'pending')]))
-      .orderBy('dueAt'),
-  );
+  const live = await liveRows(change.trx, partKeys);
   const byPart = groupBy(live, ({ partKey }) => partKey);
   for (const partKey of partKeys) {
     const requests = byPart.get(partKey) ?? [];
@@ -93,17 +94,14 @@ export async function updateProgress(change, partKeys) {
   }
 }
 
+const firstOpenOfLink = precompiled((db, linkId) =>
+  db.selectFrom('requests').select('id').where('linkId', '=', linkId).where(stateIsOpen).limit(1),
+);
+
 async function stopRemindingIfDone(change, link) {
-  const { trx } = change;
-  const open = await trx
-    .selectFrom('requests')
-    .select('id')
-    .where('linkId', '=', link.id)
-    .where(stateIsOpen)
-    .limit(1)
-    .executeTakeFirst();
+  const [open] = await firstOpenOfLink(change.trx, link.id);
   if (open) return;
-  await updateLink(trx, link, { remindAt: null });
+  await updateLink(change.trx, link, { remindAt: null });
   await discardMail(change.context, reminderTopic(link));
 }
 
@@ -111,11 +109,10 @@ async function stopRemindingIfDone(change, link) {
 export async function saveRequests(change, link, requests) {
   await upsertAll(change.trx, 'requests', requests.map(writeRequest), ['id']);
   const taken = requests.filter(({ state, review }) => isOpen(state) || review === 'pending');
-  for (const some of chunksOf(taken))
-    await clearOverdue(
-      change.trx,
-      some.map(({ partKey }) => partKey),
-    );
+  await clearOverdue(
+    change.trx,
+    taken.map(({ partKey }) => partKey),
+  );
   await updateProgress(change, new Set(requests.map(({ partKey }) => partKey)));
   if (requests.some(({ state }) => !isOpen(state))) await stopRemindingIfDone(change, link);
 }

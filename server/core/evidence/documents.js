@@ -1,4 +1,4 @@
-import { groupBy, selectAll, selectingAll, upsertAll } from '../../platform/db/helpers.js';
+import { groupBy, precompiled, selectingAll, upsertAll } from '../../platform/db/helpers.js';
 import { onceEach } from '../../platform/once-each.js';
 
 const LISTS = ['covers', 'countsFor', 'coveredParts'];
@@ -17,17 +17,26 @@ function writeDocument(document) {
 export const saveDocuments = (db, documents) =>
   upsertAll(db, 'documents', documents.map(writeDocument), ['id']);
 
-const withValues = (db, column, values) =>
-  db.selectFrom('documents').selectAll().where(column, 'in', values);
-const allWithValues = onceEach((column) =>
-  selectingAll((db, values) => withValues(db, column, values)),
-);
+const unrefined = (query) => query;
+const readers = new WeakMap();
 
-/** Stored documents by their value in a column, in the order of filing. `refine` narrows the query. */
-export async function documentsBy(db, column, values, refine) {
-  const rows = refine
-    ? await selectAll(new Set(values), (some) => refine(withValues(db, column, some)))
-    : await allWithValues(column)(db, new Set(values));
+function readerOf(column, refine) {
+  const build = (name) => (db, values) =>
+    refine(db.selectFrom('documents').selectAll().where(name, 'in', values));
+  if (!readers.has(refine))
+    readers.set(
+      refine,
+      onceEach((name) => selectingAll(build(name))),
+    );
+  return readers.get(refine)(column);
+}
+
+/**
+ * Stored documents by their value in a column, in the order of filing. `refine` narrows the query,
+ * and is compiled once for each function.
+ */
+export async function documentsBy(db, column, values, refine = unrefined) {
+  const rows = await readerOf(column, refine)(db, new Set(values));
   rows.sort((a, b) => (a.id < b.id ? -1 : 1));
   return groupBy(rows.map(readDocument), (row) => row[column]);
 }
@@ -43,22 +52,24 @@ export async function findDocument(db, id) {
   return (await documentsBy(db, 'id', [documentId])).get(documentId)?.[0];
 }
 
-/** The workspace's latest document with this file that is not withdrawn. */
-export async function findServedDocument(db, workspaceId, fileKey) {
-  const row = await db
+const servedRows = precompiled((db, workspaceId, fileKey) =>
+  db
     .selectFrom('documents')
     .selectAll()
     .where('fileKey', '=', fileKey)
     .where('workspaceId', '=', workspaceId)
     .where('status', '!=', 'withdrawn')
     .orderBy('id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+    .limit(1),
+);
+
+/** The workspace's latest document with this file that is not withdrawn. */
+export async function findServedDocument(db, workspaceId, fileKey) {
+  const [row] = await servedRows(db, workspaceId, fileKey);
   return row && readDocument(row);
 }
 
-/** The stored SKU that a document is about, or for a part's the first that used the part. */
-export function skuOfDocument(db, { skuId, partKey }) {
+const skuRows = precompiled((db, skuId, partKey) => {
   const firstUse = db
     .selectFrom('components')
     .select('skuId')
@@ -67,6 +78,9 @@ export function skuOfDocument(db, { skuId, partKey }) {
   return db
     .selectFrom('skus')
     .selectAll()
-    .where('id', '=', skuId ?? firstUse)
-    .executeTakeFirst();
-}
+    .where('id', '=', (is) => is.fn.coalesce(is.val(skuId), firstUse));
+});
+
+/** The stored SKU that a document is about, or for a part's the first that used the part. */
+export const skuOfDocument = async (db, { skuId = null, partKey = null }) =>
+  (await skuRows(db, skuId, partKey))[0];

@@ -1,6 +1,7 @@
 import { excessesOf } from '@packaging-tracker/rules/evidence/results';
-import { groupBy, selectAll, upsertAll } from '../../platform/db/helpers.js';
+import { groupBy, selectingAll, upsertAll } from '../../platform/db/helpers.js';
 import { newId } from '../../platform/ids.js';
+import { onceEach } from '../../platform/once-each.js';
 
 const readResult = (row) =>
   Object.assign(row, { value: JSON.parse(row.value), resolution: JSON.parse(row.resolution) });
@@ -11,11 +12,15 @@ const writeResult = ({ standing, ...result }) => ({
   resolution: result.resolution && JSON.stringify(result.resolution),
 });
 
+const resultsWith = onceEach((column) =>
+  selectingAll((db, values) =>
+    db.selectFrom('partResults').selectAll().where(column, 'in', values),
+  ),
+);
+
 /** Stored results by their value in a column, `partKey` or `requestId`, oldest first. */
 export async function resultsBy(db, column, values) {
-  const rows = await selectAll(new Set(values), (some) =>
-    db.selectFrom('partResults').selectAll().where(column, 'in', some),
-  );
+  const rows = await resultsWith(column)(db, new Set(values));
   rows.sort((a, b) => (a.arrivedAt + a.id < b.arrivedAt + b.id ? -1 : 1));
   return groupBy(rows.map(readResult), (row) => row[column]);
 }

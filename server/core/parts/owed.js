@@ -1,5 +1,5 @@
 // What suppliers owe, read from the components' `owedFields`, which the findings writer keeps.
-import { groupBy, selectAll } from '../../platform/db/helpers.js';
+import { groupBy, precompiled, selectAll } from '../../platform/db/helpers.js';
 import { notFound } from '../../platform/errors.js';
 
 const owing = (db) => db.selectFrom('components').where('owedFields', 'is not', null);
@@ -15,32 +15,40 @@ const PART_COLUMNS = [
 
 const fieldsOf = (lists) => [...new Set(lists.flatMap((list) => JSON.parse(list ?? '[]')))];
 
-/** Steps from one distinct list to the next, so a part in 100,000 SKUs costs no more than in two. */
-async function owedListsOf(db, partKey, after = '') {
-  const next = await owing(db)
+const nextOwedList = precompiled((db, partKey, after) =>
+  owing(db)
     .select('owedFields')
     .where('partKey', '=', partKey)
     .where('owedFields', '>', after)
     .orderBy('owedFields')
-    .limit(1)
-    .executeTakeFirst();
+    .limit(1),
+);
+
+/** Steps from one distinct list to the next, so a part in 100,000 SKUs costs no more than in two. */
+async function owedListsOf(db, partKey, after = '') {
+  const [next] = await nextOwedList(db, partKey, after);
   return next ? [next.owedFields, ...(await owedListsOf(db, partKey, next.owedFields))] : [];
 }
 
 /** All that is owed for a part, in any SKU. */
 export const owedFieldsOf = async (db, partKey) => fieldsOf(await owedListsOf(db, partKey));
 
-/** A component's part. Its `fields` are all that is owed for it in any SKU, this one's first. */
-export async function requirePart(db, workspaceId, componentId) {
-  const { owedFields, listedFields, ...part } = await db
+const partRows = precompiled((db, workspaceId, componentId) =>
+  db
     .selectFrom('components')
     .innerJoin('skus', 'skus.id', 'skuId')
     .select([...PART_COLUMNS, 'material', 'supplierId', 'listedFields'])
     .where('components.id', '=', componentId)
     .where('components.workspaceId', '=', workspaceId)
     .where('retiredAt', 'is', null)
-    .where('archivedAt', 'is', null)
-    .executeTakeFirstOrThrow(notFound);
+    .where('archivedAt', 'is', null),
+);
+
+/** A component's part. Its `fields` are all that is owed for it in any SKU, this one's first. */
+export async function requirePart(db, workspaceId, componentId) {
+  const [row] = await partRows(db, workspaceId, componentId);
+  if (!row) throw notFound();
+  const { owedFields, listedFields, ...part } = row;
   const fields = fieldsOf([owedFields, ...(await owedListsOf(db, part.partKey))]);
   return { ...part, fields, listedFields: JSON.parse(listedFields) };
 }

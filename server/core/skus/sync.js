@@ -10,19 +10,11 @@ function revisionIn(token, workspace) {
   return revision;
 }
 
-/**
- * SKUs in the order in which they last changed. One that changes while a phone is paging moves to
- * the end, so none is missed; and `workspace` was read before the rows, so its revision is safe to
- * resume from.
- */
-export async function syncSkus({ db }, workspace, { since, cursor, limit }) {
-  const sinceRevision = since ? revisionIn(since, workspace) : 0;
-  const place = decodeCursor(cursor, ['string', 'integer', 'string']);
-  if (place) revisionIn(cursor, { ...workspace, revision: Infinity });
-  const rows = await db
+const changedRows = (db, workspaceId, { sinceRevision, place, limit }) =>
+  db
     .selectFrom('skus')
     .selectAll()
-    .where('workspaceId', '=', workspace.id)
+    .where('workspaceId', '=', workspaceId)
     .where(({ eb, refTuple, tuple }) =>
       place
         ? eb(refTuple('revision', 'id'), '>', tuple(place[1], place[2]))
@@ -32,6 +24,18 @@ export async function syncSkus({ db }, workspace, { since, cursor, limit }) {
     .orderBy('id')
     .limit(limit + 1)
     .execute();
+
+/**
+ * SKUs in the order in which they last changed. One that changes while a phone is paging moves to
+ * the end, so none is missed; and `workspace` was read before the rows, so its revision is safe to
+ * resume from.
+ */
+export async function syncSkus({ db }, workspace, { since, cursor, limit }) {
+  const sinceRevision = since ? revisionIn(since, workspace) : 0;
+  const place = decodeCursor(cursor, ['string', 'integer', 'string']);
+  if (place) revisionIn(cursor, { ...workspace, revision: Infinity });
+  const hasAll = !place && sinceRevision === workspace.revision;
+  const rows = hasAll ? [] : await changedRows(db, workspace.id, { sinceRevision, place, limit });
   const { items, nextCursor } = pageOf(rows, limit, (row) => [
     workspace.syncEpoch,
     row.revision,

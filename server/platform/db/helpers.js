@@ -5,6 +5,7 @@ import { LRUCache } from 'lru-cache';
 const VALUES_PER_STATEMENT = 16_000;
 // Each statement journals the pages that it touches, so small ones cost more for each row.
 const ROWS_PER_STATEMENT = 500;
+const FEW_ROWS = 4;
 const FEW_VALUES = 64;
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
@@ -33,22 +34,26 @@ export function* chunksOf(items, size = 1000) {
   for (let start = 0; start < all.length; start += size) yield all.slice(start, start + size);
 }
 
-const compiledInserts = new LRUCache({ max: 200 });
+const compiledWrites = new LRUCache({ max: 500 });
 
-/** Runs `build(rows)` for each chunk. Full chunks with the same `purpose` share a compiled statement. */
-async function writeInChunks(db, purpose, rows, build) {
+/**
+ * Runs `build(rows)` for each chunk. Its parameters are the rows' values, then those in `last`.
+ * Full or short chunks with the same `purpose` are compiled once.
+ */
+async function writeInChunks(db, purpose, rows, build, last = []) {
   if (rows.length === 0) return;
   const columns = Object.keys(rows[0]);
   const size = Math.min(ROWS_PER_STATEMENT, Math.floor(VALUES_PER_STATEMENT / columns.length));
-  const key = `${isPostgres(db)} ${purpose} ${columns}`;
   for (const chunk of chunksOf(rows, size)) {
+    const key = `${isPostgres(db)} ${purpose} ${columns} ${chunk.length}`;
+    const recurs = purpose && (chunk.length === size || chunk.length <= FEW_ROWS);
     const parameters = [];
     for (const row of chunk) for (const column of columns) parameters.push(row[column]);
-    if (!purpose || chunk.length < size || parameters.includes(undefined))
-      await build(chunk).execute();
+    parameters.push(...last);
+    if (!recurs || parameters.includes(undefined)) await build(chunk).execute();
     else {
-      if (!compiledInserts.has(key)) compiledInserts.set(key, build(chunk).compile().sql);
-      await db.executeQuery(CompiledQuery.raw(compiledInserts.get(key), parameters));
+      if (!compiledWrites.has(key)) compiledWrites.set(key, build(chunk).compile().sql);
+      await db.executeQuery(CompiledQuery.raw(compiledWrites.get(key), parameters));
     }
   }
 }
@@ -76,12 +81,12 @@ export const upsertAll = (db, table, rows, key) =>
   });
 
 /** Gives each row, `{ id, ...values }`, its own text values, and all of them the `common` ones. */
-export async function updateAll(db, table, rows, common = {}) {
+export function updateAll(db, table, rows, common = {}) {
   const columns = Object.keys(rows[0] ?? {});
   const own = columns.filter((column) => column !== 'id');
-  for (const chunk of chunksOf(rows, ROWS_PER_STATEMENT)) {
+  function build(chunk) {
     const lists = chunk.map((row) => sql`(${sql.join(columns.map((column) => row[column]))})`);
-    await db
+    return db
       .with(`given(${columns.join(', ')})`, () => sql`(values ${sql.join(lists)})`)
       .updateTable(table)
       .from('given')
@@ -89,9 +94,10 @@ export async function updateAll(db, table, rows, common = {}) {
         ...common,
         ...Object.fromEntries(own.map((column) => [column, sql.ref(`given.${column}`)])),
       })
-      .whereRef(`${table}.id`, '=', 'given.id')
-      .execute();
+      .whereRef(`${table}.id`, '=', 'given.id');
   }
+  const purpose = `update ${table} ${Object.keys(common)}`;
+  return writeInChunks(db, purpose, rows, build, Object.values(common));
 }
 
 /** The rows of `queryFor(chunk)` over any number of values, for `in` lists. */
@@ -101,29 +107,49 @@ export async function selectAll(values, queryFor) {
   return pages.flat();
 }
 
-/**
- * A query on a hot path, compiled once. `build(db, ...values)` must use each value once, in order,
- * and no others. Gives `(db, ...values) => rows`.
- */
-export function precompiled(build) {
-  const compiled = new Map();
-  return async (db, ...parameters) => {
-    const key = `${isPostgres(db)} ${parameters.length}`;
-    if (!compiled.has(key)) compiled.set(key, build(db, ...parameters).compile());
-    return (await db.executeQuery({ ...compiled.get(key), parameters })).rows;
-  };
+const isLongList = (value) => Array.isArray(value) && value.length > FEW_VALUES;
+const shapeOf = (value) => (Array.isArray(value) ? value.length : '');
+
+/** The statement for values of this shape, and for each parameter a function that picks it from them. */
+function compileFor(db, build, values) {
+  const pickers = new Map();
+  function standIn(pick) {
+    const symbol = Symbol('value');
+    pickers.set(symbol, pick);
+    return symbol;
+  }
+  const standIns = values.map((value, index) =>
+    Array.isArray(value)
+      ? value.map((_, place) => standIn((given) => given[index][place]))
+      : standIn((given) => given[index]),
+  );
+  const { sql: text, query, queryId, parameters } = build(db, ...standIns).compile();
+  const picks = parameters.map((parameter) => pickers.get(parameter) ?? (() => parameter));
+  return (given) => ({ sql: text, query, queryId, parameters: picks.map((pick) => pick(given)) });
 }
 
 /**
- * As `selectAll`, for a hot path: `build(db, values)` is compiled once for each short length, and
- * must use no other value. Gives `(db, values) => rows`.
+ * A statement on a hot path, compiled once. Gives `(db, ...values) => rows`. Each value is a
+ * parameter or an array of them. `build(db, ...values)` gets stand-ins, so it can only pass them on,
+ * and whatever else it uses must never change.
  */
+export function precompiled(build) {
+  const compiled = new Map();
+  return async (db, ...values) => {
+    if (values.some(isLongList)) return (await db.executeQuery(build(db, ...values))).rows;
+    const key = `${isPostgres(db)} ${values.map(shapeOf)}`;
+    if (!compiled.has(key)) compiled.set(key, compileFor(db, build, values));
+    return (await db.executeQuery(compiled.get(key)(values))).rows;
+  };
+}
+
+/** As `selectAll`, but `precompiled`. Gives `(db, list, ...values) => rows`, for a list of any length. */
 export function selectingAll(build) {
-  const selectFew = precompiled((db, ...values) => build(db, values));
-  return async (db, values) => {
-    const all = [...values];
-    const isFew = all.length > 0 && all.length <= FEW_VALUES;
-    return isFew ? selectFew(db, ...all) : selectAll(all, (chunk) => build(db, chunk));
+  const select = precompiled(build);
+  return async (db, list, ...values) => {
+    const pages = [];
+    for (const chunk of chunksOf(list)) pages.push(await select(db, chunk, ...values));
+    return pages.length === 1 ? pages[0] : pages.flat();
   };
 }
 

@@ -27,16 +27,36 @@ function connect(file, role) {
     sizeCalculation: (statement, sql) => sql.length + 1000,
     memoMethod: (sql) => handle.prepare(sql),
   });
-  return { handle, prepare: (sql) => statements.memo(sql) };
+  const schemaVersion = handle.prepare('pragma schema_version').pluck();
+  return { handle, prepare: (sql) => statements.memo(sql), schemaVersion, schema: null };
+}
+
+function readLayout(statement) {
+  const names = statement.columns().map(({ name }) => name);
+  return { names, blank: Object.fromEntries(names.map((name) => [name, null])) };
+}
+
+/**
+ * The columns of a query that has just run. Asking for them costs more than most queries, so they
+ * are kept until a migration, in any process, changes the schema.
+ */
+function layoutOf(link, statement) {
+  if (!statement.readonly) return readLayout(statement);
+  const version = link.schemaVersion.get();
+  if (version !== link.schema?.version) {
+    link.schema = { version, layouts: new WeakMap() };
+    // The change may have come just after this query, so its columns are not kept.
+    return readLayout(statement);
+  }
+  const { layouts } = link.schema;
+  return layouts.get(statement) ?? layouts.set(statement, readLayout(statement)).get(statement);
 }
 
 /** Rows that are copies of one blank share their shape, and are quicker to make and to use. */
-function rowsOf(statement, parameters) {
+function rowsOf(link, statement, parameters) {
   const lists = statement.raw().all(parameters);
   if (lists.length === 0) return lists;
-  // Asked each time, since a migration changes the columns of a statement that is kept.
-  const names = statement.columns().map(({ name }) => name);
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  const { names, blank } = layoutOf(link, statement);
   return lists.map((values) => {
     const row = extended(blank);
     for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
@@ -46,7 +66,7 @@ function rowsOf(statement, parameters) {
 
 function run(link, { sql, parameters }) {
   const statement = link.prepare(sql);
-  if (statement.reader) return { rows: rowsOf(statement, parameters) };
+  if (statement.reader) return { rows: rowsOf(link, statement, parameters) };
   return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
 }
 

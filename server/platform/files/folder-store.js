@@ -1,5 +1,5 @@
 import { existsSync, statSync } from 'node:fs';
-import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 async function syncFolder(folder) {
@@ -21,6 +21,7 @@ export function createFolderStore(root) {
     },
     read: async (fileKey) =>
       (await open(pathOf(fileKey))).createReadStream({ highWaterMark: 262_144 }),
+    readWhole: (fileKey) => readFile(pathOf(fileKey)),
     has: async (fileKey) => Boolean(statSync(pathOf(fileKey), { throwIfNoEntry: false })),
     remove: (fileKey) => rm(pathOf(fileKey), { force: true }),
     async *keys() {

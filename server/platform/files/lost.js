@@ -8,11 +8,20 @@ function lost({ log }, fileKey, name) {
   return new Refusal(410, 'files:errors.file_lost', { values: { name } });
 }
 
+const refuseIfLost = (context, fileKey, name) => async (error) => {
+  throw (await context.files.has(fileKey)) ? error : lost(context, fileKey, name);
+};
+
 /** A stream of a file that a record points to. If the store has lost it, a refusal that names it. */
 export const readStored = (context, fileKey, name) =>
-  context.files.read(fileKey).catch(async (error) => {
-    throw (await context.files.has(fileKey)) ? error : lost(context, fileKey, name);
-  });
+  context.files.read(fileKey).catch(refuseIfLost(context, fileKey, name));
+
+/** The same as a Buffer. One that has not the `bytes` on record counts as lost. */
+export async function readStoredWhole(context, fileKey, name, bytes) {
+  const whole = await context.files.readWhole(fileKey).catch(refuseIfLost(context, fileKey, name));
+  if (whole.length !== bytes) throw lost(context, fileKey, name);
+  return whole;
+}
 
 /**
  * Stored `{ path, bytes, sha256 }` files, made ready for `streamZip`. A lost one is refused now,

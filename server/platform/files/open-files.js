@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { createFolderStore } from './folder-store.js';
 import { spool, spoolFolder } from './spool.js';
 
@@ -8,6 +9,7 @@ import { spool, spoolFolder } from './spool.js';
  *
  * - `put(bufferOrStream)` gives `{ fileKey, sha256, bytes }` once the file is durable.
  * - `read(fileKey)` gives a promise of a stream, and `has(fileKey)` whether there is one to read.
+ * - `readWhole(fileKey)` gives a promise of a Buffer.
  * - `keys()` and `remove(fileKey)` serve backups and pruning. Equal bytes share a key, so no
  *   feature removes.
  * - `check()` refuses a store that cannot be used.
@@ -21,5 +23,6 @@ export async function openFiles(config, beforeStoring) {
       await beforeStoring?.(stored.fileKey);
       await place(temporary, stored);
     });
-  return { ...store, put };
+  const readWhole = async (fileKey) => buffer(await store.read(fileKey));
+  return { readWhole, ...store, put };
 }
