@@ -1,79 +1,18 @@
-// No index of either database finds a word inside a name, whatever its accents. So each workspace
-// that is searched has its names in memory, and keeps them up by revision as a phone does.
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { matchKey } from '@packaging-tracker/rules/codes';
-import { fold, searchWordsOf } from '@packaging-tracker/rules/search';
-import { Mutex } from 'async-mutex';
-import { LRUCache } from 'lru-cache';
-import { chunksOf } from '../../platform/db/helpers.js';
+import { searchWordsOf } from '@packaging-tracker/rules/search';
 import { decodeCursor, pageOf } from '../../platform/paging.js';
-import { countersOf } from '../findings/counted-in.js';
 import { presentSku, skusById } from './queries.js';
+import { currentIndex, matchingIds } from './search-index.js';
 
-const ROWS_PER_READ = 2000;
-const BLOCK = 500;
-
-const indexes = new LRUCache({
-  max: 20,
-  ttl: 3_600_000,
-  updateAgeOnGet: true,
-  memoMethod: () => ({ revision: -1, entries: new Map(), blocks: [], turn: new Mutex() }),
-});
-
-const entryOf = (row) => ({
-  id: row.id,
-  codeKey: row.codeKey,
-  text: fold([row.code, row.name, ...JSON.parse(row.gtins)].join(' ')),
-  counters: row.archivedAt ? ['archived'] : countersOf(row),
-});
-
-/** A block answers for its entries at once, so most of them are never looked at. */
-const blockOf = (entries) => ({
-  entries,
-  text: entries.map(({ text }) => text).join('\n'),
-  counters: [...new Set(entries.flatMap(({ counters }) => counters))],
-});
-
-async function catchUp(db, workspace, index) {
-  const changedAfter = (revision, id) =>
-    db
-      .selectFrom('skus')
-      .select(['id', 'revision', 'code', 'codeKey', 'name', 'gtins', 'countedIn', 'archivedAt'])
-      .where('workspaceId', '=', workspace.id)
-      .where(({ eb, refTuple, tuple }) => eb(refTuple('revision', 'id'), '>', tuple(revision, id)))
-      .orderBy('revision')
-      .orderBy('id')
-      .limit(ROWS_PER_READ)
-      .execute();
-  let rows = await changedAfter(index.revision + 1, '');
-  const hasChanged = rows.length > 0;
-  while (rows.length > 0) {
-    for (const row of rows) index.entries.set(row.id, entryOf(row));
-    await letOthersRun();
-    rows = await changedAfter(rows.at(-1).revision, rows.at(-1).id);
-  }
-  if (hasChanged) {
-    const byCode = [...index.entries.values()].sort((a, b) => (a.codeKey < b.codeKey ? -1 : 1));
-    index.blocks = Array.from(chunksOf(byCode, BLOCK), blockOf);
-  }
-  index.revision = workspace.revision;
+/** For a page from which people search or filter: the index is made while they read it. */
+export function prepareSearch({ db, log }, workspace) {
+  currentIndex(db, workspace).catch((err) => log.warn({ err }, 'the search was not prepared'));
 }
 
-async function matchingRows(db, workspace, { words, counter, after, limit }) {
-  const index = indexes.memo(`${workspace.id} ${workspace.syncEpoch}`);
-  await index.turn.runExclusive(
-    () => index.revision < workspace.revision && catchUp(db, workspace, index),
-  );
-  const fits = ({ text, counters }) =>
-    (!counter || counters.includes(counter)) && words.every((word) => text.includes(word));
-  const ids = [];
-  for (const block of index.blocks) {
-    if (ids.length >= limit) break;
-    if (block.entries.at(-1).codeKey <= after || !fits(block)) continue;
-    for (const entry of block.entries) if (entry.codeKey > after && fits(entry)) ids.push(entry.id);
-  }
-  const rows = await skusById(db, ids.slice(0, limit));
-  return ids.slice(0, limit).map((id) => rows.get(id));
+async function matchingRows(db, workspace, wanted) {
+  const ids = matchingIds(await currentIndex(db, workspace), wanted);
+  const rows = await skusById(db, ids);
+  return ids.map((id) => rows.get(id));
 }
 
 /**

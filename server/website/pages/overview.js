@@ -1,3 +1,4 @@
+import { prepareSearch } from '../../core/skus/search.js';
 import { levelOf } from '../../core/workspaces.js';
 import { nextStep } from '../../next-step/plan.js';
 import { TABLES } from '../uploads/kinds.js';
@@ -20,6 +21,7 @@ export default function declare({ workspace: site }, context) {
     // Whoever is on this website finishes the step here, even if the company has another.
     const config = { ...context.config, websiteUrl: null };
     const step = await nextStep({ ...context, config }, caller);
+    prepareSearch(context, workspace);
     return {
       template: 'overview',
       title: workspace.name,

@@ -1,4 +1,4 @@
-import { searchSkus } from '../../core/skus/search.js';
+import { prepareSearch, searchSkus } from '../../core/skus/search.js';
 import { skuLists } from '../waiting.js';
 
 export default function declare({ workspace: site }, context) {
@@ -7,6 +7,7 @@ export default function declare({ workspace: site }, context) {
     const [search, counter, cursor] = ['q', 'filter', 'cursor'].map(query.text);
     const wanted = { search: search.slice(0, 200), counter, cursor, limit: 50 };
     const { items, exact, nextCursor } = await searchSkus(context, workspace, wanted);
+    prepareSearch(context, workspace);
     const first = exact && !counter && !cursor ? [exact] : [];
     return {
       ...{ template: 'skus', title: t('skus.title'), nextCursor },
