@@ -1,7 +1,6 @@
 import { translator } from '../platform/i18n.js';
 import { newId } from '../platform/ids.js';
 import { findCourse } from './catalogue.js';
-import { drawCertificate } from './certificate-pdf.js';
 
 const certificatesOf = (db, userId) =>
   db.selectFrom('certificates').selectAll().where('userId', '=', userId);
@@ -21,6 +20,8 @@ function present(certificate, { fileKey, bytes, language }) {
 }
 
 async function storePdf({ files }, certificate, language) {
+  // Loaded here, since the PDF libraries would slow the start of every command.
+  const { drawCertificate } = await import('./certificate-pdf.js');
   const course = findCourse(certificate.courseId, language);
   const { fileKey, bytes } = await files.put(
     await drawCertificate({ ...certificate, course, language }),
