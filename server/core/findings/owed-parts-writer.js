@@ -52,13 +52,17 @@ export function createOwedPartsWriter(trx, workspaceId, onStageChanged) {
   const suppliers = createSupplierCountsWriter(trx, workspaceId);
   const count = (row, sign) => suppliers.shift(row.supplierId, STAGE_COUNTS[row.stage], sign);
 
-  async function refresh(partKeys, uses) {
+  async function refresh(partKeys, uses, assessedIds) {
     const stored = new Map((await loadStored(trx, partKeys)).map((row) => [row.partKey, row]));
     const progress = await loadProgress(trx, partKeys);
     const [rows, settled] = [[], []];
     for (const partKey of partKeys) {
       const before = stored.get(partKey);
-      const { skuId, supplierId } = uses.get(partKey) ?? { ...before, skuId: before?.owingSkuId };
+      const use = uses.get(partKey);
+      const { supplierId } = use ?? before ?? {};
+      // A row keeps the SKU that it names, so a shared part is not written again for each batch.
+      const keepsSku = use && before && !assessedIds.has(before.skuId);
+      const skuId = keepsSku ? before.skuId : (use?.skuId ?? before?.owingSkuId);
       const stage = stageOf(progress.get(partKey));
       const unaskedFields = JSON.stringify(progress.get(partKey)?.unaskedFields ?? []);
       const row = skuId && { partKey, workspaceId, skuId, supplierId, stage, unaskedFields };
@@ -76,8 +80,8 @@ export function createOwedPartsWriter(trx, workspaceId, onStageChanged) {
     await upsertAll(trx, 'owedParts', rows, ['partKey']);
   }
 
-  async function refreshAll(partKeys, uses = new Map()) {
-    for (const keys of chunksOf(partKeys)) await refresh(keys, uses);
+  async function refreshAll(partKeys, uses = new Map(), assessedIds = new Set()) {
+    for (const keys of chunksOf(partKeys)) await refresh(keys, uses, assessedIds);
   }
 
   return {
@@ -86,9 +90,9 @@ export function createOwedPartsWriter(trx, workspaceId, onStageChanged) {
      * the keys of their parts that are owed for, or were.
      */
     async followSkus(skus, formerPartKeys) {
-      const named = await selectAll(
-        skus.map(({ id }) => id),
-        (ids) => trx.selectFrom('owedParts').select('partKey').where('skuId', 'in', ids),
+      const assessedIds = new Set(skus.map(({ id }) => id));
+      const named = await selectAll(assessedIds, (ids) =>
+        trx.selectFrom('owedParts').select('partKey').where('skuId', 'in', ids),
       );
       const partKeys = new Set([...formerPartKeys, ...named.map(({ partKey }) => partKey)]);
       const uses = new Map();
@@ -99,7 +103,7 @@ export function createOwedPartsWriter(trx, workspaceId, onStageChanged) {
           if (isOwed || stored.owedFields) partKeys.add(partKey);
         }
       }
-      await refreshAll(partKeys, uses);
+      await refreshAll(partKeys, uses, assessedIds);
       return partKeys;
     },
     /** Call it once these parts' progress is stored. */
