@@ -79,7 +79,7 @@ export function termsAfterSheet({ said, last, inForce, current }) {
   const names = ['docState', 'validUntil'];
   const wanted = names.filter((name) => said[name] !== undefined && said[name] !== inForce[name]);
   const fresh = wanted.filter((name) => said[name] !== last[name]);
-  if (fresh.length === 0) return { ...inForce, remark: wanted.length > 0 ? 'repeated' : null };
+  if (fresh.length === 0) return { remark: wanted.length > 0 ? 'repeated' : null, ...inForce };
 
   const isBeforeIssue = ({ issuedOn }) => said.validUntil && said.validUntil < issuedOn;
   if (wanted.includes('validUntil') && current.some(isBeforeIssue))
@@ -91,5 +91,5 @@ export function termsAfterSheet({ said, last, inForce, current }) {
   const taken = fresh.filter((name) => name === 'docState' || !isFiledDay);
   const terms = { ...inForce, ...Object.fromEntries(taken.map((name) => [name, said[name]])) };
   if (taken.length < fresh.length) return { ...terms, remark: 'filedDay' };
-  return { ...terms, remark: fresh.length < wanted.length ? 'repeated' : null };
+  return { remark: fresh.length < wanted.length ? 'repeated' : null, ...terms };
 }

@@ -10,6 +10,7 @@ import { checkRows } from './row-checks.js';
 import { SKU_COLUMNS } from './sku-columns.js';
 import { idleColumns, skuRecords } from './sku-records.js';
 import { noticesOf } from './sku-report.js';
+import { onceEach } from '../platform/once-each.js';
 import { ImportError } from '../platform/tables/problems.js';
 import { readTable } from '../platform/tables/read-table.js';
 
@@ -39,10 +40,9 @@ async function checkNames(db, workspaceId, records, problems) {
 /** Gives what names a row's part, which is the same under each name that its supplier has had. */
 async function partNamer(db, workspaceId) {
   const suppliers = await suppliersByName(db, workspaceId);
-  return ({ supplier, part_code: partCode }) => {
-    const name = matchKey(supplier ?? '');
-    return supplierCodeOf({ supplierId: suppliers.get(name)?.id ?? `${name}\n`, partCode });
-  };
+  const idOf = onceEach((name) => suppliers.get(matchKey(name))?.id ?? `${matchKey(name)}\n`);
+  return ({ supplier, part_code: partCode }) =>
+    supplierCodeOf({ supplierId: idOf(supplier ?? ''), partCode });
 }
 
 async function readRecords({ db }, workspaceId, source) {

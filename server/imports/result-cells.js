@@ -77,13 +77,17 @@ function finish({ cells, rows, results }, problems) {
  * Gathers each part's results over all its rows. An empty cell defers to a filled one, and filled
  * ones must agree. `of(row)` gives the part's `results`, which `finish()` fills in.
  */
-export function gatherResults({ has, problems, partCodeOf }) {
+export function gatherResults({ rows: tableRows, has, problems, partCodeOf }) {
   const columns = Object.keys(RESULT_COLUMNS).filter(has);
   const parts = new Map();
 
+  const keyOf = (row) => (row.part_code && row.supplier !== null ? partCodeOf(row) : row.row);
+  const isEmpty = (row) => columns.every((column) => row[column] === null);
+  const filledKeys = new Set(tableRows.filter((row) => !isEmpty(row)).map(keyOf));
+
+  // The parts whose cells are all empty say the same, and so share one entry.
   function partOf(row) {
-    const isShared = row.part_code && row.supplier !== null;
-    const key = isShared ? partCodeOf(row) : row.row;
+    const key = filledKeys.size > 0 && filledKeys.has(keyOf(row)) ? keyOf(row) : null;
     if (!parts.has(key)) parts.set(key, { cells: {}, rows: {}, results: { measures: {} } });
     return parts.get(key);
   }

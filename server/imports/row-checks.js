@@ -54,7 +54,8 @@ function checkPartCodes(parts, problems) {
 /** The same holds against the SKUs on record. A file that lists one of those may reword the part. */
 async function checkStoredCodes(db, parts, { rows, problems }) {
   const isUnlike = (stored, uses) =>
-    stored.material && !uses.some((row) => unlinked([row, stored]).length === 0);
+    stored.material &&
+    !uses.some((row) => row.component === stored.component || unlinked([row, stored]).length === 0);
   let listed;
   for (const sample of await oneUseOfEach(db, parts.keys())) {
     const uses = parts.get(sample.supplierCode);

@@ -73,7 +73,7 @@ export function idleColumns(table) {
 export function skuRecords({ rows, problems, has, partCodeOf }) {
   const records = new Map();
   const supplierIn = gatherSuppliers(problems);
-  const results = gatherResults({ has, problems, partCodeOf });
+  const results = gatherResults({ rows, has, problems, partCodeOf });
 
   function recordOf(row, previous) {
     if (row.sku_code != null) {

@@ -78,7 +78,11 @@ function firstOfPartTest() {
   return (entry) => {
     const { partKey, name } = entry.component;
     const first = firstEntries.get(partKey);
-    if (first && !isDeepStrictEqual(first.results, entry.results)) {
+    if (
+      first &&
+      first.results !== entry.results &&
+      !isDeepStrictEqual(first.results, entry.results)
+    ) {
       throw new InputError(
         `Nothing was imported: ${name} is one part in ${first.skuCode} and ${entry.skuCode}, but their results differ. Add the supplier and part_code columns to see the rows.`,
       );

@@ -19,6 +19,7 @@ const split = (text, delimiter, options) =>
 
 // Counted before parsing, since a file of bare separators takes far more memory than disk.
 function holdToCellLimit(text, separator) {
+  if (text.length <= TABLE_LIMITS.cells) return;
   let count = 0;
   for (let at = text.indexOf(separator); at >= 0; at = text.indexOf(separator, at + 1)) {
     holdTo(TABLE_LIMITS.cells, (count += 1), 'cells');

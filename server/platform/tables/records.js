@@ -36,7 +36,10 @@ export function recordReader({ columns, positions, units, problems, asRead, assu
   const tableConventions = new Conventions();
   const ambiguous = [];
   const fields = Array.from(positions, ([name, position]) => ({
-    ...columns[name],
+    read: columns[name].read,
+    required: Boolean(columns[name].required),
+    mayBeEmpty: Boolean(columns[name].mayBeEmpty),
+    unitOf: columns[name].unitOf,
     name,
     position,
     units: { ofColumn: units.get(name) },
@@ -44,7 +47,7 @@ export function recordReader({ columns, positions, units, problems, asRead, assu
     conventions: new Conventions(tableConventions),
     remembered: new Map(),
   }));
-  const blank = Object.fromEntries([['row'], ...fields.map(({ name }) => [name])]);
+  const blank = Object.fromEntries([['row'], ...fields.map(({ name }) => [name, null])]);
   // A unit is read before the number that it belongs to.
   fields.sort((one, other) => Boolean(other.unitOf) - Boolean(one.unitOf));
 
@@ -68,17 +71,19 @@ export function recordReader({ columns, positions, units, problems, asRead, assu
     const ofRow = field.unitColumn && record[field.unitColumn];
     if (ofRow || typeof cell === 'object') return readAnew(cell, field, ofRow);
     const { remembered } = field;
-    if (!remembered.has(cell)) {
-      if (remembered.size === REMEMBERED_CELLS) remembered.clear();
-      remembered.set(cell, readAnew(cell, field));
-    }
-    return remembered.get(cell);
+    const known = remembered.get(cell);
+    if (known !== undefined) return known;
+    if (remembered.size === REMEMBERED_CELLS) remembered.clear();
+    const value = readAnew(cell, field);
+    remembered.set(cell, value);
+    return value;
   }
 
   return {
     /** With `isSparse`, a cell that is left out stays undefined rather than counting as empty. */
     read(cells, row, isSparse) {
-      const record = extended(blank, { row });
+      const record = extended(blank);
+      record.row = row;
       for (const field of fields) {
         const { name, required, mayBeEmpty } = field;
         const cell = cells[field.position];
@@ -92,7 +97,8 @@ export function recordReader({ columns, positions, units, problems, asRead, assu
         else if (value instanceof Ambiguous) ambiguous.push({ record, field, cell, value });
         else if (isPlaceholder && required) refuse(record, name, cell, ONLY_A_PLACEHOLDER);
         else if (value === null && required && !mayBeEmpty) refuse(record, name, null, NO_VALUE);
-        else if (cell !== undefined || !isSparse) record[name] = value;
+        else if (cell === undefined && isSparse) record[name] = undefined;
+        else if (value !== null) record[name] = value;
       }
       return record;
     },

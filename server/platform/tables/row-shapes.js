@@ -43,6 +43,7 @@ export function rowShapeCheck(rows, { sheet, index: headerIndex, headings }) {
   // A workbook has such a cell when it was saved from such a CSV file.
   const swallowsRows = (cell, position, cells) =>
     typeof cell === 'string' &&
+    (cell.includes('\n') || cell.includes('\r')) &&
     LINE_BREAK.test(cell.trim()) &&
     (separator ? [separator] : SEPARATORS).some((one) =>
       holdsRows(cells, position, one, { fewest, widest, inWorkbook: !separator }),

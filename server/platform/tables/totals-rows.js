@@ -9,7 +9,10 @@ const TOTALS = wordSet(
 );
 
 export const namesTotals = (cell) =>
-  typeof cell === 'string' && cell.length < 30 && TOTALS.has(wordKey(cell).replace(/:$/, ''));
+  typeof cell === 'string' &&
+  cell.length < 30 &&
+  !/\d/.test(cell) &&
+  TOTALS.has(wordKey(cell).replace(/:$/, ''));
 
 // A spreadsheet labels a subtotal with its group, as in "A-100 Total" or "Summe DE".
 export const labelsTotals = (cell) =>
