@@ -41,22 +41,28 @@ export const declarationsInForce = (sku, today) =>
       document.kind === 'substance' && document.status === 'current' && !hasEnded(document, today),
   );
 
+const declares = (document, field, component) =>
+  (component ? speaksFor(document, component) : !document.partKey) &&
+  declaredFields(document).includes(field);
+
 /** Those of `declarations` that cover a field of a component, or with none of the whole pack. */
 export const declaring = (declarations, field, component) =>
-  declarations.filter(
-    (document) =>
-      declaredFields(document).includes(field) &&
-      (component ? speaksFor(document, component) : !document.partKey),
-  );
+  declarations.filter((document) => declares(document, field, component));
+
+function isUndeclared(declarations, field, component) {
+  for (const document of declarations) if (declares(document, field, component)) return false;
+  return true;
+}
 
 export const undeclaredFields = (sku, declarations, component) =>
-  requiredFields(sku).filter((field) => declaring(declarations, field, component).length === 0);
+  requiredFields(sku).filter((field) => isUndeclared(declarations, field, component));
 
 /** The components that lack a declaration, or null when the pack has all that it needs. */
 export function undeclaredParts(sku, today) {
   const declarations = declarationsInForce(sku, today);
   if (declarations.length === 0) return sku.components;
-  const lacks = (component) => undeclaredFields(sku, declarations, component).length > 0;
+  const lacks = (component) =>
+    requiredFields(sku).some((field) => isUndeclared(declarations, field, component));
   if (sku.components.length === 0) return lacks() ? [] : null;
   const parts = sku.components.filter(lacks);
   return parts.length > 0 ? parts : null;
