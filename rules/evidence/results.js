@@ -68,3 +68,7 @@ export function resultStanding(result, component, { mayTouchFood, today }) {
   if (hasEnded(result, today)) return 'expired';
   return result.value.status === 'not_applicable' ? 'waiver' : 'current';
 }
+
+/** Whether a component has a result that was given for another material, and awaits a reviewer. */
+export const hasUnconfirmedResult = ({ results }) =>
+  Boolean(results?.some(({ standing }) => standing === 'unconfirmed'));

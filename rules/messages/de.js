@@ -1,3 +1,6 @@
+const toConfirm =
+  'Es liegt ein Nachweis aus der Zeit vor einer Materialänderung vor. Gilt er weiterhin, bestätigen Sie ihn auf der Website.';
+
 export default {
   'expired-doc': {
     label: 'Abgelaufene Konformitätserklärung',
@@ -27,6 +30,7 @@ export default {
     foodContact:
       'Die Verpackung hat Lebensmittelkontakt, daher muss der Nachweis Schwermetalle und PFAS abdecken.',
     noFoodContact: 'Der Nachweis muss Schwermetalle abdecken.',
+    toConfirm,
     unknownContact: 'Der Nachweis muss Schwermetalle abdecken, bei Lebensmittelkontakt auch PFAS.',
     action: '{{code}} öffnen',
     ask: 'Für {{part}} kann {{supplier}} ihn liefern.',
@@ -58,6 +62,7 @@ export default {
         'Die Antwort zu {{part}} in {{name}} ({{code}}) ist eingegangen. Die Lücke bleibt offen, bis die Antwort angenommen ist.',
       action: 'Antwort lesen',
     },
+    toConfirm,
     shared_one: 'Das Teil hält {{count, number}} SKU auf.',
     shared_other: 'Das Teil hält {{count, number}} SKUs auf, und eine Antwort gilt für alle.',
     partlyAsked: {

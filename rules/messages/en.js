@@ -1,3 +1,6 @@
+const toConfirm =
+  'Evidence from before a change of material is on file. If it still holds, confirm it on the website.';
+
 export default {
   'expired-doc': {
     label: 'Expired Declaration of Conformity',
@@ -26,6 +29,7 @@ export default {
       '{{name}} has substance declarations for only some of its parts. Its technical file still needs evidence for: {{parts}}.',
     foodContact: 'The pack touches food, so the evidence must cover heavy metals and PFAS.',
     noFoodContact: 'The evidence must cover heavy metals.',
+    toConfirm,
     unknownContact: 'The evidence must cover heavy metals, and PFAS too if the pack touches food.',
     action: 'Open {{code}}',
     ask: '{{supplier}} can give it for {{part}}.',
@@ -57,6 +61,7 @@ export default {
         'The answer about {{part}} in {{name}} ({{code}}) has arrived. The gap stays open until it is accepted.',
       action: 'Read the answer',
     },
+    toConfirm,
     shared_one: 'The part holds back {{count, number}} SKU.',
     shared_other: 'The part holds back {{count, number}} SKUs, and one answer serves them all.',
     partlyAsked: {

@@ -1,3 +1,6 @@
+const toConfirm =
+  'Hay pruebas anteriores a un cambio de material. Si siguen siendo válidas, confírmelas en el sitio web.';
+
 export default {
   'expired-doc': {
     label: 'Declaración de conformidad caducada',
@@ -27,6 +30,7 @@ export default {
     foodContact:
       'El envase está en contacto con alimentos, por lo que las pruebas deben cubrir metales pesados y PFAS.',
     noFoodContact: 'Las pruebas deben cubrir los metales pesados.',
+    toConfirm,
     unknownContact:
       'Las pruebas deben cubrir los metales pesados, y también las PFAS si el envase está en contacto con alimentos.',
     action: 'Abrir {{code}}',
@@ -60,6 +64,7 @@ export default {
         'Ha llegado la respuesta sobre {{part}} de {{name}} ({{code}}). La carencia sigue pendiente hasta que se acepte.',
       action: 'Leer la respuesta',
     },
+    toConfirm,
     shared_one: 'La pieza bloquea {{count, number}} SKU.',
     shared_other: 'La pieza bloquea {{count, number}} SKU, y una respuesta sirve para todos.',
     partlyAsked: {

@@ -1,3 +1,6 @@
+const toConfirm =
+  'Une preuve antérieure à un changement de matériau est au dossier. Si elle reste valable, confirmez-la sur le site web.';
+
 export default {
   'expired-doc': {
     label: 'Déclaration de conformité expirée',
@@ -27,6 +30,7 @@ export default {
     foodContact:
       'L’emballage est en contact avec des denrées alimentaires : les preuves doivent couvrir les métaux lourds et les PFAS.',
     noFoodContact: 'Les preuves doivent couvrir les métaux lourds.',
+    toConfirm,
     unknownContact:
       'Les preuves doivent couvrir les métaux lourds, ainsi que les PFAS en cas de contact alimentaire.',
     action: 'Ouvrir {{code}}',
@@ -60,6 +64,7 @@ export default {
         'La réponse sur {{part}} dans {{name}} ({{code}}) est arrivée. La lacune demeure tant que la réponse n’est pas acceptée.',
       action: 'Lire la réponse',
     },
+    toConfirm,
     shared_one: 'Ce composant bloque {{count, number}} SKU.',
     shared_other: 'Ce composant bloque {{count, number}} SKU, et une seule réponse vaut pour tous.',
     partlyAsked: {

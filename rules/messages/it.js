@@ -1,3 +1,6 @@
+const toConfirm =
+  'È presente una prova precedente a un cambio di materiale. Se vale ancora, va confermata sul sito web.';
+
 export default {
   'expired-doc': {
     label: 'Dichiarazione di conformità scaduta',
@@ -27,6 +30,7 @@ export default {
     foodContact:
       'L’imballaggio è a contatto con alimenti, quindi le prove devono coprire metalli pesanti e PFAS.',
     noFoodContact: 'Le prove devono coprire i metalli pesanti.',
+    toConfirm,
     unknownContact:
       'Le prove devono coprire i metalli pesanti, e anche le PFAS se l’imballaggio è a contatto con alimenti.',
     action: 'Apri {{code}}',
@@ -60,6 +64,7 @@ export default {
         'È arrivata la risposta su {{part}} in {{name}} ({{code}}). La lacuna resta aperta finché la risposta non è accettata.',
       action: 'Leggi la risposta',
     },
+    toConfirm,
     shared_one: 'Il componente blocca {{count, number}} SKU.',
     shared_other: 'Il componente blocca {{count, number}} SKU, e una sola risposta vale per tutti.',
     partlyAsked: {

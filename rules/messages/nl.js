@@ -1,3 +1,6 @@
+const toConfirm =
+  'Er is bewijs van vóór een materiaalwijziging. Geldt het nog, bevestig het dan op de website.';
+
 export default {
   'expired-doc': {
     label: 'Verlopen conformiteitsverklaring',
@@ -27,6 +30,7 @@ export default {
     foodContact:
       'De verpakking komt met voedsel in contact, dus het bewijs moet zware metalen en PFAS omvatten.',
     noFoodContact: 'Het bewijs moet zware metalen omvatten.',
+    toConfirm,
     unknownContact:
       'Het bewijs moet zware metalen omvatten, en ook PFAS als de verpakking met voedsel in contact komt.',
     action: 'Open {{code}}',
@@ -59,6 +63,7 @@ export default {
         'Het antwoord over {{part}} in {{name}} ({{code}}) is binnen. Het hiaat blijft open tot het is geaccepteerd.',
       action: 'Antwoord lezen',
     },
+    toConfirm,
     shared_one: 'Het onderdeel houdt {{count, number}} SKU op.',
     shared_other:
       'Het onderdeel houdt {{count, number}} SKU’s op, en één antwoord geldt voor allemaal.',

@@ -1,3 +1,6 @@
+const toConfirm =
+  'W dokumentacji jest dowód sprzed zmiany materiału. Jeśli nadal obowiązuje, potwierdź go na stronie.';
+
 export default {
   'expired-doc': {
     label: 'Wygasła deklaracja zgodności',
@@ -27,6 +30,7 @@ export default {
     foodContact:
       'Opakowanie ma kontakt z żywnością, więc dowody muszą obejmować metale ciężkie i PFAS.',
     noFoodContact: 'Dowody muszą obejmować metale ciężkie.',
+    toConfirm,
     unknownContact:
       'Dowody muszą obejmować metale ciężkie, a jeśli opakowanie ma kontakt z żywnością, także PFAS.',
     action: 'Otwórz {{code}}',
@@ -60,6 +64,7 @@ export default {
         'Nadeszła odpowiedź dotycząca elementu {{part}} w „{{name}}” ({{code}}). Brak pozostaje otwarty do czasu jej przyjęcia.',
       action: 'Przeczytaj odpowiedź',
     },
+    toConfirm,
     shared_one: 'Ten element wstrzymuje {{count, number}} SKU.',
     shared_few:
       'Ten element wstrzymuje {{count, number}} SKU, a jedna odpowiedź wystarczy dla wszystkich.',

@@ -1,3 +1,6 @@
+const toConfirm =
+  'Existem provas anteriores a uma mudança de material. Se continuarem válidas, confirme-as no site.';
+
 export default {
   'expired-doc': {
     label: 'Declaração de conformidade expirada',
@@ -27,6 +30,7 @@ export default {
     foodContact:
       'A embalagem está em contacto com alimentos, pelo que as provas têm de abranger metais pesados e PFAS.',
     noFoodContact: 'As provas têm de abranger os metais pesados.',
+    toConfirm,
     unknownContact:
       'As provas têm de abranger os metais pesados, e também as PFAS se a embalagem estiver em contacto com alimentos.',
     action: 'Abrir {{code}}',
@@ -59,6 +63,7 @@ export default {
         'Chegou a resposta sobre {{part}} de {{name}} ({{code}}). A lacuna fica em aberto até a resposta ser aceite.',
       action: 'Ler a resposta',
     },
+    toConfirm,
     shared_one: 'A peça bloqueia {{count, number}} SKU.',
     shared_other: 'A peça bloqueia {{count, number}} SKU, e uma resposta serve para todos.',
     partlyAsked: {

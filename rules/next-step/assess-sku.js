@@ -1,6 +1,7 @@
 import { ADVISORIES } from '../advisories.js';
 import { docStateOn } from '../doc-state.js';
 import { hasGaps } from '../evidence/coverage.js';
+import { hasUnconfirmedResult } from '../evidence/results.js';
 import { extended } from '../extended.js';
 import { isAboutParts, partItemId } from './item-ids.js';
 import { rankOf } from './priority.js';
@@ -10,8 +11,7 @@ import { stepId } from './steps.js';
 const isCompliant = (sku, today) => docStateOn(sku, today) === 'issued' && !hasGaps(sku, today);
 
 const hasUnconfirmed = ({ documents, components }) =>
-  documents.some(({ unconfirmed }) => unconfirmed) ||
-  components.some(({ results }) => results?.some(({ standing }) => standing === 'unconfirmed'));
+  documents.some(({ unconfirmed }) => unconfirmed) || components.some(hasUnconfirmedResult);
 
 /** Everything that is counted over a portfolio, as `{ id, test(sku) }`. */
 export const countersOn = (today) => [

@@ -1,4 +1,5 @@
 import { hasGap } from '../../evidence/coverage.js';
+import { hasUnconfirmedResult } from '../../evidence/results.js';
 import { explainAsking, STAGE_COUNTS, stageOf } from '../asking.js';
 
 const STAGES = Object.keys(STAGE_COUNTS);
@@ -23,7 +24,7 @@ export default {
       title: `${variant}.title`,
       reason: `${variant}.reason`,
       action: `${isOpen ? 'waiting' : variant}.action`,
-      closing: skuCount > 1 ? 'shared' : null,
+      closing: [skuCount > 1 && 'shared', hasUnconfirmedResult(component) && 'toConfirm'],
       values: { ...asked.values, fields: format.fields(component.missingFields), count: skuCount },
       dueAt: isOpen ? progress.dueAt : null,
       target: progress ? ['request', progress.requestId] : ['component', component.id],

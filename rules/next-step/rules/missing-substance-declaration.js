@@ -1,5 +1,10 @@
 import { docStateOn } from '../../doc-state.js';
-import { hasGaps, requiredFields, undeclaredParts } from '../../evidence/coverage.js';
+import {
+  declarationsInForce,
+  hasGaps,
+  requiredFields,
+  undeclaredParts,
+} from '../../evidence/coverage.js';
 import { explainAsking, stageOf } from '../asking.js';
 import { bySupplier, partItemId } from '../item-ids.js';
 import { thenMostEuMarkets } from '../priority.js';
@@ -45,12 +50,13 @@ export default {
       ({ kind, status }) => kind === 'substance' && status === 'current',
     );
     const wholePackReason = hasSome ? 'reasonNotEnough' : 'reason';
+    const mayConfirm = declarationsInForce(sku, today).some(({ unconfirmed }) => unconfirmed);
     const asked = askingAbout(undeclared, progressOf, format);
     const parts = format.list([...new Set(undeclared.map((part) => part.name))].sort());
     return {
       ...asked,
       reason: undeclared.length < sku.components.length ? 'reasonParts' : wholePackReason,
-      closing: [scope, asked?.asking.stage],
+      closing: [scope, mayConfirm && 'toConfirm', asked?.asking.stage],
       values: { ...asked?.values, parts },
       dueOn: '2026-08-12',
     };

@@ -150,6 +150,13 @@ describeOnBoth("a part's evidence", (engine) => {
       [await company.gaps('A'), (await company.sku('A')).documents[0].unconfirmed],
       [BOTH, true],
     );
+    const steps = await company.admin.all('/action-plan');
+    assert.deepEqual(
+      steps
+        .filter(({ reason }) => /confirm it on the website/.test(reason))
+        .map(({ ruleId }) => ruleId),
+      ['missing-substance-declaration', 'component-gap'],
+    );
     await company.load(uncoded('A', { material: 'pp' }));
     assert.equal(await company.holds('A'), true);
     await company.load(pvc);
