@@ -5,10 +5,10 @@ import { http } from './transport';
 const STALL_MS = 30_000;
 
 /** One attempt. A large file may take any time, so only silence counts as a timeout. */
-async function transfer(url, path, { headers, signals, onProgress }) {
+async function transfer(url, path, { headers, signals, onProgress, firstByteMs = STALL_MS }) {
   const controller = new AbortController();
   const stop = () => controller.abort();
-  let stall = setTimeout(stop, STALL_MS);
+  let stall = setTimeout(stop, firstByteMs);
   const handleProgress = (received) => {
     clearTimeout(stall);
     stall = setTimeout(stop, STALL_MS);

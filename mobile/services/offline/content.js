@@ -20,10 +20,8 @@ export async function withTemporaryFile(cache, work) {
   }
 }
 
-export function downloadTo(cache, path, route, { signal, onProgress }) {
-  const options = { workspaceId: cache.workspaceId, signals: [cache.signal, signal], onProgress };
-  return download(route, path, options);
-}
+export const downloadTo = ({ workspaceId, signal: wiped }, path, route, { signal, ...options }) =>
+  download(route, path, { ...options, workspaceId, signals: [wiped, signal] });
 
 async function store(cache, { fileKey, bytes }, options) {
   await makeRoom(cache, bytes);

@@ -7,6 +7,8 @@ import { sharing } from '../device/sharing';
 import { activeCache } from '../offline/cache';
 import { downloadTo, obtainFile, withTemporaryFile } from '../offline/content';
 
+// The server makes a large pack's index before it sends anything. Android waits no longer than this.
+const MAKING_MS = 60_000;
 const QUIET_MS = 400;
 
 const report = (error) => toast.error(messageOf(error));
@@ -79,7 +81,11 @@ export async function deliverFile(run, file, how = 'share') {
 export const deliverFresh = (run, route, file, verify) =>
   withTemporaryFile(run.cache, async (path) => {
     await patiently(run, preparing(file), (onProgress) =>
-      downloadTo(run.cache, path, route, { signal: run.signal, onProgress }),
+      downloadTo(run.cache, path, route, {
+        signal: run.signal,
+        onProgress,
+        firstByteMs: MAKING_MS,
+      }),
     );
     await verify?.(path);
     await handOver(run, path, file, 'share');

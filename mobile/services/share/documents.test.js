@@ -7,6 +7,7 @@ import { system } from '../../testing/fakeFileSystem';
 import { signedInPhone } from '../../testing/signedInPhone';
 import { refusal } from '../../testing/stand-in-server';
 import { signOut } from '../session';
+import { deliverFresh, runShare } from './deliver';
 import { shareDocument } from './documents';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(() => new Promise(() => {})) }));
@@ -104,6 +105,17 @@ it('shares nothing of a SKU that has gone', async () => {
   await share(version(1));
   expect(useToastStore.getState().current.message).toMatch(/no longer in the workspace/);
   expect(sent()).toEqual([]);
+});
+
+it('waits most of a minute for a file that the server makes on request', async () => {
+  jest.useFakeTimers();
+  system.serve = () => new Promise((resolve) => setTimeout(resolve, 55_000, { body: 'a pack' }));
+  const file = { fileName: 'Pack.zip', mime: 'application/zip' };
+  const sharing = runShare((run) => deliverFresh(run, '/evidence-pack', file));
+  await jest.advanceTimersByTimeAsync(59_000);
+  jest.useRealTimers();
+  await sharing;
+  expect(sent()).toEqual(['a pack']);
 });
 
 it('removes its copies at sign-out', async () => {
