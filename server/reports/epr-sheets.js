@@ -38,8 +38,14 @@ function perUnit(component, year, supplied) {
     weightsOf(year, component, supplied.get(component.partKey)),
   );
   const [quantity, share] = [component.quantity ?? 1, component.weightShare ?? 100];
+  // With a spread here, V8 would keep a new shape for each of a million objects.
   return {
-    ...{ name, material, category, weight, quantity, share },
+    name,
+    material,
+    category,
+    weight,
+    quantity,
+    share,
     level: component.packagingLevel ?? 'sales',
     weightSource: weight === null ? null : weight === weightG ? 'company' : 'supplier',
     grams: weight && (weight * quantity * share) / 100,

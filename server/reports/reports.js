@@ -38,7 +38,7 @@ async function makeEdition(context, caller, workings) {
       addRow(`${id}-workings`, UNLISTED, report.workings);
     }
     if (report.skuList) {
-      report.skuList = await stored(report.skuList, workings.readSkus());
+      report.skuList = await stored(report.skuList, await workings.readSkus());
       addRow(`${id}-skus`, UNLISTED, report.skuList);
     }
     addRow(id, position, await stored(report, content));

@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { appendFile, mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { guardFormula } from '../platform/tables/formula-guard.js';
@@ -21,7 +21,7 @@ const COLUMNS = [
 export async function withWorkings(language, work) {
   const folder = await mkdtemp(path.join(tmpdir(), 'workings-'));
   const csv = csvFor(language);
-  const begun = new Set();
+  const handles = new Map();
   const rowOf = ({ market, year, sku, units, part }) => [
     market,
     year,
@@ -38,9 +38,14 @@ export async function withWorkings(language, work) {
 
   async function append(name, rows) {
     const columns = name === SKU_LIST ? SKU_LIST_COLUMNS : COLUMNS;
-    const start = begun.has(name) ? '' : csv.header(columns);
-    begun.add(name);
-    await appendFile(path.join(folder, name), start + csv.rows(rows));
+    const start = handles.has(name) ? '' : csv.header(columns);
+    if (start) handles.set(name, await open(path.join(folder, name), 'a'));
+    await handles.get(name).appendFile(start + csv.rows(rows));
+  }
+
+  async function read(name) {
+    await append(name, []);
+    return createReadStream(path.join(folder, name));
   }
 
   try {
@@ -49,13 +54,11 @@ export async function withWorkings(language, work) {
         for (const [market, lines] of linesByMarket) await append(market, lines.map(rowOf));
       },
       addSkus: (rows) => append(SKU_LIST, rows),
-      readSkus: () => createReadStream(path.join(folder, SKU_LIST)),
-      async read(market) {
-        await append(market, []);
-        return createReadStream(path.join(folder, market));
-      },
+      readSkus: () => read(SKU_LIST),
+      read,
     });
   } finally {
+    await Promise.allSettled(Array.from(handles.values(), (handle) => handle.close()));
     await rm(folder, { recursive: true, force: true });
   }
 }

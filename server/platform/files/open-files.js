@@ -5,7 +5,8 @@ import { spool, spoolFolder } from './spool.js';
 
 /**
  * Files never change, and their key is their SHA-256. Store one before the transaction that writes
- * its row. It is kept for as long as a column named `fileKey` holds its key (see `ledger.js`).
+ * its row. It is kept for as long as a column named `fileKey` holds its key, in a row that is
+ * not erased (see `ledger.js`).
  *
  * - `put(bufferOrStream)` gives `{ fileKey, sha256, bytes }` once the file is durable.
  * - `read(fileKey)` gives a promise of a stream, and `has(fileKey)` whether there is one to read.

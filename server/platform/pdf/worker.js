@@ -10,6 +10,8 @@ export async function renderPdfInWorker(description) {
     minThreads: 0,
     maxThreads: 2,
     idleTimeout: 30_000,
+    // V8 lets garbage pile up in proportion to these.
+    resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1536 },
   });
   const bytes = await pool.run(description);
   return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
