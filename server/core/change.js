@@ -5,8 +5,16 @@ import { noSuchWorkspace } from './workspaces.js';
 import { createFindingsWriter } from './findings/writer.js';
 import { followCalendar } from './follow-calendar.js';
 import { skuIdsUsing } from './parts/queries.js';
-import { insertAll } from '../platform/db/helpers.js';
+import { insertAll, precompiled, updateOne } from '../platform/db/helpers.js';
 import { newId } from '../platform/ids.js';
+
+const lockWorkspace = precompiled((trx, id) =>
+  trx
+    .updateTable('workspaces')
+    .set((column) => ({ revision: column.ref('revision') }))
+    .where('id', '=', id)
+    .returningAll(),
+);
 
 /** One all-or-nothing change to a workspace, made while holding its lock. */
 class Change {
@@ -111,17 +119,13 @@ class Change {
     if (!this.#changed && this.#wakeAt === this.workspace.wakeAt) return;
     const state = {
       revision: this.revision,
-      ...(!this.#isUnreported && { recordRevision: this.revision }),
+      recordRevision: this.#isUnreported ? this.workspace.recordRevision : this.revision,
       counts: JSON.stringify(counts),
       assessedOn: this.today,
       rulesVersion: RULES_VERSION,
       wakeAt: this.#wakeAt,
     };
-    await this.trx
-      .updateTable('workspaces')
-      .set(state)
-      .where('id', '=', this.workspaceId)
-      .execute();
+    await updateOne(this.trx, 'workspaces', this.workspaceId, state);
     Object.assign(this.workspace, state);
   }
 }
@@ -130,12 +134,7 @@ class Change {
 const underLock = (context, workspaceId, work) =>
   context.inTurn(workspaceId, () =>
     context.db.transaction().execute(async (trx) => {
-      const workspace = await trx
-        .updateTable('workspaces')
-        .set((column) => ({ revision: column.ref('revision') }))
-        .where('id', '=', workspaceId)
-        .returningAll()
-        .executeTakeFirst();
+      const [workspace] = await lockWorkspace(trx, workspaceId);
       if (!workspace) throw noSuchWorkspace(workspaceId);
       return work(new Change(context, trx, workspace));
     }),

@@ -1,3 +1,4 @@
+import { precompiled } from '../platform/db/helpers.js';
 import { isQueued } from './outbox.js';
 import { isPaused, lockQueue, LONGEST_WAIT_MS } from './pause.js';
 
@@ -9,45 +10,52 @@ export const LEASE_MS = 12_000;
 const realNow = (ms = 0) => new Date(Date.now() + ms).toISOString();
 export const leaseEnd = () => realNow(LEASE_MS);
 
-async function countMails(db, condition) {
-  const { count } = await db
-    .selectFrom('mails')
-    .select(({ fn }) => fn.countAll().as('count'))
-    .where(condition)
-    .executeTakeFirstOrThrow();
-  return Number(count);
-}
+const mailCount = (db) => db.selectFrom('mails').select(({ fn }) => fn.countAll().as('count'));
+const leasedAt = precompiled((db, now) => mailCount(db).where('leasedUntil', '>=', now));
+const offeredBetween = precompiled((db, from, to) =>
+  mailCount(db).where((is) => is.between('offeredAt', from, to)),
+);
 
 /** How many more mails may be handed over now. Saving them as files has no rate. */
 async function room(context) {
   const { db, clock, config } = context;
-  const connections = await countMails(db, (is) => is('leasedUntil', '>=', realNow()));
+  const [{ count: connections }] = await leasedAt(db, realNow());
   if (!config.smtpUrl) return MOST_CONNECTIONS - connections;
   if (await isPaused(context)) return 0;
-  const lastMinute = await countMails(db, (is) =>
-    // A second ahead, since the clocks of several servers differ a little.
-    is.between('offeredAt', clock.instant(-60_000), clock.instant(1000)),
-  );
-  return Math.min(MOST_CONNECTIONS - connections, config.mailPerMinute - lastMinute);
+  // A second ahead, since the clocks of several servers differ a little.
+  const [lastMinute] = await offeredBetween(db, clock.instant(-60_000), clock.instant(1000));
+  return Math.min(MOST_CONNECTIONS - connections, config.mailPerMinute - lastMinute.count);
 }
 
 /** The least tried go first, so that no one mail can hold up the others. */
-async function nextMailIds(context, dueBy, most) {
-  const { db, clock } = context;
-  const due = await db
+const dueMails = precompiled((db, now, dueBy, longestWaitEnds) =>
+  db
     .selectFrom('mails')
     .select('id')
     .where(isQueued)
-    .where((is) => is('leasedUntil', 'is', null).or('leasedUntil', '<', realNow()))
+    .where((is) => is('leasedUntil', 'is', null).or('leasedUntil', '<', now))
     // A retry further off than any wait means that the clock was set back.
-    .where((is) => is('retryAt', '<=', dueBy).or('retryAt', '>', clock.instant(LONGEST_WAIT_MS)))
+    .where((is) => is('retryAt', '<=', dueBy).or('retryAt', '>', longestWaitEnds))
     .orderBy('rank')
     .orderBy('attempts')
     .orderBy('id')
-    .limit(most)
-    .execute();
-  return due.slice(0, due.length && Math.max(0, await room(context))).map(({ id }) => id);
+    .limit(MOST_CONNECTIONS),
+);
+
+async function nextMailIds(context, dueBy, most) {
+  const due = await dueMails(context.db, realNow(), dueBy, context.clock.instant(LONGEST_WAIT_MS));
+  if (due.length === 0) return [];
+  return due.slice(0, Math.max(0, Math.min(most, await room(context)))).map(({ id }) => id);
 }
+
+const lease = precompiled((trx, ids, leasedUntil, offeredAt) =>
+  trx
+    .updateTable('mails')
+    .set((column) => ({ attempts: column('attempts', '+', 1), leasedUntil, offeredAt }))
+    .where('id', 'in', ids)
+    .where(isQueued)
+    .returningAll(),
+);
 
 /** Leases up to `most` of the mails that were due by an instant, within the limits of the sender. */
 export async function claimMails(context, dueBy, most) {
@@ -56,17 +64,6 @@ export async function claimMails(context, dueBy, most) {
   return context.db.transaction().execute(async (trx) => {
     await lockQueue(trx);
     const ids = await nextMailIds({ ...context, db: trx }, dueBy, most);
-    if (ids.length === 0) return [];
-    return trx
-      .updateTable('mails')
-      .set((column) => ({
-        attempts: column('attempts', '+', 1),
-        leasedUntil: leaseEnd(),
-        offeredAt: context.clock.instant(),
-      }))
-      .where('id', 'in', ids)
-      .where(isQueued)
-      .returningAll()
-      .execute();
+    return ids.length === 0 ? [] : lease(trx, ids, leaseEnd(), context.clock.instant());
   });
 }

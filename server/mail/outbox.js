@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { insertAll, precompiled, updateOne } from '../platform/db/helpers.js';
 import { newId } from '../platform/ids.js';
 
 export const MAIL_JOB = 'mail';
@@ -18,9 +19,8 @@ export async function queueMail(
   { topic = null, workspaceId = null, urgent } = {},
 ) {
   const [id, now] = [newId(), clock.instant()];
-  await db
-    .insertInto('mails')
-    .values({
+  await insertAll(db, 'mails', [
+    {
       id,
       topic,
       workspaceId,
@@ -30,45 +30,58 @@ export async function queueMail(
       attempts: 0,
       retryAt: now,
       createdAt: now,
-    })
-    .execute();
+    },
+  ]);
   return id;
 }
 
 export const sendSoon = ({ jobs }) => jobs.nudge(MAIL_JOB);
 
+const deleteQueued = precompiled((db, topic) =>
+  db.deleteFrom('mails').where(isQueued).where('topic', '=', topic),
+);
+
 /** Takes back the mail on this topic that has not left yet. */
-export const discardMail = ({ db }, topic) =>
-  db.deleteFrom('mails').where(isQueued).where('topic', '=', topic).execute();
+export const discardMail = ({ db }, topic) => deleteQueued(db, topic);
 
 /** The topic of a mail that is dropped unless the attempt now being made at another succeeds. */
 export const onlyIfSent = (mailId) => `if-sent/${mailId}`;
+
+const lockMail = precompiled((db, id) =>
+  db
+    .updateTable('mails')
+    .set((column) => ({ rank: column.ref('rank') }))
+    .where('id', '=', id)
+    .returning(['status', 'message', 'leasedUntil']),
+);
 
 /**
  * Gives a queued mail the letter that `write()` makes, or withdraws it if that is null. Says how
  * far the mail had got: `unsent`, `leaving` while an attempt is under way, or `left`.
  */
 export async function reviseMail({ db }, id, write) {
-  const update = (values) => db.updateTable('mails').set(values).where('id', '=', id);
-  // Locks the mail, so that no attempt starts or ends before this change is committed.
-  const { status, message, leasedUntil } = await update((column) => ({ rank: column.ref('rank') }))
-    .returning(['status', 'message', 'leasedUntil'])
-    .executeTakeFirstOrThrow();
+  // Locked, so that no attempt starts or ends before this change is committed.
+  const [{ status, message, leasedUntil }] = await lockMail(db, id);
   if (status !== 'queued') return status === 'failed' ? 'unsent' : 'left';
   const letter = await write();
-  await update(
+  await updateOne(
+    db,
+    'mails',
+    id,
     letter
       ? { message: JSON.stringify({ ...JSON.parse(message), ...letter }) }
       : { status: 'withdrawn', message: null },
-  ).execute();
+  );
   return leasedUntil ? 'leaving' : 'unsent';
 }
 
+const queuedOn = precompiled((db, topic) =>
+  db.selectFrom('mails').select('id').where(isQueued).where('topic', '=', topic),
+);
+
 /** `reviseMail` for the mail on this topic that has not left yet. */
 export async function reviseMailOn(context, topic, write) {
-  const queued = context.db.selectFrom('mails').select('id').where(isQueued);
-  for (const { id } of await queued.where('topic', '=', topic).execute())
-    await reviseMail(context, id, write);
+  for (const { id } of await queuedOn(context.db, topic)) await reviseMail(context, id, write);
 }
 
 /** What to tell a user of a stored status. With no mail server, nothing is really waiting. */

@@ -1,3 +1,4 @@
+import { precompiled } from '../platform/db/helpers.js';
 import { installationValue } from '../platform/installation.js';
 
 const NAME = 'mail-pause';
@@ -17,23 +18,22 @@ function inForce(value, clock) {
 
 export const isPaused = async ({ db, clock }) => inForce(await installationValue(db, NAME), clock);
 
-/** Takes the queue's lock until the transaction ends. Gives the stored pause. */
-export async function lockQueue(trx) {
-  const { value } = await trx
+const lockRows = precompiled((trx) =>
+  trx
     .insertInto('facts')
     .values({ name: NAME, value: '{}' })
     .onConflict((conflict) => conflict.column('name').doUpdateSet({ name: NAME }))
-    .returning('value')
-    .executeTakeFirstOrThrow();
-  return value;
-}
+    .returning('value'),
+);
 
-const store = (db, pause) =>
-  db
-    .updateTable('facts')
-    .set({ value: JSON.stringify(pause) })
-    .where('name', '=', NAME)
-    .execute();
+/** Takes the queue's lock until the transaction ends. Gives the stored pause. */
+export const lockQueue = async (trx) => (await lockRows(trx))[0].value;
+
+const storeText = precompiled((db, value) =>
+  db.updateTable('facts').set({ value }).where('name', '=', NAME),
+);
+
+const store = (db, pause) => storeText(db, JSON.stringify(pause));
 
 /** Stops all sending, on every server, for twice as long as the last time. */
 export async function pauseQueue({ db, clock }) {

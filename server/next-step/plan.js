@@ -1,5 +1,6 @@
 import { describeItem, describeNextStep, describeStep } from '@packaging-tracker/rules';
 import { skuOn } from '@packaging-tracker/rules/evidence/standing';
+import { extended } from '@packaging-tracker/rules/extended';
 import { findingsOf, countersOn } from '@packaging-tracker/rules/next-step/assess-sku';
 import { DEADLINE_RULE, PART_RULE } from '@packaging-tracker/rules/next-step/ruleset';
 import { partStep, skuStep } from '@packaging-tracker/rules/next-step/steps';
@@ -12,20 +13,26 @@ import { websiteLink } from '../core/website-link.js';
 import { requireWorkspace } from '../core/workspaces.js';
 import { inSnapshot } from '../platform/db/helpers.js';
 import { wordingIn } from '../platform/i18n.js';
+import { onceEach } from '../platform/once-each.js';
 import { decodeCursor, pageOf } from '../platform/paging.js';
 import { countAnswersToReview } from '../requests/to-review.js';
+
+const noCountsOn = onceEach((today) => countersOn(today).map(({ id }) => [id, 0]));
+const dueDeadlinesIn = onceEach((language) =>
+  onceEach((today) => DEADLINE_RULE.due(deadlinesIn(language), today)),
+);
 
 /** Gives `read` the workspace's counts and findings as of one moment, and the wording for them. */
 const withFindings = ({ db, config }, { workspace: { id }, language }, read) =>
   inSnapshot(db, async (snapshot) => {
     const workspace = await requireWorkspace(snapshot, id);
     const today = workspace.assessedOn;
-    const dueDeadlines = DEADLINE_RULE.due(deadlinesIn(language), today);
-    const counts = {
-      ...Object.fromEntries(countersOn(today).map((counter) => [counter.id, 0])),
-      ...JSON.parse(workspace.counts),
-      [DEADLINE_RULE.id]: dueDeadlines.length,
-    };
+    const dueDeadlines = dueDeadlinesIn(language)(today);
+    const counts = Object.assign(
+      Object.fromEntries(noCountsOn(today)),
+      JSON.parse(workspace.counts),
+    );
+    counts[DEADLINE_RULE.id] = dueDeadlines.length;
     return read({
       db: snapshot,
       workspace,
@@ -42,11 +49,10 @@ export const nextStep = (context, caller) =>
   withFindings(context, caller, async (view) => {
     const { db, workspace } = view;
     const [step = null] = await storedSteps(view, { limit: 1 });
-    const counts = {
-      ...view.counts,
+    const counts = extended(view.counts, {
       'answers-to-review': await countAnswersToReview(db, workspace.id),
       'suppliers-to-ask': await countSuppliersToAsk(db, workspace.id),
-    };
+    });
     return { workspaceId: workspace.id, ...describeNextStep({ counts, step }, view) };
   });
 

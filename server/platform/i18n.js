@@ -3,6 +3,7 @@ import { LANGUAGES, MESSAGES } from '@packaging-tracker/rules/languages';
 import { createWording } from '@packaging-tracker/rules/next-step/wording';
 import acceptLanguage from 'accept-language-parser';
 import i18next from 'i18next';
+import { LRUCache } from 'lru-cache';
 import { onceEach } from './once-each.js';
 
 const LOCALES = new URL('../locales/', import.meta.url);
@@ -27,8 +28,11 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-// `getFixedT` copies all of i18next's options at each call, which costs more than translating.
-const translatorIn = (lng, ns) => (key, values) => i18n.t(key, { lng, ns, ...values });
+/** `getFixedT` copies all of i18next's options at each call, which costs more than translating. */
+function translatorIn(lng, ns) {
+  const plain = new LRUCache({ max: 2000, memoMethod: (key) => i18n.t(key, { lng, ns }) });
+  return (key, values) => (values ? i18n.t(key, { lng, ns, ...values }) : plain.memo(key));
+}
 
 /** `t('namespace:key', values)` for one language. */
 export const translator = onceEach((language) => translatorIn(language, 'common'));

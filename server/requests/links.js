@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { queueMail } from '../mail/outbox.js';
 import { notifyUsers } from '../notifications/notify.js';
-import { precompiled } from '../platform/db/helpers.js';
+import { precompiled, updateOne } from '../platform/db/helpers.js';
 import { onceEach } from '../platform/once-each.js';
 
 const linksWith = onceEach((column) =>
@@ -29,8 +29,7 @@ export async function findLink(db, column, value) {
   return row && { ...row, referrals: JSON.parse(row.referrals) };
 }
 
-export const updateLink = (db, link, values) =>
-  db.updateTable('answerLinks').set(values).where('id', '=', link.id).execute();
+export const updateLink = (db, link, values) => updateOne(db, 'answerLinks', link.id, values);
 
 export const answerUrl = ({ publicUrl }, token) => `${publicUrl}/answer/${token}`;
 

@@ -1,3 +1,4 @@
+import { extended } from '@packaging-tracker/rules/extended';
 import { isOpen, nextState, OPEN_STATES } from '@packaging-tracker/rules/requests/states';
 import { sql } from 'kysely';
 import { discardMail } from '../mail/outbox.js';
@@ -16,13 +17,13 @@ export const readRequest = (row) => ({
   timeline: JSON.parse(row.timeline),
 });
 
-const writeRequest = (request) => ({
-  ...request,
-  fields: JSON.stringify(request.fields),
-  extraFields: JSON.stringify(request.extraFields),
-  answer: request.answer ? JSON.stringify(request.answer) : null,
-  timeline: JSON.stringify(request.timeline),
-});
+const writeRequest = (request) =>
+  extended(request, {
+    fields: JSON.stringify(request.fields),
+    extraFields: JSON.stringify(request.extraFields),
+    answer: request.answer ? JSON.stringify(request.answer) : null,
+    timeline: JSON.stringify(request.timeline),
+  });
 
 export const requestRows = (db) => db.selectFrom('requests').selectAll('requests');
 
@@ -89,7 +90,7 @@ export async function updateProgress(change, partKeys) {
     const fields = [...new Set(requests.flatMap((request) => JSON.parse(request.fields)))];
     change.setPartProgress(
       partKey,
-      first ? { ...first, fields, stage: first.review ? 'review' : 'waiting' } : null,
+      first ? extended(first, { fields, stage: first.review ? 'review' : 'waiting' }) : null,
     );
   }
 }

@@ -2,6 +2,7 @@ import { LANGUAGES } from '@packaging-tracker/rules/languages';
 import { DUE_DAYS, endOfDay, isDueDate } from '@packaging-tracker/rules/requests/due';
 import { searchTextOf } from '@packaging-tracker/rules/requests/search';
 import { dueAtFor, nextReminderAt } from '@packaging-tracker/rules/requests/states';
+import { insertAll } from '../platform/db/helpers.js';
 import { Refusal } from '../platform/errors.js';
 import { newId } from '../platform/ids.js';
 import { inTurns } from './in-turns.js';
@@ -47,11 +48,11 @@ export async function send(
     remindAt: nextReminderAt({ sentAt, dueAt }, sentAt),
   };
   const link = {
-    ...row,
     buyerName: change.workspace.name,
     supplierName: supplier.name,
     authorName: author.displayName,
     authorEmail: author.email,
+    ...row,
   };
   const requests = parts.map(
     (
@@ -80,10 +81,7 @@ export async function send(
 
   const letter = requestLetter(wordingFor(link), requests, invitationOf(context, link));
   const mailId = await mailSupplier(context, link, letter);
-  await change.trx
-    .insertInto('answerLinks')
-    .values({ ...row, mailId })
-    .execute();
+  await insertAll(change.trx, 'answerLinks', [{ mailId, ...row }]);
   for await (const some of inTurns(requests)) await saveRequests(change, link, some);
   recordOnParts(change, link, 'request_sent', requests);
   change.wakeAt(dueAt);

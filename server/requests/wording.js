@@ -1,3 +1,4 @@
+import { extended } from '@packaging-tracker/rules/extended';
 import { translator, wordingIn } from '../platform/i18n.js';
 
 /** The words of the mail and the page. `t` knows the link's buyer, author and supplier. */
@@ -9,7 +10,7 @@ export function wordingFor(link) {
     authorEmail: link.authorEmail,
     supplier: link.supplierName,
   };
-  const t = (key, values) => translator(language)(`requests:${key}`, { ...names, ...values });
+  const t = (key, values) => translator(language)(`requests:${key}`, extended(names, values));
   const { format, fieldNames } = wordingIn(language);
   const partLabel = ({ partName: part, partCode: code }) =>
     code ? t('partWithCode', { part, code }) : part;

@@ -1,5 +1,11 @@
 import { progressAgainst, STAGE_COUNTS, stageOf } from '@packaging-tracker/rules/next-step/asking';
-import { chunksOf, selectAll, upsertAll } from '../../platform/db/helpers.js';
+import {
+  chunksOf,
+  deletingAll,
+  selectAll,
+  selectingAll,
+  upsertAll,
+} from '../../platform/db/helpers.js';
 import { owedFieldsOf } from '../parts/owed.js';
 import { createSupplierCountsWriter } from './supplier-counts.js';
 
@@ -12,18 +18,21 @@ const owingUses = (outer, table) =>
     .where('owedFields', 'is not', null)
     .limit(1);
 
-const loadStored = (trx, partKeys) =>
+const loadStored = selectingAll((trx, partKeys) =>
   trx
     .selectFrom('owedParts')
     .selectAll()
     .select((outer) => owingUses(outer, 'owedParts').select('components.skuId').as('owingSkuId'))
-    .where('partKey', 'in', partKeys)
-    .execute();
+    .where('partKey', 'in', partKeys),
+);
 
-async function loadProgress(trx, partKeys) {
-  const owedList = (outer, order) =>
-    owingUses(outer, 'partProgress').select('owedFields').orderBy('owedFields', order).as(order);
-  const rows = await trx
+const deleteStored = deletingAll('owedParts', 'partKey');
+
+const owedList = (outer, order) =>
+  owingUses(outer, 'partProgress').select('owedFields').orderBy('owedFields', order).as(order);
+
+const progressRows = selectingAll((trx, partKeys) =>
+  trx
     .selectFrom('partProgress')
     .select((outer) => [
       'partKey',
@@ -32,8 +41,11 @@ async function loadProgress(trx, partKeys) {
       owedList(outer, 'asc'),
       owedList(outer, 'desc'),
     ])
-    .where('partKey', 'in', partKeys)
-    .execute();
+    .where('partKey', 'in', partKeys),
+);
+
+async function loadProgress(trx, partKeys) {
+  const rows = await progressRows(trx, partKeys);
   const progress = new Map();
   for (const { partKey, stage, fields, asc: first, desc: last } of rows) {
     // Nearly every part is owed the same in all its SKUs, and needs no second query.
@@ -75,8 +87,7 @@ export function createOwedPartsWriter(trx, workspaceId, onStageChanged) {
         if (before?.stage !== stage) onStageChanged(partKey);
       }
     }
-    if (settled.length > 0)
-      await trx.deleteFrom('owedParts').where('partKey', 'in', settled).execute();
+    await deleteStored(trx, settled);
     await upsertAll(trx, 'owedParts', rows, ['partKey']);
   }
 

@@ -1,6 +1,9 @@
 import { partRank } from '@packaging-tracker/rules/next-step/assess-sku';
-import { chunksOf, upsertAll } from '../../platform/db/helpers.js';
+import { chunksOf, deletingAll, upsertAll } from '../../platform/db/helpers.js';
 import { findingsIn, loadPartProgress, loadPartSteps } from './queries.js';
+
+const deleteProgress = deletingAll('partProgress', 'partKey');
+const deleteSteps = deletingAll('partSteps', 'subject');
 
 const lower = (a, b) => (a === undefined || b < a ? b : a);
 
@@ -32,14 +35,10 @@ export function createPartStepsWriter(trx, workspaceId, items) {
 
   async function writeProgress() {
     for (const entries of chunksOf(progressChanges)) {
-      await trx
-        .deleteFrom('partProgress')
-        .where(
-          'partKey',
-          'in',
-          entries.map(([partKey]) => partKey),
-        )
-        .execute();
+      await deleteProgress(
+        trx,
+        entries.map(([partKey]) => partKey),
+      );
       const rows = entries
         .filter(([, progress]) => progress)
         .map(([partKey, { stage, requestId, supplierId, dueAt = null, fields }]) => ({
@@ -82,8 +81,7 @@ export function createPartStepsWriter(trx, workspaceId, items) {
         rank,
       });
     }
-    if (closed.length > 0)
-      await trx.deleteFrom('partSteps').where('subject', 'in', closed).execute();
+    await deleteSteps(trx, closed);
     await upsertAll(trx, 'partSteps', rows, ['subject']);
   }
 

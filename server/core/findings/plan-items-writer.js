@@ -1,8 +1,31 @@
 import { PART_RULE, RULES } from '@packaging-tracker/rules/next-step/ruleset';
-import { chunksOf, groupBy, upsertAll } from '../../platform/db/helpers.js';
-import { partStepsOfItem, planItemsOf, ruleOrderOf, skuStepsOfItem } from './queries.js';
+import { chunksOf, groupBy, selectingAll, upsertAll } from '../../platform/db/helpers.js';
+import { onceEach } from '../../platform/once-each.js';
+import { partStepsOfItem, planItemsOf, ruleOrderOf, ruleQueue, skuStepsOfItem } from './queries.js';
 
 const NOTHING = { skuStepCount: 0, partStepCount: 0, skuCount: 0, newlyCompliant: 0 };
+
+const storedItems = selectingAll((trx, ids, workspaceId) =>
+  planItemsOf(trx, workspaceId).where('id', 'in', ids),
+);
+
+const findFirstSteps = onceEach((rule) =>
+  selectingAll((trx, ids, workspaceId, queue) => {
+    const first = (column) => (outer) => {
+      const item = outer.ref('planItems.id');
+      const steps =
+        rule === PART_RULE
+          ? partStepsOfItem(outer, workspaceId, item)
+          : skuStepsOfItem(outer, queue, item);
+      return steps.select(column).limit(1);
+    };
+    return trx
+      .updateTable('planItems')
+      .set({ rank: first('rank'), subject: first('subject') })
+      .where('workspaceId', '=', workspaceId)
+      .where('id', 'in', ids);
+  }),
+);
 
 /** Keeps each item of the grouped plan, at a cost that ignores how many steps it has. */
 export function createPlanItemsWriter(trx, workspaceId) {
@@ -23,25 +46,8 @@ export function createPlanItemsWriter(trx, workspaceId) {
     return row;
   }
 
-  function findFirstSteps(rule, ids) {
-    const first = (column) => (outer) => {
-      const item = outer.ref('planItems.id');
-      const steps =
-        rule === PART_RULE
-          ? partStepsOfItem(outer, workspaceId, item)
-          : skuStepsOfItem(outer, workspaceId, item, rule.id);
-      return steps.select(column).limit(1);
-    };
-    return trx
-      .updateTable('planItems')
-      .set({ rank: first('rank'), subject: first('subject') })
-      .where('workspaceId', '=', workspaceId)
-      .where('id', 'in', ids)
-      .execute();
-  }
-
   async function writeItems(ids) {
-    const stored = await planItemsOf(trx, workspaceId).where('id', 'in', ids).execute();
+    const stored = await storedItems(trx, ids, workspaceId);
     const byId = new Map(stored.map((row) => [row.id, row]));
     const rows = ids.map((id) => shifted(id, byId.get(id)));
     const isDone = (row) => row.skuStepCount + row.partStepCount === 0;
@@ -56,8 +62,8 @@ export function createPlanItemsWriter(trx, workspaceId) {
         .execute();
     const open = rows.filter((row) => !isDone(row));
     await upsertAll(trx, 'planItems', open, ['workspaceId', 'id']);
-    for (const [ruleOrder, alike] of groupBy(open, (row) => row.ruleOrder))
-      await findFirstSteps(RULES[ruleOrder], idsOf(alike));
+    for (const [rule, alike] of groupBy(open, (row) => RULES[row.ruleOrder]))
+      await findFirstSteps(rule)(trx, idsOf(alike), workspaceId, ruleQueue(workspaceId, rule.id));
   }
 
   return {

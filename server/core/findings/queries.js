@@ -53,10 +53,10 @@ export const ruleOrderOf = (ruleId) => RULES.findIndex(({ id }) => id === ruleId
 export const planItemsOf = (db, workspaceId) =>
   db.selectFrom('planItems').selectAll().where('workspaceId', '=', workspaceId);
 
-export const skuStepsOfItem = (db, workspaceId, item, ruleId) =>
+export const skuStepsOfItem = (db, queue, item) =>
   db
     .selectFrom('findings')
-    .where('queue', '=', ruleQueue(workspaceId, ruleId))
+    .where('queue', '=', queue)
     .where('item', '=', item)
     // The condition of the index, which leaves out the findings about parts.
     .whereRef('findings.subject', '=', 'skuId')

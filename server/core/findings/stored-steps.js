@@ -54,7 +54,7 @@ export async function withProgressAndSkus(db, parts) {
   const result = [];
   for (const part of parts) {
     const skus = await skusNamedBy(db, part.subject);
-    result.push({ ...part, skus, progress: progress.get(part.subject) ?? null });
+    result.push({ skus, progress: progress.get(part.subject) ?? null, ...part });
   }
   return result;
 }
@@ -64,8 +64,8 @@ export async function skuStepsFrom(view, findings) {
   const skus = await assessedById(view, new Set(findings.map(({ subject }) => subject)));
   const progressOf = await loadProgressIn(view.db, [...skus.values()]);
   return findings.map((finding) => ({
-    ...skuStep(finding, skus.get(finding.subject), progressOf),
     rank: finding.rank,
+    ...skuStep(finding, skus.get(finding.subject), progressOf),
   }));
 }
 
@@ -73,14 +73,13 @@ export async function skuStepsFrom(view, findings) {
 export async function partStepsFrom(view, rows) {
   const parts = await withProgressAndSkus(view.db, rows);
   const skus = await assessedById(view, new Set(parts.map((part) => part.skus[0].id)));
-  return parts.map((part) => ({ ...partStep(part, skus.get(part.skus[0].id)), rank: part.rank }));
+  return parts.map((part) => ({ rank: part.rank, ...partStep(part, skus.get(part.skus[0].id)) }));
 }
 
 async function skuRuleSteps(view, { ruleId, item, place: [rank], limit }) {
   const { db, workspace } = view;
-  const findings = item
-    ? skuStepsOfItem(db, workspace.id, item, ruleId).selectAll()
-    : findingsIn(db, ruleQueue(workspace.id, ruleId));
+  const queue = ruleQueue(workspace.id, ruleId);
+  const findings = item ? skuStepsOfItem(db, queue, item).selectAll() : findingsIn(db, queue);
   return skuStepsFrom(view, await findings.where('rank', '>', rank).limit(limit).execute());
 }
 

@@ -1,34 +1,37 @@
 import { NO_PARTS } from '@packaging-tracker/rules/next-step/owed-parts';
-import { selectAll, upsertAll } from '../../platform/db/helpers.js';
+import { precompiled, selectingAll, upsertAll } from '../../platform/db/helpers.js';
 
 const COUNTS = Object.keys(NO_PARTS);
+
+const countRows = selectingAll((db, ids) =>
+  db
+    .selectFrom('supplierCounts')
+    .select(['supplierId', ...COUNTS])
+    .where('supplierId', 'in', ids),
+);
 
 /**
  * By supplier id, how many of the parts that each owes something for are at each stage:
  * `{ unaskedCount, partlyAskedCount, waitingCount, reviewCount }`.
  */
 export async function loadSupplierCounts(db, supplierIds) {
-  const rows = await selectAll(supplierIds, (ids) =>
-    db
-      .selectFrom('supplierCounts')
-      .select(['supplierId', ...COUNTS])
-      .where('supplierId', 'in', ids),
-  );
+  const rows = await countRows(db, supplierIds);
   return new Map([
     ...Array.from(supplierIds, (id) => [id, NO_PARTS]),
     ...rows.map(({ supplierId, ...counts }) => [supplierId, counts]),
   ]);
 }
 
-export async function countSuppliersToAsk(db, workspaceId) {
-  const { count } = await db
+const suppliersToAsk = precompiled((db, workspaceId) =>
+  db
     .selectFrom('supplierCounts')
     .select(({ fn }) => fn.countAll().as('count'))
     .where('workspaceId', '=', workspaceId)
-    .where('unaskedCount', '>', 0)
-    .executeTakeFirst();
-  return Number(count);
-}
+    .where('unaskedCount', '>', 0),
+);
+
+export const countSuppliersToAsk = async (db, workspaceId) =>
+  (await suppliersToAsk(db, workspaceId))[0].count;
 
 export function createSupplierCountsWriter(trx, workspaceId) {
   const shifts = new Map();

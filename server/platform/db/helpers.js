@@ -100,6 +100,16 @@ export function updateAll(db, table, rows, common = {}) {
   return writeInChunks(db, purpose, rows, build, Object.values(common));
 }
 
+/** Sets plain values on the row with this id. */
+export const updateOne = (db, table, id, values) =>
+  writeInChunks(
+    db,
+    `update one of ${table}`,
+    [values],
+    () => db.updateTable(table).set(values).where('id', '=', id),
+    [id],
+  );
+
 /** The rows of `queryFor(chunk)` over any number of values, for `in` lists. */
 export async function selectAll(values, queryFor) {
   const pages = [];
@@ -152,6 +162,10 @@ export function selectingAll(build) {
     return pages.length === 1 ? pages[0] : pages.flat();
   };
 }
+
+/** Gives `(db, values)`, which deletes the table's rows that have one of them in this column. */
+export const deletingAll = (table, column) =>
+  selectingAll((db, values) => db.deleteFrom(table).where(column, 'in', values));
 
 export function groupBy(rows, keyOf) {
   const groups = new Map();

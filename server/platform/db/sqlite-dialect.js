@@ -1,5 +1,4 @@
 import { setImmediate as letOthersRun, setTimeout as sleep } from 'node:timers/promises';
-import { extended } from '@packaging-tracker/rules/extended';
 import { Mutex, withTimeout } from 'async-mutex';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
@@ -31,37 +30,38 @@ function connect(file, role) {
   return { handle, prepare: (sql) => statements.memo(sql), schemaVersion, schema: null };
 }
 
-function readLayout(statement) {
-  const names = statement.columns().map(({ name }) => name);
-  return { names, blank: Object.fromEntries(names.map((name) => [name, null])) };
-}
+/** By their names, a function from a row's values to the row: several times as quick as a loop. */
+const rowMakers = new LRUCache({
+  max: 1000,
+  memoMethod(names) {
+    const pairs = JSON.parse(names).map((name, at) => `${JSON.stringify(name)}: values[${at}]`);
+    return new Function('values', `return { ${pairs} };`);
+  },
+});
+
+const askForRowMaker = (statement) =>
+  rowMakers.memo(JSON.stringify(statement.columns().map(({ name }) => name)));
 
 /**
- * The columns of a query that has just run. Asking for them costs more than most queries, so they
+ * For a statement that has just run. Asking for its columns costs more than most queries, so they
  * are kept until a migration, in any process, changes the schema.
  */
-function layoutOf(link, statement) {
-  if (!statement.readonly) return readLayout(statement);
+function rowMakerOf(link, statement) {
+  // Such a write has committed, and a failure now would have it tried again.
+  if (!statement.readonly && !link.handle.inTransaction) return askForRowMaker(statement);
   const version = link.schemaVersion.get();
   if (version !== link.schema?.version) {
-    link.schema = { version, layouts: new WeakMap() };
+    link.schema = { version, makers: new WeakMap() };
     // The change may have come just after this query, so its columns are not kept.
-    return readLayout(statement);
+    return askForRowMaker(statement);
   }
-  const { layouts } = link.schema;
-  return layouts.get(statement) ?? layouts.set(statement, readLayout(statement)).get(statement);
+  const { makers } = link.schema;
+  return makers.get(statement) ?? makers.set(statement, askForRowMaker(statement)).get(statement);
 }
 
-/** Rows that are copies of one blank share their shape, and are quicker to make and to use. */
 function rowsOf(link, statement, parameters) {
   const lists = statement.raw().all(parameters);
-  if (lists.length === 0) return lists;
-  const { names, blank } = layoutOf(link, statement);
-  return lists.map((values) => {
-    const row = extended(blank);
-    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
-    return row;
-  });
+  return lists.length === 0 ? lists : lists.map(rowMakerOf(link, statement));
 }
 
 function run(link, { sql, parameters }) {
