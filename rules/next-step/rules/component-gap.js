@@ -1,5 +1,6 @@
 import { hasGap } from '../../evidence/coverage.js';
 import { hasUnconfirmedResult } from '../../evidence/results.js';
+import { extended } from '../../extended.js';
 import { explainAsking, STAGE_COUNTS, stageOf } from '../asking.js';
 
 const STAGES = Object.keys(STAGE_COUNTS);
@@ -19,15 +20,14 @@ export default {
     const { stage, supplierName } = asked.asking;
     const variant = stage === 'ask' && !supplierName ? 'find' : stage;
     const isOpen = stage === 'waiting' || stage === 'partlyAsked';
-    return {
-      ...asked,
+    return extended(asked, {
       title: `${variant}.title`,
       reason: `${variant}.reason`,
       action: `${isOpen ? 'waiting' : variant}.action`,
       closing: [skuCount > 1 && 'shared', hasUnconfirmedResult(component) && 'toConfirm'],
-      values: { ...asked.values, fields: format.fields(component.missingFields), count: skuCount },
+      values: { fields: format.fields(component.missingFields), count: skuCount, ...asked.values },
       dueAt: isOpen ? progress.dueAt : null,
       target: progress ? ['request', progress.requestId] : ['component', component.id],
-    };
+    });
   },
 };

@@ -5,6 +5,7 @@ import {
   requiredFields,
   undeclaredParts,
 } from '../../evidence/coverage.js';
+import { extended } from '../../extended.js';
 import { explainAsking, stageOf } from '../asking.js';
 import { bySupplier, partItemId } from '../item-ids.js';
 import { thenMostEuMarkets } from '../priority.js';
@@ -53,12 +54,11 @@ export default {
     const mayConfirm = declarationsInForce(sku, today).some(({ unconfirmed }) => unconfirmed);
     const asked = askingAbout(undeclared, progressOf, format);
     const parts = format.list([...new Set(undeclared.map((part) => part.name))].sort());
-    return {
-      ...asked,
+    return extended(asked, {
       reason: undeclared.length < sku.components.length ? 'reasonParts' : wholePackReason,
       closing: [scope, mayConfirm && 'toConfirm', asked?.asking.stage],
-      values: { ...asked?.values, parts },
+      values: { parts, ...asked?.values },
       dueOn: '2026-08-12',
-    };
+    });
   },
 };
