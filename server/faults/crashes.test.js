@@ -8,6 +8,7 @@ import { schemaOf } from '../platform/db/schema.js';
 import { atEnd } from '../testing/at-end.js';
 import { fillerPdf, uploadForm } from '../testing/backoffice.js';
 import { spawnCommand, spawnServer } from '../testing/command.js';
+import { assertEditsKept, isTaken, prepareEdits, SERVE } from '../testing/edits/index.js';
 import {
   killUnderLoad,
   startBystander,
@@ -62,6 +63,37 @@ describe('kill -9 of a server', () => {
     );
     const heldKeys = (await Promise.all(held)).flat().map(({ fileKey }) => fileKey);
     assert.deepEqual(new Set(await storedKeys(context)), new Set(heldKeys.filter(Boolean)));
+  });
+
+  it('during every kind of edit loses none that was acknowledged', async (test) => {
+    const bystander = await startBystander();
+    atEnd(test, bystander.close);
+
+    /** Sends them all to a new server, and kills it as it acknowledges the `count`th. */
+    async function killAfter(count, edits) {
+      const victim = await spawnServer({ args: SERVE, env: bystander.env });
+      const acknowledged = [];
+      async function send(edit) {
+        try {
+          await until(() => isTaken(edit, victim.url));
+        } catch (error) {
+          return assert.ok(victim.child.killed, error);
+        }
+        if (acknowledged.push(edit) === count) await victim.stop('SIGKILL');
+      }
+      await Promise.all(edits.map(send)).finally(() => victim.stop('SIGKILL'));
+      return acknowledged;
+    }
+
+    const edits = await prepareEdits(bystander);
+    const first = await killAfter(Math.ceil(edits.length * 0.7), edits);
+    const cutOff = edits.filter((edit) => !first.includes(edit)).map(({ name }) => name);
+    const second = await killAfter(cutOff.length, await prepareEdits(bystander, cutOff));
+    // As if the dead servers' leases had run out.
+    await bystander.context.db.updateTable('uploads').set({ leasedUntil: null }).execute();
+    const next = await spawnServer({ env: bystander.env });
+    atEnd(test, () => next.stop('SIGKILL'));
+    await assertEditsKept([...first, ...second]);
   });
 });
 

@@ -7,6 +7,8 @@ import { sql } from 'kysely';
 import { atEnd } from '../testing/at-end.js';
 import { call } from '../testing/client.js';
 import { MAIN, runCommand, spawnServer } from '../testing/command.js';
+import { prepareEdits, sendDuringFault, SERVE } from '../testing/edits/index.js';
+import { assertImportSurvives } from '../testing/edits/uploads.js';
 import { startBystander, workspaceUnderLoad } from '../testing/load.js';
 import { needsSmallDisk } from '../testing/needs.js';
 import { mountSmallDisk } from '../testing/small-disk.js';
@@ -15,18 +17,23 @@ import { csvFile } from '../testing/table-files.js';
 import { until } from '../testing/until.js';
 
 describe('a full disk', needsSmallDisk(), () => {
-  let disk, bystander, server, workspace;
+  let disk, bystander, server, workspace, edits, finishEdits;
   const writeAll = () =>
     Promise.all(Object.values(workspace.writes).map((write) => write(server.url)));
   const read = (route) => call(server.url, 'GET', route, { headers: workspace.admin.headers() });
 
   before(async () => {
-    disk = mountSmallDisk(12_000);
+    disk = mountSmallDisk(40_000);
     bystander = await startBystander({ env: { DATA_DIR: path.join(disk.folder, 'data') } });
     workspace = await workspaceUnderLoad(bystander);
+    edits = await prepareEdits(bystander);
     // The log goes to the same disk, as it often does.
     const launcher = ['sh', '-c', 'exec "$@" 2>>"$DATA_DIR/log"', 'sh', process.execPath, MAIN];
-    server = await spawnServer({ env: { ...bystander.env, LOG_LEVEL: 'debug' }, launcher });
+    server = await spawnServer({
+      args: SERVE,
+      env: { ...bystander.env, LOG_LEVEL: 'debug' },
+      launcher,
+    });
     await writeAll();
     // Reading the upload takes room, which would come free later.
     const reading = bystander.context.db
@@ -52,6 +59,7 @@ describe('a full disk', needsSmallDisk(), () => {
       assert.equal(status, 503, headers.get('location'));
       if (body.code) assert.match(body.message, /disk is full/);
     }
+    finishEdits = await sendDuringFault(edits, server.url);
     // A temporary file may outlast the refusal by a moment.
     await until(() => spooled(bystander.env).length === 0);
     assert.deepEqual((await read(`/skus/${workspace.skuId}`)).body, earlier.body);
@@ -76,6 +84,11 @@ describe('a full disk', needsSmallDisk(), () => {
     disk.free();
     for (const { status } of await writeAll()) assert.ok(status < 400);
     await workspace.assertKept(server.url);
+    await finishEdits();
+  });
+
+  it('leaves nothing of an import from the website that it stops midway', async () => {
+    await assertImportSurvives(bystander, server.url, { begin: disk.fill, end: disk.free });
     const { rows } = await sql`pragma integrity_check`.execute(bystander.context.db);
     assert.deepEqual(rows, [{ integrity_check: 'ok' }]);
   });

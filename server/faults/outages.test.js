@@ -5,6 +5,8 @@ import { createBucket, needsS3 } from '../testing/bucket.js';
 import { signedIn } from '../testing/client.js';
 import { spawnServer } from '../testing/command.js';
 import { skuByCode } from '../testing/documents.js';
+import { prepareEdits, sendDuringFault, SERVE } from '../testing/edits/index.js';
+import { assertImportSurvives } from '../testing/edits/uploads.js';
 import { startBystander, workspaceUnderLoad } from '../testing/load.js';
 import { startMailServer } from '../testing/mail-server.js';
 import { needsPostgres } from '../testing/needs.js';
@@ -14,12 +16,13 @@ import { startServer } from '../testing/server.js';
 import { until } from '../testing/until.js';
 
 /** Cuts a server process off from the service that `setting` names, and connects it again. */
-async function assertSurvivesOutage(test, { setting, engine, more, meanwhile }) {
+async function assertSurvivesOutage(test, { setting, engine, more, editNames, meanwhile }) {
   const bystander = await startBystander({ engine });
   const { admin, writes, assertKept } = await workspaceUnderLoad(bystander);
+  const edits = await prepareEdits(bystander, editNames);
   const env = { ...bystander.env, ...more };
   const relay = await startRelay(env[setting]);
-  const server = await spawnServer({ env: { ...env, [setting]: relay.url } });
+  const server = await spawnServer({ args: SERVE, env: { ...env, [setting]: relay.url } });
   atEnd(test, () => server.stop('SIGKILL').then(bystander.close));
   const user = await signedIn(server.url, admin);
   await writes.document(server.url);
@@ -35,12 +38,20 @@ async function assertSurvivesOutage(test, { setting, engine, more, meanwhile }) 
       assert.ok(status < 400 || status === 503, `${kind} gave ${status}`);
     }),
   );
+  const finishEdits = await sendDuringFault(edits, server.url);
   await meanwhile(user);
 
   relay.mend();
   assert.equal((await user.get(download)).status, 200);
   for (const write of Object.values(writes)) assert.ok((await write(server.url)).status < 400);
   await assertKept(server.url);
+  await finishEdits();
+  await assertImportSurvives(bystander, server.url, {
+    begin: relay.cut,
+    end: relay.mend,
+    // The file store is needed only to fetch the file.
+    beginsAtOnce: setting !== 'DATABASE_URL',
+  });
 }
 
 describe('nothing is lost, and nobody is signed out', { concurrency: true }, () => {
@@ -60,6 +71,7 @@ describe('nothing is lost, and nobody is signed out', { concurrency: true }, () 
     assertSurvivesOutage(test, {
       setting: 'AWS_ENDPOINT_URL',
       more: await createBucket(),
+      editNames: ['uploading documents', 'uploading a new DoC', 'recording a mailed answer'],
       meanwhile: async (user) => assert.equal((await user.get('/next-step')).status, 200),
     }),
   );

@@ -41,9 +41,10 @@ export async function workspaceUnderLoad(bystander, { rounds = 2 } = {}) {
   async function assertKept(url) {
     const { db } = bystander.context;
     const get = async (path) => (await call(url, 'GET', path, { headers: admin.headers() })).body;
+    const own = (table) => db.selectFrom(table).where('workspaceId', '=', admin.workspaceId);
     const stored = {};
     for (const [kind, values] of Object.entries(acknowledged)) {
-      stored[kind] = await STORED[kind](db, get);
+      stored[kind] = await STORED[kind]({ db, get, own });
       assert.ok(values.length > 0, `No ${kind} was acknowledged`);
       const lost = values.filter((value) => !stored[kind].includes(value));
       assert.deepEqual(lost, [], `An acknowledged ${kind} was lost`);

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { fillerPdf, holderOf, uploadForm } from './backoffice.js';
 import { call } from './client.js';
 import { skuByCode } from './documents.js';
+import { sending } from './edits/stage.js';
 import { packPath } from './packs.js';
 import { cap, newSupplier, postAnswer, skuWith } from './requests.js';
 import { onWebsite } from './website.js';
@@ -24,20 +25,12 @@ export function skuToWriteTo(rounds) {
   return skuWith('S1', [cap(newSupplier()), label, ...gaps('Unasked'), ...gaps('Answered')]);
 }
 
-/** Gives `post(url, form, values)` for the website's `forms`, from one browser to any server. */
+/** Each is `post(url, values)`, from one browser to any server. */
 async function websiteForms(bystander, admin) {
   const site = await onWebsite(bystander, admin);
-  const forms = {
-    invite: (await site.at('people')).form('/invite'),
-    upload: (await site.at('import')).form('/new/skus'),
-  };
-  const cookie = [...site.cookies].map((pair) => pair.join('=')).join('; ');
-  return (url, name, changes) => {
-    const { action, enctype, values } = forms[name];
-    const body = enctype ? new FormData() : new URLSearchParams();
-    for (const [field, value] of Object.entries({ ...values, ...changes }))
-      body.append(field, [value].flat()[0]);
-    return call(url, 'POST', action, { headers: { cookie }, body });
+  return {
+    invite: sending(site, await site.at('people'), '/invite'),
+    upload: sending(site, await site.at('import'), '/new/skus'),
   };
 }
 
@@ -112,11 +105,11 @@ export async function writesTo(bystander, admin, key) {
     },
     async invitation(url) {
       const email = `${randomUUID()}@example.com`;
-      return [await onSite(url, 'invite', { email, role: 'viewer' }), email];
+      return [await onSite.invite(url, { email, role: 'viewer' }), email];
     },
     async upload(url) {
       const csv = `sku_code,sku_name\n${randomUUID()},Jar\n`;
-      return [await onSite(url, 'upload', { file: new File([csv], 'skus.csv') }), sha256Of(csv)];
+      return [await onSite.upload(url, { file: new File([csv], 'skus.csv') }), sha256Of(csv)];
     },
   };
   return { skuId, request, writes };
@@ -124,23 +117,25 @@ export async function writesTo(bystander, admin, key) {
 
 const column = async (query, name) => (await query.select(name).execute()).map((row) => row[name]);
 
-/** For each kind of write, what is there now. `get(path)` gives a body from a server. */
+/**
+ * For each kind of write, what is there now. `get(path)` gives a body from a server, and
+ * `own(table)` selects from the workspace's rows.
+ */
 export const STORED = {
-  reminder: (db) => column(db.selectFrom('reminders'), 'id'),
-  sku: (db) => column(db.selectFrom('skus'), 'code'),
-  photo: (db) => column(db.selectFrom('photos'), 'fileKey'),
-  document: (db) => column(db.selectFrom('documents').where('skuId', 'is not', null), 'fileKey'),
-  declaration: (db) =>
-    column(db.selectFrom('documents').where('partKey', 'is not', null), 'fileKey'),
-  evidence: (db) => column(db.selectFrom('answerFiles'), 'fileKey'),
-  review: (db) => column(db.selectFrom('requests').where('review', '=', 'accepted'), 'id'),
-  campaign: (db) =>
+  reminder: ({ db }) => column(db.selectFrom('reminders'), 'id'),
+  sku: ({ db }) => column(db.selectFrom('skus'), 'code'),
+  photo: ({ own }) => column(own('photos'), 'fileKey'),
+  document: ({ own }) => column(own('documents').where('skuId', 'is not', null), 'fileKey'),
+  declaration: ({ own }) => column(own('documents').where('partKey', 'is not', null), 'fileKey'),
+  evidence: ({ own }) => column(own('answerFiles'), 'fileKey'),
+  review: ({ own }) => column(own('requests').where('review', '=', 'accepted'), 'id'),
+  campaign: ({ db }) =>
     column(db.selectFrom('answerLinks').where('campaignId', 'is not', null), 'supplierId'),
-  async pack(db, get) {
+  async pack({ get }) {
     const { items } = await get('/packs?limit=200');
     return Promise.all(items.map(async ({ id }) => sha256Of(await get(`/packs/${id}/file`))));
   },
-  link: (db) => column(db.selectFrom('customerLinks'), 'id'),
-  invitation: (db) => column(db.selectFrom('accountLinks'), 'email'),
-  upload: (db) => column(db.selectFrom('uploadFiles'), 'fileKey'),
+  link: ({ db }) => column(db.selectFrom('customerLinks'), 'id'),
+  invitation: ({ db }) => column(db.selectFrom('accountLinks'), 'email'),
+  upload: ({ db }) => column(db.selectFrom('uploadFiles'), 'fileKey'),
 };

@@ -4,6 +4,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { openTracker } from '../../open-tracker.js';
 import { createClock } from '../../platform/clock.js';
+import { outageOf } from '../../platform/errors.js';
 import { spoolFolder } from '../../platform/files/spool.js';
 import { refusalIn } from '../failures.js';
 import { filesOf, moveUpload } from './rows.js';
@@ -40,7 +41,10 @@ export default async function advance({ config, now, upload, progress }) {
     if (!refusal) throw error;
     const { key, values, message, details } = refusal;
     const problem = { key, values, message, details: { causes: details?.causes } };
-    await moveUpload(context, upload, 'matching', { problem });
+    await moveUpload(context, upload, 'matching', { problem }).catch((failure) => {
+      // The upload then stays as it is, and is tried again when its lease ends.
+      if (!outageOf(failure)) throw failure;
+    });
   } finally {
     await context.close();
   }
