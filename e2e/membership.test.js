@@ -6,6 +6,7 @@ import {
   button,
   describeInBrowser,
   openTab,
+  relaunch,
   screenshots,
   see,
   shown,
@@ -65,8 +66,7 @@ describeInBrowser('a member of two workspaces', ({ server, open }) => {
 
   it('is told of a removal, and of the photos that went with it', async () => {
     const { page, user } = await queuePhoto();
-    await removeMember(server.context, user);
-    await page.reload();
+    await relaunch(page, () => removeMember(server.context, user));
     await see(page, 'You were removed from Orchard Foods');
     await screenshots(page, 'removed');
     await assertPhotoIsGone(page);

@@ -3,7 +3,7 @@ import { it } from 'node:test';
 import sharp from 'sharp';
 import { setArchived } from '../server/core/skus/archive.js';
 import { inDialog, JAR } from './support/documents.js';
-import { button, describeInBrowser, screenshots, see, shown } from './support/index.js';
+import { button, describeInBrowser, relaunch, screenshots, see, shown } from './support/index.js';
 import { addFromLibrary, LABEL, openPhotos, pickFromLibrary } from './support/photos.js';
 
 const UPLOADS = '**/skus/*/photos';
@@ -103,8 +103,7 @@ function photoTests({ server, open }) {
     await see(page, 'Front label');
     await screenshots(page, 'photo-archived', ['phone']);
 
-    await page.unrouteAll();
-    await page.reload();
+    await relaunch(page, () => page.unrouteAll());
     await see(page, `Your photo was uploaded, but ${JAR.code} has been archived`);
   });
 

@@ -5,6 +5,7 @@ import {
   button,
   describeInBrowser,
   openTab,
+  relaunch,
   screenshots,
   see,
   shown,
@@ -79,7 +80,8 @@ function sessionTests({ server, open }) {
     await openTab(page, 'Portfolio');
     await see(page, /^5 SKUs$/);
     await removeMember(server.context, user);
-    await openTab(page, 'Home');
+    // A call in the background may have told the app already, and the tab is then gone.
+    await page.getByRole('tab', { name: 'Home' }).evaluateAll(([tab]) => tab?.click());
     await see(page, 'You were removed from Orchard Foods');
     await button(page, 'Close').click();
     await see(page, /A workspace must be created on the website/);
@@ -104,8 +106,7 @@ function sessionTests({ server, open }) {
     await see(page, /Couldn’t update · Last synced/);
     assert.ok(await shown(page, FIRST_STEP).isVisible());
 
-    await faults({ failRefresh: true });
-    await page.reload();
+    await relaunch(page, () => faults({ failRefresh: true }));
     await see(page, /Your session has ended/);
     assert.doesNotMatch(await storedText(page), /SKU-13/);
     await faults({ clear: true });

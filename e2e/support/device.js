@@ -61,6 +61,14 @@ export async function signOut(page) {
   await button(page, 'Sign in').waitFor();
 }
 
+/** Closes the app, and opens it again after `meanwhile`, which it therefore cannot notice early. */
+export async function relaunch(page, meanwhile) {
+  const url = page.url();
+  await page.goto('about:blank');
+  await meanwhile();
+  await page.goto(url);
+}
+
 /** Waits until the app could start with no network. The device needs `serviceWorkers: 'allow'`. */
 export const appInstalled = (page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller);
