@@ -40,7 +40,9 @@ const contents = async (page) =>
 function cutHalfway({ url, socket }, reply) {
   if (!url.startsWith('/files/')) return;
   const write = reply.write.bind(reply);
-  reply.write = (bytes) => write(bytes.subarray(0, bytes.length / 2), () => socket.destroy());
+  const sendHalf = (bytes) => write(bytes.subarray(0, bytes.length / 2), () => socket.destroy());
+  // A large file is streamed, and a small one sent with the end.
+  Object.assign(reply, { write: sendHalf, end: sendHalf });
 }
 
 async function keepWorkspace(page) {
