@@ -12,6 +12,8 @@ import { storageFor } from '../testing/storage.js';
 
 // More than the sockets between the store and a reader can buffer.
 const LARGE_BYTES = 40_000_000;
+// A smaller file is read whole before its reply begins.
+const STREAMED_BYTES = 300_000;
 const OPEN_DOWNLOADS = 60;
 
 /** Stands before the store. It refuses every other upload, and can hold or drop downloads. */
@@ -78,7 +80,7 @@ describe('an S3 store', needsS3(), () => {
   });
 
   it('serves more than 50 open downloads, and goes on with each that it drops', async () => {
-    const fileKey = await upload();
+    const fileKey = await upload(STREAMED_BYTES);
     store.holdsDownloads = true;
     const open = await Promise.all(Array.from({ length: OPEN_DOWNLOADS }, () => download(fileKey)));
     store.holdsDownloads = false;
