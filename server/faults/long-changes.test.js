@@ -5,6 +5,7 @@ import { openTracker } from '../open-tracker.js';
 import { holderOf, keyFor } from '../testing/backoffice.js';
 import { signedIn } from '../testing/client.js';
 import { skuByCode } from '../testing/documents.js';
+import { capRow, companyWith, PASSING_PFAS } from '../testing/evidence.js';
 import { skuWith } from '../testing/requests.js';
 import { useServer } from '../testing/server.js';
 import { describeOnBoth } from '../testing/storage.js';
@@ -59,5 +60,31 @@ describeOnBoth("while another process holds a workspace's lock", (engine) => {
     await until(async () => (await changed())[0]?.docState === 'expired');
     const history = await stranger.all(`/skus/${id}/history`);
     assert.equal(history.filter(({ kind }) => kind === 'doc_lapsed').length, 1);
+  });
+
+  it("a SKU's detail has the step for a gap that opened at that midnight", async () => {
+    const results = { heavy_metals: '12', ...PASSING_PFAS, results_valid_until: '2027-06-15' };
+    const stranger = await companyWith(server, capRow('S1', results));
+    const { id, hasGaps, components } = await stranger.sku('S1');
+    const [{ supplierId }] = components;
+    assert.equal(hasGaps, false);
+    await duringChangeOf(await server.workspace(), async () => {
+      await stranger.goTo('2027-06-15T22:00:02Z');
+      const { status, body } = await stranger.admin.get(`/skus/${id}`);
+      assert.deepEqual([status, body.hasGaps], [200, true]);
+      const step = body.findings.find(({ ruleId }) => ruleId === 'component-gap');
+      assert.deepEqual([step.skuCount, step.skus], [1, [{ id, code: 'S1' }]]);
+
+      for (const path of [
+        '/action-plan',
+        '/action-plan?grouped=true',
+        '/suppliers',
+        `/suppliers/${supplierId}`,
+      ])
+        assert.equal((await stranger.admin.get(path)).status, 200, path);
+      const site = await onWebsite(server, stranger.admin);
+      for (const page of [[], ['skus'], ['skus', id], ['suppliers', supplierId], ['review']])
+        assert.equal((await site.at(...page)).status, 200, page.join('/'));
+    });
   });
 });

@@ -3,11 +3,11 @@ import { skuOn } from '@packaging-tracker/rules/evidence/standing';
 import { extended } from '@packaging-tracker/rules/extended';
 import { findingsOf, countersOn } from '@packaging-tracker/rules/next-step/assess-sku';
 import { DEADLINE_RULE, PART_RULE } from '@packaging-tracker/rules/next-step/ruleset';
-import { partStep, skuStep } from '@packaging-tracker/rules/next-step/steps';
+import { skuStep } from '@packaging-tracker/rules/next-step/steps';
 import { deadlinesIn } from '../core/deadlines.js';
-import { loadPartSteps, loadProgressIn } from '../core/findings/queries.js';
+import { loadProgressIn } from '../core/findings/queries.js';
 import { storedItems } from '../core/findings/stored-items.js';
-import { skusOfStep, storedSteps, withProgressAndSkus } from '../core/findings/stored-steps.js';
+import { partStepsIn, skusOfStep, storedSteps } from '../core/findings/stored-steps.js';
 import { countSuppliersToAsk } from '../core/findings/supplier-counts.js';
 import { websiteLink } from '../core/website-link.js';
 import { requireWorkspace } from '../core/workspaces.js';
@@ -85,17 +85,11 @@ export async function stepSkus({ db }, workspaceId, { step, cursor, limit }) {
 export const stepsBySku = (context, asRead, caller) =>
   withFindings(context, caller, async (view) => {
     const skus = asRead.map((sku) => skuOn(sku, view.today));
-    const partKeys = new Set(
-      skus.flatMap((sku) => sku.components.filter(PART_RULE.isGap).map((part) => part.partKey)),
-    );
-    const stored = await withProgressAndSkus(view.db, [
-      ...(await loadPartSteps(view.db, partKeys)).values(),
-    ]);
-    const parts = new Map(stored.map((part) => [part.subject, part]));
     const progressOf = await loadProgressIn(view.db, skus);
+    const partStepOf = await partStepsIn(view.db, skus, progressOf);
     const stepOf = (finding, sku) =>
       finding.ruleId === PART_RULE.id
-        ? partStep(parts.get(finding.subject), sku)
+        ? partStepOf(finding, sku)
         : skuStep(finding, sku, progressOf);
     const stepsOf = (sku) =>
       findingsOf(sku, view.today).map((finding) => describeStep(stepOf(finding, sku), view));

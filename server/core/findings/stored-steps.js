@@ -11,6 +11,7 @@ import { precompiled } from '../../platform/db/helpers.js';
 import {
   findingsIn,
   loadPartProgress,
+  loadPartSteps,
   loadProgressIn,
   loadSkusToAssess,
   partStepsOf,
@@ -45,18 +46,21 @@ export function skusOfStep(db, workspaceId, { ruleId, subject, after, limit }) {
   return skus.where('workspaceId', '=', workspaceId).limit(limit).execute();
 }
 
-/** Stored part steps, each with its progress and the SKUs that it names. */
-export async function withProgressAndSkus(db, parts) {
-  const progress = await loadPartProgress(
-    db,
-    parts.map(({ subject }) => subject),
-  );
-  const result = [];
-  for (const part of parts) {
-    const skus = await skusNamedBy(db, part.subject);
-    result.push({ skus, progress: progress.get(part.subject) ?? null, ...part });
-  }
-  return result;
+/**
+ * Gives `(finding, sku) => step` for the findings of these SKUs about their parts. A gap that opened
+ * at midnight has no stored step until the workspace has caught up, and is its SKU's alone till then.
+ */
+export async function partStepsIn(db, skus, progressOf) {
+  const gaps = skus.flatMap(({ components }) => components.filter(PART_RULE.isGap));
+  const stored = await loadPartSteps(db, new Set(gaps.map(({ partKey }) => partKey)));
+  const named = new Map();
+  for (const { subject, skuCount } of stored.values())
+    if (skuCount > 1) named.set(subject, await skusNamedBy(db, subject));
+  return (finding, sku) => {
+    const { subject, newlyCompliant, skuCount = 1 } = stored.get(finding.subject) ?? finding;
+    const [held, progress] = [named.get(subject) ?? [sku], progressOf(subject) ?? null];
+    return partStep({ subject, newlyCompliant, skuCount, skus: held, progress }, sku);
+  };
 }
 
 /** The steps for stored findings about SKUs. */
@@ -71,7 +75,15 @@ export async function skuStepsFrom(view, findings) {
 
 /** The steps for stored rows of `partSteps`. */
 export async function partStepsFrom(view, rows) {
-  const parts = await withProgressAndSkus(view.db, rows);
+  const progress = await loadPartProgress(
+    view.db,
+    rows.map(({ subject }) => subject),
+  );
+  const parts = [];
+  for (const row of rows) {
+    const skus = await skusNamedBy(view.db, row.subject);
+    parts.push({ skus, progress: progress.get(row.subject) ?? null, ...row });
+  }
   const skus = await assessedById(view, new Set(parts.map((part) => part.skus[0].id)));
   return parts.map((part) => ({ rank: part.rank, ...partStep(part, skus.get(part.skus[0].id)) }));
 }
