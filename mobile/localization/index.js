@@ -1,4 +1,5 @@
 import { LANGUAGES, MESSAGES } from '@packaging-tracker/rules/languages';
+import { setNumberFormat } from '@packaging-tracker/rules/number-format';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -27,3 +28,4 @@ i18n.use(initReactI18next).init({
   showSupportNotice: false,
   interpolation: { escapeValue: false },
 });
+setNumberFormat(i18n);

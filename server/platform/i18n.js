@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { LANGUAGES, MESSAGES } from '@packaging-tracker/rules/languages';
 import { createWording } from '@packaging-tracker/rules/next-step/wording';
+import { setNumberFormat } from '@packaging-tracker/rules/number-format';
 import acceptLanguage from 'accept-language-parser';
 import i18next from 'i18next';
 import { LRUCache } from 'lru-cache';
@@ -27,6 +28,7 @@ i18n.init({
   // Messages are plain text. Whoever puts one in a page escapes it there.
   interpolation: { escapeValue: false },
 });
+setNumberFormat(i18n);
 
 /** `getFixedT` copies all of i18next's options at each call, which costs more than translating. */
 function translatorIn(lng, ns) {
