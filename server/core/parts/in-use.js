@@ -5,9 +5,13 @@ import { loadSkusToAssess } from '../findings/queries.js';
 const liveComponents = (db) =>
   db
     .selectFrom('components')
-    .innerJoin('skus', 'skus.id', 'skuId')
     .where('retiredAt', 'is', null)
-    .where('archivedAt', 'is', null);
+    // For a join, PostgreSQL reads every SKU once it expects a few thousand components.
+    .where(
+      (outer) => outer.selectFrom('skus').select('archivedAt').whereRef('skus.id', '=', 'skuId'),
+      'is',
+      null,
+    );
 
 /** For each of these parts that is in use, by its key: one `sku` with its standing, and that `component`. */
 export async function partsInUse(db, partKeys, today) {
